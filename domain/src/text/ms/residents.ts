@@ -1,0 +1,3 @@
+import type { residents as english } from '../en/residents.ts';
+
+export const residents: typeof english = {};
