@@ -27,6 +27,15 @@ const CLASS_STEMS: readonly (readonly [RegExp, DrugClass])[] = [
   [/konasol$/, 'azole antifungals'],
   [/(profen|fenak|oksikam|koksib)$/, 'NSAIDs'],
   [/(kodon|morfon|fentanil)$/, 'opioids'],
+  [/...pril$/, 'ACE inhibitors'],
+  [/sartan$/, 'angiotensin receptor blockers'],
+  [/olol$/, 'beta blockers'],
+  [/dipin$/, 'dihydropyridines'],
+  [/tiasid$/, 'thiazides'],
+  [/vastatin$/, 'statins'],
+  [/parin$/, 'heparins'],
+  [/gliptin$/, 'gliptins'],
+  [/(asepam|asolam)$/, 'benzodiazepines'],
 ];
 
 const drugNamesByInitial = once(() =>

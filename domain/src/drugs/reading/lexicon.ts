@@ -28,9 +28,6 @@ export interface LexiconEntry {
 const SHORTEST_JOINED_KEY = 7;
 
 export const lexiconEntries = once((): LexiconEntry[] => [
-  ...Object.entries(VOCABULARY).flatMap(([role, words]) =>
-    entriesFor(splitWords(words), { kind: role as WordRole }),
-  ),
   ...EVERYDAY_ALLERGENS.flatMap(({ names, sourceOf }) =>
     entriesFor(splitNames(names), {
       kind: 'everyday',
@@ -44,7 +41,10 @@ export const lexiconEntries = once((): LexiconEntry[] => [
     drugClass =>
       groupEntries(drugClass, CLASS_NAMES[drugClass] ?? '', [drugClass]),
   ),
-  // Last, so that "tetracycline" is the ingredient rather than its class.
+  // Later entries win: "nitrate" is a salt and "tetracycline" an ingredient.
+  ...Object.entries(VOCABULARY).flatMap(([role, words]) =>
+    entriesFor(splitWords(words), { kind: role as WordRole }),
+  ),
   ...medicineNames().flatMap(({ name, ingredients }) =>
     // Malay puts "asid" first, so an acid is also known without that word.
     entriesFor([name, name.replace(/ic acid$/, 'ic')], {

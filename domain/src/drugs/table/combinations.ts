@@ -1,9 +1,126 @@
 import type { NameList } from './format.ts';
 
-/** Ingredients joined by " + ", then the products that hold exactly those. */
+/** Ingredients joined by " + ", then the products that hold them. */
 export const COMBINATIONS: Record<string, NameList> = {
-  'amoxicillin + clavulanic acid': 'co-amoxiclav, Augmentin, Curam',
-  'sulfamethoxazole + trimethoprim': 'co-trimoxazole, Bactrim, Septrin',
+  // Infection
+  'amoxicillin + clavulanic acid':
+    'co-amoxiclav, amoxiclav, amox-clav, Augmentin, Curam, Clavam, Cavumox',
+  'ampicillin + cloxacillin': 'Ampiclox',
+  'ampicillin + sulbactam': 'sultamicillin, Unasyn',
+  'cefoperazone + sulbactam': 'Sulperazon',
+  'imipenem + cilastatin': 'Tienam',
+  'nirmatrelvir + ritonavir': 'Paxlovid',
+  'piperacillin + tazobactam': 'pip-tazo, Tazocin',
+  'rifampicin + isoniazid + pyrazinamide + ethambutol': 'ehrz, hrze',
+  'sulfadoxine + pyrimethamine': 'Fansidar',
+  'sulfamethoxazole + trimethoprim': 'co-trimoxazole, cotrim, Bactrim, Septrin',
+
+  // Pain and joints
+  'alendronate + colecalciferol': 'Fosamax Plus',
+  'lidocaine + prilocaine': 'Emla',
+  'naproxen + esomeprazole': 'Vimovo',
+  'oxycodone + naloxone': 'Targin',
+  'paracetamol + caffeine': 'Panadol Extra',
   'paracetamol + codeine': 'co-codamol, Panadeine',
+  'paracetamol + orphenadrine': 'Norgesic, Anarex',
   'paracetamol + tramadol': 'Ultracet',
+
+  // Heart and blood
+  'amiloride + hydrochlorothiazide': 'co-amilozide, Moduretic',
+  'amlodipine + atorvastatin': 'Caduet',
+  'amlodipine + losartan': 'Cozaar XQ',
+  'amlodipine + olmesartan': 'Azoren',
+  'amlodipine + perindopril': 'Coveram',
+  'amlodipine + perindopril + indapamide': 'Triplixam',
+  'amlodipine + telmisartan': 'Twynsta',
+  'amlodipine + valsartan': 'Exforge',
+  'amlodipine + valsartan + hydrochlorothiazide': 'Exforge HCT',
+  'atenolol + chlortalidone': 'Tenoretic',
+  'bisoprolol + hydrochlorothiazide': 'Lodoz',
+  'candesartan + hydrochlorothiazide': 'Atacand Plus',
+  'clopidogrel + aspirin': 'CoPlavix, DuoPlavin',
+  'diosmin + hesperidin': 'Daflon',
+  'ezetimibe + atorvastatin': 'Atozet',
+  'ezetimibe + simvastatin': 'Vytorin',
+  'irbesartan + hydrochlorothiazide': 'CoAprovel',
+  'losartan + hydrochlorothiazide': 'Hyzaar, Hyzaar Forte, Fortzaar',
+  'olmesartan + hydrochlorothiazide': 'Olmetec Plus',
+  'perindopril + indapamide': 'Coversyl Plus',
+  'sacubitril + valsartan': 'Entresto',
+  'telmisartan + hydrochlorothiazide': 'Micardis Plus',
+  'valsartan + hydrochlorothiazide': 'Co-Diovan',
+
+  // Diabetes
+  'empagliflozin + linagliptin': 'Glyxambi',
+  'insulin degludec + insulin aspart': 'Ryzodeg',
+  'insulin degludec + liraglutide': 'Xultophy',
+  'insulin glargine + lixisenatide': 'Soliqua',
+  'metformin + dapagliflozin': 'Xigduo',
+  'metformin + empagliflozin': 'Jardiance Duo',
+  'metformin + glibenclamide': 'Glucovance',
+  'metformin + linagliptin': 'Trajenta Duo',
+  'metformin + saxagliptin': 'Kombiglyze',
+  'metformin + sitagliptin': 'Janumet',
+  'metformin + vildagliptin': 'Galvus Met',
+
+  // Parkinson's disease
+  'levodopa + benserazide': 'co-beneldopa, Madopar, Madopar HBS',
+  'levodopa + carbidopa': 'co-careldopa, Sinemet',
+  'levodopa + carbidopa + entacapone': 'Stalevo',
+
+  // Airways
+  'beclometasone + formoterol': 'Foster',
+  'budesonide + formoterol': 'Symbicort',
+  'cetirizine + pseudoephedrine': 'Zyrtec-D',
+  'desloratadine + pseudoephedrine': 'Aerius D',
+  'diphenhydramine + ammonium chloride': 'Benadryl',
+  'fexofenadine + pseudoephedrine': 'Telfast D',
+  'fluticasone + formoterol': 'Flutiform',
+  'fluticasone + salmeterol': 'Seretide',
+  'fluticasone + umeclidinium + vilanterol': 'Trelegy',
+  'fluticasone + vilanterol': 'Relvar',
+  'indacaterol + glycopyrronium': 'Ultibro',
+  'ipratropium + fenoterol': 'Berodual, Berodual N, Duovent',
+  'ipratropium + salbutamol': 'Combivent, Duolin',
+  'loratadine + pseudoephedrine': 'Clarinase',
+  'tiotropium + olodaterol': 'Spiolto',
+  'triprolidine + pseudoephedrine': 'Actifed',
+  'umeclidinium + vilanterol': 'Anoro',
+
+  // Gut and bladder
+  'alginate + sodium bicarbonate + calcium': 'Gaviscon, Gaviscon Double Action',
+  'alginate + potassium': 'Gaviscon Advance',
+  'aluminium hydroxide + magnesium + simeticone': 'Maalox Plus, Mylanta',
+  'alverine + simeticone': 'Meteospasmyl',
+  'diphenoxylate + atropine': 'Lomotil',
+  'dutasteride + tamsulosin': 'Duodart',
+  'glycerol + sodium chloride': 'Ravin',
+  'sodium bicarbonate + sodium citrate': 'Ural',
+
+  // Skin, eyes and ears
+  'betamethasone + calcipotriol': 'Daivobet, Xamiol',
+  'betamethasone + clioquinol': 'Betnovate-C',
+  'betamethasone + fusidic acid': 'Fucicort, Fobancort',
+  'betamethasone + gentamicin': 'Diprogenta',
+  'betamethasone + neomycin': 'Betnovate-N',
+  'betamethasone + salicylic acid': 'Diprosalic, Beprosalic',
+  'clotrimazole + beclometasone': 'Candid-B',
+  'dexamethasone + framycetin + gramicidin': 'Sofradex',
+  'dexamethasone + neomycin + polymyxin B': 'Maxitrol',
+  'dexamethasone + tobramycin': 'Tobradex',
+  'hydrocortisone + fusidic acid': 'Fucidin H',
+  'hydrocortisone + miconazole': 'Daktacort',
+  'neomycin + bacitracin + polymyxin B': 'Neosporin',
+  'timolol + bimatoprost': 'Ganfort',
+  'timolol + brimonidine': 'Combigan',
+  'timolol + brinzolamide': 'Azarga',
+  'timolol + dorzolamide': 'Cosopt',
+  'timolol + latanoprost': 'Xalacom',
+  'timolol + travoprost': 'DuoTrav',
+
+  // Supplements
+  'calcium + colecalciferol': 'Caltrate',
+  'thiamine + pyridoxine + vitamin B12': 'Neurobion',
+  'thiamine + riboflavin + nicotinamide + pyridoxine':
+    'b complex, vitamin b complex, vit b complex, vit b co',
 };

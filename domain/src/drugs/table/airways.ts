@@ -1,0 +1,60 @@
+import type { Section } from './format.ts';
+
+export const AIRWAYS = {
+  'beta agonists': {
+    fenoterol: 'Berotec',
+    formoterol: 'eformoterol',
+    indacaterol: 'Onbrez',
+    olodaterol: '',
+    salbutamol: 'albuterol, Ventolin, Asthalin, Buventol',
+    salmeterol: '',
+    terbutaline: 'Bricanyl',
+    vilanterol: '',
+  },
+  'atropine derivatives': {
+    atropine: '',
+    hyoscine:
+      'hyoscine butylbromide, hyoscine n butylbromide, scopolamine, Buscopan',
+    ipratropium: 'Atrovent',
+    tiotropium: 'Spiriva',
+  },
+  xanthines: { aminophylline: '', theophylline: 'teofilin, Nuelin' },
+  'piperazine antihistamines': {
+    cetirizine: 'setirizin, Zyrtec',
+    hydroxyzine: 'Atarax',
+    levocetirizine: 'Xyzal',
+    meclozine: 'meclizine',
+  },
+  'alkylamine antihistamines': {
+    brompheniramine: '',
+    chlorphenamine: 'chlorpheniramine, cpm, Piriton',
+    dexchlorpheniramine: 'Polaramine',
+    triprolidine: '',
+  },
+  decongestants: {
+    ephedrine: '',
+    oxymetazoline: 'Afrin, Iliadin',
+    phenylephrine: '',
+    pseudoephedrine: 'Sudafed',
+    xylometazoline: 'Otrivin',
+  },
+  unclassed: {
+    acetylcysteine: 'n-acetylcysteine, nac, Fluimucil, Fluimucil A',
+    ambroxol: 'Mucosolvan',
+    'ammonium chloride': '',
+    bilastine: 'Bilaxten',
+    bromhexine: 'Bisolvon',
+    carbocisteine: 'Rhinathiol',
+    cromoglicate: 'cromolyn',
+    desloratadine: 'Aerius',
+    dextromethorphan: '',
+    diphenhydramine: '',
+    fexofenadine: 'Telfast',
+    glycopyrronium: 'glycopyrrolate, Seebri',
+    guaifenesin: '',
+    ketotifen: 'Zaditen',
+    loratadine: 'Clarityne',
+    montelukast: 'Singulair',
+    umeclidinium: 'Incruse',
+  },
+} satisfies Section;

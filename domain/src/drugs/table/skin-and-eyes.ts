@@ -1,0 +1,57 @@
+import type { Section } from './format.ts';
+
+export const SKIN_AND_EYES = {
+  'prostaglandin analogues': {
+    bimatoprost: 'Lumigan',
+    latanoprost: 'Xalatan',
+    tafluprost: 'Taflotan',
+    travoprost: 'Travatan',
+  },
+  'carbonic anhydrase inhibitors': {
+    acetazolamide: 'Diamox',
+    brinzolamide: 'Azopt',
+    dorzolamide: 'Trusopt',
+  },
+  'iodine compounds': {
+    'cadexomer iodine': 'Iodosorb',
+    'iodinated contrast':
+      'contrast, contrast media, contrast dye, iohexol, Omnipaque',
+    'povidone-iodine': 'povidone, Betadine',
+  },
+  unclassed: {
+    acriflavine: 'flavine',
+    'arachis oil': '',
+    'benzoic acid': '',
+    'benzyl benzoate': 'ebb',
+    brimonidine: 'Alphagan, Alphagan P',
+    calamine: 'kalamin',
+    calcipotriol: 'Daivonex',
+    camphor: '',
+    carbomer: '',
+    carmellose: 'carboxymethylcellulose, Refresh Plus, Refresh Tears',
+    cetrimide: '',
+    chlorhexidine: 'klorheksidin, chg, Hibiscrub',
+    clioquinol: '',
+    'coal tar': '',
+    crotamiton: 'Eurax',
+    'eucalyptus oil': 'eucalyptus',
+    'hyaluronic acid': 'hyaluronate, Hialid',
+    'hydrogen peroxide': '',
+    hypromellose: 'hpmc',
+    lanolin: 'wool fat',
+    menthol: '',
+    paraffin:
+      'liquid paraffin, white soft paraffin, petroleum jelly, aqueous cream, emulsifying ointment, Vaseline',
+    olopatadine: 'Pataday, Patanol',
+    permethrin: 'A-Scabs',
+    pilocarpine: '',
+    'potassium permanganate': '',
+    'selenium sulfide': 'Selsun',
+    'sodium chloride': 'saline, normal saline, nacl',
+    sulfur: 'sulphur, belerang',
+    tacrolimus: 'Protopic, Prograf',
+    tropicamide: 'Mydriacyl',
+    urea: '',
+    'zinc oxide': '',
+  },
+} satisfies Section;
