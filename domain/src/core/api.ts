@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { record, text } from './fields.ts';
+import { record, uuid } from './fields.ts';
 
 export const CENTRE_HEADER = 'x-centre-id';
 
@@ -11,7 +11,7 @@ export interface Page<Item> {
   next: string | null;
 }
 
-export const pageQuerySchema = record({ cursor: text(2000) });
+export const pageQuerySchema = record({ cursor: uuid() });
 export type PageQuery = InferType<typeof pageQuerySchema>;
 
 export interface ErrorBody {

@@ -1,1 +1,4 @@
-export const residents = {};
+export const residents = {
+  notIdentityNumber: 'Enter an IC or passport number, in letters and digits.',
+  duplicateIc: '{{name}} is already registered with this number.',
+};

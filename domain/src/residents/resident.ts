@@ -1,0 +1,44 @@
+import type { Day, Instant } from '../time/index.ts';
+import type { AwayReason, LeavingReason } from './absences.ts';
+
+export const GENDERS = ['female', 'male'] as const;
+export type Gender = (typeof GENDERS)[number];
+
+export const RESIDENT_STATUSES = ['active', 'homecare', 'inactive'] as const;
+export type ResidentStatus = (typeof RESIDENT_STATUSES)[number];
+
+export const CARE_STATUSES = [
+  'independent',
+  'assisted',
+  'high_dependency',
+  'palliative',
+] as const;
+export type CareStatus = (typeof CARE_STATUSES)[number];
+
+export interface Resident {
+  id: string;
+  centre_id: string;
+  version: number;
+  name: string;
+  ic_no: string;
+  dob: Day;
+  gender: Gender;
+  ward: string;
+  floor: string;
+  room: string;
+  /** Where a homecare client lives. */
+  address: string;
+  status: ResidentStatus;
+  care_status: CareStatus;
+  /** Blank means not recorded, which is not the same as none. */
+  allergies: string;
+  emergency_contact: string;
+  admitted_on: Day | null;
+  enquiry_id: string | null;
+  /** Which of NEWS2's two oxygen scales applies: 1 or 2. */
+  spo2_scale: number;
+  away_reason: AwayReason | null;
+  away_since: Instant | null;
+  left_reason: LeavingReason | null;
+  left_at: Instant | null;
+}

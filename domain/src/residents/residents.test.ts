@@ -1,0 +1,76 @@
+import { describe, expect, test } from 'vitest';
+import {
+  filterResidents,
+  myKadMismatches,
+  placesOf,
+  readMyKad,
+  standardNumber,
+} from './index.ts';
+
+describe('a MyKad number', () => {
+  test.each([
+    ['410403-10-5123', { dob: '1941-04-03', gender: 'male' }],
+    ['410403105124', { dob: '1941-04-03', gender: 'female' }],
+    ['250101 02 5002', { dob: '1925-01-01', gender: 'female' }],
+    ['010101-14-0001', { dob: '2001-01-01', gender: 'male' }],
+    ['410231-10-5123', null],
+    ['A1234567', null],
+  ])('%s gives %j', (number, facts) => {
+    expect(readMyKad(number, '2027-03-01')).toEqual(facts);
+  });
+
+  test('has one stored spelling', () => {
+    expect(standardNumber('410403 10–5123')).toBe('410403-10-5123');
+    expect(standardNumber('a 1234567')).toBe('A1234567');
+  });
+
+  test('disagrees with another day or gender, but not with another century', () => {
+    const facts = { dob: '1915-04-03', gender: 'male' } as const;
+    expect(
+      myKadMismatches(facts, { dob: '2015-04-03', gender: 'male' }),
+    ).toEqual([]);
+    expect(
+      myKadMismatches(facts, { dob: '1915-03-04', gender: 'female' }),
+    ).toEqual(['dob', 'gender']);
+  });
+});
+
+describe('search', () => {
+  const residents = [
+    {
+      name: 'Tan Ah Kow 陈亚九',
+      room: 'A-10',
+      ic_no: '410403-10-5123',
+      ward: 'Ward 10',
+      floor: '1',
+      status: 'active',
+    },
+    {
+      name: 'Sa’adiah binti Omar',
+      room: 'B2',
+      ic_no: '380912-02-5566',
+      ward: 'Ward 9',
+      floor: '2',
+      status: 'inactive',
+    },
+  ];
+  const rooms = filter =>
+    filterResidents(residents, filter).map(({ room }) => room);
+
+  test.each(['ah kow', 'KOW TAN', '亚九', 'a10', '4104031', '10-5123'])(
+    'finds %s',
+    search => {
+      expect(rooms({ search })).toEqual(['A-10']);
+    },
+  );
+
+  test('ignores apostrophes and combines with filters', () => {
+    expect(rooms({ search: "sa'adiah" })).toEqual(['B2']);
+    expect(rooms({ search: 'saadiah', status: 'active' })).toEqual([]);
+    expect(rooms({ ward: 'Ward 9', floor: '2' })).toEqual(['B2']);
+  });
+
+  test('wards are listed in walking order', () => {
+    expect(placesOf(residents, 'ward')).toEqual(['Ward 9', 'Ward 10']);
+  });
+});
