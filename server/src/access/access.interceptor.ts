@@ -1,0 +1,70 @@
+import {
+  Injectable,
+  type CallHandler,
+  type ExecutionContext,
+  type NestInterceptor,
+} from '@nestjs/common';
+import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
+import { message } from '@santun/domain/text';
+import { from, lastValueFrom, type Observable } from 'rxjs';
+import { forbidden, Problem } from '../platform/http/problem.ts';
+import { Gate, type Bearer } from './gate.ts';
+import { POLICY, type Policy, type ScopedRequest } from './policy.ts';
+
+function centreOf({ headers }: ScopedRequest): string {
+  const centreId = headers[CENTRE_HEADER];
+  if (!isUuid(centreId))
+    throw new Problem(400, 'no_centre', message('core.noCentre'));
+  return centreId.toLowerCase();
+}
+
+function queuedWriteOf({ body }: ScopedRequest): Bearer['delivers'] {
+  const actedAt = (body as { acted_at?: unknown } | undefined)?.acted_at;
+  return typeof actedAt === 'string'
+    ? { actedAt: Date.parse(actedAt) }
+    : undefined;
+}
+
+/** Applies a route's policy, and runs its handler inside the request's transaction. */
+@Injectable()
+export class AccessInterceptor implements NestInterceptor {
+  constructor(private readonly gate: Gate) {}
+
+  intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
+    if (context.getType() !== 'http') return next.handle();
+    const policy = Reflect.getMetadata(POLICY, context.getHandler()) as
+      Policy | undefined;
+    if (!policy) throw forbidden();
+    if (policy.kind === 'public') return next.handle();
+    return from(this.admit(policy, context.switchToHttp().getRequest(), next));
+  }
+
+  private async admit(
+    policy: Exclude<Policy, { kind: 'public' }>,
+    request: ScopedRequest,
+    next: CallHandler,
+  ): Promise<unknown> {
+    const handle = (scope: object): Promise<unknown> => {
+      request.scope = scope;
+      return lastValueFrom(next.handle());
+    };
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    if (policy.kind === 'token') return handle(await this.gate.identify(token));
+
+    const bearer = await this.gate.identify(
+      token,
+      policy.queued ? queuedWriteOf(request) : undefined,
+    );
+    const reply =
+      policy.kind === 'user'
+        ? await this.gate.asUser(bearer, handle)
+        : await this.gate.asMember(
+            bearer,
+            centreOf(request),
+            policy.permission,
+            handle,
+          );
+    // A delivery token stays on a signed-out phone, so it reads nothing back.
+    return bearer.delivers ? {} : reply;
+  }
+}

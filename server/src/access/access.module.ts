@@ -1,0 +1,16 @@
+import { Global, Module } from '@nestjs/common';
+import { APP_INTERCEPTOR } from '@nestjs/core';
+import { AccessInterceptor } from './access.interceptor.ts';
+import { Gate } from './gate.ts';
+import { Sockets } from './sockets.gateway.ts';
+
+@Global()
+@Module({
+  providers: [
+    Gate,
+    Sockets,
+    { provide: APP_INTERCEPTOR, useClass: AccessInterceptor },
+  ],
+  exports: [Gate, Sockets],
+})
+export class AccessModule {}

@@ -1,0 +1,61 @@
+import {
+  applyDecorators,
+  createParamDecorator,
+  SetMetadata,
+  type ExecutionContext,
+} from '@nestjs/common';
+import { ApiBearerAuth, ApiExtension, ApiHeader } from '@nestjs/swagger';
+import { rolesWith, type Permission } from '@santun/domain/access';
+import { CENTRE_HEADER } from '@santun/domain/core';
+import type { FastifyRequest } from 'fastify';
+
+export const POLICY = Symbol('Policy');
+
+export type Policy =
+  | { kind: 'public' }
+  | { kind: 'token' }
+  | { kind: 'user'; queued?: boolean }
+  | { kind: 'member'; permission: Permission; queued?: boolean };
+
+interface RouteOptions {
+  /** The write can wait in a phone's queue, so a delivery token may bring it. */
+  queued?: boolean;
+}
+
+const declare = (policy: Policy, ...more: MethodDecorator[]): MethodDecorator =>
+  applyDecorators(
+    SetMetadata(POLICY, policy),
+    ApiExtension('x-access', policy.kind),
+    ...more,
+  );
+
+/** Open to anyone. The handler opens its own transactions. */
+export const Public = (): MethodDecorator => declare({ kind: 'public' });
+
+/** Checks only the token, which is the `@Scope()`. The handler opens its own transactions. */
+export const TokenOnly = (): MethodDecorator =>
+  declare({ kind: 'token' }, ApiBearerAuth());
+
+/** Anyone signed in, outside any centre. The `@Scope()` is a `UserScope`. */
+export const SignedIn = (options?: RouteOptions): MethodDecorator =>
+  declare({ kind: 'user', ...options }, ApiBearerAuth());
+
+/** A member whose role has the permission. The `@Scope()` is a `MemberScope`. */
+export const Allow = (
+  permission: Permission,
+  options?: RouteOptions,
+): MethodDecorator =>
+  declare(
+    { kind: 'member', permission, ...options },
+    ApiBearerAuth(),
+    ApiHeader({ name: CENTRE_HEADER, required: true }),
+    ApiExtension('x-roles', rolesWith(permission)),
+  );
+
+export type ScopedRequest = FastifyRequest & { scope?: object };
+
+/** Who is calling, and the request's transaction. */
+export const Scope = createParamDecorator(
+  (_data: unknown, context: ExecutionContext) =>
+    context.switchToHttp().getRequest<ScopedRequest>().scope,
+);

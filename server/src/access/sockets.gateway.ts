@@ -1,0 +1,125 @@
+import type { IncomingMessage } from 'node:http';
+import type { OnModuleDestroy } from '@nestjs/common';
+import {
+  SubscribeMessage,
+  WebSocketGateway,
+  type OnGatewayConnection,
+} from '@nestjs/websockets';
+import { SOCKET_UNAUTHORISED, type Frame } from '@santun/domain/core';
+import type { WebSocket } from 'ws';
+import { Database } from '../platform/database/database.ts';
+import type { Signal } from '../platform/database/scope.ts';
+import { notSignedIn, Problem } from '../platform/http/problem.ts';
+import { Log } from '../platform/log.ts';
+import { Gate, ownMemberships, type Bearer } from './gate.ts';
+
+export const SOCKET_OPTIONS = { path: '/ws' };
+
+const RECONNECT = 1012;
+const HEARTBEAT_MS = 30_000;
+
+export interface Peer {
+  bearer: Bearer;
+  centreIds: string[];
+}
+
+/** Every open socket. One hears only its user's centres, and closes when their access changes. */
+@WebSocketGateway(SOCKET_OPTIONS)
+export class Sockets implements OnGatewayConnection, OnModuleDestroy {
+  private readonly peers = new Map<WebSocket, Peer>();
+  private readonly admissions = new WeakMap<WebSocket, Promise<void>>();
+  private readonly silent = new WeakSet<WebSocket>();
+  private readonly heartbeat = setInterval(
+    () => this.dropSilent(),
+    HEARTBEAT_MS,
+  ).unref();
+
+  constructor(
+    private readonly gate: Gate,
+    private readonly log: Log,
+    database: Database,
+  ) {
+    database.on('signal', signal => this.relay(signal));
+    // Clients read everything again when they reconnect.
+    database.on('gap', () => this.closeWhere(() => true));
+  }
+
+  handleConnection(socket: WebSocket, request: IncomingMessage): void {
+    socket.on('pong', () => this.silent.delete(socket));
+    socket.on('close', () => this.peers.delete(socket));
+    const token =
+      new URLSearchParams(request.url?.split('?')[1]).get('token') ?? '';
+    const admission = this.admit(socket, token).catch((error: unknown) => {
+      this.peers.delete(socket);
+      if (!(error instanceof Problem)) this.log.error('socket failed', error);
+      socket.close(error instanceof Problem ? SOCKET_UNAUTHORISED : RECONNECT);
+    });
+    this.admissions.set(socket, admission);
+  }
+
+  /** An app cannot see the protocol's own pings, and needs to notice a dead link. */
+  @SubscribeMessage('ping')
+  answerPing(): Frame {
+    return { event: 'pong', data: null };
+  }
+
+  /** Who is on a socket. A frame may arrive before its token has been checked. */
+  async peerOn(socket: WebSocket): Promise<Peer> {
+    await this.admissions.get(socket);
+    const peer = this.peers.get(socket);
+    if (!peer) throw notSignedIn();
+    return peer;
+  }
+
+  /** Everyone connected to this replica. */
+  connected(): Peer[] {
+    return [...this.peers.values()];
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.heartbeat);
+  }
+
+  private async admit(socket: WebSocket, token: string): Promise<void> {
+    const peer: Peer = {
+      bearer: await this.gate.identify(token),
+      centreIds: [],
+    };
+    if (socket.readyState !== socket.OPEN) return;
+    // Listed before its centres are read, so that a revocation in between still finds it.
+    this.peers.set(socket, peer);
+    const memberships = await this.gate.asUser(peer.bearer, ownMemberships);
+    peer.centreIds = memberships.map(({ centre_id }) => centre_id);
+    socket.send(JSON.stringify({ event: 'ready', data: null } satisfies Frame));
+  }
+
+  private relay(signal: Signal): void {
+    if (signal.kind === 'accessChanged')
+      this.closeWhere(({ bearer }) => bearer.userId === signal.userId);
+    if (signal.kind !== 'frame') return;
+    const text = JSON.stringify(signal.frame);
+    for (const [socket, { bearer, centreIds }] of this.peers) {
+      if (
+        centreIds.includes(signal.centreId) &&
+        (signal.userIds?.includes(bearer.userId) ?? true)
+      )
+        socket.send(text);
+    }
+  }
+
+  private closeWhere(matches: (peer: Peer) => boolean): void {
+    for (const [socket, peer] of this.peers) {
+      if (!matches(peer)) continue;
+      this.peers.delete(socket);
+      socket.close(RECONNECT);
+    }
+  }
+
+  private dropSilent(): void {
+    for (const socket of this.peers.keys()) {
+      if (this.silent.has(socket)) socket.terminate();
+      else socket.ping();
+      this.silent.add(socket);
+    }
+  }
+}

@@ -1,0 +1,47 @@
+import { Body, Controller, Get, Post } from '@nestjs/common';
+import { setupSchema, type Setup } from '@santun/domain/accounts';
+import type { ServerInfo } from '@santun/domain/core';
+import { sql } from 'drizzle-orm';
+import { Public } from '../access/policy.ts';
+import { Database } from '../platform/database/database.ts';
+import { Outbox } from '../platform/outbox/outbox.ts';
+import { Settings } from '../platform/settings.ts';
+import { SetupService } from './setup.service.ts';
+
+@Controller()
+export class InstallationController {
+  constructor(
+    private readonly database: Database,
+    private readonly settings: Settings,
+    private readonly outbox: Outbox,
+    private readonly setup: SetupService,
+  ) {}
+
+  @Get('health')
+  @Public()
+  async health(): Promise<{ status: 'ok' }> {
+    await this.database.transaction(async ({ db }) =>
+      db.execute(sql`select 1`),
+    );
+    return { status: 'ok' };
+  }
+
+  @Get('info')
+  @Public()
+  async info(): Promise<ServerInfo> {
+    return {
+      product: 'santun',
+      needs_setup: await this.setup.isNeeded(),
+      sends_mail: this.outbox.sendsMail,
+      sentry_dsn: this.settings.sentryDsn ?? null,
+    };
+  }
+
+  @Post('setup')
+  @Public()
+  setUp(
+    @Body({ schema: setupSchema }) body: Setup,
+  ): Promise<{ centre_id: string; user_id: string }> {
+    return this.setup.complete(body);
+  }
+}

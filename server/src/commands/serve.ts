@@ -1,0 +1,43 @@
+import { pathToFileURL } from 'node:url';
+import { SetupService } from '../accounts/setup.service.ts';
+import { Jobs } from '../platform/jobs.ts';
+import type { PushSender } from '../platform/outbox/senders.ts';
+import type { Surroundings } from '../platform/platform.module.ts';
+import { OperatorError } from '../platform/settings.ts';
+import { createServer } from '../server.ts';
+
+async function loadPushSender(path: string): Promise<PushSender> {
+  const sender = (await import(
+    pathToFileURL(path).href
+  )) as Partial<PushSender>;
+  if (typeof sender.send !== 'function')
+    throw new OperatorError(`PUSH_SENDER: ${path} exports no send function.`);
+  return sender as PushSender;
+}
+
+export async function serve(surroundings: Surroundings): Promise<void> {
+  const { port, host, publicUrl, pushSenderPath } = surroundings.settings;
+  const pushSender = pushSenderPath
+    ? await loadPushSender(pushSenderPath)
+    : undefined;
+  const app = await createServer({ ...surroundings, pushSender });
+  const setupToken = await app.get(SetupService).issueLink();
+  try {
+    await app
+      .enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true })
+      .listen(port, host);
+  } catch (error) {
+    await app.close();
+    throw new OperatorError(
+      `Cannot listen on ${host}:${port}. Set another PORT or HOST. (${(error as Error).message})`,
+    );
+  }
+  app.get(Jobs).start();
+
+  const address = publicUrl ?? (await app.getUrl());
+  console.log(`Santun is running at ${address}/app/`);
+  if (setupToken)
+    console.log(
+      `Set up the first centre at ${address}/app/setup?token=${setupToken}`,
+    );
+}

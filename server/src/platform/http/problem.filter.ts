@@ -1,0 +1,69 @@
+import {
+  Catch,
+  HttpException,
+  type ArgumentsHost,
+  type ExceptionFilter,
+} from '@nestjs/common';
+import type { ErrorBody } from '@santun/domain/core';
+import { languageOf, message, translate } from '@santun/domain/text';
+import { mapValues } from 'es-toolkit';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Log } from '../log.ts';
+import { conflict, notFound, Problem } from './problem.ts';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
+const EXCLUSION_VIOLATION = '23P01';
+
+function asProblem(error: unknown): Problem {
+  if (error instanceof Problem) return error;
+  // The database holds the invariants, so a lost race surfaces as one of its refusals.
+  const sqlState = (error as { cause?: { code?: string } }).cause?.code;
+  if (sqlState === FOREIGN_KEY_VIOLATION) return notFound();
+  if (sqlState === UNIQUE_VIOLATION || sqlState === EXCLUSION_VIOLATION)
+    return conflict('conflict', message('core.clash'));
+  const status =
+    error instanceof HttpException
+      ? error.getStatus()
+      : ((error as { statusCode?: number }).statusCode ?? 500);
+  if (status === 404) return notFound();
+  if (status === 413)
+    return new Problem(413, 'too_large', message('core.tooLarge'));
+  if (status < 500)
+    return new Problem(400, 'invalid', message('core.malformed'));
+  return new Problem(500, 'server_fault', message('core.serverFault'));
+}
+
+/** Gives every failure the one error shape. */
+@Catch()
+export class ProblemFilter implements ExceptionFilter {
+  constructor(private readonly log: Log) {}
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const http = host.switchToHttp();
+    this.reply(error, http.getRequest(), http.getResponse());
+  }
+
+  readonly reply = (
+    error: unknown,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void => {
+    const { status, code, reason, extras } = asProblem(error);
+    if (status >= 500)
+      this.log.error('request failed', error, {
+        method: request.method,
+        route: request.routeOptions.url,
+      });
+    const language = languageOf(request.headers['accept-language']);
+    const body: ErrorBody = {
+      code,
+      message: translate(reason, language),
+      ...extras,
+      fields:
+        extras.fields &&
+        mapValues(extras.fields, problem => translate(problem, language)),
+    };
+    reply.status(status).type('application/json').send(body);
+  };
+}

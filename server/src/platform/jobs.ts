@@ -1,0 +1,86 @@
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { addMinutes, type Instant } from '@santun/domain/time';
+import { Clock } from './clock.ts';
+import { Database } from './database/database.ts';
+import type { CentreScope } from './database/scope.ts';
+import { Log } from './log.ts';
+
+const TICK_MS = 15_000;
+
+interface Job {
+  name: string;
+  minutes: number;
+  work: () => Promise<unknown>;
+  dueAt?: Instant;
+  running?: Promise<unknown>;
+}
+
+/**
+ * Timed work. Every replica runs every job, so a job must take effect once
+ * however often it runs, and catch up on whatever fell due before it.
+ */
+@Injectable()
+export class Jobs implements OnModuleDestroy {
+  private readonly jobs: Job[] = [];
+  private timer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly log: Log,
+  ) {
+    this.every('database upkeep', 6 * 60, async () =>
+      database.driver.maintain?.(),
+    );
+  }
+
+  every(name: string, minutes: number, work: () => Promise<unknown>): void {
+    this.jobs.push({ name, minutes, work });
+  }
+
+  /** One transaction for each centre, so that one's fault spares the others. */
+  inEachCentre(
+    name: string,
+    minutes: number,
+    work: (scope: CentreScope) => Promise<unknown>,
+  ): void {
+    this.every(name, minutes, async () => {
+      for (const centreId of await this.database.centreIds()) {
+        await this.database
+          .asSystem(centreId, work)
+          .catch(this.noteFailure(name));
+      }
+    });
+  }
+
+  start(): void {
+    this.timer = setInterval(() => void this.runDue(), TICK_MS);
+    void this.runDue();
+  }
+
+  async runDue(): Promise<void> {
+    const now = this.clock.now();
+    for (const job of this.jobs) {
+      if (job.running || (job.dueAt && job.dueAt > now)) continue;
+      job.dueAt = addMinutes(now, job.minutes);
+      job.running = job
+        .work()
+        .catch(this.noteFailure(job.name))
+        .finally(() => (job.running = undefined));
+    }
+    await this.settled();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    clearInterval(this.timer);
+    await this.settled();
+  }
+
+  private async settled(): Promise<void> {
+    for (const job of this.jobs) await job.running;
+  }
+
+  private noteFailure(job: string): (error: unknown) => void {
+    return error => this.log.error('job failed', error, { job });
+  }
+}

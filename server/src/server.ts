@@ -1,0 +1,82 @@
+import 'reflect-metadata';
+import type { LoggerService } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import {
+  FastifyAdapter,
+  type NestFastifyApplication,
+} from '@nestjs/platform-fastify';
+import { WsAdapter } from '@nestjs/platform-ws';
+import { noop } from 'es-toolkit';
+import type { FastifyInstance } from 'fastify';
+import { AppModule } from './app.module.ts';
+import { BROWSER_BUILD, serveBrowserApp } from './platform/http/browser-app.ts';
+import { addHeaders } from './platform/http/headers.ts';
+import { schemaPipe } from './platform/http/input.ts';
+import { serveOpenApi } from './platform/http/openapi.ts';
+import { ProblemFilter } from './platform/http/problem.filter.ts';
+import type { Log } from './platform/log.ts';
+import {
+  PlatformModule,
+  type Surroundings,
+} from './platform/platform.module.ts';
+
+const MAX_BODY_BYTES = 256 * 1024;
+const MAX_FRAME_BYTES = 16 * 1024;
+
+/** Nest's own messages may quote what a user sent, so they pass through our log. */
+function nestLogger(log: Log): LoggerService {
+  return {
+    log: noop,
+    warn: noop,
+    error: (error: unknown) => log.error('framework fault', error),
+  };
+}
+
+/** The route's pattern is logged, because a real path or query can hold a token. */
+function logRequests(fastify: FastifyInstance, log: Log): void {
+  fastify.addHook(
+    'onResponse',
+    ({ method, routeOptions }, { statusCode: status, elapsedTime }, done) => {
+      log[status < 400 ? 'debug' : 'info']('request', {
+        method,
+        route: routeOptions.url,
+        status,
+        ms: Math.round(elapsedTime),
+      });
+      done();
+    },
+  );
+}
+
+/** The whole server, not yet listening and with its timed jobs not yet started. */
+export async function createServer(
+  surroundings: Surroundings,
+  browserBuild: string = BROWSER_BUILD,
+): Promise<NestFastifyApplication> {
+  const { settings, clock, log } = surroundings;
+  const problems = new ProblemFilter(log);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    { module: AppModule, imports: [await PlatformModule.open(surroundings)] },
+    new FastifyAdapter({
+      bodyLimit: MAX_BODY_BYTES,
+      trustProxy: settings.trustedProxies,
+      frameworkErrors: problems.reply,
+    }),
+    { logger: nestLogger(log), abortOnError: false },
+  );
+  app.useGlobalFilters(problems);
+  app.useGlobalPipes(schemaPipe);
+  app.useWebSocketAdapter(
+    new WsAdapter(app, {
+      maxPayload: MAX_FRAME_BYTES,
+      maxConcurrentMessages: 1,
+    }),
+  );
+
+  const fastify = app.getHttpAdapter().getInstance();
+  logRequests(fastify, log);
+  await addHeaders(fastify, settings, clock);
+  await serveBrowserApp(fastify, browserBuild);
+  serveOpenApi(app);
+  return app.init();
+}
