@@ -5,7 +5,7 @@ import {
   type DrugEntry,
 } from './reading/drug-text.ts';
 import { soundKey } from './reading/spelling.ts';
-import { meaningsOf } from './reading/terms.ts';
+import { likelyMeaning } from './reading/terms.ts';
 import { classOf } from './table/catalogue.ts';
 import type { Ingredient } from './table/sections.ts';
 
@@ -22,7 +22,7 @@ export function isInsulin(drug: string, named?: readonly string[]): boolean {
   return (
     ingredientsIn(terms).map(classOf).includes('insulins') ||
     terms
-      .flatMap(meaningsOf)
+      .map(likelyMeaning)
       .some(meaning => meaning.kind === 'group' && meaning.group === 'insulins')
   );
 }

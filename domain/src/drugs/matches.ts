@@ -1,7 +1,11 @@
 import { compact, minBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Meaning } from './reading/lexicon.ts';
 import { isWithinSlips, soundKey } from './reading/spelling.ts';
-import { meaningsOf, type Term } from './reading/terms.ts';
+import {
+  mayNameSubstance,
+  possibleMeanings,
+  type Term,
+} from './reading/terms.ts';
 import { classOf, crossReacts } from './table/catalogue.ts';
 import { BROAD_GROUPS } from './table/groups.ts';
 import type { Ingredient } from './table/sections.ts';
@@ -25,6 +29,8 @@ export interface AllergyMatch {
   reason: MatchReason;
   /** With `same_class`: the class in English, such as "penicillins". */
   drugClass?: string;
+  /** Set when a word only resembles a known name. Word it as "may be". */
+  guessed?: true;
 }
 
 type Link = Pick<AllergyMatch, 'reason' | 'drugClass'>;
@@ -34,8 +40,9 @@ export function findMatches(
   allergens: readonly Term[],
   drugTerms: readonly Term[],
 ): AllergyMatch[] {
+  const substances = drugTerms.filter(mayNameSubstance);
   const matches = allergens.flatMap(allergen =>
-    drugTerms.flatMap(drug => matchTerms(allergen, drug)),
+    substances.flatMap(drug => matchTerms(allergen, drug)),
   );
   return uniqBy(sortBy(matches, [rank]), match =>
     `${match.allergen}|${match.ingredient}`.toLowerCase(),
@@ -43,24 +50,54 @@ export function findMatches(
 }
 
 function matchTerms(allergen: Term, drug: Term): AllergyMatch[] {
-  const matches: AllergyMatch[] = [];
-  const add = (ingredient: string, link: Link | undefined): void => {
-    if (link) matches.push({ allergen: allergen.written, ingredient, ...link });
-  };
+  const guessed = allergen.kind === 'unknown' || drug.kind === 'unknown';
+  const matches = possibleMeanings(allergen)
+    .flatMap(feared =>
+      possibleMeanings(drug).flatMap(given =>
+        linksByIngredient(feared, given, drug.written),
+      ),
+    )
+    .flatMap(([ingredient, link]): AllergyMatch[] =>
+      link
+        ? [
+            {
+              allergen: allergen.written,
+              ingredient,
+              ...link,
+              ...(guessed && { guessed }),
+            },
+          ]
+        : [],
+    );
 
-  for (const feared of meaningsOf(allergen)) {
-    for (const given of meaningsOf(drug)) {
-      if (given.kind === 'medicine') {
-        given.ingredients.forEach(ingredient =>
-          add(ingredient, linkTo(feared, ingredient)),
-        );
-      } else if (given.kind === 'group') {
-        add(drug.written, linkToAny(feared, given.group, given.members));
-      }
-    }
+  return haveSameName(allergen, drug)
+    ? [
+        ...matches,
+        {
+          allergen: allergen.written,
+          ingredient: drug.written,
+          reason: 'same_name',
+        },
+      ]
+    : matches;
+}
+
+function linksByIngredient(
+  allergen: Meaning,
+  drug: Meaning,
+  written: string,
+): [ingredient: string, link: Link | undefined][] {
+  switch (drug.kind) {
+    case 'medicine':
+      return drug.ingredients.map(ingredient => [
+        ingredient,
+        linkTo(allergen, ingredient),
+      ]);
+    case 'group':
+      return [[written, linkToAny(allergen, drug.group, drug.members)]];
+    default:
+      return [];
   }
-  if (haveSameName(allergen, drug)) add(drug.written, { reason: 'same_name' });
-  return matches;
 }
 
 function linkTo(allergen: Meaning, ingredient: Ingredient): Link | undefined {

@@ -17,6 +17,7 @@ interface Spelling {
 }
 
 const SHORTEST_TEXT_WITH_A_SLIP = 5;
+const LEADING_FORM = /^\s*(?:t|c|tab|cap|syr|inj|iv|im|sc|neb|mdi)[. ]+/i;
 
 const FITS_BEST_FIRST: readonly ((
   name: Spelling,
@@ -59,7 +60,7 @@ export function suggestIngredients(typed: string, limit: number): Ingredient[] {
 }
 
 function rankedFor(text: string): DrugSuggestion[] {
-  const typed = spellingOf(text);
+  const typed = spellingOf(text.replace(LEADING_FORM, ''));
   if (typed.plain === '') return [];
   return FITS_BEST_FIRST.flatMap(fits =>
     candidates().filter(name => fits(name, typed)),

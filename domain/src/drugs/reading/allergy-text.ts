@@ -2,8 +2,10 @@ import { uniq } from 'es-toolkit';
 import { splitClauses, type Clause } from './clauses.ts';
 import { undeniedSubstances } from './denials.ts';
 import {
+  asWritten,
   mayNameSubstance,
   readTerms,
+  runsOf,
   unrecognisedPhrases,
   type Term,
 } from './terms.ts';
@@ -18,12 +20,17 @@ interface ReadClause extends Clause {
   terms: Term[];
 }
 
+const LIST_SIGNS = /[/\\&+|*=>→•\t]+/g;
+const UNFINISHED_NEGATION = /\b(?:not|cannot|cant|never|tak|tidak)$/i;
+const CONJUNCTION = /^(?:and|or|dan|atau|serta)$/i;
 const HEADING_MARK = /[:(–—-]/;
 const STATES_NONE =
   /\b(?:nk[dfm]*a|nil|none|(?:no|denies|tiada|takde|(?:tidak|tak) ada) (?:\w+ ){0,4}(?:allerg|alah|alerg)\w*)\b|\b(?:no|tiada|takde|xde|(?:tidak|tak) ada)\W*$/i;
 
 export function readAllergies(text: string): AllergyReading {
-  const clauses = splitClauses(text).map(clause => ({
+  // Spelt out, or "tiada alahan / aspirin" would read as a denial of aspirin.
+  const spelledOut = text.replace(LIST_SIGNS, ' and ');
+  const clauses = splitClauses(spelledOut).map(clause => ({
     ...clause,
     terms: readTerms(clause.words),
   }));
@@ -31,52 +38,73 @@ export function readAllergies(text: string): AllergyReading {
     return { recorded: false, allergens: [], unrecognised: [] };
 
   // "Severe rash" reports an allergy without saying to what.
-  if (!clauses.some(namesSubstance) && !STATES_NONE.test(text)) {
+  if (!clauses.some(namesSubstance) && !STATES_NONE.test(spelledOut)) {
     return { recorded: true, allergens: [], unrecognised: [text.trim()] };
   }
 
   return {
     recorded: true,
-    allergens: clauses.flatMap((clause, at) =>
-      allergensIn(clause, clauses[at + 1]),
-    ),
+    allergens: clauses.flatMap(allergensIn),
     unrecognised: uniq(
-      clauses.flatMap((clause, at) =>
-        leavesMedicineUnnamed(clause, clauses[at + 1])
-          ? [clause.words.join(' ')]
-          : unrecognisedPhrases(clause.terms),
-      ),
+      clauses.flatMap((clause, at) => [
+        ...unrecognisedPhrases(clause.terms),
+        ...unnamedMedicines(clause, clauses[at + 1]),
+      ]),
     ),
   };
 }
 
-function allergensIn(clause: ReadClause, next: ReadClause | undefined): Term[] {
+function allergensIn(
+  clause: ReadClause,
+  at: number,
+  clauses: readonly ReadClause[],
+): Term[] {
+  const remark = remarkOn(clause, clauses[at + 1]);
+  const following = clauses[at + (remark ? 2 : 1)];
   const isInDoubt =
-    clause.closingMark === '?' || (next !== undefined && takesBack(next));
+    (remark ?? clause).closingMark === '?' ||
+    UNFINISHED_NEGATION.test(clauses[at - 1]?.words.join(' ') ?? '') ||
+    (following !== undefined && takesBack(following));
+
   return isInDoubt
     ? clause.terms.filter(mayNameSubstance)
-    : undeniedSubstances(clause.terms);
+    : undeniedSubstances([...clause.terms, ...(remark?.terms ?? [])]);
+}
+
+/** The "tolerated" of "Panadol (tolerated)", which belongs with the name. */
+function remarkOn(
+  clause: ReadClause,
+  next: ReadClause | undefined,
+): ReadClause | undefined {
+  if (clause.terms.length > 1 || !HEADING_MARK.test(clause.closingMark))
+    return undefined;
+  return next && !namesSubstance(next) && !HEADING_MARK.test(next.closingMark)
+    ? next
+    : undefined;
 }
 
 /** As the second half of "can take aspirin, but gets a rash" does. */
 function takesBack(clause: ReadClause): boolean {
   return (
-    has(clause, 'reaction') &&
-    !has(clause, 'negator', 'medicine', 'group', 'everyday')
+    has(clause.terms, 'reaction') &&
+    !has(clause.terms, 'negator', 'medicine', 'group', 'everyday')
   );
 }
 
-/** True of "seafood, and a tablet", but not of the heading in "Drugs: nil". */
-function leavesMedicineUnnamed(
+/** The end of "seafood and a tablet", but not the heading in "Drugs: nil". */
+function unnamedMedicines(
   clause: ReadClause,
   next: ReadClause | undefined,
-): boolean {
-  if (namesSubstance(clause) || !has(clause, 'form', 'salt')) return false;
+): string[] {
   const isAnsweredHeading =
     HEADING_MARK.test(clause.closingMark) &&
     next !== undefined &&
     (namesSubstance(next) || statesNone(next));
-  return !isAnsweredHeading && !statesNone(clause);
+  if (isAnsweredHeading || statesNone(clause)) return [];
+
+  return runsOf(clause.terms, term => !CONJUNCTION.test(term.written))
+    .filter(item => has(item, 'form', 'salt') && !item.some(mayNameSubstance))
+    .map(asWritten);
 }
 
 function statesNone({ words }: ReadClause): boolean {
@@ -87,6 +115,6 @@ function namesSubstance({ terms }: ReadClause): boolean {
   return terms.some(mayNameSubstance);
 }
 
-function has({ terms }: ReadClause, ...kinds: Term['kind'][]): boolean {
+function has(terms: readonly Term[], ...kinds: Term['kind'][]): boolean {
   return terms.some(term => kinds.includes(term.kind));
 }

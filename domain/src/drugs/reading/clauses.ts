@@ -15,7 +15,7 @@ const ONE_LETTER_UNIT = /\d ?[gu]\b|\b[wv]\/[wv]\b|\bx ?\d/gi;
 
 // Digits are strengths and are dropped, except in a few names such as B12.
 const WORD =
-  /(?:b12|b[126]|d[23]|k1|q10|df118)(?!\d)|[a-z]+|[\u0370-\u1fff\u3040-\ud7ff]+/gi;
+  /(?:b12|b[126]|d[23]|k1|q10|df118|\b5-?asa\b)(?!\d)|[a-z]+|[\u0370-\u1fff\u3040-\ud7ff]+/gi;
 
 export function splitWords(text: string): string[] {
   return text.match(WORD) ?? [];

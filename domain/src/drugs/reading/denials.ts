@@ -2,7 +2,7 @@ import { mayNameSubstance, type Term } from './terms.ts';
 
 // A clause is matched as lower-case words with "#" for each substance. Only
 // these whole shapes deny an allergy, so any unforeseen wording still warns.
-const NAMES = '(?:ubat )?#(?: (?:(?:and|or|nor|dan|atau) )?#)*(?: drugs?)?';
+const NAMES = '(?:ubat )?#(?: (?:and|or|nor|dan|atau) #)*(?: drugs?)?';
 const SUBJECT =
   '(?:(?:but|however|tapi|tetapi|namun|pt|patient|resident|pesakit|she|he|dia|is|has|also) )*';
 const NO_TROUBLE =
@@ -27,7 +27,7 @@ const VERDICT =
   '(?:(?:is|are) )?(?:ok|okay|fine|(?:well )?tolerated|not allergic|(?:tak|tidak) alah|boleh(?: makan)?)';
 
 const DENIAL = new RegExp(
-  `^${SUBJECT}(?:(?:${OPENINGS}) ${NAMES}|(?:no|denies) (?:known )?${NAMES} allerg(?:y|ies)|${NAMES} ${VERDICT})${NO_TROUBLE}$`,
+  `^${SUBJECT}(?:(?:${OPENINGS}) ${NAMES}|(?:no|denies) (?:known )?${NAMES} allerg(?:y|ies)|# ${VERDICT})${NO_TROUBLE}$`,
 );
 const RUN_ON_DENIAL = new RegExp(
   `# (?:and )?(?:${UNMISTAKABLE_OPENINGS}) (${NAMES})${NO_TROUBLE}$`,
@@ -36,10 +36,6 @@ const RUN_ON_DENIAL = new RegExp(
 /** The substances in a clause, less those that it says cause no trouble. */
 export function undeniedSubstances(terms: readonly Term[]): Term[] {
   const substances = terms.filter(mayNameSubstance);
-  // An unknown word could be anything, "unsure" or a misspelt "except" included.
-  if (substances.length > 1 && substances.some(term => term.kind === 'unknown'))
-    return substances;
-
   const shape = terms
     .filter(term => term.kind !== 'salt')
     .map(term => (mayNameSubstance(term) ? '#' : term.written.toLowerCase()))

@@ -4,7 +4,7 @@ import type { Ingredient } from '../table/sections.ts';
 import { splitClauses } from './clauses.ts';
 import { namesDrug } from './lexicon.ts';
 import {
-  meaningsOf,
+  likelyMeaning,
   readTerms,
   unrecognisedPhrases,
   type Term,
@@ -51,7 +51,7 @@ export function readDrug({ drug, ingredients = [] }: DrugEntry): DrugReading {
 export function ingredientsIn(terms: readonly Term[]): Ingredient[] {
   return uniq(
     terms
-      .flatMap(meaningsOf)
+      .map(likelyMeaning)
       .flatMap(meaning =>
         meaning.kind === 'medicine' ? meaning.ingredients : [],
       ),

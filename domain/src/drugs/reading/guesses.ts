@@ -1,4 +1,4 @@
-import { groupBy, once } from 'es-toolkit';
+import { groupBy, isEqual, once, partition } from 'es-toolkit';
 import { membersOf } from '../table/catalogue.ts';
 import { isBrand } from '../table/format.ts';
 import type { DrugClass } from '../table/sections.ts';
@@ -14,6 +14,7 @@ import { isWithinSlips, soundKey } from './spelling.ts';
 const SHORTEST_GUESSED_WORD = 5;
 const LONGEST_GUESSED_WORD = 40;
 const SHORTEST_GLUED_PART = 3;
+const SHORTEST_SHORTENING = 6;
 
 /** Parts of generic names that give away the class, spelt as sound keys. */
 const CLASS_STEMS: readonly (readonly [RegExp, DrugClass])[] = [
@@ -50,16 +51,39 @@ export function guessMeanings(word: string): Meaning[] {
   if (word.length < SHORTEST_GUESSED_WORD || word.length > LONGEST_GUESSED_WORD)
     return [];
 
-  for (const guess of [asMisspelling, asGluedWords, asClassMember]) {
+  for (const guess of [
+    asMisspelling,
+    asGluedWords,
+    asShortening,
+    asClassMember,
+  ]) {
     const meanings = guess(word);
     if (meanings.length > 0) return meanings;
   }
   return [];
 }
 
+/** One slip from one long name: near enough to count as that name. */
+export function evidentMeaning(word: string): Meaning | undefined {
+  const key = soundKey(word);
+  const near = namesWithInitialOf(key).filter(entry =>
+    isWithinSlips(key, entry.key, 1),
+  );
+  const [brands, generics] = partition(near, entry => isBrand(entry.name));
+  const [nearest, ...rivals] = generics.length > 0 ? generics : brands;
+  if (
+    !nearest ||
+    rivals.some(rival => !isEqual(rival.meaning, nearest.meaning))
+  )
+    return undefined;
+
+  const shortest = isBrand(nearest.name) ? 8 : 7;
+  return nearest.key.length >= shortest ? nearest.meaning : undefined;
+}
+
 function asMisspelling(word: string): Meaning[] {
   const key = soundKey(word);
-  const candidates = drugNamesByInitial()[key.charAt(0)] ?? [];
+  const candidates = namesWithInitialOf(key);
 
   for (const slips of [1, 2]) {
     const near = candidates.filter(
@@ -72,8 +96,8 @@ function asMisspelling(word: string): Meaning[] {
 }
 
 // Short names and brands sit close to unrelated ones, so they get less room.
-function slipsAllowed({ name, key }: LexiconEntry): number {
-  if (key.length < 6) return 0;
+function slipsAllowed({ name, key, meaning }: LexiconEntry): number {
+  if (key.length < (meaning.kind === 'group' ? 5 : 6)) return 0;
   return key.length < 9 || isBrand(name) ? 1 : 2;
 }
 
@@ -85,6 +109,18 @@ function asGluedWords(word: string): Meaning[] {
     if (head && tail) return [head, tail].filter(namesDrug);
   }
   return [];
+}
+
+function asShortening(word: string): Meaning[] {
+  const key = soundKey(word);
+  if (key.length < SHORTEST_SHORTENING) return [];
+  return namesWithInitialOf(key)
+    .filter(entry => entry.key.startsWith(key) && /^[a-z]+$/.test(entry.name))
+    .map(entry => entry.meaning);
+}
+
+function namesWithInitialOf(key: string): LexiconEntry[] {
+  return drugNamesByInitial()[key.charAt(0)] ?? [];
 }
 
 function asClassMember(word: string): Meaning[] {

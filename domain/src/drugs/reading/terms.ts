@@ -1,4 +1,4 @@
-import { guessMeanings } from './guesses.ts';
+import { evidentMeaning, guessMeanings } from './guesses.ts';
 import { lookUp, namesDrug, type Meaning } from './lexicon.ts';
 import { soundKey } from './spelling.ts';
 
@@ -10,6 +10,7 @@ export type Term = Meaning & {
 };
 
 const MOST_WORDS_IN_A_NAME = 4;
+const MARKS_VARIANT_ANYWHERE = /^(?:plus|extra|duo|trio|comp|combi)$/i;
 
 export function readTerms(words: readonly string[]): Term[] {
   const keys = words.map(soundKey);
@@ -31,19 +32,40 @@ export function mayNameSubstance(term: Term): boolean {
   return namesDrug(term) || term.kind === 'everyday' || term.kind === 'unknown';
 }
 
-export function meaningsOf(term: Term): readonly Meaning[] {
+/** For statements of fact, where a loose guess would mislead. */
+export function likelyMeaning(term: Term): Meaning {
+  return term.kind === 'unknown'
+    ? (evidentMeaning(term.written) ?? term)
+    : term;
+}
+
+/** For warnings, where a miss costs more than a false alarm. */
+export function possibleMeanings(term: Term): readonly Meaning[] {
   return term.guesses ?? [term];
 }
 
 /** Each run of neighbouring words that the table does not explain. */
 export function unrecognisedPhrases(terms: readonly Term[]): string[] {
-  const runs: string[][] = [[]];
-  for (const { kind, written } of terms) {
-    if (kind === 'unknown' || kind === 'variant')
-      runs[runs.length - 1]?.push(written);
+  return runsOf(
+    terms,
+    ({ kind }) => kind === 'unknown' || kind === 'variant',
+  ).map(asWritten);
+}
+
+export function runsOf(
+  terms: readonly Term[],
+  belongs: (term: Term) => boolean,
+): Term[][] {
+  const runs: Term[][] = [[]];
+  for (const term of terms) {
+    if (belongs(term)) runs[runs.length - 1]?.push(term);
     else runs.push([]);
   }
-  return runs.filter(run => run.length > 0).map(run => run.join(' '));
+  return runs.filter(run => run.length > 0);
+}
+
+export function asWritten(terms: readonly Term[]): string {
+  return terms.map(term => term.written).join(' ');
 }
 
 function readLongestTerm(
@@ -79,8 +101,13 @@ function lookUpSingular(
 /** The "D" of "Zyrtec-D" changes the product. The "T" of "T Zyrtec" does not. */
 function settleVariant(term: Term, at: number, terms: readonly Term[]): Term {
   if (term.kind !== 'variant') return term;
-  const neighbour = terms[/^co$/i.test(term.written) ? at + 1 : at - 1];
-  return neighbour?.kind === 'medicine'
+  const qualified = /^co$/i.test(term.written)
+    ? terms.slice(at + 1, at + 2)
+    : terms.slice(
+        MARKS_VARIANT_ANYWHERE.test(term.written) ? 0 : Math.max(0, at - 1),
+        at,
+      );
+  return qualified.some(({ kind }) => kind === 'medicine')
     ? term
     : { kind: 'ordinary', written: term.written };
 }

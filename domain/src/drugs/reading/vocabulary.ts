@@ -4,7 +4,7 @@ export const VOCABULARY = {
   form: `drug medicine medication med ubat ubatan pill pil tablet tab caplet
     capsule cap kapsul softgel syrup syr sirap suspension susp solution soln
     mixture mist elixir linctus liquid cecair emulsion drop gutt titis cream
-    krim ointment oint salap gel emulgel jelly lotion losyen liniment paste balm
+    krim ointment oint salap gel emulgel jelly lotion losyen liniment balm
     spray semburan inhaler inh mdi inhalation evohaler accuhaler turbuhaler
     easyhaler respimat handihaler breezhaler ellipta rapihaler neb nebule
     nebuliser respule injection inj injectable suntikan cucuk infusion vial
@@ -14,12 +14,13 @@ export const VOCABULARY = {
 
   salt: `sodium natrium disodium sod hydrochloride hcl dihydrochloride
     hydrobromide hbr sulphate bisulphate phosphate acetate maleate besylate
-    mesylate tartrate succinate fumarate hemifumarate citrate nitrate bromide
+    mesylate tartrate succinate fumarate hemifumarate citrate bromide
     chloride oxalate valerate propionate dipropionate furoate acetonide butyrate
     gluconate lactate carbonate hydroxide oxide stearate ethylsuccinate ethyl
     decanoate axetil etexilate medoxomil cilexetil disoproxil erbumine arginine
     tert butylamine trometamol diethylamine hyclate xinafoate hydrogen
-    monohydrate dihydrate trihydrate anhydrous acid`,
+    monohydrate dihydrate trihydrate hemihydrate sesquihydrate heptahydrate
+    anhydrous crystalline acid`,
 
   /** Beside a name, may mark a product with further ingredients. */
   variant: `co plus extra forte duo trio comp compound compositum complex combi
@@ -50,6 +51,7 @@ export const VOCABULARY = {
     reported previous previously past since sejak ago year tahun child childhood
     pernah dulu patient pt pesakit resident family daughter son doctor dr she he
     dia class group type kumpulan jenis golongan based related containing product
+    certain some multiple several stated stating says according hospital clinic
     all any other semua sebarang lain also juga only sahaja saja so far now
     and or dan atau serta to of in on at as by for from with if when after before
     the an is was are has have had do does did it ada yang kepada pada terhadap
@@ -60,7 +62,7 @@ export const VOCABULARY = {
     telinga nose hidung skin kulit body badan stomach perut gi leg kaki hand knee
     back chest muscle joint breath breathing nafas left right both affected area
     pain sakit fever demam sleep constipation infection hypertension diabetes
-    gout wound blood pressure
+    gout wound blood pressure candida thrush fungal hay anxiety agitation
     mg mcg ug gm gram microgram ml iu unit mmol puff dose biji sudu
     od bd bid tds tid qid qds om prn stat nocte mane daily weekly hourly once
     twice every per time day week hour morning evening bedtime meal needed

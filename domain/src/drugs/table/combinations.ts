@@ -4,7 +4,8 @@ import type { NameList } from './format.ts';
 export const COMBINATIONS: Record<string, NameList> = {
   // Infection
   'amoxicillin + clavulanic acid':
-    'co-amoxiclav, amoxiclav, amox-clav, Augmentin, Curam, Clavam, Cavumox',
+    'co-amoxiclav, amoxiclav, amox-clav, Augmentin, Curam, Clavam, Cavumox, Clamovid, Enhancin, Moxiclav',
+  'amoxicillin + clarithromycin + pantoprazole': 'Klacid HP7',
   'ampicillin + cloxacillin': 'Ampiclox',
   'ampicillin + sulbactam': 'sultamicillin, Unasyn',
   'cefoperazone + sulbactam': 'Sulperazon',
@@ -13,21 +14,25 @@ export const COMBINATIONS: Record<string, NameList> = {
   'piperacillin + tazobactam': 'pip-tazo, Tazocin',
   'rifampicin + isoniazid + pyrazinamide + ethambutol': 'ehrz, hrze',
   'sulfadoxine + pyrimethamine': 'Fansidar',
-  'sulfamethoxazole + trimethoprim': 'co-trimoxazole, cotrim, Bactrim, Septrin',
+  'sulfamethoxazole + trimethoprim':
+    'co-trimoxazole, cotrim, Bactrim, Septrin, Comazole, Suprim',
 
   // Pain and joints
   'alendronate + colecalciferol': 'Fosamax Plus',
+  'benzydamine + chlorhexidine': 'Difflam-C',
   'lidocaine + prilocaine': 'Emla',
   'naproxen + esomeprazole': 'Vimovo',
   'oxycodone + naloxone': 'Targin',
   'paracetamol + caffeine': 'Panadol Extra',
-  'paracetamol + codeine': 'co-codamol, Panadeine',
+  'paracetamol + codeine': 'co-codamol, Panadeine, Paralgin',
+  'paracetamol + ibuprofen': 'Maxigesic',
   'paracetamol + orphenadrine': 'Norgesic, Anarex',
   'paracetamol + tramadol': 'Ultracet',
 
   // Heart and blood
   'amiloride + hydrochlorothiazide': 'co-amilozide, Moduretic',
   'amlodipine + atorvastatin': 'Caduet',
+  'amlodipine + bisoprolol': 'Concor AM',
   'amlodipine + losartan': 'Cozaar XQ',
   'amlodipine + olmesartan': 'Azoren',
   'amlodipine + perindopril': 'Coveram',
@@ -95,6 +100,8 @@ export const COMBINATIONS: Record<string, NameList> = {
   'diphenoxylate + atropine': 'Lomotil',
   'dutasteride + tamsulosin': 'Duodart',
   'glycerol + sodium chloride': 'Ravin',
+  'magnesium + sodium bicarbonate':
+    'mmt, magnesium trisilicate mixture, mixture magnesium trisilicate',
   'sodium bicarbonate + sodium citrate': 'Ural',
 
   // Skin, eyes and ears
@@ -104,11 +111,12 @@ export const COMBINATIONS: Record<string, NameList> = {
   'betamethasone + gentamicin': 'Diprogenta',
   'betamethasone + neomycin': 'Betnovate-N',
   'betamethasone + salicylic acid': 'Diprosalic, Beprosalic',
+  'calamine + zinc oxide': 'calamine lotion, losyen kalamin',
   'clotrimazole + beclometasone': 'Candid-B',
   'dexamethasone + framycetin + gramicidin': 'Sofradex',
   'dexamethasone + neomycin + polymyxin B': 'Maxitrol',
   'dexamethasone + tobramycin': 'Tobradex',
-  'hydrocortisone + fusidic acid': 'Fucidin H',
+  'hydrocortisone + fusidic acid': 'Fucidin H, Foban Hydro',
   'hydrocortisone + miconazole': 'Daktacort',
   'neomycin + bacitracin + polymyxin B': 'Neosporin',
   'timolol + bimatoprost': 'Ganfort',
@@ -120,7 +128,8 @@ export const COMBINATIONS: Record<string, NameList> = {
 
   // Supplements
   'calcium + colecalciferol': 'Caltrate',
+  'iron + folic acid': 'Maltofer Fol',
   'thiamine + pyridoxine + vitamin B12': 'Neurobion',
-  'thiamine + riboflavin + nicotinamide + pyridoxine':
+  'thiamine + riboflavin + nicotinamide + pyridoxine + vitamin B12':
     'b complex, vitamin b complex, vit b complex, vit b co',
 };

@@ -158,4 +158,29 @@ export const BROAD_GROUPS: Record<string, BroadGroup> = {
     names: 'analgesic, tahan sakit, penahan sakit',
     members: ['NSAIDs', 'opioids', 'salicylates', 'metamizole', 'paracetamol'],
   },
+  'B vitamins': {
+    names: 'vitamin b, vit b',
+    members: [
+      'nicotinamide',
+      'pyridoxine',
+      'riboflavin',
+      'thiamine',
+      'vitamin B12',
+    ],
+  },
+  vitamins: {
+    names: 'multivitamin, multivite, mvt',
+    members: [
+      'vitamin D analogues',
+      'ascorbic acid',
+      'folic acid',
+      'nicotinamide',
+      'pyridoxine',
+      'retinol',
+      'riboflavin',
+      'thiamine',
+      'tocopherol',
+      'vitamin B12',
+    ],
+  },
 };

@@ -99,6 +99,7 @@ export const HEART_AND_BLOOD = {
     midodrine: '',
     minoxidil: '',
     moxonidine: 'Physiotens',
+    noradrenaline: 'norepinephrine',
     pentoxifylline: 'oxpentifylline, Trental',
     ranolazine: 'Ranexa',
     sacubitril: '',
@@ -107,6 +108,6 @@ export const HEART_AND_BLOOD = {
     'tranexamic acid': 'txa, Transamin',
     trimetazidine: 'Vastarel',
     verapamil: 'Isoptin',
-    warfarin: 'Coumadin, Marevan, Orfarin',
+    warfarin: 'Coumadin, Marevan, Orfarin, Maforan',
   },
 } satisfies Section;

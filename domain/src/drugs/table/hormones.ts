@@ -4,11 +4,12 @@ export const HORMONES = {
   insulins: {
     'human insulin': `insulin human, soluble insulin, regular insulin, isophane,
       isophane insulin, nph, Actrapid, Insulatard, Mixtard, Humulin, Humulin N,
-      Humulin R, Insugen, Insugen-N, Insugen-R, Insuman`,
+      Humulin R, Insugen, Insugen-N, Insugen-R, Insuman, Gensulin, Wosulin`,
     'insulin aspart': 'aspart, NovoRapid, NovoMix, Fiasp',
     'insulin degludec': 'degludec, Tresiba',
     'insulin detemir': 'detemir, Levemir',
-    'insulin glargine': 'glargine, Lantus, Toujeo, Basalog, Basaglar',
+    'insulin glargine':
+      'glargine, Lantus, Toujeo, Basalog, Basaglar, Basalin, Ezelin',
     'insulin glulisine': 'glulisine, Apidra',
     'insulin lispro': 'lispro, Humalog, Humalog Mix',
   },

@@ -3,28 +3,29 @@ import type { Section } from './format.ts';
 export const INFECTION = {
   penicillins: {
     amoxicillin:
-      'amoxycillin, amoksisilin, amox, amoxy, Amoxil, Ospamox, Moxilen, Beamoxy',
+      'amoxycillin, amoksisilin, amox, amoxi, Amoxil, Ospamox, Moxilen, Beamoxy, Betamox, Synamox',
     ampicillin: 'ampisilin, Penbritin, Pamecil',
     bacampicillin: 'Penglobe',
     benzylpenicillin:
       'penicillin g, pen g, c penicillin, c pen, benzathine penicillin, procaine penicillin, Retarpen',
-    cloxacillin: 'kloksasilin, clox, cloxa, Orbenin, Monoclox',
+    cloxacillin: 'kloksasilin, clox, cloxa, Orbenin, Monoclox, Oxacil',
     dicloxacillin: '',
     flucloxacillin: 'fluclox, Floxapen',
     phenoxymethylpenicillin:
-      'penicillin v, penicillin vk, pen v, penicillin v potassium, phenoxymethylpenicillin potassium, Ospen',
-    piperacillin: '',
+      'penicillin v, penicillin vk, pen v, penicillin v potassium, phenoxymethylpenicillin potassium, Ospen, Beapen',
+    piperacillin: 'pip',
   },
   'beta-lactamase inhibitors': {
     'clavulanic acid':
-      'clavulanate, potassium clavulanate, clavulanate potassium',
+      'clav, clavulanate, potassium clavulanate, clavulanate potassium',
     sulbactam: '',
-    tazobactam: '',
+    tazobactam: 'tazo',
   },
   cephalosporins: {
     cefaclor: 'Ceclor, Distaclor',
     cefadroxil: '',
-    cefalexin: 'cephalexin, sefaleksin, Keflex, Ceporex, Ospexin',
+    cefalexin:
+      'cephalexin, sefaleksin, Keflex, Ceporex, Ospexin, Sofilex, Uphalexin',
     cefazolin: '',
     cefepime: 'Maxipime',
     cefixime: 'Suprax',
@@ -34,7 +35,7 @@ export const INFECTION = {
     ceftazidime: 'Fortum',
     ceftibuten: 'Cedax',
     ceftriaxone: 'seftriakson, Rocephin',
-    cefuroxime: 'sefuroksim, Zinnat, Zinacef, Xorimax',
+    cefuroxime: 'sefuroksim, Zinnat, Zinacef, Xorimax, Anikef, Zocef',
   },
   carbapenems: { ertapenem: 'Invanz', imipenem: '', meropenem: 'Meronem' },
   macrolides: {
@@ -82,12 +83,12 @@ export const INFECTION = {
   rifamycins: { rifampicin: 'rifampin', rifaximin: '' },
   'azole antifungals': {
     clotrimazole: 'Canesten, Candid, Candazole',
-    econazole: '',
+    econazole: 'econazole nitrate',
     fluconazole: 'Diflucan',
-    isoconazole: 'Travogen',
+    isoconazole: 'isoconazole nitrate, Travogen',
     itraconazole: 'Sporanox',
     ketoconazole: 'Nizoral',
-    miconazole: 'Daktarin',
+    miconazole: 'miconazole nitrate, Daktarin',
     voriconazole: 'Vfend',
   },
   'polyene antifungals': {
@@ -105,6 +106,7 @@ export const INFECTION = {
     bacitracin: '',
     chloramphenicol: 'kloramfenikol, Chloromycetin',
     cilastatin: '',
+    cycloserine: '',
     dapsone: '',
     entecavir: 'Baraclude',
     ethambutol: '',

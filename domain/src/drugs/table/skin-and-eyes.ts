@@ -16,7 +16,7 @@ export const SKIN_AND_EYES = {
     'cadexomer iodine': 'Iodosorb',
     'iodinated contrast':
       'contrast, contrast media, contrast dye, iohexol, Omnipaque',
-    'povidone-iodine': 'povidone, Betadine',
+    'povidone-iodine': 'povidone, Betadine, Difflam PVP',
   },
   unclassed: {
     acriflavine: 'flavine',
@@ -47,6 +47,7 @@ export const SKIN_AND_EYES = {
     pilocarpine: '',
     'potassium permanganate': '',
     'selenium sulfide': 'Selsun',
+    'silver nitrate': '',
     'sodium chloride': 'saline, normal saline, nacl',
     sulfur: 'sulphur, belerang',
     tacrolimus: 'Protopic, Prograf',
