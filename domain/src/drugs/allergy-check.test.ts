@@ -72,6 +72,7 @@ describe('the allergy text', () => {
 
   it.each([
     'nkda',
+    'N.K.D.A.',
     'Nil',
     'tiada',
     'Tiada alahan ubat-ubatan',

@@ -32,13 +32,13 @@ export function readAllergies(text: string): AllergyReading {
   const spelledOut = text.replace(LIST_SIGNS, ' and ');
   const clauses = splitClauses(spelledOut).map(clause => ({
     ...clause,
-    terms: readTerms(clause.words),
+    terms: readAllergyTerms(clause.words),
   }));
   if (clauses.length === 0)
     return { recorded: false, allergens: [], unrecognised: [] };
 
   // "Severe rash" reports an allergy without saying to what.
-  if (!clauses.some(namesSubstance) && !STATES_NONE.test(spelledOut)) {
+  if (!clauses.some(namesSubstance) && !clauses.some(statesNone)) {
     return { recorded: true, allergens: [], unrecognised: [text.trim()] };
   }
 
@@ -52,6 +52,14 @@ export function readAllergies(text: string): AllergyReading {
       ]),
     ),
   };
+}
+
+/** On its own in an allergy list, "pen" is penicillin and not an injector. */
+function readAllergyTerms(words: readonly string[]): Term[] {
+  const terms = readTerms(words);
+  return terms.some(mayNameSubstance)
+    ? terms
+    : readTerms(words.map(word => word.replace(/^pen$/i, '$&icillin')));
 }
 
 function allergensIn(

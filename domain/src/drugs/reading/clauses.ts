@@ -10,6 +10,7 @@ const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f]|[\u00ad\u200b-\u200d'’]/g;
 const PUNCTUATION = /([,;:.!?()[\]\n\r–—、。]|\s-|-\s)/;
 const BEFORE_CONTRAST =
   /\b(?=(?:but|except|however|although|tapi|tetapi|kecuali|selain|melainkan|namun|cuma)\b)/gi;
+const DOTTED_INITIALS = /\b(?:[a-z]\.){2,}[a-z]\b/gi;
 const SPACED_CODE = /\b(b(?=[ -](?:1|6|12)\b)|df(?=[ -]118))[ -]/gi;
 const ONE_LETTER_UNIT = /\d ?[gu]\b|\b[wv]\/[wv]\b|\bx ?\d/gi;
 
@@ -26,6 +27,7 @@ export function splitClauses(text: string): Clause[] {
     .normalize('NFKD')
     .replace(ACCENTS_AND_INVISIBLES, '')
     .normalize('NFC')
+    .replace(DOTTED_INITIALS, initials => initials.replace(/\./g, ''))
     .replace(SPACED_CODE, '$1')
     .replace(ONE_LETTER_UNIT, ' ')
     .replace(BEFORE_CONTRAST, ',')

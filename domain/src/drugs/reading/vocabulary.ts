@@ -59,7 +59,7 @@ export const VOCABULARY = {
     but except however although apart besides than tapi tetapi kecuali selain
     melainkan namun cuma hanya food makanan environmental
     face facial muka eye mata lip bibir tongue throat tekak mouth mulut ear
-    telinga nose hidung skin kulit body badan stomach perut gi leg kaki hand knee
+    telinga nose hidung skin kulit body badan stomach perut gi leg kaki hand knee ankle
     back chest muscle joint breath breathing nafas left right both affected area
     pain sakit fever demam sleep constipation infection hypertension diabetes
     gout wound blood pressure candida thrush fungal hay anxiety agitation

@@ -90,6 +90,7 @@ export const BRAIN_AND_NERVES = {
     selegiline: 'Jumex',
     sulpiride: 'Dogmatil',
     topiramate: 'Topamax',
+    trazodone: '',
     trihexyphenidyl: 'benzhexol, Artane',
     valproate: 'valproic acid, divalproex, vpa, Epilim, Epilim Chrono',
     vortioxetine: 'Brintellix',

@@ -27,7 +27,7 @@ export const CLASS_NAMES: Partial<Record<DrugClass, NameList>> = {
     non-steroidal, non-steroidal anti-inflammatory, anti-radang bukan steroid,
     coxib, cox-2, cox-2 inhibitor`,
   opioids: 'opiate, opiod, narcotic',
-  penicillins: 'pcn, pnc, pen allergy, aminopenicillin',
+  penicillins: 'pcn, pnc, aminopenicillin',
   'proton pump inhibitors': 'ppi',
   quinolones: 'fluoroquinolone',
   sulfonamides: 'sulfa, sulfur drug, ubat sulfur',

@@ -104,7 +104,8 @@ export const INFECTION = {
   aminoquinolines: { chloroquine: '', hydroxychloroquine: 'hcq, Plaquenil' },
   unclassed: {
     bacitracin: '',
-    chloramphenicol: 'kloramfenikol, Chloromycetin',
+    chloramphenicol:
+      'kloramfenikol, cmc ointment, cmc eye ointment, Chloromycetin',
     cilastatin: '',
     cycloserine: '',
     dapsone: '',
