@@ -75,15 +75,13 @@ export async function addMember(
   const user =
     typeof person === 'string' ? await addAccount(server, person) : person;
   await server.asSystem(centreId, ({ db }) =>
-    db
-      .insert(memberships)
-      .values({
-        centre_id: centreId,
-        user_id: user.id,
-        role,
-        joined_on: '2026-01-05',
-        ...membership,
-      }),
+    db.insert(memberships).values({
+      centre_id: centreId,
+      user_id: user.id,
+      role,
+      joined_on: '2026-01-05',
+      ...membership,
+    }),
   );
   return actingAt(server, centreId, user);
 }

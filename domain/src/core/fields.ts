@@ -9,7 +9,7 @@ import {
   type StringSchema,
 } from 'yup';
 import { message } from '../text/index.ts';
-import { isDay, toInstant } from '../time/index.ts';
+import { isDay, isTimeOfDay, toInstant } from '../time/index.ts';
 
 // The builders below accept both what a form holds (text, '' for nothing) and
 // what a program sends, so one schema serves the screen and the server.
@@ -156,7 +156,11 @@ export function timeOfDay(): NullableText {
   return string()
     .transform(blankToNull)
     .nullable()
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/, { message: message('core.notTime') });
+    .test(
+      'time',
+      message('core.notTime'),
+      value => value == null || isTimeOfDay(value),
+    );
 }
 
 const isInstant = (value: unknown): value is string =>

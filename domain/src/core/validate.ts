@@ -17,7 +17,7 @@ export function validate<Value>(
       value: schema.validateSync(input, {
         abortEarly: false,
         disableStackTrace: true,
-      }) as Value,
+      }),
     };
   } catch (error) {
     // Yup's casts throw on such values as an object whose `toString` is a number.

@@ -1,2 +1,3 @@
 export * from './days.ts';
 export * from './instants.ts';
+export * from './typing.ts';

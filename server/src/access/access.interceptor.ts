@@ -64,6 +64,11 @@ export class AccessInterceptor implements NestInterceptor {
             policy.permission,
             handle,
           );
+    // A handler returns a problem, instead of throwing it, to keep what it wrote.
+    if (reply instanceof Problem)
+      throw bearer.delivers
+        ? new Problem(reply.status, reply.code, reply.reason)
+        : reply;
     // A delivery token stays on a signed-out phone, so it reads nothing back.
     return bearer.delivers ? {} : reply;
   }

@@ -53,12 +53,10 @@ export class SetupService {
     return this.database.transaction(async transaction => {
       if (!(await hasNoAccount(transaction))) return null;
       const token = randomToken();
-      await transaction.db
-        .insert(setupLinks)
-        .values({
-          token_hash: fingerprint(token),
-          expires_at: addHours(transaction.now, LINK_HOURS),
-        });
+      await transaction.db.insert(setupLinks).values({
+        token_hash: fingerprint(token),
+        expires_at: addHours(transaction.now, LINK_HOURS),
+      });
       return token;
     });
   }

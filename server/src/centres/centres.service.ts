@@ -26,14 +26,12 @@ export class CentresService {
         .values({ id, name, state, created_at: scope.now })
         .returning(),
     );
-    await scope.db
-      .insert(memberships)
-      .values({
-        centre_id: id,
-        user_id: scope.userId,
-        role: 'management',
-        joined_on: dayOf(scope.now, centre.timezone),
-      });
+    await scope.db.insert(memberships).values({
+      centre_id: id,
+      user_id: scope.userId,
+      role: 'management',
+      joined_on: dayOf(scope.now, centre.timezone),
+    });
     await audit(scope, {
       action: 'centre.create',
       subjectId: id,
