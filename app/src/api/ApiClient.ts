@@ -1,0 +1,143 @@
+import type { SignIn } from '@santun/domain/accounts';
+import {
+  CENTRE_HEADER,
+  SERVER_TIME_HEADER,
+  type ErrorBody,
+} from '@santun/domain/core';
+import axios, {
+  isAxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
+import type { CorrectedClock } from '../offline/CorrectedClock.ts';
+import type { Credentials } from './credentials.ts';
+import { Emitter } from './Emitter.ts';
+import { ApiError, failureOf, NO_CREDENTIALS, UNREACHABLE } from './failure.ts';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Caller {
+  userId: string;
+  centreId?: string;
+  /** A queued write, which its author's delivery token may bring after sign-out. */
+  isQueued?: boolean;
+}
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Absent for the calls that need no sign-in. */
+    caller?: Caller;
+  }
+}
+
+export class ApiClient {
+  readonly reachability = new Emitter<boolean>();
+  /** Carries the id of a user whose sign-in is over. */
+  readonly signInEnded = new Emitter<string>();
+  readonly http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
+  private renewal?: Promise<void>;
+
+  constructor(
+    private readonly credentials: Credentials,
+    private readonly clock: CorrectedClock,
+  ) {
+    this.http.interceptors.request.use(config => this.identify(config));
+  }
+
+  configure(serverUrl: string, language: string): void {
+    this.http.defaults.baseURL = serverUrl;
+    this.http.defaults.headers.common['Accept-Language'] = language;
+  }
+
+  /** Resolves to the reply's body, or throws an `ApiError`. */
+  async request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
+    let response = await this.exchange(config);
+    if (
+      response.status === 401 &&
+      config.caller &&
+      (await this.renew(config.caller.userId, response))
+    ) {
+      response = await this.exchange(config);
+    }
+    if (response.status >= 300)
+      throw new ApiError({
+        ...(response.data as ErrorBody),
+        status: response.status,
+      });
+    return response.data as Reply;
+  }
+
+  private async identify(
+    config: InternalAxiosRequestConfig,
+  ): Promise<InternalAxiosRequestConfig> {
+    if (!config.caller) return config;
+    const { userId, centreId, isQueued } = config.caller;
+    const signIn = await this.credentials.signInOf(userId);
+    if (!signIn) this.signInEnded.emit(userId);
+    const token =
+      signIn?.access_token ??
+      (isQueued && (await this.credentials.deliveryTokenOf(userId)));
+    if (!token) throw new ApiError(NO_CREDENTIALS);
+    config.headers.set({
+      Authorization: `Bearer ${token}`,
+      [CENTRE_HEADER]: centreId ?? null,
+    });
+    return config;
+  }
+
+  private async exchange(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse<unknown>> {
+    const sentAt = Date.now();
+    const response = await this.http
+      .request<unknown>(config)
+      .catch((error: unknown) => {
+        if (!isAxiosError(error)) throw error;
+      });
+    // A reply without our header is a Wi-Fi portal's or a proxy's, and confirms nothing.
+    const serverTime: unknown = response?.headers[SERVER_TIME_HEADER];
+    const isOurs = response !== undefined && typeof serverTime === 'string';
+    this.reachability.emit(isOurs);
+    if (!isOurs) throw new ApiError(UNREACHABLE);
+    this.clock.learn(serverTime, sentAt);
+    return response;
+  }
+
+  /** However many requests meet an expired token, they share one refresh. True: try again. */
+  private async renew(
+    userId: string,
+    refused: AxiosResponse,
+  ): Promise<boolean> {
+    const signIn = await this.credentials.signInOf(userId);
+    if (!signIn) return false;
+    if (
+      refused.config.headers.Authorization === `Bearer ${signIn.access_token}`
+    ) {
+      await (this.renewal ??= this.refresh(signIn).finally(
+        () => (this.renewal = undefined),
+      ));
+    }
+    return true;
+  }
+
+  private async refresh(spent: SignIn): Promise<void> {
+    try {
+      const data = { refresh_token: spent.refresh_token };
+      await this.credentials.rotate(
+        spent,
+        await this.request<SignIn>({
+          method: 'POST',
+          url: '/auth/refresh',
+          data,
+        }),
+      );
+    } catch (error) {
+      // Only the server's refusal signs anyone out; a network failure never does.
+      if (failureOf(error).status !== 401) throw error;
+      const current = await this.credentials.signInOf(spent.user_id);
+      if (current?.refresh_token === spent.refresh_token)
+        await this.credentials.replaceSignIn(null);
+    }
+  }
+}

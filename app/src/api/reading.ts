@@ -1,0 +1,10 @@
+/** The part of a query hook's result that the kit's views need. */
+export interface Reading<Data> {
+  /** Never `data`, which keeps showing the last resident's records while the next one's load. */
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+  endpointName?: string;
+  originalArgs?: unknown;
+}

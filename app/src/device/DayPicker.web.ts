@@ -1,0 +1,1 @@
+export { CalendarSheet as DayPicker } from '../components/form/CalendarSheet.tsx';

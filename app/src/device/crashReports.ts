@@ -1,0 +1,56 @@
+import type { ErrorEvent } from '@sentry/react';
+import { omit } from 'es-toolkit';
+import { loadSentry } from './sentry';
+
+/** An error's text, the page's address and the trail of taps can each hold resident data. */
+export function withoutPersonalData(event: ErrorEvent): ErrorEvent {
+  const values = event.exception?.values?.map(exception => ({
+    ...exception,
+    value: exception.type,
+  }));
+  return {
+    ...omit(event, [
+      'breadcrumbs',
+      'extra',
+      'logentry',
+      'message',
+      'request',
+      'transaction',
+    ]),
+    exception: { values },
+  };
+}
+
+const PRIVATE_OPTIONS = {
+  sendDefaultPii: false,
+  maxBreadcrumbs: 0,
+  beforeSend: withoutPersonalData,
+};
+
+export interface SentrySdk {
+  init: (options: typeof PRIVATE_OPTIONS & { dsn: string }) => unknown;
+  setUser: (user: { id: string } | null) => void;
+  setTag: (key: string, value: string | undefined) => void;
+  captureException: (error: unknown) => unknown;
+}
+
+let sentry: Promise<SentrySdk> | undefined;
+
+/** Starts reporting if need be, and says whose reports these are. */
+export async function reportCrashesAs(
+  dsn: string,
+  userId?: string,
+  centreId?: string,
+): Promise<void> {
+  sentry ??= loadSentry().then(sdk => {
+    sdk.init({ dsn, ...PRIVATE_OPTIONS });
+    return sdk;
+  });
+  const { setUser, setTag } = await sentry;
+  setUser(userId ? { id: userId } : null);
+  setTag('centre_id', centreId);
+}
+
+export function reportCrash(error: unknown): void {
+  void sentry?.then(({ captureException }) => captureException(error));
+}

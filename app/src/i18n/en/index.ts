@@ -1,0 +1,47 @@
+import { accounts } from './accounts.ts';
+import { alerts } from './alerts.ts';
+import { amendments } from './amendments.ts';
+import { analytics } from './analytics.ts';
+import { attendance } from './attendance.ts';
+import { carePlans } from './care-plans.ts';
+import { common } from './common.ts';
+import { enquiries } from './enquiries.ts';
+import { files } from './files.ts';
+import { home } from './home.ts';
+import { inventory } from './inventory.ts';
+import { leave } from './leave.ts';
+import { medication } from './medication.ts';
+import { messages } from './messages.ts';
+import { notes } from './notes.ts';
+import { payslips } from './payslips.ts';
+import { requests } from './requests.ts';
+import { residents } from './residents.ts';
+import { roster } from './roster.ts';
+import { staff } from './staff.ts';
+import { sync } from './sync.ts';
+import { vitals } from './vitals.ts';
+
+export const en = {
+  accounts,
+  alerts,
+  amendments,
+  analytics,
+  attendance,
+  carePlans,
+  common,
+  enquiries,
+  files,
+  home,
+  inventory,
+  leave,
+  medication,
+  messages,
+  notes,
+  payslips,
+  requests,
+  residents,
+  roster,
+  staff,
+  sync,
+  vitals,
+};

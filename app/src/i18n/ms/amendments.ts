@@ -1,0 +1,3 @@
+import type { amendments as english } from '../en/amendments.ts';
+
+export const amendments: typeof english = {};

@@ -1,0 +1,3 @@
+import type { carePlans as english } from '../en/care-plans.ts';
+
+export const carePlans: typeof english = {};

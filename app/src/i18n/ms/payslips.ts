@@ -1,0 +1,3 @@
+import type { payslips as english } from '../en/payslips.ts';
+
+export const payslips: typeof english = {};

@@ -1,0 +1,186 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Topic } from '@santun/domain/core';
+import { addHours, type Instant } from '@santun/domain/time';
+import { sortBy } from 'es-toolkit';
+import type { ApiClient } from '../api/ApiClient.ts';
+import { Backoff } from '../api/Backoff.ts';
+import { Emitter } from '../api/Emitter.ts';
+import { failureOf, isRefusal, type Failure } from '../api/failure.ts';
+import type { CorrectedClock } from './CorrectedClock.ts';
+
+// As long as the phone holds doses for: until then a cached list may predate the write.
+const SENT_KEPT_HOURS = 72;
+
+export interface NewWrite<Body extends object = object> {
+  /** Made when the form opened, and sent as the record's id. */
+  id: string;
+  /** `noun.verb`, such as `vitals.record`. It tells the type of the body. */
+  kind: string;
+  topic: Topic;
+  /** The resident, or whatever else the write is about. One subject's writes keep their order. */
+  subject: string;
+  /** What was recorded and for whom, in words, for when the cached lists are gone. */
+  summary: { title: string; detail: string };
+  url: string;
+  body: Body;
+  author: { id: string; full_name: string };
+  centre_id: string;
+}
+
+/** The stored format: one of these under each write's id. */
+export interface QueuedWrite<
+  Body extends object = object,
+  Reply = unknown,
+> extends NewWrite<Body> {
+  format: 1;
+  sequence: number;
+  acted_at: Instant;
+  clock_offset_ms: number;
+  state: 'waiting' | 'rejected' | 'sent';
+  sent_at?: Instant;
+  failure?: Failure;
+  /** Empty when it was delivered after its author had signed out. */
+  reply?: Partial<Reply>;
+}
+
+export type QueueStorage = Pick<
+  AsyncStorage,
+  'getAllKeys' | 'getMany' | 'setItem' | 'removeMany'
+>;
+
+/**
+ * Bedside writes, stored before they are sent and until the server has them.
+ * Each has its own key and the server ignores repeats, so two tabs can share it.
+ */
+export class WriteQueue {
+  readonly changes = new Emitter<QueuedWrite[]>();
+  /** Carries each write as the server accepts or rejects it. */
+  readonly outcomes = new Emitter<QueuedWrite>();
+  writes: QueuedWrite[] = [];
+  private readonly backoff = new Backoff();
+  private storing: Promise<unknown> = Promise.resolve();
+  private sending: Promise<void> = Promise.resolve();
+  private isPassWaiting = false;
+
+  constructor(
+    private readonly storage: QueueStorage,
+    private readonly client: ApiClient,
+    private readonly clock: CorrectedClock,
+  ) {}
+
+  load(): Promise<void> {
+    return this.change(async () => {
+      const stored = await this.storage.getMany(
+        await this.storage.getAllKeys(),
+      );
+      return Object.values(stored).flatMap(json =>
+        json ? [JSON.parse(json) as QueuedWrite] : [],
+      );
+    });
+  }
+
+  /** Resolves once the write is in storage. It does not wait for the network. */
+  async add(write: NewWrite): Promise<void> {
+    const times = {
+      acted_at: this.clock.now(),
+      clock_offset_ms: this.clock.offsetMs,
+    };
+    await this.change(async () => {
+      if (this.writes.some(({ id }) => id === write.id)) return this.writes;
+      return this.store({
+        ...write,
+        ...times,
+        format: 1,
+        sequence: (this.writes.at(-1)?.sequence ?? 0) + 1,
+        state: 'waiting',
+      });
+    });
+    void this.flush();
+  }
+
+  remove(matches: (write: QueuedWrite) => boolean): Promise<void> {
+    return this.change(async () => {
+      // A waiting write is never removed, whoever asks.
+      const ids = this.writes
+        .filter(write => write.state !== 'waiting' && matches(write))
+        .map(({ id }) => id);
+      if (ids.length === 0) return this.writes;
+      await this.storage.removeMany(ids);
+      return this.writes.filter(({ id }) => !ids.includes(id));
+    });
+  }
+
+  /** Tries every waiting write, and schedules another try if any is left. */
+  readonly flush = (): Promise<void> => {
+    if (this.isPassWaiting) return this.sending;
+    this.isPassWaiting = true;
+    return (this.sending = this.sending.then(async () => {
+      this.isPassWaiting = false;
+      // If storage fails, the write is still waiting, and is sent again harmlessly.
+      await this.sendWaiting().catch(() => undefined);
+      if (this.writes.some(({ state }) => state === 'waiting'))
+        this.backoff.schedule(() => void this.flush());
+      else this.backoff.reset();
+    }));
+  };
+
+  stop(): void {
+    this.backoff.reset();
+  }
+
+  private async sendWaiting(): Promise<void> {
+    const heldUp = new Set<string>();
+    for (const write of this.writes.filter(
+      ({ state }) => state === 'waiting',
+    )) {
+      if (heldUp.has(write.subject) || heldUp.has(write.author.id)) continue;
+      const outcome = await this.send(write);
+      if (outcome.failure && !isRefusal(outcome.failure)) {
+        if (outcome.failure.status === 0) return;
+        heldUp.add(
+          outcome.failure.status === 401 ? write.author.id : write.subject,
+        );
+        continue;
+      }
+      await this.change(() => this.store(outcome));
+      this.outcomes.emit(outcome);
+    }
+    const cutoff = addHours(this.clock.now(), -SENT_KEPT_HOURS);
+    await this.remove(
+      ({ sent_at }) => sent_at !== undefined && sent_at < cutoff,
+    );
+  }
+
+  private async send(write: QueuedWrite): Promise<QueuedWrite> {
+    const { id, url, body, acted_at, clock_offset_ms, author, centre_id } =
+      write;
+    try {
+      const reply = await this.client.request<object>({
+        method: 'POST',
+        url,
+        data: { ...body, id, acted_at, clock_offset_ms },
+        caller: { userId: author.id, centreId: centre_id, isQueued: true },
+      });
+      return { ...write, state: 'sent', sent_at: this.clock.now(), reply };
+    } catch (error) {
+      return { ...write, state: 'rejected', failure: failureOf(error) };
+    }
+  }
+
+  private async store(write: QueuedWrite): Promise<QueuedWrite[]> {
+    await this.storage.setItem(write.id, JSON.stringify(write));
+    return [...this.writes.filter(({ id }) => id !== write.id), write];
+  }
+
+  /** Changes take turns, and show only once storage has them. */
+  private change(work: () => Promise<QueuedWrite[]>): Promise<void> {
+    const done = this.storing.then(async () => {
+      const writes = await work();
+      if (writes === this.writes) return;
+      this.writes = sortBy(writes, ['sequence', 'acted_at']);
+      this.changes.emit(this.writes);
+    });
+    this.storing = done.catch(() => undefined);
+    return done;
+  }
+}

@@ -1,0 +1,78 @@
+import { addHours, type Instant } from '@santun/domain/time';
+import { range } from 'es-toolkit';
+import { cacheStorage } from '../device/storage.ts';
+
+// Android cannot read a very large row back, so a long list is stored in parts.
+const PART_LENGTH = 200_000;
+const PART_MARK = '\n';
+const KEPT_HOURS = 14 * 24;
+
+export interface Cached {
+  value: unknown;
+  fetchedAt: Instant;
+}
+
+interface Head {
+  fetchedAt: Instant;
+  parts: number;
+}
+
+const partKey = (key: string, index: number): string =>
+  `${key}${PART_MARK}${index}`;
+
+// Escaped, so that no cut can fall between the halves of a rare character.
+const escapeSurrogates = (json: string): string =>
+  json.replace(
+    /[\ud800-\udfff]/g,
+    half => `\\u${half.charCodeAt(0).toString(16)}`,
+  );
+
+export async function readCached(key: string): Promise<Cached | undefined> {
+  const head = await cacheStorage.getItem(key);
+  if (!head) return undefined;
+  const { fetchedAt, parts } = JSON.parse(head) as Head;
+  const keys = range(parts).map(index => partKey(key, index));
+  const stored = await cacheStorage.getMany(keys);
+  return {
+    fetchedAt,
+    value: JSON.parse(keys.map(part => stored[part]).join('')),
+  };
+}
+
+export async function writeCached(
+  key: string,
+  { value, fetchedAt }: Cached,
+): Promise<void> {
+  const json = escapeSurrogates(JSON.stringify(value));
+  const head: Head = { fetchedAt, parts: Math.ceil(json.length / PART_LENGTH) };
+  const entries = { [key]: JSON.stringify(head) };
+  for (const index of range(head.parts))
+    entries[partKey(key, index)] = json.slice(
+      index * PART_LENGTH,
+      (index + 1) * PART_LENGTH,
+    );
+  await cacheStorage.setMany(entries);
+}
+
+export async function forgetCached(keys: string[]): Promise<void> {
+  const stored = await cacheStorage.getAllKeys();
+  await cacheStorage.removeMany(
+    stored.filter(key => keys.includes(key.split(PART_MARK)[0] ?? '')),
+  );
+}
+
+export async function forgetOldCached(now: Instant): Promise<void> {
+  const keys = (await cacheStorage.getAllKeys()).filter(
+    key => !key.includes(PART_MARK),
+  );
+  const heads = Object.entries(await cacheStorage.getMany(keys));
+  const old = heads.filter(
+    ([, head]) =>
+      head && (JSON.parse(head) as Head).fetchedAt < addHours(now, -KEPT_HOURS),
+  );
+  await forgetCached(old.map(([key]) => key));
+}
+
+export function clearCache(): Promise<void> {
+  return cacheStorage.clear();
+}

@@ -1,0 +1,42 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { client, clock } from '../api/client.ts';
+import { queueStorage } from '../device/storage.ts';
+import { useMember } from '../redux/hooks.ts';
+import { WriteQueue, type NewWrite, type QueuedWrite } from './WriteQueue.ts';
+
+export const queue = new WriteQueue(queueStorage, client, clock);
+
+/** Queues a write as the signed-in person, at the current centre. */
+export function useQueueWrite(): (
+  write: Omit<NewWrite, 'author' | 'centre_id'>,
+) => Promise<void> {
+  const { user, centre } = useMember();
+  return write =>
+    queue.add({
+      ...write,
+      author: { id: user.id, full_name: user.full_name },
+      centre_id: centre.centre_id,
+    });
+}
+
+/**
+ * This centre's writes, oldest first, whoever made them on this phone. Sent ones
+ * are included, since the list on screen may be older than they are.
+ */
+export function useQueuedWrites<Body extends object, Reply = unknown>(
+  kind?: string,
+): QueuedWrite<Body, Reply>[] {
+  const { centre_id } = useMember().centre;
+  const writes = useSyncExternalStore(
+    queue.changes.listen,
+    () => queue.writes,
+  ) as QueuedWrite<Body, Reply>[];
+  return useMemo(
+    () =>
+      writes.filter(
+        write =>
+          write.centre_id === centre_id && (!kind || write.kind === kind),
+      ),
+    [writes, centre_id, kind],
+  );
+}

@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { languageOf, type Language } from '@santun/domain/text';
+import { fixedServerUrl } from '../device/origin';
+
+/** What belongs to this phone, whoever is signed in. */
+export interface DeviceState {
+  language: Language;
+  serverUrl: string | null;
+  sentryDsn: string | null;
+  clockOffsetMs: number;
+}
+
+const initialState: DeviceState = {
+  language: languageOf(Intl.DateTimeFormat().resolvedOptions().locale),
+  serverUrl: fixedServerUrl,
+  sentryDsn: null,
+  clockOffsetMs: 0,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceChanged: (state, { payload }: PayloadAction<Partial<DeviceState>>) =>
+      void Object.assign(state, payload),
+  },
+});
+
+export const { deviceChanged } = deviceSlice.actions;

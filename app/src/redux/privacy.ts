@@ -1,0 +1,47 @@
+import { api } from '../api/api.ts';
+import { client, credentials } from '../api/client.ts';
+import { reportCrash, reportCrashesAs } from '../device/crashReports.ts';
+import { clearCache } from '../offline/cache.ts';
+import { queue } from '../offline/queue.ts';
+import { callerOf, signedOut } from './session.ts';
+import { store, watch } from './store.ts';
+
+async function forgetLists(): Promise<void> {
+  store.dispatch(api.util.resetApiState());
+  await clearCache();
+  await queue.remove(({ state }) => state === 'sent');
+}
+
+function forgetSpentDeliveryTokens(): void {
+  const authors = queue.writes
+    .filter(({ state }) => state === 'waiting')
+    .map(({ author }) => author.id);
+  credentials.keepDeliveryTokensOf(authors).catch(reportCrash);
+}
+
+/** Sees that the phone holds no more than its present user, and unsent writes, need. */
+export function guardPrivacy(): (() => void)[] {
+  return [
+    client.signInEnded.listen(
+      userId =>
+        userId === store.getState().session.me?.id &&
+        store.dispatch(signedOut()),
+    ),
+    queue.outcomes.listen(forgetSpentDeliveryTokens),
+    watch(
+      ({ session }) => callerOf(session),
+      (_caller, previous) => {
+        if (previous) forgetLists().catch(reportCrash);
+        forgetSpentDeliveryTokens();
+      },
+    ),
+    watch(
+      ({ device, session }) => ({
+        dsn: device.sentryDsn,
+        ...callerOf(session),
+      }),
+      ({ dsn, userId, centreId }) =>
+        void (dsn && reportCrashesAs(dsn, userId, centreId)),
+    ),
+  ];
+}

@@ -1,0 +1,38 @@
+import { client, clock } from '../api/client.ts';
+import { reportCrash } from '../device/crashReports.ts';
+import { i18n } from '../i18n/i18n.ts';
+import { forgetOldCached } from '../offline/cache.ts';
+import { queue } from '../offline/queue.ts';
+import { stayConnected } from './connection.ts';
+import { keepReadsFresh } from './freshness.ts';
+import { keepStateStored, restoreState } from './persistence.ts';
+import { guardPrivacy } from './privacy.ts';
+import { started } from './status.ts';
+import { store, watch } from './store.ts';
+
+async function start(): Promise<(() => void)[]> {
+  // No screen shows before the queue is read, or a dose already given would look due.
+  await Promise.all([restoreState(), queue.load()]);
+  const stops = [
+    watch(
+      ({ device: { serverUrl, language } }) => ({ serverUrl, language }),
+      ({ serverUrl, language }) => {
+        client.configure(serverUrl ?? '', language);
+        void i18n.changeLanguage(language);
+      },
+    ),
+    ...keepStateStored(),
+    ...guardPrivacy(),
+    ...keepReadsFresh(),
+    ...stayConnected(),
+  ];
+  store.dispatch(started());
+  forgetOldCached(clock.now()).catch(reportCrash);
+  return stops;
+}
+
+/** Starts everything that runs behind the screens, and returns a function that stops it. */
+export function startApp(): () => void {
+  const starting = start();
+  return () => void starting.then(stops => stops.forEach(stop => stop()));
+}

@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Instant } from '@santun/domain/time';
+
+interface StatusState {
+  hasStarted: boolean;
+  isOnline: boolean;
+  /** When each read last came from the server, by `readKey`. */
+  fetchedAt: Record<string, Instant>;
+}
+
+const initialState: StatusState = {
+  hasStarted: false,
+  isOnline: true,
+  fetchedAt: {},
+};
+
+export function readKey({
+  endpointName,
+  originalArgs,
+}: {
+  endpointName?: string;
+  originalArgs?: unknown;
+}): string {
+  return JSON.stringify([endpointName, originalArgs]);
+}
+
+export const statusSlice = createSlice({
+  name: 'status',
+  initialState,
+  reducers: {
+    started(state) {
+      state.hasStarted = true;
+    },
+    reachabilityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isOnline = payload;
+    },
+    readDated(
+      state,
+      { payload }: PayloadAction<{ key: string; fetchedAt: Instant }>,
+    ) {
+      state.fetchedAt[payload.key] = payload.fetchedAt;
+    },
+  },
+});
+
+export const { started, reachabilityChanged, readDated } = statusSlice.actions;
