@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, themedStyles } from '../theme/index.ts';
+import { Typography } from './Typography.tsx';
+
+// "Son of", "daughter of" and titles, which nobody is known by.
+const NOT_NAMES =
+  /^(bin|binti|bt|bte|a\/[lp]|[sd]\/o|anak|hj|hjh|haji|hajah|dato'?|datuk|datin|dr|@)\.?$/i;
+
+function initialsOf(name: string): string {
+  const words = name.split(/\s+/).filter(word => word && !NOT_NAMES.test(word));
+  return words
+    .slice(0, 2)
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
+}
+
+export function Avatar({
+  name,
+  size = 48,
+}: {
+  name: string;
+  size?: number;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      <Typography
+        variant={size > 56 ? 'title' : size < 44 ? 'label' : 'heading'}
+        ink="primary"
+        allowFontScaling={false}
+      >
+        {initialsOf(name)}
+      </Typography>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  circle: {
+    borderRadius: radius.round,
+    backgroundColor: colours.tint,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

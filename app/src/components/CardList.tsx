@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Reading } from '../api/reading.ts';
+import { space } from '../theme/index.ts';
+import { Column } from './Layout.tsx';
+import { Loaded, ReadingAge } from './Loaded.tsx';
+import { columnStyle } from './Screen.tsx';
+
+interface Props<Item> {
+  /** With `fetchNextPage`, older pages load as the end comes near. */
+  reading: Reading<unknown> & {
+    hasNextPage?: boolean;
+    fetchNextPage?: () => unknown;
+  };
+  /** Shown even when the read has failed, as they may be writes that wait in the queue. */
+  items: readonly Item[];
+  /** Rows are recycled, so they keep no state of their own. */
+  renderItem: (item: Item) => ReactNode;
+  /** Tells rows of different shapes apart, such as headings from cards. */
+  kindOf?: (item: Item) => string;
+  header?: ReactNode;
+  empty: ReactNode;
+}
+
+/** A screen's long list, with its loading, failed, empty and out-of-date states. */
+export function CardList<Item extends { id: string }>({
+  reading,
+  items,
+  renderItem,
+  kindOf,
+  header,
+  empty,
+}: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={kindOf}
+      renderItem={({ item }) => (
+        <View style={styles.row}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          <ReadingAge reading={reading} />
+          {header}
+          <View />
+        </Column>
+      }
+      ListEmptyComponent={<Loaded reading={reading}>{() => empty}</Loaded>}
+      onEndReached={() => reading.hasNextPage && reading.fetchNextPage?.()}
+      // Otherwise a new first row would arrive above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...columnStyle, paddingTop: space.card },
+  row: { ...columnStyle, paddingBottom: space.gap },
+});

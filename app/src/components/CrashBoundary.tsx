@@ -1,0 +1,42 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type ReactNode } from 'react';
+import { reportCrash } from '../device/crashReports.ts';
+import { i18n } from '../i18n/i18n.ts';
+import { Button } from './Button.tsx';
+import { EmptyState } from './EmptyState.tsx';
+import { Column } from './Layout.tsx';
+
+interface State {
+  hasCrashed: boolean;
+}
+
+export class CrashBoundary extends Component<{ children: ReactNode }, State> {
+  override state: State = { hasCrashed: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    reportCrash(error);
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasCrashed) return this.props.children;
+    return (
+      <Column grow style={{ justifyContent: 'center' }}>
+        <EmptyState
+          glyph={TriangleAlert}
+          tone="warning"
+          title={i18n.t('common.crashed')}
+          hint={i18n.t('common.crashedHint')}
+        >
+          <Button
+            label={i18n.t('common.retry')}
+            onPress={() => this.setState({ hasCrashed: false })}
+          />
+        </EmptyState>
+      </Column>
+    );
+  }
+}

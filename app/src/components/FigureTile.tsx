@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space, type Tone } from '../theme/index.ts';
+import { Card } from './Card.tsx';
+import { IconDisc, type Glyph } from './Icon.tsx';
+import { Column } from './Layout.tsx';
+import { Typography } from './Typography.tsx';
+
+interface Props {
+  glyph: Glyph;
+  tone?: Tone;
+  figure: string | number;
+  label: string;
+  onPress?: () => void;
+}
+
+/** Tiles share a `<Row align="stretch">` equally. */
+export function FigureTile({
+  glyph,
+  tone,
+  figure,
+  label,
+  onPress,
+}: Props): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <IconDisc glyph={glyph} tone={tone} size={34} />
+      <Column gap={0}>
+        <Typography variant="figure">{figure}</Typography>
+        <Typography variant="small" ink="muted">
+          {label}
+        </Typography>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: space.sm, padding: space.gap },
+});

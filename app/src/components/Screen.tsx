@@ -1,0 +1,168 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, themedStyles } from '../theme/index.ts';
+import { IconButton } from './IconButton.tsx';
+import { Column, Row } from './Layout.tsx';
+import { Typography } from './Typography.tsx';
+
+/** Keeps content to a readable column between the gutters. */
+export const columnStyle = {
+  width: '100%',
+  maxWidth: size.column,
+  alignSelf: 'center',
+  paddingHorizontal: space.gutter,
+} satisfies ViewStyle;
+
+/** What the navigator shows under every header, such as that the phone is offline. */
+export const StatusStripContext = createContext<ReactNode>(null);
+
+export interface FrameProps {
+  /** Search, filters or tabs, under the title. */
+  toolbar?: ReactNode;
+  /** The pinned main action. */
+  footer?: ReactNode;
+  /** Lets the header span a wide window, for a screen whose body does. */
+  fullWidth?: boolean;
+  children: ReactNode;
+}
+
+/** A white header, a body and a pinned footer, clear of the notch and the keyboard. */
+export function ScreenFrame({
+  header,
+  toolbar,
+  footer,
+  fullWidth,
+  isAboveTabs,
+  children,
+}: FrameProps & { header: ReactNode; isAboveTabs?: boolean }): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.header, { paddingTop: top }]}>
+        <Column
+          gap={space.sm}
+          style={[styles.bar, fullWidth && styles.fullWidth]}
+        >
+          {header}
+          {toolbar}
+        </Column>
+      </View>
+      {use(StatusStripContext)}
+      <View style={styles.body}>{children}</View>
+      {footer ? <Footer>{footer}</Footer> : null}
+      {!isAboveTabs && <View style={[styles.homeBar, { height: bottom }]} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Pins an action under a screen's body, or under one of the tabs within it. */
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <Column gap={space.sm} style={[styles.bar, styles.footerBar]}>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+export interface ScreenProps extends FrameProps {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the right of the title. */
+  actions?: ReactNode;
+  /** For a detail shown beside its list, which has nothing to go back to. */
+  isPane?: boolean;
+}
+
+/** A screen above the tabs. Its child is a `ScrollBody` or a `CardList`. */
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  isPane,
+  ...frame
+}: ScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const header = (
+    <Row gap={space.xs} style={[styles.titleRow, !isPane && styles.withBack]}>
+      {!isPane && (
+        <IconButton
+          glyph={ArrowLeft}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Column grow gap={0}>
+        <Typography variant="title" role="heading">
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" ink="muted">
+            {subtitle}
+          </Typography>
+        ) : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+  return <ScreenFrame {...frame} header={header} />;
+}
+
+export function ScrollBody({
+  children,
+  fullWidth,
+}: Pick<FrameProps, 'children' | 'fullWidth'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, fullWidth && styles.fullWidth]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  screen: { flex: 1, backgroundColor: colours.canvas },
+  header: {
+    backgroundColor: colours.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.hairline,
+  },
+  bar: { ...columnStyle, paddingVertical: space.sm },
+  fullWidth: { maxWidth: '100%' },
+  titleRow: { minHeight: size.touch },
+  withBack: { marginLeft: -space.gap },
+  body: { flex: 1 },
+  content: {
+    ...columnStyle,
+    gap: space.gutter,
+    paddingTop: space.card,
+    paddingBottom: space.section,
+  },
+  footer: {
+    backgroundColor: colours.surface,
+    borderTopWidth: 1,
+    borderTopColor: colours.hairline,
+  },
+  homeBar: { backgroundColor: colours.surface },
+  footerBar: { paddingVertical: space.gap },
+}));

@@ -1,0 +1,68 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import {
+  radius,
+  size,
+  space,
+  textStyles,
+  themedStyles,
+  useInk,
+} from '../theme/index.ts';
+import { Icon } from './Icon.tsx';
+import { IconButton } from './IconButton.tsx';
+import { Row } from './Layout.tsx';
+
+export function SearchField({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap={space.sm} style={styles.box}>
+      <Icon glyph={Search} ink="muted" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useInk('muted')}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          glyph={X}
+          label={t('common.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  box: {
+    paddingLeft: space.card,
+    borderRadius: radius.field,
+    backgroundColor: colours.fill,
+  },
+  input: {
+    ...textStyles.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    color: colours.ink,
+  },
+}));

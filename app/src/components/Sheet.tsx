@@ -1,0 +1,118 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, themedStyles } from '../theme/index.ts';
+import { IconButton } from './IconButton.tsx';
+import { Column, Row } from './Layout.tsx';
+import { Typography } from './Typography.tsx';
+
+/** Text inputs have to tell a sheet about the keyboard. */
+export const InSheetContext = createContext(false);
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Stops a swipe from closing it, for when `onClose` asks a question first. */
+  holdsTyping?: boolean;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. The modal gives it Back, Escape and a focus trap. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  holdsTyping,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const sideMargin = Math.max(
+    0,
+    (useWindowDimensions().width - size.sheet) / 2,
+  );
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose={!holdsTyping}
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          topInset={top + space.section}
+          onClose={onClose}
+          handleComponent={GrabBar}
+          backgroundComponent={null}
+          style={[styles.sheet, { marginHorizontal: sideMargin }]}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column
+              gap={space.card}
+              style={[styles.content, { paddingBottom: bottom + space.gutter }]}
+            >
+              <Row style={styles.titleRow}>
+                <Column grow gap={0}>
+                  <Typography variant="title" role="heading">
+                    {title}
+                  </Typography>
+                  {subtitle ? (
+                    <Typography ink="muted">{subtitle}</Typography>
+                  ) : null}
+                </Column>
+                <IconButton
+                  glyph={X}
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </Row>
+              <InSheetContext value>{children}</InSheetContext>
+            </Column>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function GrabBar(): ReactElement {
+  return <View style={useStyles().grabBar} />;
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  scrim: { flex: 1, backgroundColor: colours.scrim, opacity: 0.45 },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colours.surface,
+  },
+  grabBar: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.round,
+    backgroundColor: colours.outline,
+  },
+  content: { paddingHorizontal: space.gutter },
+  titleRow: { marginRight: -space.gap, marginBottom: -space.xs },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { radius, space, useTheme, type Tone } from '../theme/index.ts';
+import { Icon, type Glyph } from './Icon.tsx';
+import { Row } from './Layout.tsx';
+import { Typography } from './Typography.tsx';
+
+/** Put it in a `Row`: in a column it would stretch. */
+export function StatusPill({
+  label,
+  tone = 'neutral',
+  glyph,
+}: {
+  label: string;
+  tone?: Tone;
+  glyph?: Glyph;
+}): ReactElement {
+  const backgroundColor = useTheme().tones[tone].fill;
+  return (
+    <Row gap={space.xs} style={[styles.pill, { backgroundColor }]}>
+      {glyph && <Icon glyph={glyph} ink={tone} size={13} />}
+      <Typography variant="small" ink={tone}>
+        {label}
+      </Typography>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+  },
+});

@@ -1,0 +1,82 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode, RefCallback } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { Icon } from '../Icon.tsx';
+import { Column, Row } from '../Layout.tsx';
+import { Typography } from '../Typography.tsx';
+import type { Form } from './useForm.ts';
+
+interface FrameProps {
+  label: string;
+  hint?: string;
+  required?: boolean;
+  /** Shares a `<Row align="flex-start">` equally with its neighbours. */
+  grow?: boolean;
+}
+
+export interface FieldProps<Draft extends FieldValues> extends FrameProps {
+  form: Form<Draft>;
+  name: Path<Draft>;
+}
+
+interface BoundField<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Lets the form put the cursor in the first faulty field. */
+  focusRef: RefCallback<unknown>;
+  frame: FrameProps & { error?: string };
+}
+
+export function useField<Draft extends FieldValues, Value = string>({
+  form,
+  name,
+  label,
+  hint,
+  required,
+  grow,
+}: FieldProps<Draft>): BoundField<Value> {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    focusRef: field.ref,
+    frame: { label, hint, required, grow, error: fieldState.error?.message },
+  };
+}
+
+/** A label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  required,
+  grow,
+  children,
+}: BoundField<unknown>['frame'] & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap={6} grow={grow}>
+      <Typography variant="label">
+        {label}
+        {required && (
+          <Typography variant="label" ink="danger">
+            {' *'}
+          </Typography>
+        )}
+      </Typography>
+      {children}
+      {error ? (
+        <Row role="alert" aria-live="polite" gap={6} align="flex-start">
+          <Icon glyph={CircleAlert} ink="danger" size={16} />
+          <Typography variant="small" ink="danger">
+            {error}
+          </Typography>
+        </Row>
+      ) : null}
+      {hint && !error ? (
+        <Typography variant="caption" ink="muted">
+          {hint}
+        </Typography>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './metrics.ts';
+export * from './palettes.ts';
+export * from './typography.ts';
+export * from './useTheme.ts';

@@ -1,0 +1,68 @@
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
+
+const lightColours = {
+  primary: '#526674',
+  onPrimary: '#FFFFFF',
+  tint: '#E8EDF1',
+  canvas: '#F9FAFB',
+  surface: '#FFFFFF',
+  fill: '#F0F2F4',
+  hairline: '#EFEFEF',
+  outline: '#D3D9DE',
+  ink: '#1A1D1F',
+  muted: '#646B73',
+  scrim: '#0B1014',
+};
+
+export type Colour = keyof typeof lightColours;
+
+export interface Theme {
+  isDark: boolean;
+  colours: Record<Colour, string>;
+  tones: Record<Tone, { text: string; fill: string }>;
+  shadows: { card: string; raised: string };
+}
+
+export const lightTheme: Theme = {
+  isDark: false,
+  colours: lightColours,
+  tones: {
+    neutral: { text: '#526674', fill: '#E8EDF1' },
+    info: { text: '#2563EB', fill: '#EFF6FF' },
+    success: { text: '#047857', fill: '#E6F9F0' },
+    warning: { text: '#92400E', fill: '#FFF4E5' },
+    danger: { text: '#B91C1C', fill: '#FEF2F2' },
+  },
+  shadows: {
+    card: '0 1px 3px rgba(26, 29, 31, 0.05)',
+    raised: '0 4px 12px rgba(26, 29, 31, 0.16)',
+  },
+};
+
+export const darkTheme: Theme = {
+  isDark: true,
+  colours: {
+    primary: '#A9BDCB',
+    onPrimary: '#11161A',
+    tint: '#2A353E',
+    canvas: '#11161A',
+    surface: '#1B2228',
+    fill: '#252E35',
+    hairline: '#28313A',
+    outline: '#44515C',
+    ink: '#EEF1F3',
+    muted: '#A3ADB6',
+    scrim: '#000000',
+  },
+  tones: {
+    neutral: { text: '#B9CBD8', fill: '#2A353E' },
+    info: { text: '#93C5FD', fill: '#172A45' },
+    success: { text: '#6EE7B7', fill: '#12332A' },
+    warning: { text: '#FCD34D', fill: '#3A2C12' },
+    danger: { text: '#FCA5A5', fill: '#401C1E' },
+  },
+  shadows: {
+    card: '0 1px 3px rgba(0, 0, 0, 0.3)',
+    raised: '0 4px 12px rgba(0, 0, 0, 0.5)',
+  },
+};
