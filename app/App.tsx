@@ -1,0 +1,37 @@
+import { useEffect, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashBoundary } from './src/components/CrashBoundary.tsx';
+import { Toasts } from './src/components/index.ts';
+import { PushContext, type PushService } from './src/device/push.ts';
+import { RootNavigator } from './src/navigation/RootNavigator.tsx';
+import { startApp } from './src/redux/start.ts';
+import { store } from './src/redux/store.ts';
+import { useTheme } from './src/theme/index.ts';
+
+export interface AppProps {
+  /** The operator's push integration, if they have one. */
+  push?: PushService;
+}
+
+export function App({ push }: AppProps): ReactElement {
+  const { isDark } = useTheme();
+  useEffect(startApp, []);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <Provider store={store}>
+          <PushContext value={push}>
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
+          </PushContext>
+        </Provider>
+        <Toasts />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

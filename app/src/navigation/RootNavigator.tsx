@@ -1,0 +1,110 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatusStripContext } from '../components/index.ts';
+import { MemberContext, useStoreValue, type Member } from '../redux/hooks.ts';
+import { membershipOf } from '../redux/session.ts';
+import { SyncStrip } from '../screens/sync/SyncStrip.tsx';
+import { useIsWide, useTheme } from '../theme/index.ts';
+import { AREAS, routesFor, shortcutsFor } from './areas.ts';
+import { linkingFor } from './linking.ts';
+import { rootNavigation, ShortcutsContext, type Stage } from './routes.ts';
+import { TabBar } from './TabBar.tsx';
+import { TabNavigator } from './TabNavigator.tsx';
+
+const Stack = createNativeStackNavigator();
+// A browser keeps titles in its history, so no resident's name goes there.
+const DOCUMENT_TITLE = { formatter: () => 'Santun' };
+const STRIP = <SyncStrip />;
+
+function openTabOf(state: NavigationState | undefined): string {
+  const tabs = state?.routes[0]?.state;
+  return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
+}
+
+function Screens({
+  stage,
+  member,
+}: {
+  stage: Stage;
+  member?: Member;
+}): ReactElement {
+  const { isDark, colours } = useTheme();
+  const isWide = useIsWide();
+  const [openTab, setOpenTab] = useState<string>();
+  const role = member?.centre.role;
+  const routes = useMemo(() => routesFor(stage, role), [stage, role]);
+  const linking = useMemo(() => linkingFor(routes, role), [routes, role]);
+  const shortcuts = useMemo(() => shortcutsFor(role), [role]);
+  const base = isDark ? DarkTheme : DefaultTheme;
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: colours.canvas } }),
+    [base, colours],
+  );
+  const noteOpenTab = (): void =>
+    setOpenTab(openTabOf(rootNavigation.getRootState()));
+
+  return (
+    <ShortcutsContext value={shortcuts}>
+      <StatusStripContext value={member && STRIP}>
+        <NavigationContainer
+          ref={rootNavigation}
+          theme={theme}
+          linking={linking}
+          documentTitle={DOCUMENT_TITLE}
+          onReady={noteOpenTab}
+          onStateChange={noteOpenTab}
+        >
+          {member &&
+            AREAS.map(
+              ({ Background }, index) =>
+                Background && <Background key={index} />,
+            )}
+          <View style={styles.frame}>
+            {member && isWide && <TabBar isRail openTab={openTab} />}
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {member && <Stack.Screen name="Tabs" component={TabNavigator} />}
+              {routes.map(({ name, component }) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ))}
+            </Stack.Navigator>
+          </View>
+        </NavigationContainer>
+      </StatusStripContext>
+    </ShortcutsContext>
+  );
+}
+
+export function RootNavigator(): ReactElement | null {
+  const hasStarted = useStoreValue(({ status }) => status.hasStarted);
+  const hasServer = useStoreValue(({ device }) => device.serverUrl !== null);
+  const user = useStoreValue(({ session }) => session.me);
+  const centre = useStoreValue(({ session }) => membershipOf(session));
+  const member = useMemo(
+    () => (user && centre ? { user, centre } : undefined),
+    [user, centre],
+  );
+  if (!hasStarted) return null;
+
+  const stage: Stage = user ? 'noCentre' : hasServer ? 'signedOut' : 'noServer';
+  return (
+    <MemberContext value={member}>
+      {/* The key leaves nothing of one person or centre on the next one's screens. */}
+      <Screens
+        key={[stage, user?.id, centre?.centre_id].join()}
+        stage={stage}
+        member={member}
+      />
+    </MemberContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+});

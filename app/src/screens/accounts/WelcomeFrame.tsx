@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Image,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import mark from '../../assets/mark.png';
+import { Column, Typography } from '../../components/index.ts';
+import { space } from '../../theme/index.ts';
+
+/** The mark and a heading, over the screens that come before a centre. */
+export function WelcomeFrame({
+  title,
+  hint,
+  children,
+}: {
+  title: string;
+  hint: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <SafeAreaView style={styles.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Column align="center" gap={space.sm}>
+            <Image source={mark} aria-label="Santun" style={styles.mark} />
+            <Typography variant="figure" ink="primary" role="heading" centred>
+              {title}
+            </Typography>
+            <Typography ink="muted" centred>
+              {hint}
+            </Typography>
+          </Column>
+          {children}
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 460,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: space.section,
+    padding: space.gutter,
+  },
+  mark: { width: 72, height: 72, marginBottom: space.gap },
+});

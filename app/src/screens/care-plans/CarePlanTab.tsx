@@ -1,0 +1,3 @@
+export function CarePlanTab(): null {
+  return null;
+}

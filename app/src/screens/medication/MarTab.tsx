@@ -1,0 +1,3 @@
+export function MarTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MessagesButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotesTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ApprovalsScreen(): null {
+  return null;
+}

@@ -1,0 +1,82 @@
+import { filterResidents, type Resident } from '@santun/domain/residents';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useResident, useResidentsQuery } from '../../api/residents.ts';
+import {
+  Card,
+  CardList,
+  EmptyState,
+  Loaded,
+  Screen,
+  SearchField,
+} from '../../components/index.ts';
+import { ResidentIdentity } from './ResidentIdentity.tsx';
+
+function ResidentChooser({
+  title,
+  onChoose,
+}: {
+  title: string;
+  onChoose: (id: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const reading = useResidentsQuery();
+  const [search, setSearch] = useState('');
+  const current = filterResidents(reading.currentData ?? [], { search }).filter(
+    ({ status }) => status !== 'inactive',
+  );
+  return (
+    <Screen
+      title={title}
+      subtitle={t('residents.choose')}
+      toolbar={
+        <SearchField
+          label={t('residents.search')}
+          value={search}
+          onChange={setSearch}
+        />
+      }
+    >
+      <CardList
+        reading={reading}
+        items={current}
+        renderItem={resident => (
+          <Card onPress={() => onChoose(resident.id)}>
+            <ResidentIdentity resident={resident} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            glyph={SearchX}
+            title={t('residents.noMatch')}
+            hint={t('residents.noMatchHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+interface Props {
+  title: string;
+  residentId?: string;
+  children: (resident: Resident) => ReactNode;
+}
+
+/** A screen about one resident. Opened from "+", with no id, it first asks who. */
+export function ForResident({
+  title,
+  residentId,
+  children,
+}: Props): ReactElement {
+  const [chosenId, setChosenId] = useState<string>();
+  const id = residentId ?? chosenId;
+  const reading = useResident(id);
+  if (!id) return <ResidentChooser title={title} onChoose={setChosenId} />;
+  return (
+    <Loaded key={id} reading={reading} screenTitle={title}>
+      {children}
+    </Loaded>
+  );
+}

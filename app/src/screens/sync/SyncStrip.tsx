@@ -1,0 +1,3 @@
+export function SyncStrip(): null {
+  return null;
+}

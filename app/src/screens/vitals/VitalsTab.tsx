@@ -1,0 +1,3 @@
+export function VitalsTab(): null {
+  return null;
+}

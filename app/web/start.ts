@@ -1,0 +1,16 @@
+import '@fontsource/inter/latin-400.css';
+import '@fontsource/inter/latin-500.css';
+import '@fontsource/inter/latin-600.css';
+import '@fontsource/inter/latin-700.css';
+import './page.css';
+import { AppRegistry } from 'react-native';
+import { App, type AppProps } from '../App.tsx';
+import { name } from '../app.json';
+
+export function startInBrowser(initialProps: AppProps): void {
+  AppRegistry.registerComponent(name, () => App);
+  AppRegistry.runApplication(name, {
+    rootTag: document.getElementById('root'),
+    initialProps,
+  });
+}

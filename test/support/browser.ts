@@ -1,0 +1,91 @@
+import { chromium, type Page } from 'playwright-core';
+import { afterAll, afterEach, expect } from 'vitest';
+import { PASSWORD } from '../../server/test/index.ts';
+import { chromiumPath } from './programs.ts';
+
+export const PHONE = { width: 360, height: 740 };
+export const DESKTOP = { width: 1280, height: 800 };
+
+/** What a person does on a page. Covered screens stay mounted, so only what shows is matched. */
+export function personAt(page: Page) {
+  const showing = locator => locator.filter({ visible: true });
+  // A sheet is drawn last, over whatever has the same name beneath it.
+  const control = (role, name) =>
+    showing(page.getByRole(role, { name, exact: true })).last();
+  const field = (label: string) =>
+    showing(page.getByLabel(label, { exact: true })).last();
+  const text = (words: string | RegExp) => showing(page.getByText(words));
+  return {
+    page,
+    control,
+    field,
+    text,
+    tap: (name: string | RegExp, role = 'button') =>
+      control(role, name).click(),
+    openTab: (name: string) => control('link', name).click(),
+    type: (label: string, value: string) => field(label).fill(value),
+    select: (label: string, option: string) =>
+      control('combobox', label).selectOption({ label: option }),
+    sees: (words: string | RegExp) =>
+      expect
+        .poll(() => text(words).count(), { message: `sees ${words}` })
+        .toBeGreaterThan(0),
+    seesNo: (words: string | RegExp) =>
+      expect
+        .poll(() => text(words).count(), { message: `sees no ${words}` })
+        .toBe(0),
+    setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+    async signIn(email: string, password = PASSWORD) {
+      await this.type('E-mail', email);
+      await this.type('Password', password);
+      await this.tap('Sign in');
+    },
+  };
+}
+
+/** Chromium for one test file. Each `open` is another device; a page error fails the test. */
+export async function startBrowser(serverUrl: string) {
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const pageErrors: Error[] = [];
+  afterAll(() => browser.close());
+  afterEach(async ({ task }) => {
+    for (const [index, page] of browser
+      .contexts()
+      .flatMap(context => context.pages())
+      .entries()) {
+      if (task.result?.state === 'fail')
+        await page.screenshot({
+          path: `test/output/${task.name.replace(/\W+/g, '-').slice(0, 60)}-${index}.png`,
+        });
+    }
+    for (const context of browser.contexts()) await context.close();
+    expect(pageErrors.splice(0)).toEqual([]);
+  });
+
+  async function open(path = '', options = {}) {
+    // The device is in another time zone, so that nothing can lean on it by accident.
+    const context = await browser.newContext({
+      viewport: PHONE,
+      timezoneId: 'America/Los_Angeles',
+      reducedMotion: 'reduce',
+      ...options,
+    });
+    context.setDefaultTimeout(20_000);
+    context.on('weberror', webError => pageErrors.push(webError.error()));
+    const page = await context.newPage();
+    await page.goto(`${serverUrl}/app/${path}`);
+    return personAt(page);
+  }
+
+  return {
+    open,
+    /** A device on which a member of one centre has signed in, and then gone to `path`. */
+    async signedInAs({ email }, path = '', options = {}) {
+      const person = await open('', options);
+      await person.signIn(email);
+      await person.control('link', 'Home').waitFor();
+      if (path) await person.page.goto(`${serverUrl}/app/${path}`);
+      return person;
+    },
+  };
+}
