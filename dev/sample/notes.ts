@@ -1,0 +1,1 @@
+export async function addNotes(): Promise<void> {}
