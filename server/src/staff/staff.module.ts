@@ -1,4 +1,10 @@
 import { Module } from '@nestjs/common';
+import { StaffController } from './staff.controller.ts';
+import { StaffService } from './staff.service.ts';
 
-@Module({})
+@Module({
+  controllers: [StaffController],
+  providers: [StaffService],
+  exports: [StaffService],
+})
 export class StaffModule {}
