@@ -3,6 +3,7 @@ CREATE TYPE "public"."staff_role" AS ENUM('caregiver', 'nurse', 'admin', 'manage
 CREATE TYPE "public"."care_status" AS ENUM('independent', 'assisted', 'high_dependency', 'palliative');--> statement-breakpoint
 CREATE TYPE "public"."gender" AS ENUM('female', 'male');--> statement-breakpoint
 CREATE TYPE "public"."resident_status" AS ENUM('active', 'homecare', 'inactive');--> statement-breakpoint
+CREATE TYPE "public"."shift_kind" AS ENUM('morning', 'afternoon', 'night', 'office');--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -38,6 +39,24 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "attendance" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"clock_in" timestamp with time zone NOT NULL,
+	"clock_out" timestamp with time zone,
+	"offline" boolean DEFAULT false NOT NULL,
+	"clock_out_offline" boolean DEFAULT false NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"corrected_by" uuid,
+	"correction_reason" text,
+	CONSTRAINT "attendance_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "attendance_out_after_in" CHECK ("attendance"."clock_out" >= "attendance"."clock_in")
+);
+--> statement-breakpoint
+ALTER TABLE "attendance" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "audit_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -125,8 +144,27 @@ CREATE TABLE "residents" (
 );
 --> statement-breakpoint
 ALTER TABLE "residents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" "shift_kind" NOT NULL,
+	"day" date NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"ward" text DEFAULT '' NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "shifts_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "shifts_end_after_start" CHECK ("shifts"."end" > "shifts"."start")
+);
+--> statement-breakpoint
+ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance" ADD CONSTRAINT "attendance_corrected_by_fk" FOREIGN KEY ("centre_id","corrected_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("centre_id","actor") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -134,14 +172,23 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_one_open" ON "attendance" USING btree ("user_id") WHERE "attendance"."clock_out" is null;--> statement-breakpoint
+CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("centre_id","day");--> statement-breakpoint
+CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" USING btree ("centre_id","ends_at");--> statement-breakpoint
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
+CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
+CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO public USING ("memberships"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
-CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));
+CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));

@@ -1,0 +1,51 @@
+import { LONGEST_SHIFT_HOURS } from '@santun/domain/roster';
+import { addDays, addHours, dayOf } from '@santun/domain/time';
+import { and, between, eq, gt, gte, inArray, isNull, lte } from 'drizzle-orm';
+import { attendance } from '../attendance/attendance.tables.ts';
+import { memberships } from '../centres/centres.tables.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { shifts } from './roster.tables.ts';
+
+/**
+ * The active members who are clocked in here or on a published shift now. A
+ * record forgotten open does not count, or alerts would stop at someone at home.
+ */
+export async function onShiftUserIds({
+  db,
+  now,
+  timezone,
+}: CentreScope): Promise<string[]> {
+  const today = dayOf(now, timezone);
+  const yesterday = addDays(today, -1);
+  const clockedIn = db
+    .select({ user_id: attendance.user_id })
+    .from(attendance)
+    .where(
+      and(
+        gte(attendance.day, yesterday),
+        gte(attendance.clock_in, addHours(now, -LONGEST_SHIFT_HOURS)),
+        isNull(attendance.clock_out),
+      ),
+    );
+  const rostered = db
+    .select({ user_id: shifts.user_id })
+    .from(shifts)
+    .where(
+      and(
+        between(shifts.day, yesterday, today),
+        eq(shifts.published, true),
+        lte(shifts.start, now),
+        gt(shifts.end, now),
+      ),
+    );
+  const members = await db
+    .select({ user_id: memberships.user_id })
+    .from(memberships)
+    .where(
+      and(
+        eq(memberships.active, true),
+        inArray(memberships.user_id, clockedIn.unionAll(rostered)),
+      ),
+    );
+  return members.map(({ user_id }) => user_id);
+}
