@@ -1,5 +1,7 @@
 CREATE TYPE "public"."session_state" AS ENUM('needs_password', 'open', 'signed_out', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('caregiver', 'nurse', 'admin', 'management');--> statement-breakpoint
+CREATE TYPE "public"."request_kind" AS ENUM('leave', 'claim', 'stock');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."care_status" AS ENUM('independent', 'assisted', 'high_dependency', 'palliative');--> statement-breakpoint
 CREATE TYPE "public"."gender" AS ENUM('female', 'male');--> statement-breakpoint
 CREATE TYPE "public"."resident_status" AS ENUM('active', 'homecare', 'inactive');--> statement-breakpoint
@@ -103,6 +105,25 @@ CREATE TABLE "signing_keys" (
 	"secret" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"kind" "request_kind" NOT NULL,
+	"requester" uuid NOT NULL,
+	"status" "request_status" DEFAULT 'pending' NOT NULL,
+	"payload" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"approver" uuid,
+	"comment" text,
+	"decided_at" timestamp with time zone,
+	"leave_from" date,
+	"leave_to" date,
+	"counted_days" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "requests_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "requests_not_self_decided" CHECK ("requests"."approver" <> "requests"."requester")
+);
+--> statement-breakpoint
+ALTER TABLE "requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "resident_absences" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -169,6 +190,9 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_centre_id_centres_id_fk"
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("centre_id","actor") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_fk" FOREIGN KEY ("centre_id","requester") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_fk" FOREIGN KEY ("centre_id","approver") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -181,6 +205,10 @@ CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btre
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "requests_centre_id_status_created_at_id_index" ON "requests" USING btree ("centre_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_centre_id_requester_created_at_id_index" ON "requests" USING btree ("centre_id","requester","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_centre_id_decided_at_id_index" ON "requests" USING btree ("centre_id","decided_at","id");--> statement-breakpoint
+CREATE INDEX "requests_centre_id_leave_to_index" ON "requests" USING btree ("centre_id","leave_to");--> statement-breakpoint
 CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" USING btree ("centre_id","ends_at");--> statement-breakpoint
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
@@ -189,6 +217,7 @@ CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO pub
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO public USING ("memberships"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));

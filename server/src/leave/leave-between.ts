@@ -1,0 +1,51 @@
+import type { LeaveType } from '@santun/domain/leave';
+import type { Day } from '@santun/domain/time';
+import { and, gte, inArray, lte, sql } from 'drizzle-orm';
+import { nameOf } from '../accounts/names.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { requests } from '../requests/requests.tables.ts';
+
+export interface HeldLeave {
+  id: string;
+  user_id: string;
+  full_name: string;
+  status: 'pending' | 'approved';
+  /** For the person and their approvers only: it can tell of an illness. */
+  type: LeaveType;
+  from: Day;
+  to: Day;
+  /** The days that count against a balance, within the range asked for. */
+  counted_days: Day[];
+}
+
+/** The centre's pending and approved leave that touches these days. */
+export async function leaveBetween(
+  { db }: CentreScope,
+  from: Day,
+  to: Day,
+): Promise<HeldLeave[]> {
+  const rows = await db
+    .select({
+      id: requests.id,
+      user_id: requests.requester,
+      full_name: nameOf<string>(requests.requester),
+      status: sql<HeldLeave['status']>`${requests.status}`,
+      type: sql<LeaveType>`${requests.payload} ->> 'type'`,
+      from: sql<Day>`${requests.payload} ->> 'from'`,
+      to: sql<Day>`${requests.payload} ->> 'to'`,
+      counted_days: requests.counted_days,
+    })
+    .from(requests)
+    .where(
+      and(
+        gte(requests.leave_to, from),
+        lte(requests.leave_from, to),
+        inArray(requests.status, ['pending', 'approved']),
+      ),
+    )
+    .orderBy(requests.leave_from, requests.id);
+  return rows.map(leave => ({
+    ...leave,
+    counted_days: leave.counted_days.filter(day => day >= from && day <= to),
+  }));
+}
