@@ -41,6 +41,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_recipients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"alert_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"received_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone,
+	CONSTRAINT "alert_recipients_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "alert_recipients_centre_id_alert_id_user_id_unique" UNIQUE("centre_id","alert_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_recipients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"wording" jsonb NOT NULL,
+	"link" text NOT NULL,
+	"subject_id" uuid,
+	"once_key" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"escalates_at" timestamp with time zone,
+	"escalated_at" timestamp with time zone,
+	"acknowledged_by" uuid,
+	"acknowledged_at" timestamp with time zone,
+	CONSTRAINT "alerts_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "alerts_centre_id_kind_once_key_unique" UNIQUE("centre_id","kind","once_key")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -183,6 +213,11 @@ CREATE TABLE "shifts" (
 ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_alert_id_fk" FOREIGN KEY ("centre_id","alert_id") REFERENCES "public"."alerts"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_acknowledged_by_fk" FOREIGN KEY ("centre_id","acknowledged_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_corrected_by_fk" FOREIGN KEY ("centre_id","corrected_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -199,6 +234,10 @@ ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREI
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_recipients_centre_id_user_id_received_at_index" ON "alert_recipients" USING btree ("centre_id","user_id","received_at");--> statement-breakpoint
+CREATE INDEX "alert_recipients_centre_id_user_id_index" ON "alert_recipients" USING btree ("centre_id","user_id") WHERE "alert_recipients"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "alerts_centre_id_subject_id_index" ON "alerts" USING btree ("centre_id","subject_id");--> statement-breakpoint
+CREATE INDEX "alerts_centre_id_escalates_at_index" ON "alerts" USING btree ("centre_id","escalates_at") WHERE "alerts"."escalates_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_one_open" ON "attendance" USING btree ("user_id") WHERE "attendance"."clock_out" is null;--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
@@ -213,6 +252,8 @@ CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" 
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "alert_recipients" AS PERMISSIVE FOR ALL TO public USING ("alert_recipients"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "alerts" AS PERMISSIVE FOR ALL TO public USING ("alerts"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint

@@ -1,4 +1,6 @@
-import { Module } from '@nestjs/common';
+import { Global, Module } from '@nestjs/common';
+import { AlertsService } from './alerts.service.ts';
 
-@Module({})
+@Global()
+@Module({ providers: [AlertsService], exports: [AlertsService] })
 export class AlertsModule {}
