@@ -6,6 +6,7 @@ CREATE TYPE "public"."care_status" AS ENUM('independent', 'assisted', 'high_depe
 CREATE TYPE "public"."gender" AS ENUM('female', 'male');--> statement-breakpoint
 CREATE TYPE "public"."resident_status" AS ENUM('active', 'homecare', 'inactive');--> statement-breakpoint
 CREATE TYPE "public"."shift_kind" AS ENUM('morning', 'afternoon', 'night', 'office');--> statement-breakpoint
+CREATE TYPE "public"."consciousness" AS ENUM('alert', 'confused', 'voice', 'pain', 'unresponsive');--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -71,6 +72,23 @@ CREATE TABLE "alerts" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "amendments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"record_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text NOT NULL,
+	"author" uuid NOT NULL,
+	"before" jsonb NOT NULL,
+	CONSTRAINT "amendments_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "amendments_centre_id_record_id_version_unique" UNIQUE("centre_id","record_id","version")
+);
+--> statement-breakpoint
+ALTER TABLE "amendments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendance" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -211,6 +229,33 @@ CREATE TABLE "shifts" (
 );
 --> statement-breakpoint
 ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vital_readings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"struck" boolean DEFAULT false NOT NULL,
+	"taken_at" timestamp with time zone NOT NULL,
+	"systolic" smallint,
+	"diastolic" smallint,
+	"spo2" smallint,
+	"temp_c" numeric(4, 2),
+	"pulse" smallint,
+	"glucose_mmol" numeric(4, 2),
+	"resp_rate" smallint,
+	"on_oxygen" boolean,
+	"consciousness" "consciousness",
+	"spo2_scale" smallint NOT NULL,
+	"flagged" boolean NOT NULL,
+	"news2" smallint NOT NULL,
+	"recorded_by" uuid NOT NULL,
+	CONSTRAINT "vital_readings_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "vital_readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -218,6 +263,8 @@ ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_alert_id_fk" FOR
 ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_acknowledged_by_fk" FOREIGN KEY ("centre_id","acknowledged_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "amendments" ADD CONSTRAINT "amendments_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_corrected_by_fk" FOREIGN KEY ("centre_id","corrected_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -233,6 +280,9 @@ ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_recorded_by_fk" FOREIGN KEY ("centre_id","recorded_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alert_recipients_centre_id_user_id_received_at_index" ON "alert_recipients" USING btree ("centre_id","user_id","received_at");--> statement-breakpoint
 CREATE INDEX "alert_recipients_centre_id_user_id_index" ON "alert_recipients" USING btree ("centre_id","user_id") WHERE "alert_recipients"."read_at" is null;--> statement-breakpoint
@@ -252,8 +302,12 @@ CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" 
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
+CREATE INDEX "vital_readings_centre_id_resident_id_taken_at_id_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at","id");--> statement-breakpoint
+CREATE INDEX "vital_readings_centre_id_taken_at_index" ON "vital_readings" USING btree ("centre_id","taken_at");--> statement-breakpoint
+CREATE INDEX "vital_readings_glucose_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at") WHERE "vital_readings"."glucose_mmol" is not null;--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "alert_recipients" AS PERMISSIVE FOR ALL TO public USING ("alert_recipients"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "alerts" AS PERMISSIVE FOR ALL TO public USING ("alerts"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "amendments" AS PERMISSIVE FOR ALL TO public USING ("amendments"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
@@ -261,4 +315,5 @@ CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO pu
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
-CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));
+CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "vital_readings" AS PERMISSIVE FOR ALL TO public USING ("vital_readings"."centre_id" = (select current_centre()));

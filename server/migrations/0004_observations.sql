@@ -1,1 +1,1 @@
-SELECT 1;
+REVOKE UPDATE ON amendments FROM santun_app;

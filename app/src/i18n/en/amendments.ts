@@ -1,1 +1,21 @@
-export const amendments = {};
+export const amendments = {
+  history: 'History',
+  recorded: 'Recorded',
+  kinds: { correction: 'Amended', strike: 'Entered in error' },
+  because: 'Reason: {{reason}}',
+  before: 'Before this change',
+  syncedLater: 'Synced later: {{when}}',
+  clockSlow: "The phone's clock was {{by}} slow. The time shown is corrected.",
+  clockFast: "The phone's clock was {{by}} fast. The time shown is corrected.",
+  amend: 'Amend',
+  reason: 'Reason for the change',
+  reasonHint: 'The earlier version stays in the history.',
+  strike: 'Strike through',
+  strikeTitle: 'Entered in error?',
+  strikeHint:
+    'It stays in the record, struck through, with your name and reason. This cannot be undone.',
+  strikeReason: 'What was wrong',
+  askNurse:
+    'You can change your own record for two hours. Ask a nurse to correct this one.',
+  refused: 'A change made on this device was not accepted',
+};

@@ -1,3 +1,23 @@
 import type { amendments as english } from '../en/amendments.ts';
 
-export const amendments: typeof english = {};
+export const amendments: typeof english = {
+  history: 'Sejarah',
+  recorded: 'Direkodkan',
+  kinds: { correction: 'Dipinda', strike: 'Tersilap rekod' },
+  because: 'Sebab: {{reason}}',
+  before: 'Sebelum pindaan ini',
+  syncedLater: 'Disegerakkan kemudian: {{when}}',
+  clockSlow: 'Jam telefon lewat {{by}}. Masa yang dipaparkan telah dibetulkan.',
+  clockFast: 'Jam telefon cepat {{by}}. Masa yang dipaparkan telah dibetulkan.',
+  amend: 'Pinda',
+  reason: 'Sebab pindaan',
+  reasonHint: 'Versi terdahulu kekal dalam sejarah.',
+  strike: 'Batalkan rekod',
+  strikeTitle: 'Tersilap rekod?',
+  strikeHint:
+    'Rekod ini kekal dengan garis potong, bersama nama anda dan sebabnya. Tindakan ini tidak boleh diundur.',
+  strikeReason: 'Apa yang silap',
+  askNurse:
+    'Anda boleh meminda rekod sendiri dalam tempoh dua jam. Minta jururawat membetulkan rekod ini.',
+  refused: 'Pindaan yang dibuat pada peranti ini tidak diterima',
+};

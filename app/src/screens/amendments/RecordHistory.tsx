@@ -1,0 +1,106 @@
+import { isLargeOffset, type BedsideTimes } from '@santun/domain/core';
+import { minutesBetween } from '@santun/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row, Typography } from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import { radius, space, themedStyles } from '../../theme/index.ts';
+
+// Any less is the ordinary time that a write takes to arrive.
+const LATE_SYNC_MINUTES = 2;
+
+export interface HistoryStep extends BedsideTimes {
+  id: string;
+  /** What was done, such as "Amended". */
+  title: string;
+  /** The name of whoever did it. */
+  by: string;
+  reason?: string | null;
+  /** What the record said until then. */
+  before?: string;
+}
+
+function Step({ step }: { step: HistoryStep }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { acted_at, synced_at, clock_offset_ms: offset } = step;
+  return (
+    <Column grow gap={2}>
+      <Typography variant="strong">{step.title}</Typography>
+      <Typography variant="caption" ink="muted">
+        {`${step.by} · ${format.moment(acted_at)}`}
+      </Typography>
+      {minutesBetween(acted_at, synced_at) >= LATE_SYNC_MINUTES && (
+        <Typography variant="caption" ink="muted">
+          {t('amendments.syncedLater', { when: format.moment(synced_at) })}
+        </Typography>
+      )}
+      {isLargeOffset(offset) && (
+        <Typography variant="caption" ink="warning">
+          {t(offset > 0 ? 'amendments.clockSlow' : 'amendments.clockFast', {
+            by: format.duration(Math.abs(offset) / 60_000),
+          })}
+        </Typography>
+      )}
+      {step.reason ? (
+        <Typography>
+          {t('amendments.because', { reason: step.reason })}
+        </Typography>
+      ) : null}
+      {step.before ? (
+        <Column gap={2} style={styles.before}>
+          <Typography variant="small" ink="muted">
+            {t('amendments.before')}
+          </Typography>
+          <Typography>{step.before}</Typography>
+        </Column>
+      ) : null}
+    </Column>
+  );
+}
+
+/** Who recorded and changed a record, when and why, oldest first. */
+export function RecordHistory({
+  steps,
+}: {
+  steps: readonly HistoryStep[];
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column role="list">
+      {steps.map((step, index) => (
+        <Row key={step.id} role="listitem" align="stretch">
+          <Column align="center" gap={space.xs}>
+            <View style={styles.dot} />
+            {index < steps.length - 1 && <View style={styles.thread} />}
+          </Column>
+          <Step step={step} />
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  dot: {
+    width: 10,
+    height: 10,
+    marginTop: 5,
+    borderRadius: radius.round,
+    backgroundColor: colours.primary,
+  },
+  thread: {
+    flex: 1,
+    width: 2,
+    marginBottom: -space.gap,
+    backgroundColor: colours.tint,
+  },
+  before: {
+    marginTop: space.xs,
+    padding: space.gap,
+    borderRadius: radius.field,
+    backgroundColor: colours.fill,
+  },
+}));
