@@ -1,5 +1,7 @@
 CREATE TYPE "public"."session_state" AS ENUM('needs_password', 'open', 'signed_out', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('caregiver', 'nurse', 'admin', 'management');--> statement-breakpoint
+CREATE TYPE "public"."movement_reason" AS ENUM('use', 'receive', 'adjust');--> statement-breakpoint
+CREATE TYPE "public"."product_category" AS ENUM('consumable', 'drug', 'equipment', 'food_beverage');--> statement-breakpoint
 CREATE TYPE "public"."request_kind" AS ENUM('leave', 'claim', 'stock');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."care_status" AS ENUM('independent', 'assisted', 'high_dependency', 'palliative');--> statement-breakpoint
@@ -140,6 +142,39 @@ CREATE TABLE "memberships" (
 );
 --> statement-breakpoint
 ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"sku" text NOT NULL,
+	"name" text NOT NULL,
+	"category" "product_category" NOT NULL,
+	"unit" text NOT NULL,
+	"qty" numeric(10, 3) DEFAULT 0 NOT NULL,
+	"reorder_level" numeric(10, 3) NOT NULL,
+	"unit_cost" numeric(9, 2) NOT NULL,
+	"unit_price" numeric(9, 2) NOT NULL,
+	"discontinued" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "products_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "products_qty_not_negative" CHECK ("products"."qty" >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "products" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stock_movements_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"product_id" uuid NOT NULL,
+	"delta" numeric(10, 3) NOT NULL,
+	"reason" "movement_reason" NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"qty_after" numeric(10, 3) NOT NULL,
+	"by" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "stock_movements_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "outbox" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"delivery" jsonb NOT NULL,
@@ -272,6 +307,10 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_centre_id_centres_id_fk"
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("centre_id","actor") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("centre_id","product_id") REFERENCES "public"."products"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_fk" FOREIGN KEY ("centre_id","requester") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_fk" FOREIGN KEY ("centre_id","approver") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +332,9 @@ CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("cent
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("centre_id",lower("sku"));--> statement-breakpoint
+CREATE INDEX "products_centre_id_name_id_index" ON "products" USING btree ("centre_id","name","id");--> statement-breakpoint
+CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_movements" USING btree ("centre_id","product_id","sequence","id");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_status_created_at_id_index" ON "requests" USING btree ("centre_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_requester_created_at_id_index" ON "requests" USING btree ("centre_id","requester","created_at","id");--> statement-breakpoint
@@ -312,6 +354,8 @@ CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO pub
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO public USING ("memberships"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "products" AS PERMISSIVE FOR ALL TO public USING ("products"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL TO public USING ("stock_movements"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint

@@ -1,1 +1,1 @@
-SELECT 1;
+REVOKE UPDATE ON stock_movements FROM santun_app;

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { ProductsController } from './products.controller.ts';
+import { ProductsService } from './products.service.ts';
+import { StockService } from './stock.service.ts';
 
-@Module({})
+@Module({
+  controllers: [ProductsController],
+  providers: [ProductsService, StockService],
+  exports: [ProductsService, StockService],
+})
 export class InventoryModule {}

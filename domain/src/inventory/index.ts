@@ -1,0 +1,3 @@
+export * from './product.ts';
+export * from './schemas.ts';
+export * from './stock.ts';

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { Page, PageQuery } from '@santun/domain/core';
+import type {
+  NewProduct,
+  Product,
+  ProductEdit,
+} from '@santun/domain/inventory';
+import { message } from '@santun/domain/text';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
+import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { products } from './inventory.tables.ts';
+import { lockProduct, shownTo } from './product-rows.ts';
+import { StockService } from './stock.service.ts';
+
+const PAGE_SIZE = 500;
+
+@Injectable()
+export class ProductsService {
+  constructor(private readonly stock: StockService) {}
+
+  async list(
+    scope: MemberScope,
+    { cursor }: PageQuery,
+  ): Promise<Page<Product>> {
+    const rows = await scope.db
+      .select()
+      .from(products)
+      .where(afterCursor(products, products.name, 'asc', cursor))
+      .orderBy(products.name, products.id)
+      .limit(PAGE_SIZE + 1);
+    return toPage(
+      rows.map(row => shownTo(scope, row)),
+      PAGE_SIZE,
+    );
+  }
+
+  async get(scope: MemberScope, id: string): Promise<Product> {
+    return shownTo(
+      scope,
+      found(await scope.db.select().from(products).where(eq(products.id, id))),
+    );
+  }
+
+  async create(
+    scope: MemberScope,
+    { id = randomUUID(), qty, ...fields }: NewProduct,
+  ): Promise<Product> {
+    const isNew = await claimWrite(scope, id, {
+      action: 'product.create',
+      subjectId: id,
+      detail: { ...fields, qty },
+    });
+    if (isNew) {
+      await this.checkSku(scope, id, fields.sku);
+      await scope.db
+        .insert(products)
+        .values({ ...fields, id, centre_id: scope.centreId });
+      if (qty > 0)
+        await this.stock.move(scope, id, { reason: 'receive', delta: qty });
+      announce(scope, 'products', id);
+    }
+    return this.get(scope, id);
+  }
+
+  async edit(
+    scope: MemberScope,
+    id: string,
+    { version, ...edit }: ProductEdit,
+  ): Promise<Product> {
+    const current = await lockProduct(scope, id);
+    checkVersion(shownTo(scope, current), version);
+    const changes = changesTo(current, edit);
+    if ('qty' in changes)
+      throw invalid({ qty: message('inventory.onlyByMovement') });
+    if (changes.sku) await this.checkSku(scope, id, changes.sku);
+
+    await auditEdit(scope, 'product.edit', current, changes);
+    const edited = found(
+      await scope.db
+        .update(products)
+        .set({ ...changes, version: version + 1 })
+        .where(eq(products.id, id))
+        .returning(),
+    );
+    announce(scope, 'products', id);
+    return shownTo(scope, edited);
+  }
+
+  private async checkSku(
+    { db }: MemberScope,
+    id: string,
+    sku: string,
+  ): Promise<void> {
+    const [holder] = await db
+      .select({ name: products.name })
+      .from(products)
+      .where(
+        and(sql`lower(${products.sku}) = lower(${sku})`, ne(products.id, id)),
+      );
+    if (!holder) return;
+    const reason = message('inventory.duplicateSku', holder);
+    throw conflict('duplicate_sku', reason, { fields: { sku: reason } });
+  }
+}
