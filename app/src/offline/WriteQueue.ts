@@ -1,5 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Topic } from '@santun/domain/core';
+import type { NewHeldWrite } from '@santun/domain/sync';
 import { addHours, type Instant } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
 import type { ApiClient } from '../api/ApiClient.ts';
@@ -21,6 +22,10 @@ export interface NewWrite<Body extends object = object> {
   subject: string;
   /** What was recorded and for whom, in words, for when the cached lists are gone. */
   summary: { title: string; detail: string };
+  /** The app path that "Fix" opens if the server rejects it. */
+  fixLink?: string;
+  /** The id of a rejected write that this one corrects. */
+  replaces?: string;
   url: string;
   body: Body;
   author: { id: string; full_name: string };
@@ -95,7 +100,16 @@ export class WriteQueue {
         state: 'waiting',
       });
     });
+    await this.remove(({ id }) => id === write.replaces);
     void this.flush();
+  }
+
+  /** Sends a rejected write again as it is, for when its cause has been put right. */
+  async retry(write: QueuedWrite): Promise<void> {
+    await this.change(() =>
+      this.store({ ...write, state: 'waiting', failure: undefined }),
+    );
+    await this.flush();
   }
 
   remove(matches: (write: QueuedWrite) => boolean): Promise<void> {
@@ -152,14 +166,28 @@ export class WriteQueue {
   }
 
   private async send(write: QueuedWrite): Promise<QueuedWrite> {
-    const { id, url, body, acted_at, clock_offset_ms, author, centre_id } =
+    const { id, url, summary, acted_at, clock_offset_ms, author, centre_id } =
       write;
-    try {
-      const reply = await this.client.request<object>({
+    const body = { ...write.body, id, acted_at, clock_offset_ms };
+    const post = (path: string, data: object): Promise<object> =>
+      this.client.request({
         method: 'POST',
-        url,
-        data: { ...body, id, acted_at, clock_offset_ms },
+        url: path,
+        data,
         caller: { userId: author.id, centreId: centre_id, isQueued: true },
+      });
+    try {
+      const reply = await post(url, body).catch((error: unknown) => {
+        if (failureOf(error).code !== 'not_a_member') throw error;
+        // The care was still given, so a deactivated author's record goes to a nurse.
+        return post('/held-writes', {
+          id,
+          acted_at,
+          centre_id,
+          url,
+          summary,
+          body,
+        } satisfies NewHeldWrite);
       });
       return { ...write, state: 'sent', sent_at: this.clock.now(), reply };
     } catch (error) {

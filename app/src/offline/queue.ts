@@ -40,3 +40,12 @@ export function useQueuedWrites<Body extends object, Reply = unknown>(
     [writes, centre_id, kind],
   );
 }
+
+/** For a form opened by a `fixLink`: the write whose values it starts from, and then `replaces`. */
+export function rejectedWrite<Body extends object>(
+  id: string | undefined,
+): QueuedWrite<Body> | undefined {
+  return queue.writes.find(
+    write => write.id === id && write.state === 'rejected',
+  ) as QueuedWrite<Body> | undefined;
+}
