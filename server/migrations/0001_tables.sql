@@ -142,6 +142,20 @@ CREATE TABLE "memberships" (
 );
 --> statement-breakpoint
 ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL,
+	"attached_to" uuid,
+	"kind" text NOT NULL,
+	"media_type" text NOT NULL,
+	"size" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "files_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -307,6 +321,8 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_centre_id_centres_id_fk"
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("centre_id","actor") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_fk" FOREIGN KEY ("centre_id","uploaded_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("centre_id","product_id") REFERENCES "public"."products"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +348,7 @@ CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("cent
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "files_centre_id_uploaded_by_index" ON "files" USING btree ("centre_id","uploaded_by") WHERE "files"."attached_to" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("centre_id",lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_centre_id_name_id_index" ON "products" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_movements" USING btree ("centre_id","product_id","sequence","id");--> statement-breakpoint
@@ -354,6 +371,7 @@ CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO pub
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO public USING ("memberships"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "files" AS PERMISSIVE FOR ALL TO public USING ("files"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "products" AS PERMISSIVE FOR ALL TO public USING ("products"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL TO public USING ("stock_movements"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint

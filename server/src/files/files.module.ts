@@ -1,4 +1,22 @@
-import { Module } from '@nestjs/common';
+import multipart from '@fastify/multipart';
+import { Module, type OnModuleInit } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import type { FastifyInstance } from 'fastify';
+import { FilesController } from './files.controller.ts';
+import { FilesService } from './files.service.ts';
+import { serveViewerAssets } from './viewer.ts';
 
-@Module({})
-export class FilesModule {}
+@Module({
+  controllers: [FilesController],
+  providers: [FilesService],
+  exports: [FilesService],
+})
+export class FilesModule implements OnModuleInit {
+  constructor(private readonly host: HttpAdapterHost) {}
+
+  async onModuleInit(): Promise<void> {
+    const fastify = this.host.httpAdapter.getInstance<FastifyInstance>();
+    await fastify.register(multipart);
+    serveViewerAssets(fastify);
+  }
+}

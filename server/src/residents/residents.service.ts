@@ -41,9 +41,21 @@ const selectResident = prepared(db =>
     .where(eq(residents.id, sql.placeholder('id'))),
 );
 
+type AllergyListener = (
+  scope: MemberScope,
+  resident: Resident,
+) => Promise<unknown>;
+
 @Injectable()
 export class ResidentsService {
+  private readonly allergyListeners: AllergyListener[] = [];
+
   constructor(private readonly absences: AbsencesService) {}
+
+  /** The listener gets the edited resident, inside the edit's transaction. */
+  onAllergiesChanged(listener: AllergyListener): void {
+    this.allergyListeners.push(listener);
+  }
 
   async list(
     { db }: CentreScope,
@@ -113,13 +125,17 @@ export class ResidentsService {
 
     await auditEdit(scope, 'resident.edit', current, changes);
     announce(scope, 'residents', id);
-    return found(
+    const edited = found(
       await scope.db
         .update(residents)
         .set({ ...changes, version: version + 1 })
         .where(eq(residents.id, id))
         .returning(),
     );
+    if (changes.allergies !== undefined)
+      for (const listener of this.allergyListeners)
+        await listener(scope, edited);
+    return edited;
   }
 
   private async deactivate(

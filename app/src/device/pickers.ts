@@ -1,0 +1,65 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import type { PickedFile, Pickers } from './pickedFile.ts';
+
+const DOCUMENT_TYPES = { photo: types.images, pdf: types.pdf };
+
+function pickedFile(
+  uri: string,
+  name?: string | null,
+  size?: number | null,
+): PickedFile {
+  // React Native's FormData streams a file from its address. The server finds the real type.
+  const part = { uri, name: 'upload', type: 'application/octet-stream' };
+  return {
+    uri,
+    name: name ?? '',
+    size: size ?? null,
+    part: part as unknown as Blob,
+  };
+}
+
+export const pickers: Pickers = {
+  hasCamera: true,
+
+  // Android's camera app needs no permission of ours, as long as the manifest declares none.
+  async photo(source, maxSide) {
+    const launch = source === 'camera' ? launchCamera : launchImageLibrary;
+    const { errorCode, assets = [] } = await launch({
+      mediaType: 'photo',
+      maxWidth: maxSide,
+      maxHeight: maxSide,
+      quality: 0.8,
+      // Has iOS hand over a JPEG in place of a HEIC.
+      assetRepresentationMode: 'compatible',
+    });
+    if (errorCode) return 'refused';
+    return assets.flatMap(({ uri, fileName, fileSize }) =>
+      uri ? [pickedFile(uri, fileName, fileSize)] : [],
+    );
+  },
+
+  async documents(kinds, options) {
+    try {
+      const documents = await pick({
+        type: kinds.map(kind => DOCUMENT_TYPES[kind]),
+        allowMultiSelection: options?.several ?? false,
+      });
+      return documents.map(({ uri, name, size }) =>
+        pickedFile(uri, name, size),
+      );
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      )
+        return [];
+      throw error;
+    }
+  },
+};

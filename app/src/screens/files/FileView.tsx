@@ -1,0 +1,60 @@
+import type { FileLink } from '@santun/domain/files';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Reading } from '../../api/reading.ts';
+import { ListRow, Loaded, Spinner } from '../../components/index.ts';
+import { ServerPage } from '../../device/ServerPage';
+import { useStoreValue } from '../../redux/hooks.ts';
+import { Thumbnail } from './Thumbnail.tsx';
+
+interface Props {
+  /** A query made with `forFileLink`. */
+  reading: Reading<FileLink>;
+  title: string;
+}
+
+const useServerUrl = (): string =>
+  useStoreValue(({ device }) => device.serverUrl ?? '');
+
+/** A PDF or a photo that fills a screen and can be zoomed. */
+export function FileView({ reading, title }: Props): ReactElement {
+  const { i18n } = useTranslation();
+  const serverUrl = useServerUrl();
+  // The first fresh link is kept: another would reload the page, and ask for its password again.
+  const [link, setLink] = useState<FileLink>();
+  if (!link && reading.currentData && !reading.isFetching)
+    setLink(reading.currentData);
+  if (!link) return <Loaded reading={reading}>{() => <Spinner />}</Loaded>;
+  return (
+    <ServerPage
+      title={title}
+      url={`${serverUrl}/files/viewer?language=${i18n.language}#${serverUrl}${link.url}`}
+    />
+  );
+}
+
+/** A row with a file's thumbnail, which leads to the screen that holds its `FileView`. */
+export function FileRow({
+  reading,
+  title,
+  onOpen,
+}: Props & { onOpen: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const serverUrl = useServerUrl();
+  return (
+    <Loaded reading={reading}>
+      {({ kind, url }) => (
+        <ListRow
+          leading={<Thumbnail kind={kind} uri={serverUrl + url} />}
+          title={title}
+          detail={t(`files.attached.${kind}`)}
+          onPress={() => {
+            // The thumbnail's link may have expired by now.
+            reading.refetch();
+            onOpen();
+          }}
+        />
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  MAX_FILE_BYTES,
+  MAX_FILE_MEGABYTES,
+  type FileKind,
+} from '@santun/domain/files';
+import { message, type Message } from '@santun/domain/text';
+import type { FastifyRequest } from 'fastify';
+import { fileTypeFromBuffer } from 'file-type';
+import { Problem } from '../platform/http/problem.ts';
+
+const KINDS: Record<string, FileKind> = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'photo',
+  'image/png': 'photo',
+  'image/webp': 'photo',
+};
+
+const refusal = (reason: Message): Problem =>
+  new Problem(400, 'invalid', reason, { fields: { file: reason } });
+
+const unreadable = (): never => {
+  throw refusal(message('files.missing'));
+};
+
+/** The bytes of a multipart request's `file`. */
+export async function receive(request: FastifyRequest): Promise<Buffer> {
+  const part = await request
+    .file({
+      limits: { fileSize: MAX_FILE_BYTES, parts: 5, fieldSize: 1024 },
+      throwFileSizeLimit: false,
+    })
+    .catch(unreadable);
+  if (part?.fieldname !== 'file') return unreadable();
+  const content = await part.toBuffer().catch(unreadable);
+  if (part.file.truncated)
+    throw new Problem(
+      413,
+      'too_large',
+      message('files.tooLarge', { max: MAX_FILE_MEGABYTES }),
+    );
+  return content;
+}
+
+/** Judges a file by its content alone: its name and declared type are only claims. */
+export async function identify(
+  content: Buffer,
+): Promise<{ kind: FileKind; media_type: string }> {
+  if (content.length === 0) throw refusal(message('files.empty'));
+  // A cut-off archive makes the detector throw.
+  const detected = await fileTypeFromBuffer(content).catch(() => undefined);
+  const media_type = detected?.mime ?? '';
+  const kind = KINDS[media_type];
+  if (kind) return { kind, media_type };
+  throw refusal(
+    message(
+      media_type.startsWith('image/hei') ? 'files.heic' : 'files.unsupported',
+    ),
+  );
+}
