@@ -1,19 +1,66 @@
 import { Clock } from '../platform/clock.ts';
 import { Log } from '../platform/log.ts';
+import type { Surroundings } from '../platform/platform.module.ts';
 import { OperatorError, Settings } from '../platform/settings.ts';
 import { serve } from './serve.ts';
+import { backup, password, restore } from './upkeep.ts';
 
-try {
-  if (process.argv[2] !== 'serve')
-    throw new OperatorError('Usage: santun serve');
-  const settings = new Settings(process.env);
-  await serve({
-    settings,
-    clock: new Clock(),
-    log: new Log(settings.logLevel),
-  });
-} catch (error) {
-  if (!(error instanceof OperatorError)) throw error;
-  console.error(error.message);
-  process.exit(1);
+interface Command {
+  name: string;
+  operand?: string;
+  summary: string;
+  run: (surroundings: Surroundings, operand: string) => Promise<void>;
 }
+
+const COMMANDS: Command[] = [
+  { name: 'serve', summary: 'Serve the API and the app', run: serve },
+  {
+    name: 'password',
+    operand: 'EMAIL',
+    summary: "Set an account's password, read from standard input",
+    run: password,
+  },
+  {
+    name: 'backup',
+    operand: 'FILE',
+    summary: 'Save everything to a new file',
+    run: backup,
+  },
+  {
+    name: 'restore',
+    operand: 'FILE',
+    summary: 'Fill an empty database from a backup',
+    run: restore,
+  },
+];
+
+const USAGE = [
+  'Usage:',
+  ...COMMANDS.map(
+    ({ name, operand = '', summary }) =>
+      `  santun ${name} ${operand}`.padEnd(26) + summary,
+  ),
+].join('\n');
+
+async function main([name, ...operands]: string[]): Promise<void> {
+  if (name === 'help' || [name, ...operands].includes('--help'))
+    return console.log(USAGE);
+  const command = COMMANDS.find(candidate => candidate.name === name);
+  if (!command || operands.length !== (command.operand ? 1 : 0))
+    throw new OperatorError(USAGE);
+  const settings = new Settings(process.env);
+  await command.run(
+    { settings, clock: new Clock(), log: new Log(settings.logLevel) },
+    operands[0] ?? '',
+  );
+}
+
+// Node's own report would print the error's message, which may quote stored data.
+process.on('uncaughtException', (error: NodeJS.ErrnoException) => {
+  if (error instanceof OperatorError || error.syscall)
+    console.error(error.message);
+  else new Log('error').error('stopped by a fault', error);
+  process.exit(1);
+});
+
+await main(process.argv.slice(2));

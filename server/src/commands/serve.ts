@@ -1,10 +1,13 @@
 import { pathToFileURL } from 'node:url';
 import { SetupService } from '../accounts/setup.service.ts';
+import { keepDailyBackups } from '../backups/daily-backups.ts';
 import { Jobs } from '../platform/jobs.ts';
 import type { PushSender } from '../platform/outbox/senders.ts';
 import type { Surroundings } from '../platform/platform.module.ts';
 import { OperatorError } from '../platform/settings.ts';
 import { createServer } from '../server.ts';
+import { listenForCommands } from './control.ts';
+import { operationsOn } from './operations.ts';
 
 async function loadPushSender(path: string): Promise<PushSender> {
   const sender = (await import(
@@ -16,7 +19,8 @@ async function loadPushSender(path: string): Promise<PushSender> {
 }
 
 export async function serve(surroundings: Surroundings): Promise<void> {
-  const { port, host, publicUrl, pushSenderPath } = surroundings.settings;
+  const { port, host, publicUrl, pushSenderPath, databaseUrl, dataDir } =
+    surroundings.settings;
   const pushSender = pushSenderPath
     ? await loadPushSender(pushSenderPath)
     : undefined;
@@ -31,6 +35,10 @@ export async function serve(surroundings: Surroundings): Promise<void> {
     throw new OperatorError(
       `Cannot listen on ${host}:${port}. Set another PORT or HOST. (${(error as Error).message})`,
     );
+  }
+  if (!databaseUrl) {
+    keepDailyBackups(app);
+    await listenForCommands(dataDir, operationsOn(app));
   }
   app.get(Jobs).start();
 

@@ -5,7 +5,7 @@ import pg from 'pg';
 import type { Clock } from '../clock.ts';
 import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
-import type { Driver } from './driver.ts';
+import { MIGRATIONS_FOLDER, type Driver } from './driver.ts';
 import { PostgresDriver } from './postgres-driver.ts';
 import { rowsOf } from './queries.ts';
 import type { CentreScope, Signal, Transaction } from './scope.ts';
@@ -46,17 +46,23 @@ export async function enterAsSystem(
   };
 }
 
+export async function openDriver(
+  { databaseUrl, dataDir }: Settings,
+  log: Log,
+): Promise<Driver> {
+  if (databaseUrl) return new PostgresDriver(databaseUrl, log);
+  const { EmbeddedDriver } = await import('./embedded-driver.ts');
+  return EmbeddedDriver.open(dataDir);
+}
+
 export class Database extends EventEmitter<{ signal: [Signal]; gap: [] }> {
   static async open(
     settings: Settings,
     clock: Clock,
     log: Log,
   ): Promise<Database> {
-    const driver = settings.databaseUrl
-      ? await PostgresDriver.open(settings.databaseUrl, log)
-      : await (
-          await import('./embedded-driver.ts')
-        ).EmbeddedDriver.open(settings.dataDir);
+    const driver = await openDriver(settings, log);
+    await driver.migrate(MIGRATIONS_FOLDER);
     const database = new Database(driver, clock);
     await driver.listen(SIGNAL_CHANNEL, {
       onPayload: payload =>

@@ -3,11 +3,9 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 export type Db = PgDatabase<PgQueryResultHKT>;
 
-export const MIGRATIONS = {
-  migrationsFolder: fileURLToPath(
-    new URL('../../../migrations', import.meta.url),
-  ),
-};
+export const MIGRATIONS_FOLDER = fileURLToPath(
+  new URL('../../../migrations', import.meta.url),
+);
 
 /** Run on every connection before it serves anything. */
 export const RESTRICT_CONNECTION = `
@@ -35,6 +33,11 @@ export interface Driver {
   withConnection<Result>(
     work: (connection: Connection) => Promise<Result>,
   ): Promise<Result>;
+  /** A connection that row security does not bind, for backups and upkeep. Never for a request. */
+  withOwner<Result>(
+    work: (connection: Connection) => Promise<Result>,
+  ): Promise<Result>;
+  migrate(migrationsFolder: string): Promise<void>;
   listen(channel: string, listener: Listener): Promise<void>;
   /** Upkeep that the database does not do by itself. */
   maintain?(): Promise<void>;

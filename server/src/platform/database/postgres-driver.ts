@@ -1,9 +1,9 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '../log.ts';
+import { OperatorError } from '../settings.ts';
 import {
-  MIGRATIONS,
   RESTRICT_CONNECTION,
   type Connection,
   type Driver,
@@ -14,37 +14,29 @@ const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_DELAY_MS = 1000;
 
+type PostgresConnection = Connection & { db: NodePgDatabase };
+
+function connectionOver(client: pg.Client | pg.PoolClient): PostgresConnection {
+  return { db: drizzle(client), run: statements => client.query(statements) };
+}
+
 export class PostgresDriver implements Driver {
+  private readonly config: pg.ClientConfig;
   private readonly pool: pg.Pool;
   private readonly connections = new WeakMap<pg.PoolClient, Connection>();
   private listening?: pg.Client;
   private isClosed = false;
 
-  static async open(url: string, log: Log): Promise<PostgresDriver> {
-    const config = {
+  constructor(
+    url: string,
+    private readonly log: Log,
+  ) {
+    this.config = {
       connectionString: url,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
     };
-    const owner = new pg.Client(config);
-    await owner.connect();
-    try {
-      // Replicas that start together take turns. Disconnecting frees the lock.
-      await owner.query(
-        `SELECT pg_advisory_lock(hashtext('santun migrations'))`,
-      );
-      await migrate(drizzle(owner), MIGRATIONS);
-    } finally {
-      await owner.end();
-    }
-    return new PostgresDriver(config, log);
-  }
-
-  private constructor(
-    private readonly config: pg.ClientConfig,
-    private readonly log: Log,
-  ) {
-    this.pool = new pg.Pool({ ...config, max: POOL_SIZE, pipeline: true });
+    this.pool = new pg.Pool({ ...this.config, max: POOL_SIZE, pipeline: true });
     this.pool.on('error', this.noteLoss);
     this.pool.on('connect', client => client.on('error', this.noteLoss));
   }
@@ -60,6 +52,31 @@ export class PostgresDriver implements Driver {
     } finally {
       client.release();
     }
+  }
+
+  async withOwner<Result>(
+    work: (connection: PostgresConnection) => Promise<Result>,
+  ): Promise<Result> {
+    const client = new pg.Client(this.config);
+    client.on('error', this.noteLoss);
+    await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        `Cannot connect to DATABASE_URL: ${message || code}`,
+      );
+    });
+    try {
+      return await work(connectionOver(client));
+    } finally {
+      await client.end();
+    }
+  }
+
+  migrate(migrationsFolder: string): Promise<void> {
+    return this.withOwner(async ({ db, run }) => {
+      // Replicas that start together take turns. Disconnecting frees the lock.
+      await run(`SELECT pg_advisory_lock(hashtext('santun migrations'))`);
+      await migrate(db, { migrationsFolder });
+    });
   }
 
   async listen(channel: string, listener: Listener): Promise<void> {
@@ -85,10 +102,7 @@ export class PostgresDriver implements Driver {
 
   private async adopt(client: pg.PoolClient): Promise<Connection> {
     await client.query(RESTRICT_CONNECTION);
-    const connection: Connection = {
-      db: drizzle(client),
-      run: statements => client.query(statements),
-    };
+    const connection = connectionOver(client);
     this.connections.set(client, connection);
     return connection;
   }

@@ -7,7 +7,7 @@ import type { Transaction } from './scope.ts';
 
 /** Raw rows, for calls to the database's own functions. */
 export async function rowsOf<Row>(
-  { db }: Transaction,
+  { db }: { db: Db },
   query: SQL,
 ): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;

@@ -1,0 +1,32 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { expect, onTestFinished } from 'vitest';
+
+/** Runs the built `santun` command as an operator would. */
+export function santun(args: string[], variables, input = '') {
+  const child = spawn(process.execPath, ['server/bin/santun.js', ...args], {
+    env: { PATH: process.env.PATH, PORT: '0', ...variables },
+  });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', text => (output.stdout += text));
+  child.stderr.on('data', text => (output.stderr += text));
+  child.stdin.end(input);
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+  function stop(signal = 'SIGTERM') {
+    child.kill(signal);
+    return ended;
+  }
+  onTestFinished(() => stop('SIGKILL'));
+  return { output, ended, stop };
+}
+
+/** `santun serve` in a process of its own, once it has printed its address. */
+export async function serve(variables) {
+  const server = santun(['serve'], variables);
+  await expect
+    .poll(() => server.output.stdout + server.output.stderr, {
+      timeout: 90_000,
+    })
+    .toContain('running at');
+  return { ...server, url: /at (\S+)\/app\//.exec(server.output.stdout)[1] };
+}
