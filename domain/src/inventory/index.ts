@@ -1,3 +1,4 @@
 export * from './product.ts';
 export * from './schemas.ts';
+export * from './search.ts';
 export * from './stock.ts';

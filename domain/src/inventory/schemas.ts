@@ -61,3 +61,9 @@ export type NewMovement = InferType<typeof newMovementSchema>;
 /** What is on the shelf. The server works out the adjustment. */
 export const stockCountSchema = record({ ...movementFields, qty: quantity });
 export type StockCount = InferType<typeof stockCountSchema>;
+
+/** The stock form, which has no signs: an amount used or received or, for an adjustment, the count. */
+export const stockEntrySchema = stockCountSchema.shape({
+  reason: choice(MOVEMENT_REASONS).required(),
+  qty: someQuantity.when('reason', { is: 'adjust', then: () => quantity }),
+});

@@ -14,6 +14,7 @@ import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { products } from './inventory.tables.ts';
+import { LowStockService } from './low-stock.service.ts';
 import { lockProduct, shownTo } from './product-rows.ts';
 import { StockService } from './stock.service.ts';
 
@@ -21,7 +22,10 @@ const PAGE_SIZE = 500;
 
 @Injectable()
 export class ProductsService {
-  constructor(private readonly stock: StockService) {}
+  constructor(
+    private readonly stock: StockService,
+    private readonly lowStock: LowStockService,
+  ) {}
 
   async list(
     scope: MemberScope,
@@ -87,6 +91,7 @@ export class ProductsService {
         .where(eq(products.id, id))
         .returning(),
     );
+    await this.lowStock.alertOnCrossing(scope, current, edited);
     announce(scope, 'products', id);
     return shownTo(scope, edited);
   }

@@ -18,6 +18,7 @@ import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { products, stockMovements } from './inventory.tables.ts';
+import { LowStockService } from './low-stock.service.ts';
 import { lockProduct, type ProductRow } from './product-rows.ts';
 
 const PAGE_SIZE = 50;
@@ -30,6 +31,8 @@ const movementColumns = {
 /** The movements, which are the only way that a quantity changes. */
 @Injectable()
 export class StockService {
+  constructor(private readonly lowStock: LowStockService) {}
+
   async history(
     { db }: CentreScope,
     productId: string,
@@ -113,6 +116,10 @@ export class StockService {
       .update(products)
       .set({ qty: qty_after })
       .where(eq(products.id, id));
+    await this.lowStock.alertOnCrossing(scope, product, {
+      ...product,
+      qty: qty_after,
+    });
     announce(scope, 'products', id);
   }
 

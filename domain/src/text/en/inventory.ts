@@ -6,4 +6,5 @@ export const inventory = {
   notEnough: 'There is not enough {{name}} in stock: {{qty}} {{unit}} left.',
   tooMuch: 'The quantity in stock cannot go above {{max}}.',
   onlyByMovement: 'Record a stock movement to change the quantity.',
+  low: '{{name}} is down to {{qty}} {{unit}}. Its reorder level is {{level}}.',
 };

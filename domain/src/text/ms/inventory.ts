@@ -8,4 +8,5 @@ export const inventory: typeof english = {
   notEnough: 'Stok {{name}} tidak mencukupi: tinggal {{qty}} {{unit}}.',
   tooMuch: 'Kuantiti dalam stok tidak boleh melebihi {{max}}.',
   onlyByMovement: 'Rekodkan pergerakan stok untuk mengubah kuantiti.',
+  low: '{{name}} tinggal {{qty}} {{unit}}. Paras pesanan semulanya {{level}}.',
 };
