@@ -1,5 +1,7 @@
 CREATE TYPE "public"."session_state" AS ENUM('needs_password', 'open', 'signed_out', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('caregiver', 'nurse', 'admin', 'management');--> statement-breakpoint
+CREATE TYPE "public"."enquiry_source" AS ENUM('phone', 'whatsapp', 'referral', 'social_media');--> statement-breakpoint
+CREATE TYPE "public"."enquiry_stage" AS ENUM('new', 'follow_up', 'visit', 'admitted', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."movement_reason" AS ENUM('use', 'receive', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."product_category" AS ENUM('consumable', 'drug', 'equipment', 'food_beverage');--> statement-breakpoint
 CREATE TYPE "public"."request_kind" AS ENUM('leave', 'claim', 'stock');--> statement-breakpoint
@@ -142,6 +144,48 @@ CREATE TABLE "memberships" (
 );
 --> statement-breakpoint
 ALTER TABLE "memberships" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "enquiries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"contact_name" text NOT NULL,
+	"relationship" text DEFAULT '' NOT NULL,
+	"phone" text NOT NULL,
+	"phone_e164" text,
+	"source" "enquiry_source" NOT NULL,
+	"stage" "enquiry_stage" NOT NULL,
+	"lost_reason" text,
+	"next_follow_up" date,
+	"furthest_stage" "enquiry_stage" NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"prospect_name" text DEFAULT '' NOT NULL,
+	"prospect_ic_no" text DEFAULT '' NOT NULL,
+	"prospect_age" smallint,
+	"prospect_gender" "gender",
+	"prospect_status" "resident_status",
+	"prospect_care_status" "care_status",
+	"created_at" timestamp with time zone NOT NULL,
+	"stage_changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "enquiries_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "enquiries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "enquiry_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"enquiry_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"stage" "enquiry_stage" NOT NULL,
+	"lost_reason" text,
+	"next_follow_up" date,
+	"comment" text DEFAULT '' NOT NULL,
+	"by" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "enquiry_events_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "enquiry_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -321,6 +365,10 @@ ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_centre_id_centres_id_fk"
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("centre_id","actor") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiry_events" ADD CONSTRAINT "enquiry_events_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiry_events" ADD CONSTRAINT "enquiry_events_enquiry_id_fk" FOREIGN KEY ("centre_id","enquiry_id") REFERENCES "public"."enquiries"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enquiry_events" ADD CONSTRAINT "enquiry_events_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_fk" FOREIGN KEY ("centre_id","uploaded_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -348,6 +396,11 @@ CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("cent
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "enquiries_centre_id_stage_stage_changed_at_id_index" ON "enquiries" USING btree ("centre_id","stage","stage_changed_at","id");--> statement-breakpoint
+CREATE INDEX "enquiries_centre_id_created_at_id_index" ON "enquiries" USING btree ("centre_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "enquiries_centre_id_next_follow_up_id_index" ON "enquiries" USING btree ("centre_id","next_follow_up","id");--> statement-breakpoint
+CREATE INDEX "enquiries_centre_id_phone_e164_index" ON "enquiries" USING btree ("centre_id","phone_e164");--> statement-breakpoint
+CREATE INDEX "enquiry_events_centre_id_enquiry_id_version_index" ON "enquiry_events" USING btree ("centre_id","enquiry_id","version");--> statement-breakpoint
 CREATE INDEX "files_centre_id_uploaded_by_index" ON "files" USING btree ("centre_id","uploaded_by") WHERE "files"."attached_to" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("centre_id",lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_centre_id_name_id_index" ON "products" USING btree ("centre_id","name","id");--> statement-breakpoint
@@ -371,6 +424,8 @@ CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO pub
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO public USING ("memberships"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "enquiries" AS PERMISSIVE FOR ALL TO public USING ("enquiries"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "enquiry_events" AS PERMISSIVE FOR ALL TO public USING ("enquiry_events"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "files" AS PERMISSIVE FOR ALL TO public USING ("files"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "products" AS PERMISSIVE FOR ALL TO public USING ("products"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL TO public USING ("stock_movements"."centre_id" = (select current_centre()));--> statement-breakpoint

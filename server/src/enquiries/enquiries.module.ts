@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { EnquiriesController } from './enquiries.controller.ts';
+import { EnquiriesService } from './enquiries.service.ts';
+import { EnquiryBoardService } from './enquiry-board.service.ts';
 
-@Module({})
+@Module({
+  controllers: [EnquiriesController],
+  providers: [EnquiriesService, EnquiryBoardService],
+  exports: [EnquiryBoardService],
+})
 export class EnquiriesModule {}

@@ -1,0 +1,3 @@
+export * from './enquiry.ts';
+export * from './progress.ts';
+export * from './schemas.ts';

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import {
+  settleProgress,
+  type Enquiry,
+  type EnquiryEdit,
+  type EnquiryEvent,
+  type NewEnquiry,
+} from '@santun/domain/enquiries';
+import { diallableNumber } from '@santun/domain/phones';
+import { message } from '@santun/domain/text';
+import { eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
+import { takeTurn } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { checkVersion, conflict } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { enquiries, enquiryEvents } from './enquiries.tables.ts';
+import { EnquiryBoardService } from './enquiry-board.service.ts';
+
+function kindOf(
+  changes: Partial<Enquiry>,
+  comment: string | undefined,
+): EnquiryEvent['kind'] {
+  if (changes.stage) return 'moved';
+  return comment || changes.next_follow_up ? 'followed_up' : 'edited';
+}
+
+@Injectable()
+export class EnquiriesService {
+  constructor(private readonly board: EnquiryBoardService) {}
+
+  async create(
+    scope: MemberScope,
+    { id = randomUUID(), comment, ...fields }: NewEnquiry,
+  ): Promise<Enquiry> {
+    const isNew = await claimWrite(scope, id, {
+      action: 'enquiry.create',
+      subjectId: id,
+      detail: { ...fields, comment },
+    });
+    if (!isNew) return this.board.get(scope, id);
+
+    await scope.db.insert(enquiries).values({
+      ...fields,
+      ...settleProgress(fields),
+      id,
+      centre_id: scope.centreId,
+      phone_e164: diallableNumber(fields.phone),
+      created_at: scope.now,
+      stage_changed_at: scope.now,
+    });
+    const enquiry = await this.board.get(scope, id);
+    await this.addToHistory(scope, enquiry, 'created', comment);
+    return enquiry;
+  }
+
+  async edit(
+    scope: MemberScope,
+    id: string,
+    { version, comment, ...edit }: EnquiryEdit,
+  ): Promise<Enquiry> {
+    await takeTurn(scope, `enquiry ${id}`);
+    const current = await this.board.get(scope, id);
+    checkVersion(current, version);
+    const wanted = { ...current, ...changesTo(current, edit) };
+    const changes = changesTo(current, {
+      ...wanted,
+      ...settleProgress(wanted),
+      phone_e164: diallableNumber(wanted.phone),
+    });
+    if (!comment && Object.keys(changes).length === 0) return current;
+    if (changes.stage) {
+      if (current.resident_id && changes.stage !== 'admitted')
+        throw conflict('has_resident', message('enquiries.hasResident'));
+      changes.stage_changed_at = scope.now;
+    }
+
+    await auditEdit(scope, 'enquiry.edit', current, changes);
+    const stored = { ...changes, version: version + 1 };
+    await scope.db.update(enquiries).set(stored).where(eq(enquiries.id, id));
+    const edited = { ...current, ...stored };
+    await this.addToHistory(scope, edited, kindOf(changes, comment), comment);
+    return edited;
+  }
+
+  private async addToHistory(
+    scope: MemberScope,
+    enquiry: Enquiry,
+    kind: EnquiryEvent['kind'],
+    comment: string | undefined,
+  ): Promise<void> {
+    await scope.db.insert(enquiryEvents).values({
+      ...pick(enquiry, ['version', 'stage', 'lost_reason', 'next_follow_up']),
+      centre_id: scope.centreId,
+      enquiry_id: enquiry.id,
+      kind,
+      comment,
+      by: scope.userId,
+      at: scope.now,
+    });
+    announce(scope, 'enquiries', enquiry.id);
+  }
+}
