@@ -1,9 +1,11 @@
 CREATE TYPE "public"."session_state" AS ENUM('needs_password', 'open', 'signed_out', 'revoked');--> statement-breakpoint
+CREATE TYPE "public"."goal_outcome" AS ENUM('achieved', 'discontinued');--> statement-breakpoint
 CREATE TYPE "public"."staff_role" AS ENUM('caregiver', 'nurse', 'admin', 'management');--> statement-breakpoint
 CREATE TYPE "public"."enquiry_source" AS ENUM('phone', 'whatsapp', 'referral', 'social_media');--> statement-breakpoint
 CREATE TYPE "public"."enquiry_stage" AS ENUM('new', 'follow_up', 'visit', 'admitted', 'lost');--> statement-breakpoint
 CREATE TYPE "public"."movement_reason" AS ENUM('use', 'receive', 'adjust');--> statement-breakpoint
 CREATE TYPE "public"."product_category" AS ENUM('consumable', 'drug', 'equipment', 'food_beverage');--> statement-breakpoint
+CREATE TYPE "public"."note_type" AS ENUM('clinical', 'doctor', 'discharge');--> statement-breakpoint
 CREATE TYPE "public"."request_kind" AS ENUM('leave', 'claim', 'stock');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."care_status" AS ENUM('independent', 'assisted', 'high_dependency', 'palliative');--> statement-breakpoint
@@ -122,6 +124,35 @@ CREATE TABLE "audit_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "care_plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"goal" text NOT NULL,
+	"review_date" date NOT NULL,
+	"outcome" "goal_outcome",
+	"closed_at" timestamp with time zone,
+	CONSTRAINT "care_plans_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "care_plans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "care_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"title" text NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	"tick_id" uuid,
+	"ticked_by" uuid,
+	"ticked_at" timestamp with time zone,
+	CONSTRAINT "care_tasks_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "care_tasks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "centres" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -233,6 +264,23 @@ CREATE TABLE "stock_movements" (
 );
 --> statement-breakpoint
 ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"struck" boolean DEFAULT false NOT NULL,
+	"type" "note_type" NOT NULL,
+	"body" text NOT NULL,
+	"author" uuid NOT NULL,
+	CONSTRAINT "notes_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "outbox" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"delivery" jsonb NOT NULL,
@@ -329,6 +377,7 @@ CREATE TABLE "vital_readings" (
 	"synced_at" timestamp with time zone NOT NULL,
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
 	"resident_id" uuid NOT NULL,
+	"sequence" bigserial NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"struck" boolean DEFAULT false NOT NULL,
 	"taken_at" timestamp with time zone NOT NULL,
@@ -363,6 +412,11 @@ ALTER TABLE "attendance" ADD CONSTRAINT "attendance_user_id_fk" FOREIGN KEY ("ce
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_corrected_by_fk" FOREIGN KEY ("centre_id","corrected_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_fk" FOREIGN KEY ("centre_id","actor") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_plans" ADD CONSTRAINT "care_plans_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_plans" ADD CONSTRAINT "care_plans_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_plan_id_fk" FOREIGN KEY ("centre_id","plan_id") REFERENCES "public"."care_plans"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_ticked_by_fk" FOREIGN KEY ("centre_id","ticked_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "enquiries" ADD CONSTRAINT "enquiries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -375,6 +429,9 @@ ALTER TABLE "products" ADD CONSTRAINT "products_centre_id_centres_id_fk" FOREIGN
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("centre_id","product_id") REFERENCES "public"."products"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_fk" FOREIGN KEY ("centre_id","requester") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_fk" FOREIGN KEY ("centre_id","approver") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -395,6 +452,8 @@ CREATE UNIQUE INDEX "attendance_one_open" ON "attendance" USING btree ("user_id"
 CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
+CREATE INDEX "care_plans_centre_id_resident_id_sequence_index" ON "care_plans" USING btree ("centre_id","resident_id","sequence");--> statement-breakpoint
+CREATE INDEX "care_tasks_centre_id_plan_id_index" ON "care_tasks" USING btree ("centre_id","plan_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "enquiries_centre_id_stage_stage_changed_at_id_index" ON "enquiries" USING btree ("centre_id","stage","stage_changed_at","id");--> statement-breakpoint
 CREATE INDEX "enquiries_centre_id_created_at_id_index" ON "enquiries" USING btree ("centre_id","created_at","id");--> statement-breakpoint
@@ -405,6 +464,8 @@ CREATE INDEX "files_centre_id_uploaded_by_index" ON "files" USING btree ("centre
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("centre_id",lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_centre_id_name_id_index" ON "products" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_movements" USING btree ("centre_id","product_id","sequence","id");--> statement-breakpoint
+CREATE INDEX "notes_centre_id_resident_id_acted_at_sequence_index" ON "notes" USING btree ("centre_id","resident_id","acted_at","sequence");--> statement-breakpoint
+CREATE INDEX "notes_centre_id_resident_id_type_acted_at_index" ON "notes" USING btree ("centre_id","resident_id","type","acted_at");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_status_created_at_id_index" ON "requests" USING btree ("centre_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_requester_created_at_id_index" ON "requests" USING btree ("centre_id","requester","created_at","id");--> statement-breakpoint
@@ -414,7 +475,7 @@ CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" 
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
-CREATE INDEX "vital_readings_centre_id_resident_id_taken_at_id_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at","id");--> statement-breakpoint
+CREATE INDEX "vital_readings_centre_id_resident_id_taken_at_sequence_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at","sequence");--> statement-breakpoint
 CREATE INDEX "vital_readings_centre_id_taken_at_index" ON "vital_readings" USING btree ("centre_id","taken_at");--> statement-breakpoint
 CREATE INDEX "vital_readings_glucose_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at") WHERE "vital_readings"."glucose_mmol" is not null;--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "alert_recipients" AS PERMISSIVE FOR ALL TO public USING ("alert_recipients"."centre_id" = (select current_centre()));--> statement-breakpoint
@@ -422,6 +483,8 @@ CREATE POLICY "current_centre_only" ON "alerts" AS PERMISSIVE FOR ALL TO public 
 CREATE POLICY "current_centre_only" ON "amendments" AS PERMISSIVE FOR ALL TO public USING ("amendments"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "care_plans" AS PERMISSIVE FOR ALL TO public USING ("care_plans"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "care_tasks" AS PERMISSIVE FOR ALL TO public USING ("care_tasks"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "centres" AS PERMISSIVE FOR ALL TO public USING ("centres"."id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "memberships" AS PERMISSIVE FOR ALL TO public USING ("memberships"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "enquiries" AS PERMISSIVE FOR ALL TO public USING ("enquiries"."centre_id" = (select current_centre()));--> statement-breakpoint
@@ -429,6 +492,7 @@ CREATE POLICY "current_centre_only" ON "enquiry_events" AS PERMISSIVE FOR ALL TO
 CREATE POLICY "current_centre_only" ON "files" AS PERMISSIVE FOR ALL TO public USING ("files"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "products" AS PERMISSIVE FOR ALL TO public USING ("products"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL TO public USING ("stock_movements"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "notes" AS PERMISSIVE FOR ALL TO public USING ("notes"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint

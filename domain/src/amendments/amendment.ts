@@ -1,4 +1,5 @@
 import type { BedsideTimes } from '../core/index.ts';
+import type { Instant } from '../time/index.ts';
 
 export interface Amendment<Content> extends BedsideTimes {
   id: string;
@@ -21,3 +22,15 @@ export type Amendable<Content> = Content &
     /** Oldest first. */
     amendments: Amendment<Content>[];
   };
+
+/** What amending needs to know of one kind of record, on a phone and on the server. */
+export interface RecordKind<Content, Stored extends Amendable<Content>> {
+  /** Also the start of its routes' paths, and of its writes' names. */
+  topic: 'notes' | 'vitals';
+  authorOf: (record: Stored) => { id: string; full_name: string };
+  /** Its place in the resident's list. */
+  timeOf: (record: Stored) => Instant;
+  contentOf: (source: Content) => Content;
+  /** The fields that a correction sets: its content, and whatever follows from it. */
+  corrected: (record: Stored, content: Content) => Partial<Stored>;
+}

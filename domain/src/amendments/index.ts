@@ -1,1 +1,3 @@
 export * from './amendment.ts';
+export * from './rules.ts';
+export * from './schemas.ts';

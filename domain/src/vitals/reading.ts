@@ -1,16 +1,23 @@
 import type { Amendable } from '../amendments/index.ts';
 import type { Instant } from '../time/index.ts';
 
-export const MEASURES = [
+/** The six vital signs. Blood pressure goes by its systolic. */
+export const SIGNS = [
   'systolic',
-  'diastolic',
-  'spo2',
-  'temp_c',
   'pulse',
-  'glucose_mmol',
+  'spo2',
   'resp_rate',
+  'temp_c',
+  'glucose_mmol',
 ] as const;
+export type Sign = (typeof SIGNS)[number];
+
+export const MEASURES = [...SIGNS, 'diastolic'] as const;
 export type Measure = (typeof MEASURES)[number];
+
+export function measuresOf(sign: Sign): Measure[] {
+  return sign === 'systolic' ? [sign, 'diastolic'] : [sign];
+}
 
 export const CONSCIOUSNESS_LEVELS = [
   'alert',
@@ -27,6 +34,12 @@ export interface Observations extends Record<Measure, number | null> {
   consciousness: Consciousness | null;
 }
 
+export const OBSERVATIONS = [
+  ...MEASURES,
+  'on_oxygen',
+  'consciousness',
+] as const;
+
 /** The part of a reading that can be amended. */
 export interface VitalsContent extends Observations {
   taken_at: Instant;
@@ -41,3 +54,7 @@ export interface VitalReading extends Amendable<VitalsContent> {
   recorded_by: string;
   recorded_by_name: string;
 }
+
+/** A reading as a chart needs it, with only that chart's measures. */
+export type TrendPoint = Pick<VitalReading, 'id' | 'taken_at'> &
+  Partial<Record<Measure, number | null>>;

@@ -1,5 +1,6 @@
 import type { Amendment } from '@santun/domain/amendments';
 import {
+  bigserial,
   boolean,
   integer,
   jsonb,
@@ -20,6 +21,8 @@ export const amendableColumns = {
   ...ownedColumns,
   ...bedsideColumns,
   resident_id: uuid().notNull(),
+  /** The order of arrival, which tells the later of two records with one time. */
+  sequence: bigserial({ mode: 'number' }),
   version: integer().notNull().default(1),
   struck: boolean().notNull().default(false),
 };
@@ -36,7 +39,7 @@ export const amendments = pgTable(
     kind: text().$type<Amendment<object>['kind']>().notNull(),
     reason: text().notNull(),
     author: uuid().notNull(),
-    before: jsonb().$type<object>().notNull(),
+    before: jsonb().notNull(),
   },
   table => [
     ...ownedByCentre(table),

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { ResidentsModule } from '../residents/residents.module.ts';
+import { CarePlansController } from './care-plans.controller.ts';
+import { CarePlansService } from './care-plans.service.ts';
 
-@Module({})
+@Module({
+  imports: [ResidentsModule],
+  controllers: [CarePlansController],
+  providers: [CarePlansService],
+})
 export class CarePlansModule {}

@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { ResidentsModule } from '../residents/residents.module.ts';
+import { NotesController } from './notes.controller.ts';
+import { NotesService } from './notes.service.ts';
 
-@Module({})
+@Module({
+  imports: [ResidentsModule],
+  controllers: [NotesController],
+  providers: [NotesService],
+})
 export class NotesModule {}

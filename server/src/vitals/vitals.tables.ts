@@ -43,7 +43,12 @@ export const vitalReadings = pgTable(
     ...ownedByCentre(table),
     refersTo(table, table.resident_id, residents),
     refersToMember(table, table.recorded_by),
-    index().on(table.centre_id, table.resident_id, table.taken_at, table.id),
+    index().on(
+      table.centre_id,
+      table.resident_id,
+      table.taken_at,
+      table.sequence,
+    ),
     index().on(table.centre_id, table.taken_at),
     // Most residents have no glucose, and finding that out must not read their history.
     index('vital_readings_glucose_index')

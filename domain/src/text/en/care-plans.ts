@@ -1,1 +1,5 @@
-export const carePlans = {};
+export const carePlans = {
+  closed: 'A nurse had already closed this goal.',
+  taskRemoved: 'A nurse has taken this task out of the care plan.',
+  unknownTask: 'A task is listed twice, or belongs to another goal.',
+};

@@ -1,1 +1,25 @@
-export const vitals = {};
+export const vitals = {
+  noMeasure: 'Enter at least one measure.',
+  diastolicTooHigh: 'Diastolic must be lower than systolic.',
+  alert: '{{name}}: reading by {{by}} ({{at}}).',
+  amendedAlert: '{{name}}: amended reading ({{at}}).',
+  news2: 'NEWS2 {{total}}',
+  news2AtLeast: 'NEWS2 at least {{total}}',
+  onOxygen: 'On oxygen',
+  onAir: 'Room air',
+  values: {
+    systolic: 'BP {{value}} mmHg',
+    pulse: 'Pulse {{value}}/min',
+    spo2: 'SpO2 {{value}}%',
+    resp_rate: 'Respiration {{value}}/min',
+    temp_c: 'Temperature {{value}} °C',
+    glucose_mmol: 'Glucose {{value}} mmol/L',
+  },
+  consciousness: {
+    alert: 'Alert',
+    confused: 'Newly confused',
+    voice: 'Responds to voice',
+    pain: 'Responds to pain',
+    unresponsive: 'Unresponsive',
+  },
+};

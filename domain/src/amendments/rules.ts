@@ -1,0 +1,41 @@
+import { can, type Role } from '../access/index.ts';
+import { minutesBetween, type Instant } from '../time/index.ts';
+import type { Amendable } from './amendment.ts';
+import type { AmendmentInput } from './schemas.ts';
+
+const AUTHOR_WINDOW_MINUTES = 120;
+
+/** The author for two hours from the first recording, and a nurse always. */
+export function mayAmend(
+  first: { author: string; acted_at: Instant },
+  person: { id: string; role: Role },
+  actedAt: Instant,
+): boolean {
+  if (can(person.role, 'records.correct')) return true;
+  return (
+    can(person.role, 'care.record') &&
+    person.id === first.author &&
+    minutesBetween(first.acted_at, actedAt) <= AUTHOR_WINDOW_MINUTES
+  );
+}
+
+type Basis = Pick<AmendmentInput, 'version' | 'previous_id'>;
+
+/** How an amendment names the state of the record that it was made on. */
+export function basisOf({ version, amendments }: Amendable<unknown>): Basis {
+  return { version, previous_id: amendments.at(-1)?.id };
+}
+
+/**
+ * An offline phone numbers its own versions, so its second may not be the
+ * server's second. The id of the amendment before tells them apart.
+ */
+export function isMadeOn(
+  record: Amendable<unknown>,
+  { version, previous_id }: Basis,
+): boolean {
+  return (
+    version === record.version &&
+    (!previous_id || previous_id === basisOf(record).previous_id)
+  );
+}

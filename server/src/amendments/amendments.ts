@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import {
+  isMadeOn,
+  mayAmend,
+  type Amendable,
+  type Amendment,
+  type AmendmentInput,
+  type RecordKind,
+} from '@santun/domain/amendments';
+import { bedsideTimes } from '@santun/domain/core';
+import { message } from '@santun/domain/text';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { groupBy, isEqual } from 'es-toolkit';
+import { nameOf } from '../accounts/names.ts';
+import { claimWrite } from '../audit/audit.ts';
+import { takeTurn } from '../platform/database/queries.ts';
+import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
+import { conflict, forbidden, invalid } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { amendments } from './amendments.tables.ts';
+
+/** Gives each row its history, in one query, or in none if no row was amended. */
+export async function withAmendments<
+  Content,
+  Row extends { id: string; version: number },
+>(
+  { db }: CentreScope,
+  rows: Row[],
+): Promise<(Row & { amendments: Amendment<Content>[] })[]> {
+  const ids = rows.filter(({ version }) => version > 1).map(({ id }) => id);
+  const history =
+    ids.length === 0
+      ? []
+      : await db
+          .select({
+            ...getTableColumns(amendments),
+            author_name: nameOf(amendments.author),
+          })
+          .from(amendments)
+          .where(inArray(amendments.record_id, ids))
+          .orderBy(amendments.version);
+  const byRecord = groupBy(history, ({ record_id }) => record_id);
+  return rows.map(row => ({
+    ...row,
+    amendments: (byRecord[row.id] ?? []) as Amendment<Content>[],
+  }));
+}
+
+interface Change<Content, Stored extends Amendable<Content>> {
+  kind: RecordKind<Content, Stored>;
+  table: PgTable & { id: PgColumn };
+  recordId: string;
+  read: () => Promise<Stored>;
+  input: AmendmentInput;
+  /** What the record is to say. With none, it is struck through. */
+  content?: Content;
+}
+
+/** Corrects or strikes a record. Returns it as it was before, or nothing for a repeat. */
+export async function amend<
+  Content extends object,
+  Stored extends Amendable<Content>,
+>(
+  scope: MemberScope,
+  { kind, table, recordId, read, input, content }: Change<Content, Stored>,
+): Promise<Stored | undefined> {
+  const { id = randomUUID(), ...detail } = input;
+  const action = `${kind.topic}.${content ? 'amend' : 'strike'}` as const;
+  if (!(await claimWrite(scope, id, { action, subjectId: recordId, detail })))
+    return undefined;
+
+  await takeTurn(scope, `amend ${recordId}`);
+  const current = await read();
+  const before = kind.contentOf(current);
+  const times = bedsideTimes(input, scope.now);
+  const first = {
+    author: kind.authorOf(current).id,
+    acted_at: current.acted_at,
+  };
+  if (!mayAmend(first, { id: scope.userId, role: scope.role }, times.acted_at))
+    throw forbidden(message('amendments.nurseOnly'));
+  if (!isMadeOn(current, input))
+    throw conflict('stale_version', message('core.staleVersion'), { current });
+  if (current.struck)
+    throw conflict('struck', message('amendments.struck'), { current });
+  if (isEqual(before, content))
+    throw invalid({ '': message('amendments.unchanged') });
+
+  await scope.db.insert(amendments).values({
+    ...times,
+    id,
+    centre_id: scope.centreId,
+    record_id: recordId,
+    version: current.version,
+    kind: content ? 'correction' : 'strike',
+    reason: input.reason,
+    author: scope.userId,
+    before,
+  });
+  await scope.db
+    .update(table)
+    .set({
+      ...(content ? kind.corrected(current, content) : { struck: true }),
+      version: current.version + 1,
+    })
+    .where(eq(table.id, recordId));
+  announce(scope, kind.topic, current.resident_id);
+  return current;
+}

@@ -1,0 +1,169 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import {
+  effectOfTick,
+  type CarePlan,
+  type CarePlanEdit,
+  type NewCarePlan,
+  type Tick,
+} from '@santun/domain/care-plans';
+import { bedsideTimes, type Page, type PageQuery } from '@santun/domain/core';
+import { message } from '@santun/domain/text';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
+import {
+  afterCursor,
+  found,
+  takeTurn,
+  toPage,
+} from '../platform/database/queries.ts';
+import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
+import { checkVersion, conflict } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { ResidentsService } from '../residents/residents.service.ts';
+import { carePlans, careTasks } from './care-plans.tables.ts';
+import { setTasks, tasksOf } from './tasks.ts';
+
+const PAGE_SIZE = 50;
+
+@Injectable()
+export class CarePlansService {
+  constructor(private readonly residents: ResidentsService) {}
+
+  async list(
+    scope: CentreScope,
+    residentId: string,
+    { cursor }: PageQuery,
+  ): Promise<Page<CarePlan>> {
+    await this.residents.get(scope, residentId);
+    const rows = await this.select(
+      scope,
+      and(
+        eq(carePlans.resident_id, residentId),
+        afterCursor(carePlans, carePlans.sequence, 'asc', cursor),
+      ),
+    );
+    return toPage(rows, PAGE_SIZE);
+  }
+
+  async create(
+    scope: MemberScope,
+    residentId: string,
+    { id = randomUUID(), tasks = [], ...fields }: NewCarePlan,
+  ): Promise<CarePlan> {
+    await this.residents.get(scope, residentId);
+    const plan = { ...fields, resident_id: residentId };
+    const isNew = await claimWrite(scope, id, {
+      action: 'carePlan.create',
+      subjectId: id,
+      detail: { ...plan, tasks },
+    });
+    if (isNew) {
+      await scope.db
+        .insert(carePlans)
+        .values({ ...plan, id, centre_id: scope.centreId });
+      await setTasks(scope, { id, tasks: [] }, tasks);
+      announce(scope, 'carePlans', residentId);
+    }
+    return this.get(scope, id);
+  }
+
+  async edit(
+    scope: MemberScope,
+    id: string,
+    { version, tasks, ...edit }: CarePlanEdit,
+  ): Promise<CarePlan> {
+    const current = await this.lock(scope, id);
+    checkVersion(current, version);
+    const changes: Partial<CarePlan> = changesTo(current, edit);
+    if (changes.outcome !== undefined)
+      changes.closed_at = changes.outcome && scope.now;
+
+    await auditEdit(scope, 'carePlan.edit', current, {
+      ...changes,
+      ...(tasks && { tasks }),
+    });
+    await scope.db
+      .update(carePlans)
+      .set({ ...changes, version: version + 1 })
+      .where(eq(carePlans.id, id));
+    if (tasks) await setTasks(scope, current, tasks);
+    announce(scope, 'carePlans', current.resident_id);
+    return this.get(scope, id);
+  }
+
+  /** Ticks or unticks a task, and returns its goal. */
+  async tick(
+    scope: MemberScope,
+    taskId: string,
+    { id = randomUUID(), ...tick }: Tick,
+  ): Promise<CarePlan> {
+    const isTask = eq(careTasks.id, taskId);
+    const { plan_id } = found(
+      await scope.db.select().from(careTasks).where(isTask),
+    );
+    const current = await this.lock(scope, plan_id);
+    const isNew = await claimWrite(scope, id, {
+      action: 'careTask.tick',
+      subjectId: taskId,
+      detail: tick,
+    });
+    if (!isNew) return current;
+
+    const { acted_at } = bedsideTimes(tick, scope.now);
+    const task = current.tasks.find(candidate => candidate.id === taskId);
+    if (!task)
+      throw conflict('task_removed', message('carePlans.taskRemoved'), {
+        current,
+      });
+    if (current.closed_at && current.closed_at <= acted_at)
+      throw conflict('goal_closed', message('carePlans.closed'), { current });
+    const effect = effectOfTick(task, tick);
+    if (effect === 'stale')
+      throw conflict('stale_version', message('core.staleVersion'), {
+        current,
+      });
+    if (effect === 'redundant') return current;
+
+    await scope.db
+      .update(careTasks)
+      .set({
+        done: tick.done,
+        tick_id: id,
+        ticked_by: scope.userId,
+        ticked_at: acted_at,
+      })
+      .where(isTask);
+    announce(scope, 'carePlans', current.resident_id);
+    return this.get(scope, plan_id);
+  }
+
+  /** A goal's edits and ticks take turns. */
+  private async lock(scope: CentreScope, id: string): Promise<CarePlan> {
+    await takeTurn(scope, `care plan ${id}`);
+    return this.get(scope, id);
+  }
+
+  private async get(scope: CentreScope, id: string): Promise<CarePlan> {
+    return found(await this.select(scope, eq(carePlans.id, id)));
+  }
+
+  private async select(
+    scope: CentreScope,
+    where: SQL | undefined,
+  ): Promise<CarePlan[]> {
+    const plans = await scope.db
+      .select()
+      .from(carePlans)
+      .where(where)
+      .orderBy(carePlans.sequence)
+      .limit(PAGE_SIZE + 1);
+    const tasks = await tasksOf(
+      scope,
+      plans.map(({ id }) => id),
+    );
+    const byPlan = groupBy(tasks, ({ plan_id }) => plan_id);
+    return plans.map(plan => ({ ...plan, tasks: byPlan[plan.id] ?? [] }));
+  }
+}

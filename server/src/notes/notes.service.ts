@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { AmendmentInput } from '@santun/domain/amendments';
+import { bedsideTimes, type Page } from '@santun/domain/core';
+import {
+  NOTES,
+  permissionToWrite,
+  type NewNote,
+  type Note,
+  type NoteContent,
+  type NoteCorrection,
+  type NoteQuery,
+} from '@santun/domain/notes';
+import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { nameOf } from '../accounts/names.ts';
+import { amend, withAmendments } from '../amendments/amendments.ts';
+import { olderThan } from '../amendments/older-than.ts';
+import { claimWrite } from '../audit/audit.ts';
+import { found, toPage } from '../platform/database/queries.ts';
+import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
+import { demand } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { ResidentsService } from '../residents/residents.service.ts';
+import { notes } from './notes.tables.ts';
+
+const PAGE_SIZE = 30;
+
+@Injectable()
+export class NotesService {
+  constructor(private readonly residents: ResidentsService) {}
+
+  async list(
+    scope: CentreScope,
+    residentId: string,
+    { type, cursor }: NoteQuery,
+  ): Promise<Page<Note>> {
+    await this.residents.get(scope, residentId);
+    const rows = await this.select(
+      scope,
+      and(
+        eq(notes.resident_id, residentId),
+        type && eq(notes.type, type),
+        olderThan(notes, notes.acted_at, cursor),
+      ),
+    );
+    return toPage(rows, PAGE_SIZE);
+  }
+
+  async record(
+    scope: MemberScope,
+    residentId: string,
+    { id = randomUUID(), ...input }: NewNote,
+  ): Promise<Note> {
+    demand(scope, permissionToWrite(input.type));
+    await this.residents.get(scope, residentId);
+    const detail = { ...input, resident_id: residentId };
+    if (
+      await claimWrite(scope, id, {
+        action: 'notes.record',
+        subjectId: id,
+        detail,
+      })
+    ) {
+      await scope.db.insert(notes).values({
+        ...detail,
+        ...bedsideTimes(input, scope.now),
+        id,
+        centre_id: scope.centreId,
+        author: scope.userId,
+      });
+      announce(scope, 'notes', residentId);
+    }
+    return this.get(scope, id);
+  }
+
+  correct(
+    scope: MemberScope,
+    id: string,
+    input: NoteCorrection,
+  ): Promise<Note> {
+    demand(scope, permissionToWrite(input.type));
+    return this.change(scope, id, input, NOTES.contentOf(input));
+  }
+
+  strike(scope: MemberScope, id: string, input: AmendmentInput): Promise<Note> {
+    return this.change(scope, id, input);
+  }
+
+  private async change(
+    scope: MemberScope,
+    recordId: string,
+    input: AmendmentInput,
+    content?: NoteContent,
+  ): Promise<Note> {
+    const read = (): Promise<Note> => this.get(scope, recordId);
+    await amend(scope, {
+      kind: NOTES,
+      table: notes,
+      recordId,
+      read,
+      input,
+      content,
+    });
+    return read();
+  }
+
+  private async get(scope: CentreScope, id: string): Promise<Note> {
+    return found(await this.select(scope, eq(notes.id, id)));
+  }
+
+  private async select(
+    scope: CentreScope,
+    where: SQL | undefined,
+  ): Promise<Note[]> {
+    const rows = await scope.db
+      .select({
+        ...getTableColumns(notes),
+        created_at: notes.acted_at,
+        author_name: nameOf<string>(notes.author),
+      })
+      .from(notes)
+      .where(where)
+      .orderBy(desc(notes.acted_at), desc(notes.sequence))
+      .limit(PAGE_SIZE + 1);
+    return withAmendments(scope, rows);
+  }
+}
