@@ -48,15 +48,23 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_preferences" (
+	"centre_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"group" text NOT NULL,
+	"muted" boolean NOT NULL,
+	CONSTRAINT "alert_preferences_centre_id_user_id_group_pk" PRIMARY KEY("centre_id","user_id","group")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_preferences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "alert_recipients" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
 	"alert_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
-	"received_at" timestamp with time zone NOT NULL,
+	"raised_at" timestamp with time zone NOT NULL,
+	"position" bigserial NOT NULL,
 	"read_at" timestamp with time zone,
-	CONSTRAINT "alert_recipients_centre_id_id_unique" UNIQUE("centre_id","id"),
-	CONSTRAINT "alert_recipients_centre_id_alert_id_user_id_unique" UNIQUE("centre_id","alert_id","user_id")
+	CONSTRAINT "alert_recipients_centre_id_alert_id_user_id_pk" PRIMARY KEY("centre_id","alert_id","user_id")
 );
 --> statement-breakpoint
 ALTER TABLE "alert_recipients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -69,7 +77,7 @@ CREATE TABLE "alerts" (
 	"subject_id" uuid,
 	"once_key" text,
 	"created_at" timestamp with time zone NOT NULL,
-	"escalates_at" timestamp with time zone,
+	"answer_due_at" timestamp with time zone,
 	"escalated_at" timestamp with time zone,
 	"acknowledged_by" uuid,
 	"acknowledged_at" timestamp with time zone,
@@ -78,6 +86,15 @@ CREATE TABLE "alerts" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "nurse_presence" (
+	"centre_id" uuid NOT NULL,
+	"replica_id" uuid NOT NULL,
+	"nurse_ids" uuid[] NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "nurse_presence_centre_id_replica_id_pk" PRIMARY KEY("centre_id","replica_id")
+);
+--> statement-breakpoint
+ALTER TABLE "nurse_presence" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "amendments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -400,11 +417,14 @@ CREATE TABLE "vital_readings" (
 ALTER TABLE "vital_readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_preferences" ADD CONSTRAINT "alert_preferences_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_preferences" ADD CONSTRAINT "alert_preferences_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_alert_id_fk" FOREIGN KEY ("centre_id","alert_id") REFERENCES "public"."alerts"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_acknowledged_by_fk" FOREIGN KEY ("centre_id","acknowledged_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "nurse_presence" ADD CONSTRAINT "nurse_presence_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "amendments" ADD CONSTRAINT "amendments_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "amendments" ADD CONSTRAINT "amendments_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance" ADD CONSTRAINT "attendance_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -444,10 +464,10 @@ ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_centre_id_centres_id
 ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_recorded_by_fk" FOREIGN KEY ("centre_id","recorded_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "alert_recipients_centre_id_user_id_received_at_index" ON "alert_recipients" USING btree ("centre_id","user_id","received_at");--> statement-breakpoint
-CREATE INDEX "alert_recipients_centre_id_user_id_index" ON "alert_recipients" USING btree ("centre_id","user_id") WHERE "alert_recipients"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "alert_recipients_inbox" ON "alert_recipients" USING btree ("centre_id","user_id","raised_at","position");--> statement-breakpoint
+CREATE INDEX "alert_recipients_unread" ON "alert_recipients" USING btree ("centre_id","user_id") WHERE "alert_recipients"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "alerts_centre_id_subject_id_index" ON "alerts" USING btree ("centre_id","subject_id");--> statement-breakpoint
-CREATE INDEX "alerts_centre_id_escalates_at_index" ON "alerts" USING btree ("centre_id","escalates_at") WHERE "alerts"."escalates_at" is not null;--> statement-breakpoint
+CREATE INDEX "alerts_centre_id_answer_due_at_index" ON "alerts" USING btree ("centre_id","answer_due_at") WHERE "alerts"."answer_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_one_open" ON "attendance" USING btree ("user_id") WHERE "attendance"."clock_out" is null;--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
@@ -478,8 +498,10 @@ CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("cent
 CREATE INDEX "vital_readings_centre_id_resident_id_taken_at_sequence_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at","sequence");--> statement-breakpoint
 CREATE INDEX "vital_readings_centre_id_taken_at_index" ON "vital_readings" USING btree ("centre_id","taken_at");--> statement-breakpoint
 CREATE INDEX "vital_readings_glucose_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at") WHERE "vital_readings"."glucose_mmol" is not null;--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "alert_preferences" AS PERMISSIVE FOR ALL TO public USING ("alert_preferences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "alert_recipients" AS PERMISSIVE FOR ALL TO public USING ("alert_recipients"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "alerts" AS PERMISSIVE FOR ALL TO public USING ("alerts"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "nurse_presence" AS PERMISSIVE FOR ALL TO public USING ("nurse_presence"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "amendments" AS PERMISSIVE FOR ALL TO public USING ("amendments"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "attendance" AS PERMISSIVE FOR ALL TO public USING ("attendance"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "audit_events" AS PERMISSIVE FOR ALL TO public USING ("audit_events"."centre_id" = (select current_centre()));--> statement-breakpoint

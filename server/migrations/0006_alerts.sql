@@ -1,1 +1,1 @@
-SELECT 1;
+GRANT DELETE ON nurse_presence TO santun_app;

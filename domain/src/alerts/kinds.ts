@@ -27,6 +27,10 @@ export type AlertKind = keyof typeof GROUP_OF_KIND;
 /** How long a clinical alert waits for an acknowledgement before it is escalated. */
 export const ESCALATION_MINUTES = 10;
 
+export function groupOf(kind: AlertKind): AlertGroup {
+  return GROUP_OF_KIND[kind];
+}
+
 export function isClinical(kind: AlertKind): boolean {
-  return GROUP_OF_KIND[kind] === 'clinical';
+  return groupOf(kind) === 'clinical';
 }

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import type { OnModuleDestroy } from '@nestjs/common';
 import {
@@ -5,6 +6,7 @@ import {
   WebSocketGateway,
   type OnGatewayConnection,
 } from '@nestjs/websockets';
+import type { Role } from '@santun/domain/access';
 import { SOCKET_UNAUTHORISED, type Frame } from '@santun/domain/core';
 import type { WebSocket } from 'ws';
 import { Database } from '../platform/database/database.ts';
@@ -20,12 +22,16 @@ const HEARTBEAT_MS = 30_000;
 
 export interface Peer {
   bearer: Bearer;
-  centreIds: string[];
+  /** By centre. */
+  roles: Map<string, Role>;
 }
 
 /** Every open socket. One hears only its user's centres, and closes when their access changes. */
 @WebSocketGateway(SOCKET_OPTIONS)
-export class Sockets implements OnGatewayConnection, OnModuleDestroy {
+export class Sockets
+  extends EventEmitter<{ cameOrWent: [Peer] }>
+  implements OnGatewayConnection, OnModuleDestroy
+{
   private readonly peers = new Map<WebSocket, Peer>();
   private readonly admissions = new WeakMap<WebSocket, Promise<void>>();
   private readonly silent = new WeakSet<WebSocket>();
@@ -39,6 +45,7 @@ export class Sockets implements OnGatewayConnection, OnModuleDestroy {
     private readonly log: Log,
     database: Database,
   ) {
+    super();
     database.on('signal', signal => this.relay(signal));
     // Clients read everything again when they reconnect.
     database.on('gap', () => this.closeWhere(() => true));
@@ -46,11 +53,11 @@ export class Sockets implements OnGatewayConnection, OnModuleDestroy {
 
   handleConnection(socket: WebSocket, request: IncomingMessage): void {
     socket.on('pong', () => this.silent.delete(socket));
-    socket.on('close', () => this.peers.delete(socket));
+    socket.on('close', () => this.forget(socket));
     const token =
       new URLSearchParams(request.url?.split('?')[1]).get('token') ?? '';
     const admission = this.admit(socket, token).catch((error: unknown) => {
-      this.peers.delete(socket);
+      this.forget(socket);
       if (!(error instanceof Problem)) this.log.error('socket failed', error);
       socket.close(error instanceof Problem ? SOCKET_UNAUTHORISED : RECONNECT);
     });
@@ -83,14 +90,22 @@ export class Sockets implements OnGatewayConnection, OnModuleDestroy {
   private async admit(socket: WebSocket, token: string): Promise<void> {
     const peer: Peer = {
       bearer: await this.gate.identify(token),
-      centreIds: [],
+      roles: new Map(),
     };
     if (socket.readyState !== socket.OPEN) return;
     // Listed before its centres are read, so that a revocation in between still finds it.
     this.peers.set(socket, peer);
     const memberships = await this.gate.asUser(peer.bearer, ownMemberships);
-    peer.centreIds = memberships.map(({ centre_id }) => centre_id);
+    for (const { centre_id, role } of memberships)
+      peer.roles.set(centre_id, role);
+    this.emit('cameOrWent', peer);
     socket.send(JSON.stringify({ event: 'ready', data: null } satisfies Frame));
+  }
+
+  private forget(socket: WebSocket): void {
+    const peer = this.peers.get(socket);
+    this.peers.delete(socket);
+    if (peer) this.emit('cameOrWent', peer);
   }
 
   private relay(signal: Signal): void {
@@ -98,9 +113,9 @@ export class Sockets implements OnGatewayConnection, OnModuleDestroy {
       this.closeWhere(({ bearer }) => bearer.userId === signal.userId);
     if (signal.kind !== 'frame') return;
     const text = JSON.stringify(signal.frame);
-    for (const [socket, { bearer, centreIds }] of this.peers) {
+    for (const [socket, { bearer, roles }] of this.peers) {
       if (
-        centreIds.includes(signal.centreId) &&
+        roles.has(signal.centreId) &&
         (signal.userIds?.includes(bearer.userId) ?? true)
       )
         socket.send(text);
@@ -110,7 +125,7 @@ export class Sockets implements OnGatewayConnection, OnModuleDestroy {
   private closeWhere(matches: (peer: Peer) => boolean): void {
     for (const [socket, peer] of this.peers) {
       if (!matches(peer)) continue;
-      this.peers.delete(socket);
+      this.forget(socket);
       socket.close(RECONNECT);
     }
   }

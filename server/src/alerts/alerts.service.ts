@@ -1,14 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import {
   ESCALATION_MINUTES,
+  groupOf,
   isClinical,
   type AlertKind,
   type AlertWording,
 } from '@santun/domain/alerts';
+import { message } from '@santun/domain/text';
 import { addMinutes } from '@santun/domain/time';
 import type { CentreScope } from '../platform/database/scope.ts';
-import { alertRecipients, alerts } from './alerts.tables.ts';
-import { membersIn, type Audience } from './audience.ts';
+import { alerts } from './alerts.tables.ts';
+import { recipientsOf, type Audience } from './audience.ts';
+import { DeliveryService } from './delivery.service.ts';
 
 export interface NewAlert extends AlertWording {
   kind: AlertKind;
@@ -23,38 +26,37 @@ export interface NewAlert extends AlertWording {
 
 @Injectable()
 export class AlertsService {
-  /** Stores an alert in the transaction of its cause. */
+  constructor(private readonly delivery: DeliveryService) {}
+
+  /** Stores an alert in the transaction of its cause. It goes out after the commit. */
   async raise(
     scope: CentreScope,
     { kind, to, link, subjectId, once, ...wording }: NewAlert,
   ): Promise<void> {
-    const { db, centreId, now } = scope;
-    const [alert] = await db
+    const [alert] = await scope.db
       .insert(alerts)
       .values({
-        centre_id: centreId,
+        centre_id: scope.centreId,
         kind,
         wording,
         link,
         subject_id: subjectId,
         once_key: once,
-        created_at: now,
-        escalates_at: isClinical(kind)
-          ? addMinutes(now, ESCALATION_MINUTES)
+        created_at: scope.now,
+        answer_due_at: isClinical(kind)
+          ? addMinutes(scope.now, ESCALATION_MINUTES)
           : null,
       })
       .onConflictDoNothing()
       .returning();
     if (!alert) return;
-    const members = await membersIn(scope, to);
-    if (members.length === 0) return;
-    await db.insert(alertRecipients).values(
-      members.map(({ id }) => ({
-        centre_id: centreId,
-        alert_id: alert.id,
-        user_id: id,
-        received_at: now,
-      })),
+    const people = await recipientsOf(scope, to, groupOf(kind));
+    await this.delivery.putInInboxes(scope, [alert], people);
+    await this.delivery.notify(
+      scope,
+      alert,
+      people.filter(({ isMuted }) => !isMuted),
+      message(`alerts.kinds.${kind}`),
     );
   }
 }

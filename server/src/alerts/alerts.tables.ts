@@ -1,6 +1,20 @@
-import type { AlertKind, AlertWording } from '@santun/domain/alerts';
+import type {
+  AlertGroup,
+  AlertKind,
+  AlertWording,
+} from '@santun/domain/alerts';
 import { isNotNull, isNull } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   ownedByCentre,
   ownedColumns,
@@ -8,6 +22,7 @@ import {
   refersToMember,
 } from '../centres/centre-owned.ts';
 import { instant } from '../platform/database/columns.ts';
+import { currentCentreOnly } from '../platform/database/row-security.ts';
 
 export const alerts = pgTable(
   'alerts',
@@ -19,8 +34,8 @@ export const alerts = pgTable(
     subject_id: uuid(),
     once_key: text(),
     created_at: instant().notNull(),
-    /** Set while a clinical alert waits for an acknowledgement. */
-    escalates_at: instant(),
+    /** Set for as long as a clinical alert is unacknowledged. */
+    answer_due_at: instant(),
     escalated_at: instant(),
     acknowledged_by: uuid(),
     acknowledged_at: instant(),
@@ -31,26 +46,67 @@ export const alerts = pgTable(
     unique().on(table.centre_id, table.kind, table.once_key),
     index().on(table.centre_id, table.subject_id),
     index()
-      .on(table.centre_id, table.escalates_at)
-      .where(isNotNull(table.escalates_at)),
+      .on(table.centre_id, table.answer_due_at)
+      .where(isNotNull(table.answer_due_at)),
   ],
 );
+export type StoredAlert = typeof alerts.$inferSelect;
 
 export const alertRecipients = pgTable(
   'alert_recipients',
   {
-    ...ownedColumns,
+    centre_id: ownedColumns.centre_id,
     alert_id: uuid().notNull(),
     user_id: uuid().notNull(),
-    received_at: instant().notNull(),
+    /** The alert's own time, so that one index serves an inbox. */
+    raised_at: instant().notNull(),
+    /** Orders the alerts of one instant. */
+    position: bigserial({ mode: 'number' }),
     read_at: instant(),
   },
   table => [
-    ...ownedByCentre(table),
+    currentCentreOnly(table.centre_id),
+    primaryKey({ columns: [table.centre_id, table.alert_id, table.user_id] }),
     refersTo(table, table.alert_id, alerts),
     refersToMember(table, table.user_id),
-    unique().on(table.centre_id, table.alert_id, table.user_id),
-    index().on(table.centre_id, table.user_id, table.received_at),
-    index().on(table.centre_id, table.user_id).where(isNull(table.read_at)),
+    index('alert_recipients_inbox').on(
+      table.centre_id,
+      table.user_id,
+      table.raised_at,
+      table.position,
+    ),
+    index('alert_recipients_unread')
+      .on(table.centre_id, table.user_id)
+      .where(isNull(table.read_at)),
+  ],
+);
+
+export const alertPreferences = pgTable(
+  'alert_preferences',
+  {
+    centre_id: ownedColumns.centre_id,
+    user_id: uuid().notNull(),
+    group: text().$type<AlertGroup>().notNull(),
+    muted: boolean().notNull(),
+  },
+  table => [
+    currentCentreOnly(table.centre_id),
+    primaryKey({ columns: [table.centre_id, table.user_id, table.group] }),
+    refersToMember(table, table.user_id),
+  ],
+);
+
+/** Which of a centre's nurses each replica has a socket to. */
+export const nursePresence = pgTable(
+  'nurse_presence',
+  {
+    centre_id: ownedColumns.centre_id,
+    replica_id: uuid().notNull(),
+    nurse_ids: uuid().array().notNull(),
+    expires_at: instant().notNull(),
+  },
+  table => [
+    currentCentreOnly(table.centre_id),
+    primaryKey({ columns: [table.centre_id, table.replica_id] }),
   ],
 );

@@ -1,3 +1,25 @@
 import type { alerts as english } from '../en/alerts.ts';
 
-export const alerts: typeof english = {};
+export const alerts: typeof english = {
+  kinds: {
+    vitals_flagged: 'Tanda vital tidak normal',
+    dose_missed: 'Dos terlepas',
+    dose_conflict: 'Dos perlu disemak',
+    allergy_conflict: 'Amaran alahan',
+    medication_review: 'Ubat perlu disemak semula',
+    write_held: 'Rekod untuk disemak',
+    request_submitted: 'Permohonan baharu',
+    request_decided: 'Keputusan permohonan',
+    low_stock: 'Stok rendah',
+    roster_published: 'Jadual tugas dikemas kini',
+    payslip_ready: 'Slip gaji tersedia',
+  },
+  pushBody: '{{centre}}. Buka Santun untuk butirannya.',
+  escalated_one: 'Segera: satu amaran klinikal belum dijawab',
+  escalated_other: 'Segera: {{count}} amaran klinikal belum dijawab',
+  escalationMail:
+    'Tiada sesiapa di {{centre}} mengakui terima amaran ini dalam {{minutes}} minit: {{kinds}}.\n\nBuka Santun sekarang, atau telefon pusat.',
+  cannotMute:
+    'Jururawat yang sedang bertugas tidak boleh mematikan amaran klinikal.',
+  notClinical: 'Hanya amaran klinikal perlu diakui terima.',
+};

@@ -1,0 +1,78 @@
+import { Injectable } from '@nestjs/common';
+import type { AlertProgress, AlertResponse } from '@santun/domain/alerts';
+import { message } from '@santun/domain/text';
+import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
+import { audit } from '../audit/audit.ts';
+import { found } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { conflict } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { alertRecipients, alerts } from './alerts.tables.ts';
+import { InboxService, progressColumns } from './inbox.service.ts';
+import { PresenceService } from './presence.service.ts';
+
+@Injectable()
+export class AcknowledgementsService {
+  constructor(
+    private readonly inbox: InboxService,
+    private readonly presence: PresenceService,
+  ) {}
+
+  /** The first acknowledgement stands, and a later one is told whose it was. */
+  async acknowledge(scope: MemberScope, id: string): Promise<AlertProgress> {
+    const { db, now, userId } = scope;
+    const [answered] = await db
+      .update(alerts)
+      .set({
+        answer_due_at: null,
+        acknowledged_at: now,
+        acknowledged_by: userId,
+      })
+      .where(and(eq(alerts.id, id), isNotNull(alerts.answer_due_at)))
+      .returning({ kind: alerts.kind, subject_id: alerts.subject_id });
+    if (answered) {
+      await audit(scope, {
+        action: 'alert.acknowledge',
+        subjectId: id,
+        detail: answered,
+      });
+      announce(scope, 'alerts');
+    }
+    const progress = found(
+      await db.select(progressColumns).from(alerts).where(eq(alerts.id, id)),
+    );
+    if (!progress.acknowledged_at)
+      throw conflict('not_clinical', message('alerts.notClinical'));
+    await this.inbox.markRead(scope, id);
+    return progress;
+  }
+
+  async responseTo(
+    scope: MemberScope,
+    readingId: string,
+  ): Promise<AlertResponse> {
+    const [alert] = await scope.db
+      .select(progressColumns)
+      .from(alerts)
+      .where(
+        and(
+          eq(alerts.subject_id, readingId),
+          eq(alerts.kind, 'vitals_flagged'),
+        ),
+      )
+      .orderBy(desc(alerts.created_at))
+      .limit(1);
+    if (!alert) return { alert: null, nurse_connected: false };
+    const reached = await scope.db.$count(
+      alertRecipients,
+      and(
+        eq(alertRecipients.alert_id, alert.id),
+        inArray(
+          alertRecipients.user_id,
+          await this.presence.connectedNurses(scope),
+        ),
+      ),
+    );
+    return { alert, nurse_connected: reached > 0 };
+  }
+}

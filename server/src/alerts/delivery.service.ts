@@ -1,0 +1,78 @@
+import { Injectable } from '@nestjs/common';
+import type { AlertNotice } from '@santun/domain/alerts';
+import type { Change } from '@santun/domain/core';
+import { message, translate, type Message } from '@santun/domain/text';
+import { inArray } from 'drizzle-orm';
+import { users } from '../accounts/accounts.tables.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { sendFrame } from '../platform/live-events.ts';
+import { Outbox } from '../platform/outbox/outbox.ts';
+import { alertRecipients, type StoredAlert } from './alerts.tables.ts';
+import type { Recipient } from './audience.ts';
+
+const idsOf = (people: Recipient[]): string[] => people.map(({ id }) => id);
+
+/** Has these people's open screens read their inboxes again. */
+export function inboxesChanged(scope: CentreScope, userIds: string[]): void {
+  const data: Change = { centre_id: scope.centreId, topic: 'alerts' };
+  sendFrame(scope, { event: 'changed', data }, userIds);
+}
+
+@Injectable()
+export class DeliveryService {
+  constructor(private readonly outbox: Outbox) {}
+
+  /** Lists alerts as unread, also for those who had read them before. */
+  async putInInboxes(
+    scope: CentreScope,
+    alerts: StoredAlert[],
+    people: Recipient[],
+  ): Promise<void> {
+    if (people.length === 0) return;
+    const { centre_id, alert_id, user_id } = alertRecipients;
+    await scope.db
+      .insert(alertRecipients)
+      .values(
+        alerts.flatMap(alert =>
+          people.map(person => ({
+            centre_id: alert.centre_id,
+            alert_id: alert.id,
+            user_id: person.id,
+            raised_at: alert.created_at,
+          })),
+        ),
+      )
+      .onConflictDoUpdate({
+        target: [centre_id, alert_id, user_id],
+        set: { read_at: null },
+      });
+    inboxesChanged(scope, idsOf(people));
+  }
+
+  /** Interrupts people: over the socket if the app is open, and by push. */
+  async notify(
+    scope: CentreScope,
+    { id, centre_id, kind }: StoredAlert,
+    people: Recipient[],
+    title: Message,
+  ): Promise<void> {
+    const data: AlertNotice = { alert_id: id, centre_id, kind };
+    sendFrame(scope, { event: 'alert', data }, idsOf(people));
+    const phones = await scope.db
+      .select({ owner: users.id, token: users.push_token })
+      .from(users)
+      .where(inArray(users.id, idsOf(people)));
+    const pushes = phones.flatMap(({ owner, token }) => {
+      const person = people.find(candidate => candidate.id === owner);
+      if (!person || !token) return [];
+      const { centre, language } = person;
+      return {
+        token,
+        title: translate(title, language),
+        body: translate(message('alerts.pushBody', { centre }), language),
+        data,
+      };
+    });
+    await this.outbox.push(scope, pushes);
+  }
+}

@@ -1,0 +1,83 @@
+import { Injectable } from '@nestjs/common';
+import type { Alert, AlertSummary } from '@santun/domain/alerts';
+import type { Page, PageQuery } from '@santun/domain/core';
+import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { nameOf } from '../accounts/names.ts';
+import { found, toPage } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { alertRecipients as inbox, alerts } from './alerts.tables.ts';
+import { inboxesChanged } from './delivery.service.ts';
+
+const PAGE_SIZE = 50;
+const MOST_COUNTED = 100;
+
+export const progressColumns = {
+  id: alerts.id,
+  created_at: alerts.created_at,
+  escalated_at: alerts.escalated_at,
+  acknowledged_at: alerts.acknowledged_at,
+  acknowledged_by_name: nameOf<string | null>(alerts.acknowledged_by),
+};
+
+const unreadBy = (userId: string): SQL | undefined =>
+  and(eq(inbox.user_id, userId), isNull(inbox.read_at));
+
+@Injectable()
+export class InboxService {
+  async list(scope: MemberScope, { cursor }: PageQuery): Promise<Page<Alert>> {
+    const older = cursor
+      ? sql`(${inbox.raised_at}, ${inbox.position}) < (
+          select seen.raised_at, seen.position from ${inbox} seen
+          where seen.alert_id = ${cursor} and seen.user_id = ${scope.userId})`
+      : undefined;
+    return toPage(await this.newest(scope, PAGE_SIZE + 1, older), PAGE_SIZE);
+  }
+
+  async get(scope: MemberScope, id: string): Promise<Alert> {
+    return found(await this.newest(scope, 1, eq(inbox.alert_id, id)));
+  }
+
+  async summary(scope: MemberScope): Promise<AlertSummary> {
+    const { db, userId } = scope;
+    const [unread, urgent] = await Promise.all([
+      db
+        .select({ id: inbox.alert_id })
+        .from(inbox)
+        .where(unreadBy(userId))
+        .limit(MOST_COUNTED),
+      this.newest(scope, PAGE_SIZE, isNotNull(alerts.answer_due_at)),
+    ]);
+    return { unread: unread.length, urgent };
+  }
+
+  /** With no id, the whole inbox. Reading acknowledges nothing. */
+  async markRead(scope: MemberScope, id?: string): Promise<void> {
+    const { db, now, userId } = scope;
+    await db
+      .update(inbox)
+      .set({ read_at: now })
+      .where(and(unreadBy(userId), id ? eq(inbox.alert_id, id) : undefined));
+    inboxesChanged(scope, [userId]);
+  }
+
+  private newest(
+    { db, userId }: MemberScope,
+    count: number,
+    which: SQL | undefined,
+  ): Promise<Alert[]> {
+    return db
+      .select({
+        ...progressColumns,
+        kind: alerts.kind,
+        wording: alerts.wording,
+        link: alerts.link,
+        subject_id: alerts.subject_id,
+        read_at: inbox.read_at,
+      })
+      .from(inbox)
+      .innerJoin(alerts, eq(alerts.id, inbox.alert_id))
+      .where(and(eq(inbox.user_id, userId), which))
+      .orderBy(desc(inbox.raised_at), desc(inbox.position))
+      .limit(count);
+  }
+}
