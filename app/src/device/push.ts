@@ -14,7 +14,7 @@ export interface PushMessage {
 export interface PushService {
   /** Asks for permission if need be. Resolves to the device's token, or null if refused. */
   register(): Promise<string | null>;
-  /** Returns a function that stops listening. */
+  /** Returns a function that stops listening. A tap that came before any listener goes to the first. */
   onMessage(callback: (message: PushMessage) => void): () => void;
   permissionState(): Promise<PushPermission>;
 }

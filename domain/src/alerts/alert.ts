@@ -1,3 +1,4 @@
+import { isUuid } from '../core/index.ts';
 import type { Instant } from '../time/index.ts';
 import type { AlertKind } from './kinds.ts';
 import type { AlertWording } from './wording.ts';
@@ -32,3 +33,10 @@ export type AlertNotice = {
   centre_id: string;
   kind: AlertKind;
 };
+
+/** A push vendor may also carry messages that are not ours. */
+export function isAlertNotice(
+  data: Record<string, string>,
+): data is AlertNotice {
+  return isUuid(data.alert_id) && isUuid(data.centre_id);
+}

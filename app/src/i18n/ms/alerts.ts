@@ -1,3 +1,53 @@
 import type { alerts as english } from '../en/alerts.ts';
 
-export const alerts: typeof english = {};
+export const alerts: typeof english = {
+  title: 'Makluman',
+  markAllRead: 'Tanda semua dibaca',
+  none: 'Tiada makluman',
+  noneHint: 'Perkara yang memerlukan perhatian anda akan dipaparkan di sini.',
+  unread: 'Baharu',
+  urgent: 'Menunggu akuan terima',
+  urgentCount: '{{count}} amaran klinikal sedang menunggu',
+  acknowledge: 'Akui terima',
+  acknowledgedBy: 'Diakui terima oleh {{name}}, {{time}}',
+  escalated: 'Dipanjangkan kepada semua jururawat dan pengurusan',
+  atOtherCentre: '{{title}} di {{centre}}. Ketik untuk tukar pusat.',
+  response: {
+    callNow: 'Panggil jururawat sekarang',
+    acknowledged: 'Amaran ini telah dijawab',
+    sending: 'Sedang dihantar kepada jururawat',
+    sendingHint: 'Jika mesej ini tidak hilang, panggil jururawat.',
+    waiting: 'Jururawat telah dimaklumkan',
+    waitingHint: 'Belum ada yang mengakui terima. Jika risau, panggil mereka.',
+    offline:
+      'Telefon ini di luar talian dan tidak dapat menghubungi jururawat.',
+    noNurse: 'Tiada jururawat bertugas yang sedang membuka aplikasi.',
+    unanswered: 'Belum ada yang mengakui terima bacaan ini.',
+  },
+  settings: {
+    title: 'Pemberitahuan',
+    hint: 'Tetapan ini untuk pusat ini. Yang dimatikan tetap disenaraikan dalam Makluman.',
+    locked: 'Sentiasa hidup semasa anda bertugas.',
+  },
+  groups: {
+    clinical: 'Amaran klinikal',
+    reviews: 'Semakan',
+    requests: 'Permohonan',
+    stock: 'Stok rendah',
+    roster: 'Jadual tugas',
+    payslips: 'Slip gaji',
+  },
+  groupHints: {
+    clinical:
+      'Tanda vital, dos dan alahan. Amaran yang dipanjangkan tetap sampai kepada anda.',
+    reviews: 'Ubat dan rekod yang perlu disemak oleh jururawat.',
+    requests: 'Cuti, tuntutan dan permintaan stok.',
+    stock: 'Apabila produk turun ke paras pesanan semula.',
+    roster: 'Apabila syif anda diterbitkan atau diubah.',
+    payslips: 'Apabila slip gaji tersedia.',
+  },
+  refused: 'Pemberitahuan dimatikan',
+  refusedHint:
+    'Anda akan terlepas makluman semasa Santun ditutup. Benarkan pemberitahuan dalam tetapan peranti ini.',
+  openSettings: 'Buka tetapan',
+};

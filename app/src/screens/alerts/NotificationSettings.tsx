@@ -1,3 +1,61 @@
-export function NotificationSettings(): null {
-  return null;
+import type { AlertPreference } from '@santun/domain/alerts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useAlertPreferencesQuery,
+  useChangeAlertPreferenceMutation,
+} from '../../api/alerts.ts';
+import {
+  Loaded,
+  RowGroup,
+  Section,
+  SwitchRow,
+  Typography,
+  useAction,
+} from '../../components/index.ts';
+import { PushRefusedBanner } from './PushRefusedBanner.tsx';
+
+function PreferenceSwitch({
+  group,
+  muted,
+  can_mute,
+}: AlertPreference): ReactElement {
+  const { t } = useTranslation();
+  const [change] = useChangeAlertPreferenceMutation();
+  const { run, isBusy } = useAction((isOn: boolean) =>
+    change({ group, muted: !isOn }).unwrap(),
+  );
+  return (
+    <SwitchRow
+      label={t(`alerts.groups.${group}`)}
+      hint={t(
+        can_mute ? `alerts.groupHints.${group}` : 'alerts.settings.locked',
+      )}
+      value={!muted}
+      disabled={isBusy || !can_mute}
+      onChange={run}
+    />
+  );
+}
+
+export function NotificationSettings(): ReactElement {
+  const { t } = useTranslation();
+  const reading = useAlertPreferencesQuery();
+  return (
+    <Section title={t('alerts.settings.title')}>
+      <PushRefusedBanner />
+      <Loaded reading={reading}>
+        {preferences => (
+          <RowGroup>
+            {preferences.map(preference => (
+              <PreferenceSwitch key={preference.group} {...preference} />
+            ))}
+          </RowGroup>
+        )}
+      </Loaded>
+      <Typography variant="caption" ink="muted">
+        {t('alerts.settings.hint')}
+      </Typography>
+    </Section>
+  );
 }

@@ -1,0 +1,71 @@
+import { responseStateOf } from '@santun/domain/alerts';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAlertResponseQuery } from '../../api/alerts.ts';
+import { Notice } from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import { useNow } from '../../offline/useNow.ts';
+import { useIsOnline } from '../../redux/hooks.ts';
+
+// No frame tells of a replica that has died with a nurse's socket on it.
+const RECHECK_MS = 30_000;
+
+interface Props {
+  readingId: string;
+  /** True while the reading is still in this phone's queue. */
+  queued: boolean;
+}
+
+/** Tells whoever recorded a flagged reading whether a nurse has it, or to call one. */
+export function NurseResponse({
+  readingId,
+  queued,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { currentData, isError } = useAlertResponseQuery(readingId, {
+    skip: queued,
+    pollingInterval: RECHECK_MS,
+  });
+  const state = responseStateOf(currentData, {
+    isOnline: useIsOnline() && !isError,
+    isQueued: queued,
+    now: useNow(),
+  });
+  const { acknowledged_at, acknowledged_by_name } = currentData?.alert ?? {};
+
+  switch (state) {
+    case undefined:
+      return null;
+    case 'acknowledged':
+      return (
+        <Notice
+          tone="success"
+          title={t('alerts.response.acknowledged')}
+          text={t('alerts.acknowledgedBy', {
+            name: acknowledged_by_name,
+            time: acknowledged_at && format.time(acknowledged_at),
+          })}
+        />
+      );
+    case 'sending':
+    case 'waiting':
+      return (
+        <Notice
+          tone="warning"
+          title={t(`alerts.response.${state}`)}
+          text={t(`alerts.response.${state}Hint`)}
+        />
+      );
+    default:
+      return (
+        <Notice
+          tone="danger"
+          glyph={PhoneCall}
+          title={t('alerts.response.callNow')}
+          text={t(`alerts.response.${state}`)}
+        />
+      );
+  }
+}
