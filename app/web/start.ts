@@ -8,6 +8,8 @@ import { App, type AppProps } from '../App.tsx';
 import { name } from '../app.json';
 
 export function startInBrowser(initialProps: AppProps): void {
+  // Asks the browser not to evict unsent records when its disk runs low. Plain HTTP has no such call.
+  void navigator.storage?.persist();
   AppRegistry.registerComponent(name, () => App);
   AppRegistry.runApplication(name, {
     rootTag: document.getElementById('root'),

@@ -61,6 +61,8 @@ export class WriteQueue {
   readonly changes = new Emitter<QueuedWrite[]>();
   /** Carries each write as the server accepts or rejects it. */
   readonly outcomes = new Emitter<QueuedWrite>();
+  /** Fires when this queue has changed the storage that another tab's shares. */
+  readonly stored = new Emitter<void>();
   writes: QueuedWrite[] = [];
   private readonly backoff = new Backoff();
   private storing: Promise<unknown> = Promise.resolve();
@@ -120,6 +122,7 @@ export class WriteQueue {
         .map(({ id }) => id);
       if (ids.length === 0) return this.writes;
       await this.storage.removeMany(ids);
+      this.stored.emit();
       return this.writes.filter(({ id }) => !ids.includes(id));
     });
   }
@@ -197,6 +200,7 @@ export class WriteQueue {
 
   private async store(write: QueuedWrite): Promise<QueuedWrite[]> {
     await this.storage.setItem(write.id, JSON.stringify(write));
+    this.stored.emit();
     return [...this.writes.filter(({ id }) => id !== write.id), write];
   }
 

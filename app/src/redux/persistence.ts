@@ -1,8 +1,10 @@
 import { clock } from '../api/client.ts';
 import { reportCrash } from '../device/crashReports.ts';
+import { otherTabs } from '../device/otherTabs';
 import { settingsStorage } from '../device/storage.ts';
+import { queue } from '../offline/queue.ts';
 import { deviceChanged } from './device.ts';
-import { sessionSlice } from './session.ts';
+import { sessionSlice, type SessionState } from './session.ts';
 import { store, watch } from './store.ts';
 
 const KEPT_SLICES = ['device', 'session'] as const;
@@ -16,8 +18,20 @@ export async function restoreState(): Promise<void> {
   clock.offsetMs = store.getState().device.clockOffsetMs;
 }
 
+/** Tabs share the queue and the sign-in. Each keeps its own centre. */
+async function followOtherTab(): Promise<void> {
+  await queue.load();
+  void queue.flush();
+  const { me } = JSON.parse(
+    (await settingsStorage.getItem('session')) ?? '{}',
+  ) as Partial<SessionState>;
+  if (me?.id !== store.getState().session.me?.id) await restoreState();
+}
+
 export function keepStateStored(): (() => void)[] {
   return [
+    queue.stored.listen(otherTabs.tell),
+    otherTabs.listen(() => void followOtherTab().catch(reportCrash)),
     clock.corrections.listen(clockOffsetMs =>
       store.dispatch(deviceChanged({ clockOffsetMs })),
     ),
@@ -27,6 +41,7 @@ export function keepStateStored(): (() => void)[] {
         slice =>
           void settingsStorage
             .setItem(name, JSON.stringify(slice))
+            .then(otherTabs.tell)
             .catch(reportCrash),
       ),
     ),

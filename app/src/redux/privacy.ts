@@ -6,10 +6,12 @@ import { queue } from '../offline/queue.ts';
 import { callerOf, signedOut } from './session.ts';
 import { store, watch } from './store.ts';
 
-async function forgetLists(): Promise<void> {
+async function forgetLists(centreId: string | undefined): Promise<void> {
   store.dispatch(api.util.resetApiState());
   await clearCache();
-  await queue.remove(({ state }) => state === 'sent');
+  await queue.remove(
+    ({ state, centre_id }) => state === 'sent' && centre_id === centreId,
+  );
 }
 
 function forgetSpentDeliveryTokens(): void {
@@ -31,7 +33,7 @@ export function guardPrivacy(): (() => void)[] {
     watch(
       ({ session }) => callerOf(session),
       (_caller, previous) => {
-        if (previous) forgetLists().catch(reportCrash);
+        if (previous) forgetLists(previous.centreId).catch(reportCrash);
         forgetSpentDeliveryTokens();
       },
     ),

@@ -10,8 +10,9 @@ import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
 import { Gate, type Bearer } from './gate.ts';
 import { POLICY, type Policy, type ScopedRequest } from './policy.ts';
+import { Replays } from './replays.ts';
 
-function centreOf({ headers }: ScopedRequest): string {
+export function centreOf({ headers }: ScopedRequest): string {
   const centreId = headers[CENTRE_HEADER];
   if (!isUuid(centreId))
     throw new Problem(400, 'no_centre', message('core.noCentre'));
@@ -28,27 +29,32 @@ function queuedWriteOf({ body }: ScopedRequest): Bearer['delivers'] {
 /** Applies a route's policy, and runs its handler inside the request's transaction. */
 @Injectable()
 export class AccessInterceptor implements NestInterceptor {
-  constructor(private readonly gate: Gate) {}
+  constructor(
+    private readonly gate: Gate,
+    private readonly replays: Replays,
+  ) {}
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
     if (context.getType() !== 'http') return next.handle();
     const policy = Reflect.getMetadata(POLICY, context.getHandler()) as
       Policy | undefined;
     if (!policy) throw forbidden();
-    if (policy.kind === 'public') return next.handle();
     return from(this.admit(policy, context.switchToHttp().getRequest(), next));
   }
 
   private async admit(
-    policy: Exclude<Policy, { kind: 'public' }>,
+    policy: Policy,
     request: ScopedRequest,
     next: CallHandler,
   ): Promise<unknown> {
-    const handle = (scope: object): Promise<unknown> => {
+    const handle = (scope?: object): Promise<unknown> => {
       request.scope = scope;
       return lastValueFrom(next.handle());
     };
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    if (this.replays.isTicket(token))
+      return this.replays.enter(token, policy, handle);
+    if (policy.kind === 'public') return handle();
     if (policy.kind === 'token') return handle(await this.gate.identify(token));
 
     const bearer = await this.gate.identify(

@@ -2,15 +2,17 @@ import { Global, Module } from '@nestjs/common';
 import { APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessInterceptor } from './access.interceptor.ts';
 import { Gate } from './gate.ts';
+import { Replays } from './replays.ts';
 import { Sockets } from './sockets.gateway.ts';
 
 @Global()
 @Module({
   providers: [
     Gate,
+    Replays,
     Sockets,
     { provide: APP_INTERCEPTOR, useClass: AccessInterceptor },
   ],
-  exports: [Gate, Sockets],
+  exports: [Gate, Replays, Sockets],
 })
 export class AccessModule {}

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { HeldWritesController } from './held-writes.controller.ts';
+import { HeldWritesService } from './held-writes.service.ts';
 
-@Module({})
+@Module({ controllers: [HeldWritesController], providers: [HeldWritesService] })
 export class SyncModule {}

@@ -1,1 +1,32 @@
-export const sync = {};
+export const sync = {
+  offline: 'Offline',
+  waiting_one: '1 record waiting',
+  waiting_other: '{{count}} records waiting',
+  rejected_one: '1 record needs your attention',
+  rejected_other: '{{count}} records need your attention',
+  unsent: 'Unsent records',
+  offlineHint:
+    'Carry on recording. Everything stays on this device and is sent, in order, when the connection returns.',
+  waitingHint:
+    "These are tried again by themselves. A colleague's record that stays here is sent when they next sign in on this device.",
+  elsewhere_one: 'This device also holds 1 unsent record of another centre.',
+  elsewhere_other:
+    'This device also holds {{count}} unsent records of other centres.',
+  sendNow: 'Send now',
+  fix: 'Fix',
+  allSent: 'Everything has been sent',
+  allSentHint: 'Records made offline wait here until the server has them.',
+  discardTitle: 'Discard this record?',
+  discardHint: 'It is removed from this device, and cannot be brought back.',
+  toReview: 'Records to review',
+  toReviewHint:
+    "These reached the server after their author's access had ended. Accepting one puts it on the chart under the author's name.",
+  noneToReview: 'Nothing to review',
+  noneToReviewHint:
+    "Records that arrive after their author's access has ended wait here for a nurse.",
+  accept: 'Accept',
+  accepted: 'Added to the chart',
+  decline: 'Decline',
+  declineTitle: 'Decline this record',
+  reason: 'Reason',
+};

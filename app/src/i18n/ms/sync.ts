@@ -1,3 +1,36 @@
 import type { sync as english } from '../en/sync.ts';
 
-export const sync: typeof english = {};
+export const sync: typeof english = {
+  offline: 'Luar talian',
+  waiting_one: '1 rekod menunggu',
+  waiting_other: '{{count}} rekod menunggu',
+  rejected_one: '1 rekod perlukan perhatian anda',
+  rejected_other: '{{count}} rekod perlukan perhatian anda',
+  unsent: 'Rekod belum dihantar',
+  offlineHint:
+    'Teruskan merekod. Semuanya kekal dalam peranti ini dan dihantar mengikut turutan apabila sambungan pulih.',
+  waitingHint:
+    'Rekod ini dicuba semula secara automatik. Rekod rakan sekerja yang masih di sini akan dihantar apabila mereka log masuk semula pada peranti ini.',
+  elsewhere_one:
+    'Peranti ini juga menyimpan 1 rekod pusat lain yang belum dihantar.',
+  elsewhere_other:
+    'Peranti ini juga menyimpan {{count}} rekod pusat lain yang belum dihantar.',
+  sendNow: 'Hantar sekarang',
+  fix: 'Betulkan',
+  allSent: 'Semuanya telah dihantar',
+  allSentHint:
+    'Rekod yang dibuat di luar talian menunggu di sini sehingga diterima pelayan.',
+  discardTitle: 'Buang rekod ini?',
+  discardHint: 'Ia dipadam daripada peranti ini dan tidak dapat dikembalikan.',
+  toReview: 'Rekod untuk disemak',
+  toReviewHint:
+    'Rekod ini sampai ke pelayan selepas akses penulisnya ditamatkan. Jika diterima, ia masuk ke carta atas nama penulisnya.',
+  noneToReview: 'Tiada apa untuk disemak',
+  noneToReviewHint:
+    'Rekod yang tiba selepas akses penulisnya ditamatkan menunggu jururawat di sini.',
+  accept: 'Terima',
+  accepted: 'Dimasukkan ke carta',
+  decline: 'Tolak',
+  declineTitle: 'Tolak rekod ini',
+  reason: 'Sebab',
+};

@@ -1,3 +1,75 @@
-export function SyncStrip(): null {
-  return null;
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  columnStyle,
+  Icon,
+  Row,
+  Tappable,
+  Typography,
+} from '../../components/index.ts';
+import { rootNavigation } from '../../navigation/routes.ts';
+import { useQueuedWrites } from '../../offline/queue.ts';
+import { useIsOnline } from '../../redux/hooks.ts';
+import { size, space, useTheme } from '../../theme/index.ts';
+
+// Online, a write waits for a moment only, and a flashing strip would move the list under a thumb.
+const USUAL_WAIT_MS = 5000;
+
+function useHasLasted(isSo: boolean): boolean {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setHasLasted(isSo),
+      isSo ? USUAL_WAIT_MS : 0,
+    );
+    return () => clearTimeout(timer);
+  }, [isSo]);
+  return isSo && hasLasted;
 }
+
+/** Under every header while the phone is offline or holds records that the server does not. */
+export function SyncStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const { tones } = useTheme();
+  const isOnline = useIsOnline();
+  const writes = useQueuedWrites();
+  const waiting = writes.filter(({ state }) => state === 'waiting').length;
+  const rejected = writes.filter(({ state }) => state === 'rejected').length;
+  const isSlow = useHasLasted(waiting > 0);
+  if (isOnline && !isSlow && rejected === 0) return null;
+
+  const tone = rejected > 0 ? 'danger' : 'warning';
+  const parts = [
+    !isOnline && t('sync.offline'),
+    waiting > 0 && t('sync.waiting', { count: waiting }),
+    rejected > 0 && t('sync.rejected', { count: rejected }),
+  ];
+  return (
+    <Tappable
+      aria-live="polite"
+      onPress={() => rootNavigation.navigate('Unsent')}
+      style={{ backgroundColor: tones[tone].fill }}
+    >
+      <Row gap={space.sm} style={styles.strip}>
+        <Icon
+          glyph={rejected > 0 ? CircleAlert : CloudOff}
+          ink={tone}
+          size={18}
+        />
+        <Typography variant="label" ink={tone} style={styles.words}>
+          {parts.filter(Boolean).join(' · ')}
+        </Typography>
+        <Icon glyph={ChevronRight} ink={tone} size={18} />
+      </Row>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { ...columnStyle, minHeight: size.touch },
+  words: { flex: 1 },
+});

@@ -1,3 +1,61 @@
-import type { Area } from '../../navigation/routes.ts';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import { useEffect } from 'react';
+import { toast } from '../../components/index.ts';
+import { describeFailure } from '../../i18n/i18n.ts';
+import { rootNavigation, type Area } from '../../navigation/routes.ts';
+import { queue } from '../../offline/queue.ts';
+import { useMember } from '../../redux/hooks.ts';
+import { HeldWritesScreen } from './HeldWritesScreen.tsx';
+import { UnsentScreen } from './UnsentScreen.tsx';
 
-export const sync: Area = { routes: {} };
+declare module '../../navigation/routes.ts' {
+  interface StackParams {
+    Unsent: undefined;
+    HeldWrites: undefined;
+  }
+}
+
+const openUnsent = (): void => rootNavigation.navigate('Unsent');
+
+/** The screen said "saved" long ago, so a rejection has to interrupt. */
+function TellOfRejections(): null {
+  const centreId = useMember().centre.centre_id;
+  useEffect(
+    () =>
+      queue.outcomes.listen(({ failure, centre_id }) => {
+        if (failure && centre_id === centreId)
+          toast(describeFailure(failure), 'danger', openUnsent);
+      }),
+    [centreId],
+  );
+  return null;
+}
+
+export const sync: Area = {
+  routes: {
+    Unsent: { component: UnsentScreen, path: 'unsent', access: 'own.work' },
+    HeldWrites: {
+      component: HeldWritesScreen,
+      path: 'records-to-review',
+      access: 'records.correct',
+    },
+  },
+  menu: [
+    {
+      group: 'account',
+      label: 'sync.unsent',
+      glyph: CloudUpload,
+      permission: 'own.work',
+      open: openUnsent,
+    },
+    {
+      group: 'centre',
+      label: 'sync.toReview',
+      glyph: FileSearch,
+      permission: 'records.correct',
+      open: () => rootNavigation.navigate('HeldWrites'),
+    },
+  ],
+  Background: TellOfRejections,
+};
