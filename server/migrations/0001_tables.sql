@@ -387,6 +387,22 @@ CREATE TABLE "shifts" (
 );
 --> statement-breakpoint
 ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "held_writes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"author" uuid NOT NULL,
+	"author_role" "staff_role" NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"title" text NOT NULL,
+	"detail" text DEFAULT '' NOT NULL,
+	"url" text NOT NULL,
+	"body" json NOT NULL,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	CONSTRAINT "held_writes_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "held_writes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "vital_readings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -460,6 +476,8 @@ ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_writes" ADD CONSTRAINT "held_writes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "held_writes" ADD CONSTRAINT "held_writes_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_recorded_by_fk" FOREIGN KEY ("centre_id","recorded_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -495,6 +513,7 @@ CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" 
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
+CREATE INDEX "held_writes_centre_id_state_acted_at_index" ON "held_writes" USING btree ("centre_id","state","acted_at");--> statement-breakpoint
 CREATE INDEX "vital_readings_centre_id_resident_id_taken_at_sequence_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at","sequence");--> statement-breakpoint
 CREATE INDEX "vital_readings_centre_id_taken_at_index" ON "vital_readings" USING btree ("centre_id","taken_at");--> statement-breakpoint
 CREATE INDEX "vital_readings_glucose_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at") WHERE "vital_readings"."glucose_mmol" is not null;--> statement-breakpoint
@@ -519,4 +538,5 @@ CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "held_writes" AS PERMISSIVE FOR ALL TO public USING ("held_writes"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "vital_readings" AS PERMISSIVE FOR ALL TO public USING ("vital_readings"."centre_id" = (select current_centre()));

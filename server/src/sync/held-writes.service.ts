@@ -50,7 +50,7 @@ export class HeldWritesService {
     const scope = await enterAsSystem(caller, write.centre_id);
     const { db, now } = scope;
     const [member] = await db
-      .select({ role: memberships.role, name: nameOf(author) })
+      .select({ role: memberships.role, name: nameOf<string>(author) })
       .from(memberships)
       .where(
         and(eq(memberships.user_id, author), eq(memberships.active, false)),
