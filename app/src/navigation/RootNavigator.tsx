@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatusStripContext } from '../components/index.ts';
 import { MemberContext, useStoreValue, type Member } from '../redux/hooks.ts';
 import { membershipOf } from '../redux/session.ts';
+import { UrgentStrip } from '../screens/alerts/UrgentStrip.tsx';
 import { SyncStrip } from '../screens/sync/SyncStrip.tsx';
 import { useIsWide, useTheme } from '../theme/index.ts';
 import { AREAS, routesFor, shortcutsFor } from './areas.ts';
@@ -21,7 +22,12 @@ import { TabNavigator } from './TabNavigator.tsx';
 const Stack = createNativeStackNavigator();
 // A browser keeps titles in its history, so no resident's name goes there.
 const DOCUMENT_TITLE = { formatter: () => 'Santun' };
-const STRIP = <SyncStrip />;
+const STRIP = (
+  <>
+    <UrgentStrip />
+    <SyncStrip />
+  </>
+);
 
 function openTabOf(state: NavigationState | undefined): string {
   const tabs = state?.routes[0]?.state;

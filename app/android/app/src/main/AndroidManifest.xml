@@ -3,6 +3,7 @@
 
     <!-- Photos come through the system's camera and picker, which need no permission. -->
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.VIBRATE" />
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
 
     <!-- The keychain and netinfo libraries declare these for features that Santun does not use. -->
