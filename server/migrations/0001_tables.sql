@@ -22,7 +22,11 @@ CREATE TABLE "attempts" (
 CREATE TABLE "credentials" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"password_hash" text NOT NULL,
-	"temporary_until" timestamp with time zone
+	"temporary_until" timestamp with time zone,
+	"given_by" uuid,
+	"reset_code_hash" text,
+	"reset_until" timestamp with time zone,
+	"reset_tries" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -31,7 +35,9 @@ CREATE TABLE "sessions" (
 	"state" "session_state" NOT NULL,
 	"generation" integer DEFAULT 0 NOT NULL,
 	"refreshed_at" timestamp with time zone NOT NULL,
-	"ended_at" timestamp with time zone
+	"ended_at" timestamp with time zone,
+	"push_token" text,
+	CONSTRAINT "sessions_push_token_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
 CREATE TABLE "setup_links" (
@@ -44,7 +50,7 @@ CREATE TABLE "users" (
 	"full_name" text NOT NULL,
 	"email" text NOT NULL,
 	"language" text DEFAULT 'en' NOT NULL,
-	"push_token" text,
+	"created_by" uuid,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
@@ -387,6 +393,25 @@ CREATE TABLE "shifts" (
 );
 --> statement-breakpoint
 ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"full_name" text NOT NULL,
+	"email" text NOT NULL,
+	"role" "staff_role" NOT NULL,
+	"staff_no" text DEFAULT '' NOT NULL,
+	"joined_on" date,
+	"language" text DEFAULT 'en' NOT NULL,
+	"code_hash" text NOT NULL,
+	"sent_by" uuid NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invitations_code_hash_unique" UNIQUE("code_hash"),
+	CONSTRAINT "invitations_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "invitations_centre_id_email_unique" UNIQUE("centre_id","email")
+);
+--> statement-breakpoint
+ALTER TABLE "invitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "held_writes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -432,7 +457,9 @@ CREATE TABLE "vital_readings" (
 --> statement-breakpoint
 ALTER TABLE "vital_readings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_given_by_users_id_fk" FOREIGN KEY ("given_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_preferences" ADD CONSTRAINT "alert_preferences_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_preferences" ADD CONSTRAINT "alert_preferences_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_recipients" ADD CONSTRAINT "alert_recipients_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -476,6 +503,8 @@ ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sent_by_fk" FOREIGN KEY ("centre_id","sent_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_writes" ADD CONSTRAINT "held_writes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_writes" ADD CONSTRAINT "held_writes_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vital_readings" ADD CONSTRAINT "vital_readings_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -493,6 +522,7 @@ CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING b
 CREATE INDEX "care_plans_centre_id_resident_id_sequence_index" ON "care_plans" USING btree ("centre_id","resident_id","sequence");--> statement-breakpoint
 CREATE INDEX "care_tasks_centre_id_plan_id_index" ON "care_tasks" USING btree ("centre_id","plan_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "memberships_staff_no_unique" ON "memberships" USING btree ("centre_id",upper("staff_no")) WHERE "memberships"."staff_no" <> '';--> statement-breakpoint
 CREATE INDEX "enquiries_centre_id_stage_stage_changed_at_id_index" ON "enquiries" USING btree ("centre_id","stage","stage_changed_at","id");--> statement-breakpoint
 CREATE INDEX "enquiries_centre_id_created_at_id_index" ON "enquiries" USING btree ("centre_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "enquiries_centre_id_next_follow_up_id_index" ON "enquiries" USING btree ("centre_id","next_follow_up","id");--> statement-breakpoint
@@ -538,5 +568,6 @@ CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "invitations" AS PERMISSIVE FOR ALL TO public USING ("invitations"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "held_writes" AS PERMISSIVE FOR ALL TO public USING ("held_writes"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "vital_readings" AS PERMISSIVE FOR ALL TO public USING ("vital_readings"."centre_id" = (select current_centre()));

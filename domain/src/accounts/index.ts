@@ -1,2 +1,3 @@
 export * from './schemas.ts';
+export * from './server-address.ts';
 export type * from './types.ts';

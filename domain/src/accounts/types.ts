@@ -1,5 +1,6 @@
 import type { Role } from '../access/index.ts';
 import type { StateCode } from '../centres/index.ts';
+import type { Language } from '../text/index.ts';
 
 export interface SignIn {
   user_id: string;
@@ -23,5 +24,12 @@ export interface Me {
   id: string;
   full_name: string;
   email: string;
+  /** Of mail and push. */
+  language: Language;
   memberships: Membership[];
+}
+
+/** What a right reset code is exchanged for. */
+export interface ResetGrant {
+  reset_token: string;
 }

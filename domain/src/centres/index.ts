@@ -1,5 +1,5 @@
 import type { InferType } from 'yup';
-import { choice, record, text, uuid } from '../core/index.ts';
+import { choice, record, text, uuid, version } from '../core/index.ts';
 import type { Instant } from '../time/index.ts';
 
 /** Malaysia's states and federal territories, by their usual codes. */
@@ -24,12 +24,29 @@ export const STATE_NAMES = {
 export type StateCode = keyof typeof STATE_NAMES;
 export const STATES = Object.keys(STATE_NAMES) as StateCode[];
 
-export const newCentreSchema = record({
-  id: uuid(),
+/** Malaysia's time zones and its neighbours'. None has daylight saving. */
+export const TIMEZONE_NAMES: Record<string, string> = {
+  'Asia/Kuala_Lumpur': 'Kuala Lumpur (UTC+8)',
+  'Asia/Kuching': 'Kuching (UTC+8)',
+  'Asia/Brunei': 'Brunei (UTC+8)',
+  'Asia/Singapore': 'Singapore (UTC+8)',
+  'Asia/Bangkok': 'Bangkok (UTC+7)',
+  'Asia/Jakarta': 'Jakarta (UTC+7)',
+};
+
+export const centreSchema = record({
   name: text(120).required(),
   state: choice(STATES).required(),
+  timezone: choice(Object.keys(TIMEZONE_NAMES)),
 });
+
+export const newCentreSchema = centreSchema.shape({ id: uuid() });
 export type NewCentre = InferType<typeof newCentreSchema>;
+
+export const centreEditSchema = centreSchema
+  .partial()
+  .shape({ version: version() });
+export type CentreEdit = InferType<typeof centreEditSchema>;
 
 export interface Centre {
   id: string;

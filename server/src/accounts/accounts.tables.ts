@@ -6,6 +6,7 @@ import {
   pgTable,
   text,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../platform/database/columns.ts';
 
@@ -17,7 +18,8 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   /** For mail and push, which no request is there to choose. */
   language: text().$type<Language>().notNull().default('en'),
-  push_token: text(),
+  /** Null for an account that its owner made, at set-up or from an invitation. */
+  created_by: uuid().references((): AnyPgColumn => users.id),
 });
 
 export const credentials = pgTable('credentials', {
@@ -27,6 +29,11 @@ export const credentials = pgTable('credentials', {
   password_hash: text().notNull(),
   /** Set while the password is one that an admin gave. */
   temporary_until: instant(),
+  /** That admin, who therefore knows it. */
+  given_by: uuid().references(() => users.id),
+  reset_code_hash: text(),
+  reset_until: instant(),
+  reset_tries: integer().notNull().default(0),
 });
 
 export const sessionState = pgEnum('session_state', [
@@ -49,6 +56,7 @@ export const sessions = pgTable(
     generation: integer().notNull().default(0),
     refreshed_at: instant().notNull(),
     ended_at: instant(),
+    push_token: text().unique(),
   },
   table => [index().on(table.user_id)],
 );

@@ -32,8 +32,9 @@ export class AttemptsService {
   async limitFailures<Result>(
     limits: Limits,
     attempt: () => Promise<Result>,
+    windowMinutes?: number,
   ): Promise<Result> {
-    await this.spend(limits);
+    await this.spend(limits, windowMinutes);
     const result = await attempt();
     await this.database.transaction(async ({ db }) => {
       for (const name of Object.keys(limits)) {
@@ -46,7 +47,7 @@ export class AttemptsService {
     return result;
   }
 
-  spend(limits: Limits): Promise<void> {
+  spend(limits: Limits, windowMinutes: number = WINDOW_MINUTES): Promise<void> {
     return this.database.transaction(async ({ db, now }) => {
       for (const [name, most] of Object.entries(limits)) {
         const key = fingerprint(name);
@@ -59,7 +60,7 @@ export class AttemptsService {
             .values({
               key,
               count: 1,
-              resets_at: addMinutes(now, WINDOW_MINUTES),
+              resets_at: addMinutes(now, windowMinutes),
             })
             .onConflictDoUpdate({
               target: attempts.key,

@@ -16,6 +16,7 @@ import type { Transaction } from '../platform/database/scope.ts';
 import { invalid, notSignedIn, Problem } from '../platform/http/problem.ts';
 import { credentials, sessions, users } from './accounts.tables.ts';
 import { AttemptsService } from './attempts.service.ts';
+import { lockCredential, type Credential } from './credentials.ts';
 import { hashPassword, passwordMatches } from './secrets.ts';
 import { SessionsService } from './sessions.service.ts';
 
@@ -24,7 +25,8 @@ const TRIES_PER_ACCOUNT = 50;
 // A whole shift signs in from one Wi-Fi address, typing mistakes and all.
 const TRIES_PER_NETWORK = 300;
 
-type Credential = typeof credentials.$inferSelect;
+const wrongCredentials = (): Problem =>
+  new Problem(401, 'wrong_credentials', message('accounts.wrongCredentials'));
 
 /** Hashing is slow on purpose, so it is done between transactions and never inside one. */
 @Injectable()
@@ -35,32 +37,47 @@ export class PasswordsService {
     private readonly sessions: SessionsService,
   ) {}
 
-  async signIn({ email, password }: Login, network: string): Promise<SignIn> {
+  async signIn(login: Login, network: string): Promise<SignIn> {
+    const credential = await this.prove(login, network);
+    return this.database.transaction(async transaction => {
+      await this.holdProven(transaction, credential);
+      return this.sessions.start(
+        transaction,
+        credential.user_id,
+        credential.temporary_until ? 'needs_password' : 'open',
+      );
+    });
+  }
+
+  async prove(
+    { email, password }: Login,
+    network: string,
+  ): Promise<Credential> {
+    const credential = await this.liveCredential(eq(users.email, email));
+    // Tries count against the password being guessed, so a new one lifts a lock.
+    const target = `${email} ${credential?.password_hash}`;
     const limits = {
-      [`sign-in ${email} ${network}`]: TRIES_PER_ACCOUNT_AND_NETWORK,
-      [`sign-in ${email}`]: TRIES_PER_ACCOUNT,
+      [`sign-in ${target} ${network}`]: TRIES_PER_ACCOUNT_AND_NETWORK,
+      [`sign-in ${target}`]: TRIES_PER_ACCOUNT,
       [`sign-in from ${network}`]: TRIES_PER_NETWORK,
     };
-    const { user_id, temporary_until } = await this.attempts.limitFailures(
-      limits,
-      async () => {
-        const credential = await this.prove(eq(users.email, email), password);
-        if (!credential)
-          throw new Problem(
-            401,
-            'wrong_credentials',
-            message('accounts.wrongCredentials'),
-          );
-        return credential;
-      },
-    );
-    return this.database.transaction(transaction =>
-      this.sessions.start(
-        transaction,
-        user_id,
-        temporary_until ? 'needs_password' : 'open',
-      ),
-    );
+    return this.attempts.limitFailures(limits, async () => {
+      const isRight = await passwordMatches(
+        credential?.password_hash,
+        password,
+      );
+      if (!isRight || !credential) throw wrongCredentials();
+      return credential;
+    });
+  }
+
+  /** Refuses a password that was replaced while it was being checked. */
+  async holdProven(
+    transaction: Transaction,
+    { user_id, password_hash }: Credential,
+  ): Promise<void> {
+    const current = await lockCredential(transaction, eq(users.id, user_id));
+    if (current?.password_hash !== password_hash) throw wrongCredentials();
   }
 
   async change(
@@ -70,7 +87,10 @@ export class PasswordsService {
     await this.attempts.limitFailures(
       { [`password ${userId}`]: TRIES_PER_ACCOUNT_AND_NETWORK },
       async () => {
-        if (!(await this.prove(eq(users.id, userId), current_password)))
+        const credential = await this.liveCredential(eq(users.id, userId));
+        if (
+          !(await passwordMatches(credential?.password_hash, current_password))
+        )
           throw invalid({
             current_password: message('accounts.wrongPassword'),
           });
@@ -80,13 +100,13 @@ export class PasswordsService {
       throw invalid({ new_password: message('accounts.samePassword') });
     const passwordHash = await hashPassword(new_password);
     await this.database.transaction(async transaction => {
+      await this.replace(transaction, userId, passwordHash, sessionId);
       const kept = await transaction.db
         .update(sessions)
         .set({ state: 'open' })
         .where(and(eq(sessions.id, sessionId), isNull(sessions.ended_at)))
         .returning();
       if (kept.length === 0) throw notSignedIn();
-      await this.replace(transaction, userId, passwordHash, sessionId);
     });
   }
 
@@ -97,7 +117,12 @@ export class PasswordsService {
     passwordHash: string,
     keptSessionId?: string,
   ): Promise<void> {
-    const credential = { password_hash: passwordHash, temporary_until: null };
+    const credential = {
+      password_hash: passwordHash,
+      temporary_until: null,
+      given_by: null,
+      reset_code_hash: null,
+    };
     await transaction.db
       .insert(credentials)
       .values({ user_id: userId, ...credential })
@@ -105,10 +130,7 @@ export class PasswordsService {
     await this.sessions.revokeAll(transaction, userId, keptSessionId);
   }
 
-  private async prove(
-    account: SQL,
-    password: string,
-  ): Promise<Credential | undefined> {
+  private async liveCredential(account: SQL): Promise<Credential | undefined> {
     const [credential] = await this.database.transaction(async ({ db, now }) =>
       db
         .select(getTableColumns(credentials))
@@ -124,8 +146,6 @@ export class PasswordsService {
           ),
         ),
     );
-    return (await passwordMatches(credential?.password_hash, password))
-      ? credential
-      : undefined;
+    return credential;
   }
 }

@@ -1,8 +1,11 @@
-import { hash as digest, randomBytes } from 'node:crypto';
+import { hash as digest, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit';
 
 export const randomToken = (): string => randomBytes(24).toString('base64url');
+
+export const randomCode = (alphabet: string, length: number): string =>
+  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
 
 export const fingerprint = (text: string): string =>
   digest('sha256', text, 'base64url');

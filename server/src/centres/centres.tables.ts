@@ -1,6 +1,7 @@
 import { ROLES } from '@santun/domain/access';
 import type { StateCode } from '@santun/domain/centres';
 import { DEFAULT_TIMEZONE } from '@santun/domain/time';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -10,6 +11,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/accounts.tables.ts';
@@ -51,6 +53,9 @@ export const memberships = pgTable(
   table => [
     primaryKey({ columns: [table.centre_id, table.user_id] }),
     index().on(table.user_id),
+    uniqueIndex('memberships_staff_no_unique')
+      .on(table.centre_id, sql`upper(${table.staff_no})`)
+      .where(sql`${table.staff_no} <> ''`),
     currentCentreOnly(table.centre_id),
   ],
 );
