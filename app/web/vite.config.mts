@@ -1,4 +1,5 @@
-import { defineConfig } from 'vite';
+import { defaultClientConditions, defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = [
   '.web.tsx',
@@ -14,12 +15,35 @@ const extensions = [
 // React Native packages ship JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** A service worker keeps the app's own files, so that it reopens with no network. */
+const worksOffline = VitePWA({
+  registerType: 'autoUpdate',
+  injectRegister: 'script-defer',
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,png,svg,woff2}'],
+    maximumFileSizeToCacheInBytes: 5_000_000,
+  },
+  manifest: {
+    name: 'Santun',
+    short_name: 'Santun',
+    theme_color: '#526674',
+    background_color: '#F9FAFB',
+    icons: [192, 512].map(size => ({
+      src: `icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+    })),
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
+  plugins: [worksOffline],
   logLevel: 'warn',
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
+    conditions: ['santun-source', ...defaultClientConditions],
     extensions,
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
   },
