@@ -344,6 +344,9 @@ CREATE TABLE "resident_absences" (
 	"reason" text,
 	"starts_at" timestamp with time zone NOT NULL,
 	"ends_at" timestamp with time zone,
+	"note" text DEFAULT '' NOT NULL,
+	"reviewed_by" uuid,
+	"reviewed_at" timestamp with time zone,
 	CONSTRAINT "resident_absences_centre_id_id_unique" UNIQUE("centre_id","id")
 );
 --> statement-breakpoint
@@ -364,6 +367,10 @@ CREATE TABLE "residents" (
 	"care_status" "care_status" NOT NULL,
 	"allergies" text DEFAULT '' NOT NULL,
 	"emergency_contact" text DEFAULT '' NOT NULL,
+	"diagnoses" text DEFAULT '' NOT NULL,
+	"resuscitation" text,
+	"resuscitation_note" text DEFAULT '' NOT NULL,
+	"photo_id" uuid,
 	"admitted_on" date,
 	"enquiry_id" uuid,
 	"spo2_scale" smallint DEFAULT 1 NOT NULL,
@@ -371,6 +378,7 @@ CREATE TABLE "residents" (
 	"away_since" timestamp with time zone,
 	"left_reason" text,
 	"left_at" timestamp with time zone,
+	"review_due_since" timestamp with time zone,
 	CONSTRAINT "residents_centre_id_id_unique" UNIQUE("centre_id","id"),
 	CONSTRAINT "residents_centre_id_ic_no_unique" UNIQUE("centre_id","ic_no"),
 	CONSTRAINT "residents_centre_id_enquiry_id_unique" UNIQUE("centre_id","enquiry_id")
@@ -500,7 +508,9 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_fk" FOREIGN KEY ("cent
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_fk" FOREIGN KEY ("centre_id","approver") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_reviewed_by_fk" FOREIGN KEY ("centre_id","reviewed_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "residents" ADD CONSTRAINT "residents_photo_id_fk" FOREIGN KEY ("centre_id","photo_id") REFERENCES "public"."files"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -540,6 +550,7 @@ CREATE INDEX "requests_centre_id_requester_created_at_id_index" ON "requests" US
 CREATE INDEX "requests_centre_id_decided_at_id_index" ON "requests" USING btree ("centre_id","decided_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_leave_to_index" ON "requests" USING btree ("centre_id","leave_to");--> statement-breakpoint
 CREATE INDEX "resident_absences_centre_id_ends_at_index" ON "resident_absences" USING btree ("centre_id","ends_at");--> statement-breakpoint
+CREATE INDEX "resident_absences_centre_id_resident_id_starts_at_index" ON "resident_absences" USING btree ("centre_id","resident_id","starts_at");--> statement-breakpoint
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint

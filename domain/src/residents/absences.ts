@@ -1,3 +1,5 @@
+import type { InferType } from 'yup';
+import { choice, instant, record, text, uuid } from '../core/index.ts';
 import type { Instant } from '../time/index.ts';
 
 export const AWAY_REASONS = ['hospital', 'home_leave'] as const;
@@ -19,3 +21,22 @@ export interface ResidentAbsence {
   starts_at: Instant;
   ends_at: Instant | null;
 }
+
+/** An absence as the profile's history shows it. */
+export interface AbsenceEntry extends ResidentAbsence {
+  note: string;
+  /** When a nurse confirmed the medication review that its end asked for. */
+  reviewed_at: Instant | null;
+  reviewer_name: string | null;
+}
+
+export const departureSchema = record({
+  id: uuid(),
+  reason: choice(AWAY_REASONS).required(),
+  at: instant(),
+  note: text(300),
+});
+export type Departure = InferType<typeof departureSchema>;
+
+export const returnSchema = record({ id: uuid(), at: instant() });
+export type Return = InferType<typeof returnSchema>;

@@ -15,6 +15,18 @@ export const CARE_STATUSES = [
 ] as const;
 export type CareStatus = (typeof CARE_STATUSES)[number];
 
+export const RESUSCITATION_WISHES = ['attempt', 'do_not_attempt'] as const;
+export type ResuscitationWish = (typeof RESUSCITATION_WISHES)[number];
+
+/** Every phone keeps every current resident's photo, so each must be small. */
+export const MAX_PHOTO_KILOBYTES = 500;
+
+export interface ResidentPhoto {
+  id: string;
+  /** The image itself, as a `data:` address. */
+  uri: string;
+}
+
 export interface Resident {
   id: string;
   centre_id: string;
@@ -32,7 +44,12 @@ export interface Resident {
   care_status: CareStatus;
   /** Blank means not recorded, which is not the same as none. */
   allergies: string;
+  diagnoses: string;
+  resuscitation: ResuscitationWish | null;
+  /** Who decided, and where the signed form is. */
+  resuscitation_note: string;
   emergency_contact: string;
+  photo_id: string | null;
   admitted_on: Day | null;
   enquiry_id: string | null;
   /** Which of NEWS2's two oxygen scales applies: 1 or 2. */
@@ -41,4 +58,6 @@ export interface Resident {
   away_since: Instant | null;
   left_reason: LeavingReason | null;
   left_at: Instant | null;
+  /** Set from a return or a readmission until a nurse has reviewed the medication. */
+  review_due_since: Instant | null;
 }

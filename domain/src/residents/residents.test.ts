@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import {
+  allergyState,
   filterResidents,
   myKadMismatches,
+  numbersToCall,
   placesOf,
   readMyKad,
   standardNumber,
@@ -73,4 +75,45 @@ describe('search', () => {
   test('wards are listed in walking order', () => {
     expect(placesOf(residents, 'ward')).toEqual(['Ward 9', 'Ward 10']);
   });
+});
+
+describe('allergies', () => {
+  test('left blank are not recorded', () => {
+    expect(allergyState('')).toBe('not_recorded');
+  });
+
+  test.each([
+    'NKDA',
+    'n.k.d.a.',
+    'Nil',
+    'No known allergies',
+    'No known drug allergy.',
+    'Tiada',
+    'Tiada alahan ubat',
+    'Tiada alahan yang diketahui',
+  ])('"%s" states none', text => {
+    expect(allergyState(text)).toBe('none_known');
+  });
+
+  test.each([
+    'Penicillin',
+    'NKDA, prawns',
+    'NKDA?',
+    'No aspirin',
+    'None except latex',
+    'Tiada alahan ubat. Udang',
+    'Unknown',
+  ])('"%s" stays an alarm', text => {
+    expect(allergyState(text)).toBe('allergic');
+  });
+});
+
+test.each([
+  ['Razak (son), 012-555 0141', ['tel:+60125550141']],
+  ['Mei 0165550178 / 03-7955 1234', ['tel:+60165550178', 'tel:+60379551234']],
+  ['012-555 0141, 011-2555 0142', ['tel:+60125550141', 'tel:+601125550142']],
+  ['Anand in Singapore +65 9123 4567', ['tel:+6591234567']],
+  ['Daughter, 14 Jalan SS 2/24, 47300 PJ', []],
+])('the contact "%s" can be called on %j', (contact, uris) => {
+  expect(numbersToCall(contact).map(({ uri }) => uri)).toEqual(uris);
 });

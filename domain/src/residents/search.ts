@@ -6,11 +6,27 @@ export interface ResidentFilter {
   search?: string;
   ward?: string;
   floor?: string;
+  /** A resident's status, or `away`. */
   status?: string;
 }
 
 const fold = (text: string): string =>
   bareNumber(deburr(text)).replace(/['’.]/g, '');
+
+// Folding 1,500 names again for each key press would stall a cheap phone.
+const searchTexts = new WeakMap<Resident, string>();
+
+function searchTextOf(resident: Resident): string {
+  const { name, room, ic_no } = resident;
+  const text = searchTexts.get(resident) ?? fold(`${name}|${room}|${ic_no}`);
+  searchTexts.set(resident, text);
+  return text;
+}
+
+const hasStatus = (resident: Resident, status: string): boolean =>
+  status === 'away'
+    ? Boolean(resident.away_reason)
+    : resident.status === status;
 
 /** Every typed word must be some part of the name, the room or the IC. */
 export function filterResidents(
@@ -18,16 +34,12 @@ export function filterResidents(
   { search = '', ward, floor, status }: ResidentFilter,
 ): Resident[] {
   const words = search.split(/\s+/).map(fold).filter(Boolean);
-  const hasWords = ({ name, room, ic_no }: Resident): boolean => {
-    const searchable = fold(`${name}|${room}|${ic_no}`);
-    return words.every(word => searchable.includes(word));
-  };
   return residents.filter(
     resident =>
       (!ward || resident.ward === ward) &&
       (!floor || resident.floor === floor) &&
-      (!status || resident.status === status) &&
-      (words.length === 0 || hasWords(resident)),
+      (!status || hasStatus(resident, status)) &&
+      words.every(word => searchTextOf(resident).includes(word)),
   );
 }
 
@@ -38,7 +50,7 @@ export function naturalKey(label: string): string {
 
 /** The wards or floors in use, in walking order. */
 export function placesOf(
-  residents: readonly Resident[],
+  residents: readonly Pick<Resident, 'ward' | 'floor'>[],
   kind: 'ward' | 'floor',
 ): string[] {
   const names = new Set(
@@ -47,4 +59,12 @@ export function placesOf(
   return [...names].sort((one, other) =>
     naturalKey(one) < naturalKey(other) ? -1 : 1,
   );
+}
+
+const placeKey = (name: string): string =>
+  name.toLowerCase().replace(/\s/g, '');
+
+/** Keeps "ward a" from becoming a second ward beside "Ward A". */
+export function spellingInUse(typed: string, inUse: readonly string[]): string {
+  return inUse.find(name => placeKey(name) === placeKey(typed)) ?? typed;
 }

@@ -7,7 +7,7 @@ import {
 } from '@santun/domain/files';
 import { message } from '@santun/domain/text';
 import { addHours } from '@santun/domain/time';
-import { and, eq, inArray, isNull, lt, sum } from 'drizzle-orm';
+import { and, eq, isNull, lt, sum } from 'drizzle-orm';
 import { Database } from '../platform/database/database.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
@@ -29,7 +29,6 @@ interface LinkClaims {
 }
 
 interface FileContent {
-  id: string;
   media_type: string;
   content: Buffer;
 }
@@ -124,22 +123,20 @@ export class FilesService {
     await db.delete(files).where(eq(files.id, fileId));
   }
 
-  read({ db }: CentreScope, fileIds: string[]): Promise<FileContent[]> {
-    return db
-      .select({
-        id: files.id,
-        media_type: files.media_type,
-        content: fileContent,
-      })
-      .from(files)
-      .where(inArray(files.id, fileIds));
+  async read({ db }: CentreScope, fileId: string): Promise<FileContent> {
+    return found(
+      await db
+        .select({ media_type: files.media_type, content: fileContent })
+        .from(files)
+        .where(eq(files.id, fileId)),
+    );
   }
 
   async open(token: string): Promise<FileContent> {
     const claims = await this.signer.verify<LinkClaims>(token, ['file']);
     if (!claims) throw notFound();
-    return this.database.asSystem(claims.centreId, async scope =>
-      found(await this.read(scope, [claims.fileId])),
+    return this.database.asSystem(claims.centreId, scope =>
+      this.read(scope, claims.fileId),
     );
   }
 }

@@ -1,56 +1,184 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { ResidentAbsence } from '@santun/domain/residents';
-import type { Instant } from '@santun/domain/time';
-import { and, eq, isNull, max, sql } from 'drizzle-orm';
-import type { CentreScope } from '../platform/database/scope.ts';
-import { announce } from '../platform/live-events.ts';
+import type { Page, PageQuery } from '@santun/domain/core';
+import type {
+  AbsenceEntry,
+  AwayReason,
+  Departure,
+  Resident,
+  ResidentEdit,
+  Return,
+} from '@santun/domain/residents';
+import { message, type MessageKey } from '@santun/domain/text';
+import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { nameOf } from '../accounts/names.ts';
+import { AlertsService } from '../alerts/alerts.service.ts';
+import { audit, claimWrite } from '../audit/audit.ts';
+import { afterCursor, toPage } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { conflict, type Problem } from '../platform/http/problem.ts';
+import { beginAbsence, endAbsence, notBefore } from './absence-rows.ts';
+import { lockResident, readResident, updateResident } from './resident-rows.ts';
 import { residentAbsences as absences } from './residents.tables.ts';
 
-type Kind = ResidentAbsence['kind'];
+const PAGE_SIZE = 10;
+const NOT_AWAY = { away_reason: null, away_since: null };
+
+const refusal = (code: string, key: MessageKey, current: Resident): Problem =>
+  conflict(code, message(key, { name: current.name }), { current });
 
 @Injectable()
 export class AbsencesService {
-  /** Begins an absence, no earlier than the last of its kind ended, and returns its start. */
-  async begin(
-    scope: CentreScope,
-    absence: Omit<ResidentAbsence, 'id' | 'ends_at'>,
-  ): Promise<Instant> {
-    const [last] = await scope.db
-      .select({ endedAt: max(absences.ends_at) })
+  constructor(private readonly alerts: AlertsService) {}
+
+  async history(
+    scope: MemberScope,
+    residentId: string,
+    { cursor }: PageQuery,
+  ): Promise<Page<AbsenceEntry>> {
+    await readResident(scope, residentId);
+    const rows = await scope.db
+      .select({
+        ...getTableColumns(absences),
+        reviewer_name: nameOf<string | null>(absences.reviewed_by),
+      })
       .from(absences)
       .where(
         and(
-          eq(absences.resident_id, absence.resident_id),
-          eq(absences.kind, absence.kind),
+          eq(absences.resident_id, residentId),
+          afterCursor(absences, absences.starts_at, 'desc', cursor),
         ),
-      );
-    const starts_at =
-      last?.endedAt && last.endedAt > absence.starts_at
-        ? last.endedAt
-        : absence.starts_at;
-    await scope.db
-      .insert(absences)
-      .values({ ...absence, starts_at, centre_id: scope.centreId });
-    announce(scope, 'mar', absence.resident_id);
-    return starts_at;
+      )
+      .orderBy(desc(absences.starts_at), desc(absences.id))
+      .limit(PAGE_SIZE + 1);
+    return toPage(rows, PAGE_SIZE);
   }
 
-  async end(
-    scope: CentreScope,
+  async markAway(
+    scope: MemberScope,
     residentId: string,
-    kind: Kind,
-    at: Instant,
-  ): Promise<void> {
+    { id = randomUUID(), ...detail }: Departure,
+  ): Promise<Resident> {
+    const resident = await lockResident(scope, residentId);
+    const event = {
+      action: 'resident.away',
+      subjectId: residentId,
+      detail,
+    } as const;
+    if (!(await claimWrite(scope, id, event))) return resident;
+    if (resident.status === 'inactive')
+      throw refusal('resident_inactive', 'residents.isInactive', resident);
+    if (resident.away_reason)
+      throw refusal('already_away', 'residents.alreadyAway', resident);
+
+    const { reason, note, at } = detail;
+    return updateResident(scope, resident, {
+      away_reason: reason,
+      away_since: await beginAbsence(
+        scope,
+        resident,
+        { kind: 'away', reason, note },
+        { field: 'at', at },
+      ),
+      review_due_since: null,
+    });
+  }
+
+  async markBack(
+    scope: MemberScope,
+    residentId: string,
+    { id = randomUUID(), ...detail }: Return,
+  ): Promise<Resident> {
+    const resident = await lockResident(scope, residentId);
+    const event = {
+      action: 'resident.return',
+      subjectId: residentId,
+      detail,
+    } as const;
+    if (!(await claimWrite(scope, id, event))) return resident;
+    if (!resident.away_reason)
+      throw refusal('not_away', 'residents.notAway', resident);
+
+    const backAt = notBefore(
+      scope,
+      { field: 'at', at: detail.at },
+      resident.away_since,
+      'residents.beforeDeparture',
+    );
+    await endAbsence(scope, resident, 'away', backAt);
+    await this.askForReview(scope, resident, resident.away_reason);
+    return updateResident(scope, resident, {
+      ...NOT_AWAY,
+      review_due_since: backAt,
+    });
+  }
+
+  /** A second confirmation changes nothing. */
+  async confirmReview(
+    scope: MemberScope,
+    residentId: string,
+  ): Promise<Resident> {
+    const resident = await lockResident(scope, residentId);
+    const { review_due_since } = resident;
+    if (!review_due_since) return resident;
     await scope.db
       .update(absences)
-      .set({ ends_at: sql`greatest(${absences.starts_at}, ${at})` })
+      .set({ reviewed_by: scope.userId, reviewed_at: scope.now })
       .where(
         and(
           eq(absences.resident_id, residentId),
-          eq(absences.kind, kind),
-          isNull(absences.ends_at),
+          eq(absences.ends_at, review_due_since),
+          isNull(absences.reviewed_at),
         ),
       );
-    announce(scope, 'mar', residentId);
+    await audit(scope, {
+      action: 'resident.review',
+      subjectId: residentId,
+      detail: { review_due_since },
+    });
+    return updateResident(scope, resident, { review_due_since: null });
+  }
+
+  /** Part of an edit: returns what else changes on the resident. */
+  async deactivate(
+    scope: MemberScope,
+    resident: Resident,
+    {
+      left_reason = null,
+      left_at: at,
+    }: Pick<ResidentEdit, 'left_reason' | 'left_at'>,
+  ): Promise<Partial<Resident>> {
+    const left_at = await beginAbsence(
+      scope,
+      resident,
+      { kind: 'inactive', reason: left_reason },
+      { field: 'left_at', at },
+    );
+    await endAbsence(scope, resident, 'away', left_at);
+    return { ...NOT_AWAY, left_reason, left_at, review_due_since: null };
+  }
+
+  /** Part of an edit: returns what else changes on the resident. */
+  async readmit(
+    scope: MemberScope,
+    resident: Resident,
+  ): Promise<Partial<Resident>> {
+    await endAbsence(scope, resident, 'inactive', scope.now);
+    await this.askForReview(scope, resident, 'readmission');
+    return { left_reason: null, left_at: null, review_due_since: scope.now };
+  }
+
+  private async askForReview(
+    scope: MemberScope,
+    { id, name }: Resident,
+    after: AwayReason | 'readmission',
+  ): Promise<void> {
+    await this.alerts.raise(scope, {
+      kind: 'medication_review',
+      to: 'nursesOnShift',
+      text: message(`residents.reviewAfter.${after}`, { name }),
+      link: `residents/${id}?tab=mar`,
+      subjectId: id,
+    });
   }
 }

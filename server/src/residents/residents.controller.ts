@@ -10,15 +10,20 @@ import {
   type NewResident,
   type Resident,
   type ResidentEdit,
+  type ResidentPhoto,
 } from '@santun/domain/residents';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
+import { PhotosService } from './photos.service.ts';
 import { ResidentsService } from './residents.service.ts';
 
 @Controller('residents')
 export class ResidentsController {
-  constructor(private readonly residents: ResidentsService) {}
+  constructor(
+    private readonly residents: ResidentsService,
+    private readonly photos: PhotosService,
+  ) {}
 
   @Get()
   @Allow('residents.read')
@@ -42,6 +47,15 @@ export class ResidentsController {
   @Allow('residents.read')
   get(@Scope() scope: MemberScope, @PathId() id: string): Promise<Resident> {
     return this.residents.get(scope, id);
+  }
+
+  @Get(':id/photo')
+  @Allow('residents.read')
+  async photo(
+    @Scope() scope: MemberScope,
+    @PathId() id: string,
+  ): Promise<ResidentPhoto> {
+    return this.photos.read(scope, await this.residents.get(scope, id));
   }
 
   @Patch(':id')

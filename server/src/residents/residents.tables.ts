@@ -5,6 +5,7 @@ import {
   type AwayReason,
   type LeavingReason,
   type ResidentAbsence,
+  type ResuscitationWish,
 } from '@santun/domain/residents';
 import {
   date,
@@ -21,7 +22,9 @@ import {
   ownedByCentre,
   ownedColumns,
   refersTo,
+  refersToMember,
 } from '../centres/centre-owned.ts';
+import { files } from '../files/files.tables.ts';
 import { instant } from '../platform/database/columns.ts';
 
 export const gender = pgEnum('gender', GENDERS);
@@ -45,6 +48,10 @@ export const residents = pgTable(
     care_status: careStatus().notNull(),
     allergies: text().notNull().default(''),
     emergency_contact: text().notNull().default(''),
+    diagnoses: text().notNull().default(''),
+    resuscitation: text().$type<ResuscitationWish>(),
+    resuscitation_note: text().notNull().default(''),
+    photo_id: uuid(),
     admitted_on: date(),
     enquiry_id: uuid(),
     spo2_scale: smallint().notNull().default(1),
@@ -52,9 +59,11 @@ export const residents = pgTable(
     away_since: instant(),
     left_reason: text().$type<LeavingReason>(),
     left_at: instant(),
+    review_due_since: instant(),
   },
   table => [
     ...ownedByCentre(table),
+    refersTo(table, table.photo_id, files),
     unique().on(table.centre_id, table.ic_no),
     unique().on(table.centre_id, table.enquiry_id),
     index().on(table.centre_id, table.name, table.id),
@@ -70,10 +79,15 @@ export const residentAbsences = pgTable(
     reason: text().$type<AwayReason | LeavingReason>(),
     starts_at: instant().notNull(),
     ends_at: instant(),
+    note: text().notNull().default(''),
+    reviewed_by: uuid(),
+    reviewed_at: instant(),
   },
   table => [
     ...ownedByCentre(table),
     refersTo(table, table.resident_id, residents),
+    refersToMember(table, table.reviewed_by),
     index().on(table.centre_id, table.ends_at),
+    index().on(table.centre_id, table.resident_id, table.starts_at),
   ],
 );

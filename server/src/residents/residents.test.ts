@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { PDF, PNG, upload } from '../../test/files.ts';
 import {
   addCentre,
   addResident,
@@ -10,6 +11,7 @@ import {
   startServer,
 } from '../../test/index.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
+import { ResidentsService } from './residents.service.ts';
 import { residents } from './residents.tables.ts';
 
 const server = await startServer();
@@ -17,7 +19,7 @@ const [centre, other] = [
   await addCentre(server),
   await addCentre(server, 'Pusat Jagaan Damai'),
 ];
-const { admin, nurse, management } = centre;
+const { admin, caregiver, nurse, management } = centre;
 
 const edit = (person, { id, version }, changes) =>
   person.patch(`/residents/${id}`, { version, ...changes });
@@ -119,13 +121,46 @@ describe('an edit', () => {
     });
   });
 
-  test('by a nurse reaches allergies and the SpO2 scale only', async () => {
+  test('by a nurse reaches the clinical fields only', async () => {
     const resident = await addResident(centre);
     expect((await edit(nurse, resident, { room: '7' })).status).toBe(403);
     expect((await edit(admin, resident, { spo2_scale: 2 })).status).toBe(403);
     expect(
       await ok(edit(nurse, resident, { allergies: 'Aspirin', spo2_scale: 2 })),
     ).toMatchObject({ allergies: 'Aspirin', spo2_scale: 2 });
+  });
+
+  test('records diagnoses and resuscitation wishes, and can take a wish back', async () => {
+    const details = {
+      diagnoses: 'Dementia',
+      resuscitation: 'do_not_attempt',
+      resuscitation_note: 'Dr Lim, with the family',
+    };
+    const resident = await addResident(centre);
+    expect((await edit(caregiver, resident, details)).status).toBe(403);
+    const recorded = await ok(edit(nurse, resident, details));
+    const moved = await ok(edit(admin, recorded, { room: '8' }));
+    expect(moved).toMatchObject(details);
+    expect(
+      (await ok(edit(nurse, moved, { resuscitation: null }))).resuscitation,
+    ).toBeNull();
+  });
+
+  test('tells listeners of changed allergies only, cleared ones too', async () => {
+    const heard = [];
+    server
+      .get(ResidentsService)
+      .onAllergiesChanged(async (_scope, { allergies }) =>
+        heard.push(allergies),
+      );
+    let resident = await addResident(centre);
+    for (const changes of [
+      { allergies: 'Sulfa' },
+      { allergies: 'Sulfa', room: '9' },
+      { allergies: '' },
+    ])
+      resident = await ok(edit(admin, resident, changes));
+    expect(heard).toEqual(['Sulfa', '']);
   });
 
   test('deactivates with a reason and a time, and readmits', async () => {
@@ -139,6 +174,165 @@ describe('an edit', () => {
     expect(await ok(edit(admin, inactive, { status: 'active' }))).toMatchObject(
       { status: 'active', left_reason: null, left_at: null },
     );
+  });
+});
+
+test('a ward keeps one spelling, which its only resident can correct', async () => {
+  const first = await addResident(centre, { ward: 'wad melur', floor: 'G' });
+  await ok(edit(admin, first, { ward: 'Wad Melur' }));
+  expect(
+    await addResident(centre, { ward: 'WAD  melur', floor: 'g' }),
+  ).toMatchObject({ ward: 'Wad Melur', floor: 'G' });
+});
+
+describe('a photo', () => {
+  const setPhoto = async (resident, content, uploader = nurse) =>
+    edit(nurse, resident, {
+      photo_id: (await ok(upload(uploader, content))).id,
+    });
+
+  test('is read by the centre, replaced and removed', async () => {
+    const first = await ok(setPhoto(await addResident(centre), PNG));
+    const second = await ok(setPhoto(first, PNG));
+    const path = `/residents/${first.id}/photo`;
+    expect(await ok(caregiver.get(path))).toEqual({
+      id: second.photo_id,
+      uri: `data:image/png;base64,${PNG.toString('base64')}`,
+    });
+    expect((await other.nurse.get(path)).status).toBe(404);
+    await ok(edit(nurse, second, { photo_id: null }));
+    expect((await caregiver.get(path)).status).toBe(404);
+  });
+
+  test.each([
+    [PDF, nurse, 'This must be a photo.'],
+    [
+      Buffer.concat([PNG], 500 * 1024 + 1),
+      nurse,
+      'Use a photo of 500 KB or less.',
+    ],
+    [PNG, admin, 'This file is no longer available. Choose it again.'],
+  ])(
+    "is a small image of the editor's own: %#",
+    async (content, uploader, reason) => {
+      const { body } = await setPhoto(
+        await addResident(centre),
+        content,
+        uploader,
+      );
+      expect(body.fields).toEqual({ photo_id: reason });
+    },
+  );
+});
+
+describe('time away', () => {
+  const post = (person, { id }, action, body = {}) =>
+    person.post(`/residents/${id}/${action}`, body);
+  const historyOf = async ({ id }) =>
+    (await ok(caregiver.get(`/residents/${id}/absences`))).items;
+  const reviewAlerts = async ({ id }) =>
+    (await ok(nurse.get('/alerts'))).items.filter(
+      alert => alert.kind === 'medication_review' && alert.subject_id === id,
+    );
+  const toHospital = {
+    reason: 'hospital',
+    at: at('2027-02-26 14:00'),
+    note: 'Hospital Selayang',
+  };
+
+  test('asks for a medication review on return, until a nurse confirms it', async () => {
+    const resident = await addResident(centre);
+    expect(await ok(post(nurse, resident, 'away', toHospital))).toMatchObject({
+      away_reason: 'hospital',
+      away_since: toHospital.at,
+    });
+    const back = { id: randomUUID(), at: at('2027-02-28 18:00') };
+    for (const reply of await Promise.all(
+      [1, 2, 3].map(() => ok(post(admin, resident, 'return', back))),
+    ))
+      expect(reply).toMatchObject({
+        away_reason: null,
+        review_due_since: back.at,
+      });
+    expect(await reviewAlerts(resident)).toHaveLength(1);
+
+    expect(
+      (await ok(post(nurse, resident, 'medication-review'))).review_due_since,
+    ).toBeNull();
+    expect(await historyOf(resident)).toMatchObject([
+      {
+        kind: 'away',
+        note: toHospital.note,
+        starts_at: toHospital.at,
+        ends_at: back.at,
+        reviewer_name: nurse.full_name,
+      },
+    ]);
+  });
+
+  test('begun by two people at once has one winner', async () => {
+    const resident = await addResident(centre);
+    const replies = await Promise.all(
+      [nurse, admin].map(person => post(person, resident, 'away', toHospital)),
+    );
+    expect(replies.map(({ body }) => body.code).sort()).toEqual([
+      'already_away',
+      undefined,
+    ]);
+  });
+
+  test('keeps its times in order', async () => {
+    const resident = await addResident(centre, { admitted_on: '2027-02-01' });
+    const faultOf = async (action, time) =>
+      (
+        await post(nurse, resident, action, {
+          reason: 'hospital',
+          at: at(time),
+        })
+      ).body.fields?.at;
+    expect((await post(nurse, resident, 'return')).body.code).toBe('not_away');
+    expect(await faultOf('away', '2027-03-01 09:00')).toMatch('future');
+    expect(await faultOf('away', '2026-02-26 14:00')).toMatch('admission');
+    expect(await faultOf('away', '2027-02-26 14:00')).toBeUndefined();
+    expect(await faultOf('return', '2027-02-26 13:00')).toMatch('went away');
+    expect(await faultOf('return', '2027-02-27 13:00')).toBeUndefined();
+    expect(await faultOf('away', '2027-02-27 12:00')).toMatch('came back');
+  });
+
+  test('ends with a deactivation, and readmission asks for a review', async () => {
+    const away = await ok(
+      post(nurse, await addResident(centre), 'away', toHospital),
+    );
+    const left_at = at('2027-02-28 10:00');
+    const inactive = await ok(
+      edit(admin, away, {
+        status: 'inactive',
+        left_reason: 'transferred',
+        left_at,
+      }),
+    );
+    expect(inactive).toMatchObject({
+      away_reason: null,
+      review_due_since: null,
+    });
+    expect((await post(nurse, inactive, 'away', toHospital)).body.code).toBe(
+      'resident_inactive',
+    );
+
+    const now = server.clock.now();
+    expect(
+      (await ok(edit(admin, inactive, { status: 'active' }))).review_due_since,
+    ).toBe(now);
+    expect(await reviewAlerts(away)).toHaveLength(1);
+    expect(await historyOf(away)).toMatchObject([
+      {
+        kind: 'inactive',
+        reason: 'transferred',
+        starts_at: left_at,
+        ends_at: now,
+      },
+      { kind: 'away', ends_at: left_at },
+    ]);
   });
 });
 

@@ -1,0 +1,21 @@
+// The whole text must be one of these, so that "NKDA, but prawns" still alarms.
+const STATES_NONE = new RegExp(
+  `^(${[
+    'nk[df]{0,2}a',
+    '(nil|none)( known)?',
+    '(no|nil)( known)?( drug| food| drug or food| food or drug)? allerg(y|ies)( known)?',
+    '(tiada|takde|(tidak|tak) ada)(( sebarang)? (alahan|alergi)( ubat| makanan)?)?(( yang)? diketahui)?',
+  ].join('|')})$`,
+);
+
+export function allergyState(
+  allergies: string,
+): 'not_recorded' | 'none_known' | 'allergic' {
+  if (!allergies) return 'not_recorded';
+  const words = allergies
+    .toLowerCase()
+    .replace(/\./g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  return STATES_NONE.test(words) ? 'none_known' : 'allergic';
+}

@@ -1,0 +1,80 @@
+import {
+  placesOf,
+  spellingInUse,
+  type Resident,
+} from '@santun/domain/residents';
+import { message } from '@santun/domain/text';
+import { dayOf } from '@santun/domain/time';
+import { eq, ne } from 'drizzle-orm';
+import { takeTurn } from '../platform/database/queries.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { conflict, invalid } from '../platform/http/problem.ts';
+import { residents } from './residents.tables.ts';
+
+type Place = Partial<Pick<Resident, 'ward' | 'floor'>>;
+type Entry = Place & Partial<Pick<Resident, 'dob' | 'ic_no' | 'enquiry_id'>>;
+
+async function refuseSecondAdmission(
+  { db }: CentreScope,
+  enquiryId: string,
+): Promise<void> {
+  const [admitted] = await db
+    .select()
+    .from(residents)
+    .where(eq(residents.enquiry_id, enquiryId));
+  if (admitted)
+    throw conflict(
+      'already_admitted',
+      message('residents.alreadyAdmitted', { name: admitted.name }),
+      {
+        detail: { resident_id: admitted.id },
+      },
+    );
+}
+
+async function refuseTakenNumber(
+  { db }: CentreScope,
+  icNo: string,
+): Promise<void> {
+  const [holder] = await db
+    .select()
+    .from(residents)
+    .where(eq(residents.ic_no, icNo));
+  if (!holder) return;
+  const reason = message('residents.duplicateIc', { name: holder.name });
+  throw conflict('duplicate_ic', reason, {
+    fields: { ic_no: reason },
+    detail: { resident_id: holder.id },
+  });
+}
+
+async function spellLikeOthers(
+  { db }: CentreScope,
+  id: string,
+  { ward, floor }: Place,
+): Promise<Place> {
+  const others = await db
+    .selectDistinct({ ward: residents.ward, floor: residents.floor })
+    .from(residents)
+    .where(ne(residents.id, id));
+  return {
+    ...(ward && { ward: spellingInUse(ward, placesOf(others, 'ward')) }),
+    ...(floor && { floor: spellingInUse(floor, placesOf(others, 'floor')) }),
+  };
+}
+
+/** Checks new or changed fields against the centre's other residents, and returns them as they are to be stored. */
+export async function fitToRegister<Fields extends Entry>(
+  scope: CentreScope,
+  id: string,
+  fields: Fields,
+): Promise<Fields> {
+  const { dob, ic_no, enquiry_id, ward, floor } = fields;
+  if (dob && dob > dayOf(scope.now, scope.timezone))
+    throw invalid({ dob: message('core.inFuture') });
+  if (!ic_no && !ward && !floor) return fields;
+  await takeTurn(scope, `register ${scope.centreId}`);
+  if (enquiry_id) await refuseSecondAdmission(scope, enquiry_id);
+  if (ic_no) await refuseTakenNumber(scope, ic_no);
+  return { ...fields, ...(await spellLikeOthers(scope, id, fields)) };
+}
