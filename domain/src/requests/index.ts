@@ -1,1 +1,3 @@
+export * from './approval.ts';
 export * from './request.ts';
+export * from './schemas.ts';

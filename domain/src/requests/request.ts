@@ -1,5 +1,6 @@
-import type { LeaveType } from '../leave/index.ts';
-import type { Day } from '../time/index.ts';
+import type { Product } from '../inventory/index.ts';
+import type { Balance, LeaveType } from '../leave/index.ts';
+import type { Day, Instant } from '../time/index.ts';
 
 export const REQUEST_KINDS = ['leave', 'claim', 'stock'] as const;
 export type RequestKind = (typeof REQUEST_KINDS)[number];
@@ -11,6 +12,7 @@ export const REQUEST_STATUSES = [
   'cancelled',
 ] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+export type Verdict = Extract<RequestStatus, 'approved' | 'rejected'>;
 
 export const CLAIM_CATEGORIES = [
   'transport',
@@ -30,7 +32,8 @@ export interface LeavePayload {
   /** Counted by the server when the leave is asked for, and fixed from then on. */
   days: number;
   reason: string;
-  certificate_path: string | null;
+  /** An upload's id. */
+  certificate_path?: string;
 }
 
 export interface ClaimPayload {
@@ -38,7 +41,8 @@ export interface ClaimPayload {
   category: ClaimCategory;
   date: Day;
   note: string;
-  receipt_path: string | null;
+  /** An upload's id. */
+  receipt_path?: string;
 }
 
 export interface StockPayload {
@@ -51,3 +55,52 @@ export type RequestContent =
   | { kind: 'leave'; payload: LeavePayload }
   | { kind: 'claim'; payload: ClaimPayload }
   | { kind: 'stock'; payload: StockPayload };
+
+export type StaffRequest = RequestContent & {
+  id: string;
+  centre_id: string;
+  status: RequestStatus;
+  requester: string;
+  requester_name: string;
+  created_at: Instant;
+  /** Leave that an admin recorded afterwards, and nobody applied for. */
+  is_absence: boolean;
+  /** Pending, and no member of the centre may decide it. */
+  lacks_approver: boolean;
+  approver: string | null;
+  approver_name: string | null;
+  comment: string | null;
+  /** When it stopped being pending. */
+  decided_at: Instant | null;
+  /** Set on approved leave that an admin later cancelled. */
+  withdrawn_at: Instant | null;
+  withdrawn_by_name: string | null;
+  withdrawal_reason: string | null;
+  /** What a stock request asks for, with the quantity now in hand. */
+  product: Pick<Product, 'name' | 'unit' | 'qty'> | null;
+};
+
+export interface ColleagueAway {
+  id: string;
+  full_name: string;
+  status: RequestStatus;
+  from: Day;
+  to: Day;
+}
+
+/** What a decision on leave needs in view. */
+export interface LeaveOutlook {
+  balances: Balance[];
+  /** The requester's published shifts that the leave would leave open. */
+  rostered_days: Day[];
+  /** Only for those who decide requests. */
+  also_away?: ColleagueAway[];
+}
+
+export type RequestDetail = StaffRequest & { outlook: LeaveOutlook | null };
+
+/** The pending requests that one person may decide. */
+export interface PendingApprovals {
+  count: number;
+  oldest: StaffRequest[];
+}

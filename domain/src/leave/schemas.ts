@@ -1,0 +1,108 @@
+import { array, boolean, type InferType } from 'yup';
+import {
+  choice,
+  day,
+  integer,
+  record,
+  text,
+  uuid,
+  version,
+} from '../core/index.ts';
+import { message } from '../text/index.ts';
+import { daysBetween, isDay } from '../time/index.ts';
+import { WEEKDAYS } from './calendar.ts';
+import { LEAVE_TYPES } from './leave-types.ts';
+
+const MAX_LEAVE_DAYS = 366;
+const MAX_HOLIDAYS = 60;
+
+const year = integer(1900, 2199).required();
+const days = integer(0, MAX_LEAVE_DAYS).required();
+const daysByService = record({
+  under_2: days,
+  under_5: days,
+  from_5: days,
+}).required();
+const adjustment = integer(-MAX_LEAVE_DAYS, MAX_LEAVE_DAYS).required();
+
+export const leaveSpanSchema = record({
+  type: choice(LEAVE_TYPES).required(),
+  from: day().required(),
+  to: day()
+    .required()
+    .test('span', (to, { parent, createError }) => {
+      const { from } = parent as { from?: string };
+      if (!from || !isDay(from) || !isDay(to)) return true;
+      if (to < from)
+        return createError({ message: message('leave.endsBeforeStart') });
+      return (
+        daysBetween(from, to) < MAX_LEAVE_DAYS ||
+        createError({
+          message: message('leave.tooLong', { max: MAX_LEAVE_DAYS }),
+        })
+      );
+    }),
+});
+
+export const previewQuerySchema = leaveSpanSchema.shape({ user_id: uuid() });
+export type PreviewQuery = InferType<typeof previewQuerySchema>;
+
+export const yearQuerySchema = record({ year });
+export type YearQuery = InferType<typeof yearQuerySchema>;
+
+export const workingWeekSchema = record({
+  working_week: array(integer(1, 7).required())
+    .required()
+    .min(1)
+    .max(WEEKDAYS.length),
+});
+
+export const entitlementsSchema = record({
+  entitlements: record({
+    annual: daysByService,
+    sick: daysByService,
+    hospitalisation: days,
+    maternity: days,
+    paternity: days,
+  })
+    .default(undefined)
+    .required(),
+});
+
+export const policyEditSchema = workingWeekSchema
+  .concat(entitlementsSchema)
+  .partial()
+  .shape({ version: version() });
+export type PolicyEdit = InferType<typeof policyEditSchema>;
+
+export const holidaySchema = record({
+  date: day().required(),
+  name: text(100).required(),
+  may_move: boolean().default(false),
+});
+
+export const holidayListSchema = record({
+  year,
+  version: version(),
+  holidays: array(holidaySchema.required()).required().max(MAX_HOLIDAYS),
+});
+export type HolidayListEdit = InferType<typeof holidayListSchema>;
+
+const adjustmentReason = text(200).required();
+
+/** One person's days for a year, as an admin types them. */
+export const personalEntitlementSchema = record({
+  annual: days,
+  sick: days,
+  reason: adjustmentReason,
+});
+
+/** Stored as differences, so that the person's days still grow with their service. */
+export const adjustmentSchema = record({
+  year,
+  version: version(),
+  annual: adjustment,
+  sick: adjustment,
+  reason: adjustmentReason,
+});
+export type Adjustment = InferType<typeof adjustmentSchema>;
