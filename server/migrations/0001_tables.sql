@@ -287,6 +287,42 @@ CREATE TABLE "stock_movements" (
 );
 --> statement-breakpoint
 ALTER TABLE "stock_movements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "holiday_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"year" smallint NOT NULL,
+	"holidays" jsonb NOT NULL,
+	CONSTRAINT "holiday_lists_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "holiday_lists_centre_id_year_unique" UNIQUE("centre_id","year")
+);
+--> statement-breakpoint
+ALTER TABLE "holiday_lists" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "leave_adjustments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"year" smallint NOT NULL,
+	"user_id" uuid NOT NULL,
+	"annual" smallint NOT NULL,
+	"sick" smallint NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "leave_adjustments_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "leave_adjustments_centre_id_year_user_id_unique" UNIQUE("centre_id","year","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "leave_policies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"working_week" jsonb NOT NULL,
+	"entitlements" jsonb NOT NULL,
+	CONSTRAINT "leave_policies_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "leave_policies_centre_id_unique" UNIQUE("centre_id")
+);
+--> statement-breakpoint
+ALTER TABLE "leave_policies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -325,9 +361,15 @@ CREATE TABLE "requests" (
 	"status" "request_status" DEFAULT 'pending' NOT NULL,
 	"payload" jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
+	"is_absence" boolean DEFAULT false NOT NULL,
 	"approver" uuid,
 	"comment" text,
 	"decided_at" timestamp with time zone,
+	"withdrawn_by" uuid,
+	"withdrawn_at" timestamp with time zone,
+	"withdrawal_reason" text,
+	"product_id" uuid,
+	"file_id" uuid,
 	"leave_from" date,
 	"leave_to" date,
 	"counted_days" jsonb DEFAULT '[]'::jsonb NOT NULL,
@@ -500,12 +542,19 @@ ALTER TABLE "products" ADD CONSTRAINT "products_centre_id_centres_id_fk" FOREIGN
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_product_id_fk" FOREIGN KEY ("centre_id","product_id") REFERENCES "public"."products"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holiday_lists" ADD CONSTRAINT "holiday_lists_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_policies" ADD CONSTRAINT "leave_policies_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_fk" FOREIGN KEY ("centre_id","requester") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_fk" FOREIGN KEY ("centre_id","approver") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_withdrawn_by_fk" FOREIGN KEY ("centre_id","withdrawn_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_product_id_fk" FOREIGN KEY ("centre_id","product_id") REFERENCES "public"."products"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_file_id_fk" FOREIGN KEY ("centre_id","file_id") REFERENCES "public"."files"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_reviewed_by_fk" FOREIGN KEY ("centre_id","reviewed_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -545,6 +594,7 @@ CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_
 CREATE INDEX "notes_centre_id_resident_id_acted_at_sequence_index" ON "notes" USING btree ("centre_id","resident_id","acted_at","sequence");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_resident_id_type_acted_at_index" ON "notes" USING btree ("centre_id","resident_id","type","acted_at");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "requests_centre_id_created_at_id_index" ON "requests" USING btree ("centre_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_status_created_at_id_index" ON "requests" USING btree ("centre_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_requester_created_at_id_index" ON "requests" USING btree ("centre_id","requester","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_decided_at_id_index" ON "requests" USING btree ("centre_id","decided_at","id");--> statement-breakpoint
@@ -574,6 +624,9 @@ CREATE POLICY "current_centre_only" ON "enquiry_events" AS PERMISSIVE FOR ALL TO
 CREATE POLICY "current_centre_only" ON "files" AS PERMISSIVE FOR ALL TO public USING ("files"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "products" AS PERMISSIVE FOR ALL TO public USING ("products"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL TO public USING ("stock_movements"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "holiday_lists" AS PERMISSIVE FOR ALL TO public USING ("holiday_lists"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "leave_adjustments" AS PERMISSIVE FOR ALL TO public USING ("leave_adjustments"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "leave_policies" AS PERMISSIVE FOR ALL TO public USING ("leave_policies"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "notes" AS PERMISSIVE FOR ALL TO public USING ("notes"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint

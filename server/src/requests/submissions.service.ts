@@ -9,7 +9,7 @@ import { message } from '@santun/domain/text';
 import { dayOf, typedDay } from '@santun/domain/time';
 import { claimWrite } from '../audit/audit.ts';
 import { FilesService } from '../files/files.service.ts';
-import { CalendarService } from '../leave/calendar.service.ts';
+import { BalancesService } from '../leave/balances.service.ts';
 import { leaveBetween } from '../leave/leave-between.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import {
@@ -49,7 +49,7 @@ async function overlapRefusal(
 @Injectable()
 export class SubmissionsService {
   constructor(
-    private readonly calendar: CalendarService,
+    private readonly balances: BalancesService,
     private readonly files: FilesService,
     private readonly news: RequestNews,
     private readonly requests: RequestsService,
@@ -85,13 +85,11 @@ export class SubmissionsService {
         await this.addClaim(scope, heading, request.payload);
         break;
       case 'stock':
-        await scope.db
-          .insert(requests)
-          .values({
-            ...heading,
-            ...request,
-            product_id: request.payload.product_id,
-          });
+        await scope.db.insert(requests).values({
+          ...heading,
+          ...request,
+          product_id: request.payload.product_id,
+        });
     }
     return this.news.spread(scope, id);
   }
@@ -138,7 +136,7 @@ export class SubmissionsService {
         recordId: heading.id,
         field: 'payload.certificate_path',
       });
-    const { counted_days } = await this.calendar.count(
+    const { counted_days } = await this.balances.preview(
       scope,
       heading.requester,
       leave,
