@@ -24,6 +24,7 @@ export interface Peer {
   bearer: Bearer;
   /** By centre. */
   roles: Map<string, Role>;
+  rooms: Set<string>;
 }
 
 /** Every open socket. One hears only its user's centres, and closes when their access changes. */
@@ -91,6 +92,7 @@ export class Sockets
     const peer: Peer = {
       bearer: await this.gate.identify(token),
       roles: new Map(),
+      rooms: new Set(),
     };
     if (socket.readyState !== socket.OPEN) return;
     // Listed before its centres are read, so that a revocation in between still finds it.
@@ -113,9 +115,10 @@ export class Sockets
       this.closeWhere(({ bearer }) => bearer.userId === signal.userId);
     if (signal.kind !== 'frame') return;
     const text = JSON.stringify(signal.frame);
-    for (const [socket, { bearer, roles }] of this.peers) {
+    for (const [socket, { bearer, roles, rooms }] of this.peers) {
       if (
         roles.has(signal.centreId) &&
+        (!signal.room || rooms.has(signal.room)) &&
         (signal.userIds?.includes(bearer.userId) ?? true)
       )
         socket.send(text);

@@ -1,3 +1,27 @@
 import type { messages as english } from '../en/messages.ts';
 
-export const messages: typeof english = {};
+export const messages: typeof english = {
+  title: 'Mesej',
+  general: 'Umum',
+  everyoneAt: 'Semua di {{centre}}',
+  addChannel: 'Tambah saluran',
+  renameChannel: 'Tukar nama saluran',
+  channelName: 'Nama saluran',
+  channelHint: 'Semua kakitangan pusat ini boleh membaca dan menulis di sini.',
+  none: 'Belum ada mesej',
+  noneHint: 'Tulis mesej pertama di bawah.',
+  you: 'Anda',
+  unreadCount: '{{count}} belum dibaca',
+  newMessages: 'Mesej baharu',
+  loadOlder: 'Muatkan mesej lama',
+  toLatest: 'Pergi ke mesej terkini',
+  message: 'Mesej',
+  write: 'Tulis mesej',
+  send: 'Hantar',
+  sending: 'Menghantar',
+  unsent: 'Belum dihantar',
+  retry: 'Cuba lagi',
+  willSend: 'Mesej akan dihantar sebaik sahaja ada sambungan.',
+  discardTitle: 'Buang mesej ini?',
+  discardHint: 'Telefon ini akan berhenti cuba menghantarnya.',
+};

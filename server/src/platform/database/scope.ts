@@ -5,7 +5,14 @@ import type { Db } from './driver.ts';
 
 /** What a transaction tells every replica once it has committed. */
 export type Signal =
-  | { kind: 'frame'; centreId: string; userIds?: string[]; frame: Frame }
+  | {
+      kind: 'frame';
+      centreId: string;
+      userIds?: string[];
+      /** Only the sockets that have joined it hear the frame. */
+      room?: string;
+      frame: Frame;
+    }
   | { kind: 'accessChanged'; userId: string }
   | { kind: 'outbox' };
 

@@ -1,0 +1,3 @@
+export * from './schemas.ts';
+export * from './thread.ts';
+export * from './types.ts';
