@@ -323,6 +323,37 @@ CREATE TABLE "leave_policies" (
 );
 --> statement-breakpoint
 ALTER TABLE "leave_policies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "channel_reads" (
+	"centre_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	CONSTRAINT "channel_reads_centre_id_user_id_channel_id_pk" PRIMARY KEY("centre_id","user_id","channel_id")
+);
+--> statement-breakpoint
+ALTER TABLE "channel_reads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "channels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"is_general" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "channels_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "channels" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"channel_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender" uuid NOT NULL,
+	"body" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "messages_centre_id_channel_id_seq_unique" UNIQUE("centre_id","channel_id","seq")
+);
+--> statement-breakpoint
+ALTER TABLE "messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -546,6 +577,13 @@ ALTER TABLE "holiday_lists" ADD CONSTRAINT "holiday_lists_centre_id_centres_id_f
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_policies" ADD CONSTRAINT "leave_policies_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_reads" ADD CONSTRAINT "channel_reads_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_reads" ADD CONSTRAINT "channel_reads_channel_id_fk" FOREIGN KEY ("centre_id","channel_id") REFERENCES "public"."channels"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_reads" ADD CONSTRAINT "channel_reads_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channels" ADD CONSTRAINT "channels_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_channel_id_fk" FOREIGN KEY ("centre_id","channel_id") REFERENCES "public"."channels"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_fk" FOREIGN KEY ("centre_id","sender") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -591,6 +629,8 @@ CREATE INDEX "files_centre_id_uploaded_by_index" ON "files" USING btree ("centre
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("centre_id",lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_centre_id_name_id_index" ON "products" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_movements" USING btree ("centre_id","product_id","sequence","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "channels_name" ON "channels" USING btree ("centre_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "messages_centre_id_sender_sent_at_index" ON "messages" USING btree ("centre_id","sender","sent_at");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_resident_id_acted_at_sequence_index" ON "notes" USING btree ("centre_id","resident_id","acted_at","sequence");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_resident_id_type_acted_at_index" ON "notes" USING btree ("centre_id","resident_id","type","acted_at");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
@@ -627,6 +667,9 @@ CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL T
 CREATE POLICY "current_centre_only" ON "holiday_lists" AS PERMISSIVE FOR ALL TO public USING ("holiday_lists"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "leave_adjustments" AS PERMISSIVE FOR ALL TO public USING ("leave_adjustments"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "leave_policies" AS PERMISSIVE FOR ALL TO public USING ("leave_policies"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "channel_reads" AS PERMISSIVE FOR ALL TO public USING ("channel_reads"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "channels" AS PERMISSIVE FOR ALL TO public USING ("channels"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "messages" AS PERMISSIVE FOR ALL TO public USING ("messages"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "notes" AS PERMISSIVE FOR ALL TO public USING ("notes"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint

@@ -64,14 +64,12 @@ const raise = (overrides?) =>
 
 const clockIn = ({ id }) =>
   server.asSystem(centre.id, ({ db, now }) =>
-    db
-      .insert(attendance)
-      .values({
-        centre_id: centre.id,
-        user_id: id,
-        day: '2027-03-01',
-        clock_in: now,
-      }),
+    db.insert(attendance).values({
+      centre_id: centre.id,
+      user_id: id,
+      day: '2027-03-01',
+      clock_in: now,
+    }),
   );
 
 async function alerted() {

@@ -2,8 +2,8 @@ import { Injectable } from '@nestjs/common';
 import type { AlertNotice } from '@santun/domain/alerts';
 import type { Change } from '@santun/domain/core';
 import { message, translate, type Message } from '@santun/domain/text';
-import { inArray } from 'drizzle-orm';
-import { users } from '../accounts/accounts.tables.ts';
+import { and, eq, inArray } from 'drizzle-orm';
+import { sessions } from '../accounts/accounts.tables.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { sendFrame } from '../platform/live-events.ts';
 import { Outbox } from '../platform/outbox/outbox.ts';
@@ -59,9 +59,14 @@ export class DeliveryService {
     const data: AlertNotice = { alert_id: id, centre_id, kind };
     sendFrame(scope, { event: 'alert', data }, idsOf(people));
     const phones = await scope.db
-      .select({ owner: users.id, token: users.push_token })
-      .from(users)
-      .where(inArray(users.id, idsOf(people)));
+      .select({ owner: sessions.user_id, token: sessions.push_token })
+      .from(sessions)
+      .where(
+        and(
+          inArray(sessions.user_id, idsOf(people)),
+          eq(sessions.state, 'open'),
+        ),
+      );
     const pushes = phones.flatMap(({ owner, token }) => {
       const person = people.find(candidate => candidate.id === owner);
       if (!person || !token) return [];

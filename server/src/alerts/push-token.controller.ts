@@ -3,14 +3,14 @@ import { pushTokenSchema, type PushTokenChange } from '@santun/domain/alerts';
 import { eq } from 'drizzle-orm';
 import { Gate, type Bearer } from '../access/gate.ts';
 import { Scope, TokenOnly } from '../access/policy.ts';
-import { users } from '../accounts/accounts.tables.ts';
+import { sessions } from '../accounts/accounts.tables.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 
 @Controller('me/push-token')
 export class PushTokenController {
   constructor(private readonly gate: Gate) {}
 
-  /** On a shared phone, the token passes from the last person to this one. */
+  /** A token belongs to one sign-in, so on a shared phone it passes from person to person. */
   @Put()
   @TokenOnly()
   save(
@@ -22,13 +22,13 @@ export class PushTokenController {
       await takeTurn(scope, 'push tokens');
       if (push_token)
         await scope.db
-          .update(users)
+          .update(sessions)
           .set({ push_token: null })
-          .where(eq(users.push_token, push_token));
+          .where(eq(sessions.push_token, push_token));
       await scope.db
-        .update(users)
+        .update(sessions)
         .set({ push_token })
-        .where(eq(users.id, bearer.userId));
+        .where(eq(sessions.id, bearer.sessionId));
       return { push_token };
     });
   }
