@@ -3,19 +3,21 @@ import type { StateCode } from '../centres/index.ts';
 import { yearsBetween, type Day } from '../time/index.ts';
 import { yearOf } from './calendar.ts';
 import type { DayCount } from './day-count.ts';
-import type { EntitledType } from './leave-types.ts';
+import {
+  ENTITLED_TYPES,
+  growsWithService,
+  type EntitledType,
+  type FixedType,
+  type ServiceType,
+} from './leave-types.ts';
+import type { Adjustment, PersonalEntitlement } from './schemas.ts';
 
 export const SERVICE_BANDS = ['under_2', 'under_5', 'from_5'] as const;
 export type ServiceBand = (typeof SERVICE_BANDS)[number];
 
-/** Days a year. Annual and sick leave grow with the years of service. */
-export interface Entitlements {
-  annual: Record<ServiceBand, number>;
-  sick: Record<ServiceBand, number>;
-  hospitalisation: number;
-  maternity: number;
-  paternity: number;
-}
+/** Days a year. */
+export type Entitlements = Record<ServiceType, Record<ServiceBand, number>> &
+  Record<FixedType, number>;
 
 export const EMPLOYMENT_ACT: Entitlements = {
   annual: { under_2: 8, under_5: 12, from_5: 16 },
@@ -83,6 +85,32 @@ export function entitlementOf(
 ): number {
   const days = entitlements[type];
   return typeof days === 'number' ? days : days[band];
+}
+
+export function isBelowTheAct(entitlements: Entitlements): boolean {
+  return ENTITLED_TYPES.some(type =>
+    SERVICE_BANDS.some(
+      band =>
+        entitlementOf(entitlements, type, band) <
+        entitlementOf(EMPLOYMENT_ACT, type, band),
+    ),
+  );
+}
+
+/** The adjustment that gives a person these totals. */
+export function adjustmentFor(
+  { year, version, balances }: LeaveAccount,
+  wanted: PersonalEntitlement,
+): Adjustment {
+  const result = { ...wanted, year, version };
+  for (const { type, entitled, adjustment } of balances)
+    if (growsWithService(type)) result[type] -= entitled - adjustment;
+  return result;
+}
+
+/** Everyone's annual and sick leave is worth showing, and the rest once drawn on. */
+export function isInUse({ type, taken, pending }: Balance): boolean {
+  return growsWithService(type) || taken + pending > 0;
 }
 
 /** Negative when the person has gone over, which never blocks a request. */

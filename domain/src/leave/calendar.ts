@@ -47,6 +47,10 @@ export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
+export function isSameHoliday(one: Holiday, other: Holiday): boolean {
+  return one.date === other.date && one.name === other.name;
+}
+
 export function usualWorkingWeek(state: StateCode): number[] {
   return WEEKDAYS.filter(
     weekday => !weekendOf(state).restDays.includes(weekday),

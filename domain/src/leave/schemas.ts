@@ -10,7 +10,7 @@ import {
 } from '../core/index.ts';
 import { message } from '../text/index.ts';
 import { daysBetween, isDay } from '../time/index.ts';
-import { WEEKDAYS } from './calendar.ts';
+import { WEEKDAYS, yearOf } from './calendar.ts';
 import { LEAVE_TYPES } from './leave-types.ts';
 
 const MAX_LEAVE_DAYS = 366;
@@ -50,14 +50,11 @@ export type PreviewQuery = InferType<typeof previewQuerySchema>;
 export const yearQuerySchema = record({ year });
 export type YearQuery = InferType<typeof yearQuerySchema>;
 
-export const workingWeekSchema = record({
+export const policySchema = record({
   working_week: array(integer(1, 7).required())
     .required()
     .min(1)
     .max(WEEKDAYS.length),
-});
-
-export const entitlementsSchema = record({
   entitlements: record({
     annual: daysByService,
     sick: daysByService,
@@ -69,22 +66,38 @@ export const entitlementsSchema = record({
     .required(),
 });
 
-export const policyEditSchema = workingWeekSchema
-  .concat(entitlementsSchema)
+export const policyEditSchema = policySchema
   .partial()
   .shape({ version: version() });
 export type PolicyEdit = InferType<typeof policyEditSchema>;
 
-export const holidaySchema = record({
+const holidaySchema = record({
   date: day().required(),
   name: text(100).required(),
   may_move: boolean().default(false),
 });
 
+export function holidayIn(year: number): typeof holidaySchema {
+  return holidaySchema.shape({
+    date: day()
+      .required()
+      .test(
+        'year',
+        message('leave.otherYear', { year }),
+        date => !isDay(date) || yearOf(date) === year,
+      ),
+  });
+}
+
 export const holidayListSchema = record({
   year,
   version: version(),
-  holidays: array(holidaySchema.required()).required().max(MAX_HOLIDAYS),
+  holidays: array(holidaySchema)
+    .required()
+    .max(MAX_HOLIDAYS)
+    .when('year', ([listed], holidays) =>
+      holidays.of(holidayIn(Number(listed))),
+    ),
 });
 export type HolidayListEdit = InferType<typeof holidayListSchema>;
 
@@ -96,6 +109,7 @@ export const personalEntitlementSchema = record({
   sick: days,
   reason: adjustmentReason,
 });
+export type PersonalEntitlement = InferType<typeof personalEntitlementSchema>;
 
 /** Stored as differences, so that the person's days still grow with their service. */
 export const adjustmentSchema = record({

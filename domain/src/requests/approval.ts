@@ -6,27 +6,23 @@ export const ADMIN_CLAIM_LIMIT = 500;
 
 type Undecided = RequestContent & Pick<StaffRequest, 'status' | 'requester'>;
 
-interface Member {
+export interface Actor {
   userId: string;
   role: Role;
-}
-
-export function isLargeClaim(amount: number): boolean {
-  return amount > ADMIN_CLAIM_LIMIT;
 }
 
 export function permissionToDecide({
   kind,
   payload,
 }: RequestContent): Permission {
-  return kind === 'claim' && isLargeClaim(payload.amount_myr)
+  return kind === 'claim' && payload.amount_myr > ADMIN_CLAIM_LIMIT
     ? 'requests.decideLarge'
     : 'requests.decide';
 }
 
 export function mayDecide(
   request: Undecided,
-  { userId, role }: Member,
+  { userId, role }: Actor,
 ): boolean {
   return (
     request.status === 'pending' &&
@@ -35,13 +31,13 @@ export function mayDecide(
   );
 }
 
-export function mayCancel(request: Undecided, { userId }: Member): boolean {
+export function mayCancel(request: Undecided, { userId }: Actor): boolean {
   return request.status === 'pending' && request.requester === userId;
 }
 
 export function mayWithdraw(
   request: Undecided,
-  { userId, role }: Member,
+  { userId, role }: Actor,
 ): boolean {
   return (
     request.kind === 'leave' &&

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   ENTITLED_TYPES,
   entitlementOf,
+  growsWithService,
   serviceBand,
   withDaysPending,
   yearOf,
@@ -74,8 +75,7 @@ export class BalancesService {
       const balances = ENTITLED_TYPES.map(type => {
         const { taken = 0, pending = 0 } =
           own.find(row => row.type === type) ?? {};
-        const adjustment =
-          type === 'annual' || type === 'sick' ? (adjusted?.[type] ?? 0) : 0;
+        const adjustment = growsWithService(type) ? (adjusted?.[type] ?? 0) : 0;
         const entitled = entitlementOf(entitlements, type, band) + adjustment;
         return { type, year, entitled, adjustment, taken, pending };
       });

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   countLeaveDays,
   EMPLOYMENT_ACT,
+  isSameHoliday,
   observeHolidays,
   publishedHolidays,
   usualWorkingWeek,
@@ -14,14 +15,12 @@ import {
   type LeaveSpan,
   type PolicyEdit,
 } from '@santun/domain/leave';
-import { message } from '@santun/domain/text';
 import { addDays, mondayOf } from '@santun/domain/time';
 import { eq, inArray } from 'drizzle-orm';
-import { range, uniqBy } from 'es-toolkit';
+import { range, uniqWith } from 'es-toolkit';
 import { centres } from '../centres/centres.tables.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
-import { invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { publishedShiftDays } from '../roster/published-days.ts';
 import { holidayLists, leavePolicies } from './leave.tables.ts';
@@ -77,8 +76,6 @@ export class CalendarService {
     edit: HolidayListEdit,
   ): Promise<HolidayList> {
     const { year, holidays, version } = edit;
-    if (holidays.some(({ date }) => yearOf(date) !== year))
-      throw invalid({ holidays: message('leave.otherYear', { year }) });
     await beginEdit(
       scope,
       { action: 'holidays.edit', subjectId: scope.centreId, detail: edit },
@@ -86,7 +83,7 @@ export class CalendarService {
     );
     const set = {
       // A holiday listed twice would earn two replacement days.
-      holidays: uniqBy(holidays, ({ date, name }) => date + name),
+      holidays: uniqWith(holidays, isSameHoliday),
       version: version + 1,
     };
     await scope.db

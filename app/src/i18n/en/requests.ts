@@ -1,1 +1,119 @@
-export const requests = {};
+export const requests = {
+  request: 'Request',
+  titles: {
+    leave: 'Leave application',
+    absence: 'Absence',
+    claim: 'Claim',
+    stock: 'Stock request',
+  },
+  kinds: { leave: 'Leave', claim: 'Claims', stock: 'Stock' },
+  statuses: {
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+    withdrawn: 'Withdrawn',
+  },
+  queues: {
+    pending: {
+      title: 'Waiting',
+      none: 'Nothing is waiting',
+      noneHint:
+        'Leave, claims and stock requests arrive here as staff send them.',
+    },
+    closed: {
+      title: 'Decided',
+      none: 'Nothing has been decided yet',
+      noneHint: 'Approved, rejected and cancelled requests are kept here.',
+    },
+  },
+  choose: 'Choose a request',
+  chooseHint: 'It opens here, with what you need to decide it.',
+  review: 'Review',
+  holds: {
+    management: 'Waiting for management',
+    managementHint: 'Management decides claims over {{limit}}.',
+    nobody: 'Nobody can decide this yet',
+    nobodyHint:
+      'Nobody decides their own request, and no one else at this centre has the role for it. It waits until someone does.',
+  },
+  actions: {
+    approve: {
+      label: 'Approve',
+      question: 'Approve this request?',
+      done: 'Request approved',
+    },
+    reject: {
+      label: 'Reject',
+      question: 'Reject this request?',
+      done: 'Request rejected',
+    },
+    cancel: {
+      label: 'Cancel request',
+      question: 'Cancel this request?',
+      done: 'Request cancelled',
+    },
+    withdraw: {
+      label: 'Withdraw',
+      question: 'Withdraw this leave?',
+      done: 'Leave withdrawn',
+    },
+  },
+  comment: 'Comment',
+  commentHint: 'The requester and the approvers can read this.',
+  history: 'History',
+  steps: {
+    pending: 'Sent by {{name}}',
+    recorded: 'Recorded by {{name}}',
+    approved: 'Approved by {{name}}',
+    rejected: 'Rejected by {{name}}',
+    cancelled: 'Cancelled by {{name}}',
+    withdrawn: 'Withdrawn by {{name}}',
+  },
+  attachment: 'Attachment',
+  send: 'Send for approval',
+  sent: 'Sent for approval',
+  sentToNobody: 'Saved, but nobody at this centre can decide it yet.',
+  own: {
+    claim: {
+      title: 'Claims',
+      add: 'New claim',
+      none: 'No claims yet',
+      noneHint:
+        'Paid for something for work? Send a claim with a photo of the receipt.',
+    },
+    stock: {
+      title: 'Stock requests',
+      add: 'Request stock',
+      none: 'No stock requests yet',
+      noneHint: 'Ask here for supplies from the store.',
+    },
+  },
+  expense: 'What you spent',
+  claimFor: '{{category}} claim',
+  amount: 'Amount',
+  amountInRinggit: 'Amount (RM)',
+  category: 'Category',
+  categories: {
+    transport: 'Transport',
+    meals: 'Meals',
+    medical: 'Medical',
+    supplies: 'Supplies',
+    training: 'Training',
+    uniform: 'Uniform',
+    other: 'Other',
+  },
+  spentOn: 'Date spent',
+  purpose: 'What it was for',
+  receipt: 'Receipt',
+  product: 'Product',
+  quantity: 'Quantity',
+  unit: 'Unit: {{unit}}',
+  neededFor: 'What it is for',
+  inStock: 'In stock now',
+  leftAfter: 'Left if approved',
+  notEnough:
+    'There is not enough in stock. This can be approved once more has been received.',
+  noProducts: 'No products yet',
+  noProductsHint: 'An administrator adds them under Inventory.',
+};

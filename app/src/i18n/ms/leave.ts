@@ -1,3 +1,86 @@
 import type { leave as english } from '../en/leave.ts';
 
-export const leave: typeof english = {};
+export const leave: typeof english = {
+  title: 'Cuti',
+  apply: 'Mohon cuti',
+  applications: 'Permohonan dan ketidakhadiran',
+  none: 'Belum ada cuti',
+  noneHint: 'Mohon di bawah. Anda akan dimaklumkan apabila ada keputusan.',
+  noneHintAdmin:
+    'Permohonan mereka, dan ketidakhadiran yang anda rekodkan, muncul di sini.',
+  type: 'Jenis cuti',
+  from: 'Hari pertama',
+  to: 'Hari terakhir',
+  reason: 'Sebab',
+  certificate: 'Sijil cuti sakit',
+  dates: 'Tarikh',
+  counted: 'Dikira',
+  days_one: '{{count}} hari',
+  days_other: '{{count}} hari',
+  basis: {
+    calendar: 'Cuti bersalin dan paterniti dikira mengikut hari kalendar.',
+    roster:
+      'Dalam minggu yang jadualnya telah diterbitkan, hanya hari bertugas dikira.',
+    week: 'Dikira mengikut minggu bekerja pusat ini.',
+  },
+  holidaysLeftOut: 'Tidak dikira: {{names}}.',
+  countedWithoutHolidays:
+    'Cuti umum {{year}} belum dimasukkan, jadi tiada yang ditolak daripada kiraan ini.',
+  left_one: 'Baki {{count}} hari',
+  left_other: 'Baki {{count}} hari',
+  over_one: 'Terlebih {{count}} hari',
+  over_other: 'Terlebih {{count}} hari',
+  used: '{{taken}} daripada {{entitled}} diambil',
+  usedAndPending:
+    '{{taken}} daripada {{entitled}} diambil, {{pending}} menunggu',
+  balanceAfter: '{{year}}, termasuk cuti ini',
+  goesOver: 'Cuti ini melebihi baki. Pelulus masih boleh membenarkannya.',
+  shiftsToCover: 'Syif yang memerlukan pengganti',
+  alsoAway: 'Turut bercuti',
+  nobodyAway: 'Tiada orang lain bercuti pada hari-hari ini.',
+  staffLeave: 'Cuti kakitangan',
+  search: 'Cari mengikut nama',
+  noMatch: 'Tiada nama yang sepadan',
+  noMatchHint: 'Cuba bahagian lain nama itu.',
+  recordAbsence: 'Rekod ketidakhadiran',
+  absenceHint: 'Bermula hari ini atau lebih awal',
+  absenceRecorded: 'Ketidakhadiran direkodkan',
+  person: 'Kakitangan',
+  adjust: 'Laraskan kelayakan',
+  adjusted: 'Dilaraskan untuk tahun ini',
+  daysFor: 'Kelayakan {{year}}',
+  adjustHint:
+    'Mula bekerja pada {{joined}}. Ubah jumlah hari untuk cuti yang dibawa ke hadapan, tahun yang tidak genap, atau cuti yang diambil sebelum menggunakan Santun.',
+  rules: 'Cuti umum dan peraturan',
+  tabs: { holidays: 'Cuti umum', policy: 'Peraturan cuti' },
+  unconfirmed: 'Belum disahkan',
+  unconfirmedHint:
+    'Ini tarikh yang diumumkan untuk {{state}}. Pentadbir belum mengesahkannya.',
+  unconfirmedHintAdmin:
+    'Ini tarikh yang diumumkan untuk {{state}}. Semak dengan senarai rasmi dan buang cuti yang tidak diberikan oleh pusat ini.',
+  confirmHolidays: 'Sahkan tarikh ini',
+  noHolidays: 'Belum ada cuti umum untuk {{year}}',
+  noHolidaysHint:
+    'Selagi pentadbir belum menambahnya, semua hari bekerja dikira dalam cuti.',
+  noHolidaysHintAdmin:
+    'Tambah di bawah. Sementara itu, semua hari bekerja dikira dalam cuti.',
+  replacedOn: 'Cuti ganti {{day}}',
+  mayMove: 'Tarikh mungkin berubah',
+  addHoliday: 'Tambah cuti umum',
+  editHoliday: 'Sunting cuti umum',
+  removeHoliday: 'Buang cuti umum',
+  removeQuestion: 'Buang {{name}}?',
+  holidayName: 'Nama',
+  holidayDate: 'Tarikh',
+  countsStay: 'Kiraan cuti yang sudah dipohon tidak berubah.',
+  editRules: 'Sunting peraturan cuti',
+  workingWeek: 'Minggu bekerja',
+  workingDays: 'Hari bekerja',
+  workingWeekHint:
+    'Hari-hari ini, selain cuti umum, dikira sebagai cuti dalam minggu seseorang tiada syif yang diterbitkan.',
+  entitlements: 'Kelayakan setahun',
+  byService: '{{type}}, ikut tempoh khidmat',
+  bands: { under_2: '0–1 tahun', under_5: '2–4 tahun', from_5: '5+ tahun' },
+  otherLeave: 'Cuti lain, dalam hari',
+  belowTheAct: 'Sebahagian kelayakan ini di bawah had minimum Akta Kerja.',
+};

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/index.ts';
+import { StatusStripContext } from './Screen.tsx';
+
+/** A list beside its detail, for a wide window. */
+export function Panes({
+  list,
+  children,
+}: {
+  list: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.panes}>
+      <View style={styles.list}>{list}</View>
+      <View style={styles.detail}>
+        <StatusStripContext value={null}>{children}</StatusStripContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { width: 400, borderRightWidth: 1, borderColor: colours.hairline },
+  detail: { flex: 1, justifyContent: 'center' },
+}));

@@ -1,0 +1,56 @@
+import type { StaffRequest } from '@santun/domain/requests';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Section, Typography } from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+
+export function RequestHistory({
+  request,
+}: {
+  request: StaffRequest;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { is_absence, requester_name, withdrawn_at } = request;
+  const outcome = withdrawn_at ? 'approved' : request.status;
+  const steps = [
+    {
+      event: 'pending',
+      at: is_absence ? null : request.created_at,
+      name: requester_name,
+      remark: null,
+    },
+    {
+      event: is_absence ? 'recorded' : outcome,
+      at: request.decided_at,
+      name: request.approver_name ?? requester_name,
+      remark: request.comment,
+    },
+    {
+      event: 'withdrawn',
+      at: withdrawn_at,
+      name: request.withdrawn_by_name,
+      remark: request.withdrawal_reason,
+    },
+  ] as const;
+  return (
+    <Section title={t('requests.history')}>
+      <Card>
+        {steps.map(
+          ({ event, at, name, remark }) =>
+            at !== null && (
+              <Column key={event} gap={2}>
+                <Typography variant="strong">
+                  {t(`requests.steps.${event}`, { name })}
+                </Typography>
+                <Typography variant="caption" ink="muted">
+                  {format.moment(at)}
+                </Typography>
+                {remark ? <Typography>{remark}</Typography> : null}
+              </Column>
+            ),
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,11 @@
+import type { RequestKind } from '@santun/domain/requests';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { Glyph } from '../../components/index.ts';
+
+export const KIND_GLYPHS: Record<RequestKind, Glyph> = {
+  leave: CalendarOff,
+  claim: ReceiptText,
+  stock: PackagePlus,
+};
