@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { message } from '@santun/domain/text';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { startMailCatcher } from '../../../dev/mail-catcher.ts';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   addCentre,
   addMember,
@@ -12,17 +11,16 @@ import {
   PASSWORD,
   startServer,
 } from '../../test/index.ts';
+import { startMailbox } from '../../test/mailbox.ts';
 import { users } from '../accounts/accounts.tables.ts';
 import { attendance } from '../attendance/attendance.tables.ts';
 import { Outbox } from '../platform/outbox/outbox.ts';
 import { shifts } from '../roster/roster.tables.ts';
 import { AlertsService } from './alerts.service.ts';
 
-const mails = [];
-const mailCatcher = await startMailCatcher(mail => mails.push(mail));
-afterAll(mailCatcher.close);
+const mailbox = await startMailbox();
 const server = await startServer({
-  SMTP_URL: mailCatcher.url,
+  SMTP_URL: mailbox.url,
   PUBLIC_URL: 'https://santun.example',
 });
 const replica =
@@ -88,7 +86,7 @@ async function sent() {
     pushes: running
       .flatMap(({ pushes }) => pushes)
       .filter(({ token }) => isOurs(token)),
-    mails: mails.filter(({ to }) => isOurs(to)),
+    mails: mailbox.unread.filter(({ to }) => isOurs(to)),
   };
 }
 const pushed = async () =>
@@ -345,6 +343,26 @@ describe('push tokens', () => {
     expect(await pushed()).toEqual([]);
     await tell(centre.caregiver);
     expect(await pushed()).toEqual([phone]);
+  });
+
+  test('each phone gets pushes until it is signed out', async () => {
+    const login = { email: offDuty.email, password: PASSWORD };
+    const signIn = await ok(server.anonymous.post('/auth/login', login));
+    const wardPhone = centre.admin.email;
+    await ok(
+      offDuty.send(
+        'PUT',
+        '/me/push-token',
+        { token: wardPhone },
+        { authorization: `Bearer ${signIn.access_token}` },
+      ),
+    );
+    await tell(offDuty);
+    await ok(server.anonymous.post('/auth/logout', signIn));
+    await tell(offDuty);
+    expect(await pushed()).toEqual(
+      [wardPhone, offDuty.email, offDuty.email].sort(),
+    );
   });
 
   test('null ends the pushes, and anything but a token is refused', async () => {

@@ -15,7 +15,7 @@ import {
 } from '../../api/messages.ts';
 import { IconButton, Loaded, Screen } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
-import { useIsOnline, useMember } from '../../redux/hooks.ts';
+import { useCan, useIsOnline, useMember } from '../../redux/hooks.ts';
 import { channelName } from './ChannelCard.tsx';
 import { ChannelSheet } from './ChannelSheet.tsx';
 import { Composer } from './Composer.tsx';
