@@ -1,24 +1,78 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Page } from '@santun/domain/core';
 import type {
+  AbsenceEntry,
+  Departure,
   NewResident,
   Resident,
   ResidentEdit,
+  Return,
 } from '@santun/domain/residents';
-import { api, follows, refreshes } from './api.ts';
+import { api, byCursor, follows, refreshes } from './api.ts';
 import type { Reading } from './reading.ts';
 
-export const {
-  useResidentsQuery,
-  useAddResidentMutation,
-  useEditResidentMutation,
-} = api.injectEndpoints({
+type About<Body> = Body & { residentId: string };
+
+const listApi = api.injectEndpoints({
   endpoints: build => ({
     residents: build.query<Resident[], void>({
       query: () => ({ url: '/residents', allPages: true }),
       providesTags: follows('residents'),
     }),
+  }),
+});
+
+export const { useResidentsQuery } = listApi;
+
+const changesResident = {
+  invalidatesTags: [...refreshes('residents'), ...refreshes('mar')],
+
+  /** Shows the reply at once, so that a second edit starts from the new version. */
+  async onQueryStarted(
+    _body: unknown,
+    {
+      dispatch,
+      queryFulfilled,
+    }: {
+      dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+      queryFulfilled: Promise<{ data: Resident }>;
+    },
+  ): Promise<void> {
+    const reply = await queryFulfilled.catch(() => null);
+    if (!reply) return;
+    const saved = reply.data;
+    dispatch(
+      listApi.util.updateQueryData('residents', undefined, list =>
+        list.map(listed =>
+          listed.id === saved.id && listed.version < saved.version
+            ? saved
+            : listed,
+        ),
+      ),
+    );
+  },
+};
+
+export const {
+  useResidentAbsencesInfiniteQuery,
+  useAddResidentMutation,
+  useEditResidentMutation,
+  useMarkAwayMutation,
+  useMarkBackMutation,
+  useConfirmReviewMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    residentAbsences: build.infiniteQuery<Page<AbsenceEntry>, string, string>({
+      infiniteQueryOptions: byCursor,
+      query: ({ queryArg, pageParam }) => ({
+        url: `/residents/${queryArg}/absences`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: (_reply, _failure, id) => follows('residents', id),
+    }),
     addResident: build.mutation<Resident, NewResident>({
       query: data => ({ method: 'POST', url: '/residents', data }),
-      invalidatesTags: refreshes('residents'),
+      invalidatesTags: [...refreshes('residents'), ...refreshes('enquiries')],
     }),
     editResident: build.mutation<Resident, ResidentEdit & { id: string }>({
       query: ({ id, ...data }) => ({
@@ -26,7 +80,31 @@ export const {
         url: `/residents/${id}`,
         data,
       }),
-      invalidatesTags: [...refreshes('residents'), ...refreshes('mar')],
+      ...changesResident,
+    }),
+    markAway: build.mutation<Resident, About<Departure>>({
+      query: ({ residentId, ...data }) => ({
+        method: 'POST',
+        url: `/residents/${residentId}/away`,
+        data,
+      }),
+      ...changesResident,
+    }),
+    markBack: build.mutation<Resident, About<Return>>({
+      query: ({ residentId, ...data }) => ({
+        method: 'POST',
+        url: `/residents/${residentId}/return`,
+        data,
+      }),
+      ...changesResident,
+    }),
+    confirmReview: build.mutation<Resident, string>({
+      query: id => ({
+        method: 'POST',
+        url: `/residents/${id}/medication-review`,
+        data: {},
+      }),
+      ...changesResident,
     }),
   }),
 });

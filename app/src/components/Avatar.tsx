@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { radius, themedStyles } from '../theme/index.ts';
 import { Typography } from './Typography.tsx';
 
@@ -18,9 +18,12 @@ function initialsOf(name: string): string {
 
 export function Avatar({
   name,
+  photoUri,
   size = 48,
 }: {
   name: string;
+  /** Covers the initials, which still show if it cannot be drawn. */
+  photoUri?: string;
   size?: number;
 }): ReactElement {
   const styles = useStyles();
@@ -33,6 +36,15 @@ export function Avatar({
       >
         {initialsOf(name)}
       </Typography>
+      {photoUri ? (
+        // The key stops a recycled row from showing the last person's face.
+        <Image
+          key={name}
+          source={{ uri: photoUri }}
+          fadeDuration={0}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
     </View>
   );
 }
@@ -41,6 +53,7 @@ const useStyles = themedStyles(({ colours }) => ({
   circle: {
     borderRadius: radius.round,
     backgroundColor: colours.tint,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
   },

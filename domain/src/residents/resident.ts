@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../time/index.ts';
+import { dayOf, yearsBetween, type Day, type Instant } from '../time/index.ts';
 import type { AwayReason, LeavingReason } from './absences.ts';
 
 export const GENDERS = ['female', 'male'] as const;
@@ -60,4 +60,16 @@ export interface Resident {
   left_at: Instant | null;
   /** Set from a return or a readmission until a nurse has reviewed the medication. */
   review_due_since: Instant | null;
+}
+
+/** In completed years. It stops at death. */
+export function ageOf(
+  { dob, left_reason, left_at }: Resident,
+  today: Day,
+  timezone: string,
+): number {
+  return yearsBetween(
+    dob,
+    left_reason === 'deceased' && left_at ? dayOf(left_at, timezone) : today,
+  );
 }

@@ -85,10 +85,11 @@ export const newResidentSchema = residentSchema.shape({
 });
 export type NewResident = InferType<typeof newResidentSchema>;
 
-export const deactivationSchema = record({
-  left_reason: leavingFields.left_reason.required(),
-  left_at: leavingFields.left_at.required(),
-});
+export const deactivationSchema = residentFormSchema.pick([
+  'status',
+  'left_reason',
+  'left_at',
+]);
 
 export const allergiesSchema = residentSchema.pick(['allergies']);
 

@@ -1,14 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import {
+  addressedResidentSchema,
   CARE_STATUSES,
-  GENDERS,
-  readMyKad,
   RESIDENT_STATUSES,
-  residentSchema,
+  residentFormSchema,
+  type NewResident,
   type Resident,
   type ResidentFields,
 } from '@santun/domain/residents';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   useAddResidentMutation,
@@ -17,12 +18,10 @@ import {
 } from '../../api/residents.ts';
 import {
   Card,
-  ChoiceField,
   DayField,
   FormScreen,
   Loaded,
   optionsOf,
-  Row,
   Section,
   SelectField,
   TextField,
@@ -30,16 +29,12 @@ import {
   useEditForm,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
-import { useToday } from '../../offline/useNow.ts';
-
-export type ResidentDraft = Record<keyof ResidentFields, string>;
-
-function draftOf(resident: Partial<ResidentFields>): ResidentDraft {
-  const names = Object.keys(residentSchema.fields) as (keyof ResidentFields)[];
-  return Object.fromEntries(
-    names.map(name => [name, resident[name] ?? '']),
-  ) as ResidentDraft;
-}
+import { useNow, useToday } from '../../offline/useNow.ts';
+import { AllergiesField } from './ClinicalSheets.tsx';
+import { draftOf, withOnePlace, type ResidentDraft } from './draft.ts';
+import { IdentityFields, RecordLink } from './IdentityFields.tsx';
+import { LeavingFields } from './LeavingSheets.tsx';
+import { PlaceFields } from './PlaceFields.tsx';
 
 interface Props {
   resident?: Resident;
@@ -51,128 +46,88 @@ export function ResidentForm({ resident, fromEnquiry }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const [openedAt] = useState(useNow());
   const [add] = useAddResidentMutation();
   const [edit] = useEditResidentMutation();
-  const form = useEditForm({
-    schema: residentSchema,
+  const hasLeft = resident?.status === 'inactive';
+  const form = useEditForm<Resident, ResidentDraft, NewResident>({
+    schema: hasLeft ? addressedResidentSchema : residentFormSchema,
     record: resident,
     draftOf: record =>
-      draftOf(
-        record ?? {
+      draftOf({
+        ...(record ?? {
           status: 'active',
           admitted_on: today,
           ...fromEnquiry?.known,
-        },
-      ),
-    async onSubmit(fields, id, base) {
-      await (
+        }),
+        left_at: openedAt,
+      }),
+    async onSubmit(entered, id, base) {
+      const fields = withOnePlace(entered);
+      const saved = await (
         base
           ? edit({ ...fields, id: base.id, version: base.version })
           : add({ ...fields, id, enquiry_id: fromEnquiry?.id })
       ).unwrap();
       toast(t('common.saved'));
-      navigation.goBack();
+      if (fromEnquiry) navigation.goBack();
+      else
+        navigation.dispatch(
+          StackActions.popTo('Tabs', {
+            screen: 'Residents',
+            params: { id: saved.id },
+          }),
+        );
     },
   });
-
-  function fillFromMyKad(number: string): void {
-    const facts = readMyKad(number, today);
-    if (facts && !form.getValues('dob')) form.setValue('dob', facts.dob);
-    if (facts && !form.getValues('gender'))
-      form.setValue('gender', facts.gender);
-  }
+  const status = useWatch({ control: form.control, name: 'status' });
+  const { code, detail } = form.failure ?? {};
 
   return (
     <FormScreen
       form={form}
       title={t(resident ? 'residents.edit' : 'residents.add')}
+      footer={
+        code === 'already_admitted' && (
+          <RecordLink id={detail?.resident_id as string} />
+        )
+      }
     >
       <Section title={t('residents.personal')}>
         <Card>
-          <TextField
-            form={form}
-            name="name"
-            label={t('residents.name')}
-            required
-            autoCapitalize="words"
-          />
-          <TextField
-            form={form}
-            name="ic_no"
-            label={t('residents.icNo')}
-            required
-            autoCapitalize="characters"
-            onChangeText={fillFromMyKad}
-          />
-          <DayField
-            form={form}
-            name="dob"
-            label={t('residents.dob')}
-            required
-          />
-          <ChoiceField
-            form={form}
-            name="gender"
-            label={t('residents.gender')}
-            required
-            options={optionsOf(GENDERS, gender =>
-              t(`residents.genders.${gender}`),
-            )}
-          />
+          <IdentityFields form={form} residentId={resident?.id} />
           <TextField
             form={form}
             name="emergency_contact"
             label={t('residents.emergencyContact')}
+            hint={t('residents.emergencyContactHint')}
+            autoCapitalize="words"
           />
+        </Card>
+      </Section>
+      <Section title={t('residents.stay')}>
+        <Card>
+          <PlaceFields form={form} statuses={RESIDENT_STATUSES} />
+          <DayField
+            form={form}
+            name="admitted_on"
+            label={t('residents.admittedOn')}
+          />
+          {status === 'inactive' && !hasLeft && <LeavingFields form={form} />}
         </Card>
       </Section>
       <Section title={t('residents.care')}>
         <Card>
-          <ChoiceField
-            form={form}
-            name="status"
-            label={t('residents.status')}
-            required
-            options={optionsOf(RESIDENT_STATUSES, status =>
-              t(`residents.statuses.${status}`),
-            )}
-          />
-          <TextField
-            form={form}
-            name="ward"
-            label={t('residents.ward')}
-            required
-          />
-          <Row align="flex-start">
-            <TextField
-              grow
-              form={form}
-              name="floor"
-              label={t('residents.floor')}
-            />
-            <TextField
-              grow
-              form={form}
-              name="room"
-              label={t('residents.room')}
-              required
-            />
-          </Row>
           <SelectField
             form={form}
             name="care_status"
             label={t('residents.careStatus')}
             required
-            options={optionsOf(CARE_STATUSES, status =>
-              t(`residents.careStatuses.${status}`),
+            options={optionsOf(CARE_STATUSES, option =>
+              t(`residents.careStatuses.${option}`),
             )}
           />
-          <TextField
-            form={form}
-            name="allergies"
-            label={t('residents.allergies')}
-            multiline
-          />
+          <AllergiesField form={form} />
         </Card>
       </Section>
     </FormScreen>

@@ -1,6 +1,11 @@
-import type { Resident, ResidentStatus } from '@santun/domain/residents';
+import {
+  allergyState,
+  type Resident,
+  type ResidentStatus,
+} from '@santun/domain/residents';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePhotoOf } from '../../api/residentPhotos.ts';
 import { Avatar, ListRow, Notice, StatusPill } from '../../components/index.ts';
 import { i18n } from '../../i18n/i18n.ts';
 import type { Tone } from '../../theme/index.ts';
@@ -28,28 +33,52 @@ export function ResidentStatusPills({
   const { t } = useTranslation();
   return (
     <>
-      <StatusPill
-        tone={STATUS_TONES[resident.status]}
-        label={t(`residents.statuses.${resident.status}`)}
-      />
+      {resident.away_reason ? (
+        <StatusPill
+          tone="warning"
+          label={t(`residents.away.states.${resident.away_reason}`)}
+        />
+      ) : (
+        <StatusPill
+          tone={STATUS_TONES[resident.status]}
+          label={t(`residents.statuses.${resident.status}`)}
+        />
+      )}
       <StatusPill label={t(`residents.careStatuses.${resident.care_status}`)} />
+      {resident.review_due_since && (
+        <StatusPill tone="warning" label={t('residents.review.due')} />
+      )}
     </>
+  );
+}
+
+export function ResidentAvatar({
+  resident,
+  size,
+}: {
+  resident: Resident;
+  size: number;
+}): ReactElement {
+  return (
+    <Avatar name={resident.name} photoUri={usePhotoOf(resident)} size={size} />
   );
 }
 
 /** Face, name and room: what a carer checks before recording anything. */
 export function ResidentIdentity({
   resident,
+  photoSize = 52,
   trailing,
   children,
 }: {
   resident: Resident;
+  photoSize?: number;
   trailing?: ReactNode;
   children?: ReactNode;
 }): ReactElement {
   return (
     <ListRow
-      leading={<Avatar name={resident.name} />}
+      leading={<ResidentAvatar resident={resident} size={photoSize} />}
       title={resident.name}
       detail={whereabouts(resident)}
       trailing={trailing}
@@ -61,13 +90,21 @@ export function ResidentIdentity({
 
 export function AllergyNotice({
   resident: { allergies },
+  untitled,
 }: {
   resident: Resident;
+  /** For where a heading already says "Allergies". */
+  untitled?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  return allergies ? (
-    <Notice tone="danger" title={t('residents.allergies')} text={allergies} />
-  ) : (
-    <Notice tone="warning" title={t('residents.allergiesNotRecorded')} />
+  const state = allergyState(allergies);
+  if (state === 'not_recorded')
+    return (
+      <Notice tone="warning" title={t('residents.allergiesNotRecorded')} />
+    );
+  const tone = state === 'allergic' ? 'danger' : 'neutral';
+  if (untitled) return <Notice tone={tone} title={allergies} />;
+  return (
+    <Notice tone={tone} title={t('residents.allergies')} text={allergies} />
   );
 }

@@ -1,5 +1,5 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useResidentsQuery } from '../../api/residents.ts';
+import { KeepResidents } from '../../api/residentPhotos.ts';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
 import {
   AddResidentScreen,
@@ -13,12 +13,6 @@ declare module '../../navigation/routes.ts' {
     Resident: { id: string; tab?: ResidentTab };
     EditResident: { id: string };
   }
-}
-
-/** Holds every profile on the phone, whether or not its screen was ever opened. */
-function KeepResidents(): null {
-  useResidentsQuery();
-  return null;
 }
 
 export const residents: Area = {
