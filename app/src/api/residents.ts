@@ -1,4 +1,3 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Page } from '@santun/domain/core';
 import type {
   AbsenceEntry,
@@ -8,6 +7,7 @@ import type {
   ResidentEdit,
   Return,
 } from '@santun/domain/residents';
+import type { store } from '../redux/store.ts';
 import { api, byCursor, follows, refreshes } from './api.ts';
 import type { Reading } from './reading.ts';
 
@@ -34,7 +34,7 @@ const changesResident = {
       dispatch,
       queryFulfilled,
     }: {
-      dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+      dispatch: typeof store.dispatch;
       queryFulfilled: Promise<{ data: Resident }>;
     },
   ): Promise<void> {

@@ -2,14 +2,12 @@ import {
   Controller,
   Get,
   Header,
-  Headers,
   Post,
   Query,
   Req,
   StreamableFile,
 } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
 import {
   downloadQuerySchema,
   viewerQuerySchema,
@@ -17,11 +15,11 @@ import {
   type StoredFile,
   type ViewerQuery,
 } from '@santun/domain/files';
-import { languageOf, message } from '@santun/domain/text';
+import { languageOf } from '@santun/domain/text';
 import type { FastifyRequest } from 'fastify';
+import { centreOf } from '../access/access.interceptor.ts';
 import { Gate, type Bearer } from '../access/gate.ts';
 import { Public, Scope, TokenOnly } from '../access/policy.ts';
-import { Problem } from '../platform/http/problem.ts';
 import { FilesService } from './files.service.ts';
 import { receive } from './uploads.ts';
 import { viewerPage } from './viewer.ts';
@@ -46,11 +44,9 @@ export class FilesController {
   })
   async upload(
     @Scope() bearer: Bearer,
-    @Headers(CENTRE_HEADER) centreId: string,
     @Req() request: FastifyRequest,
   ): Promise<StoredFile> {
-    if (!isUuid(centreId))
-      throw new Problem(400, 'no_centre', message('core.noCentre'));
+    const centreId = centreOf(request);
     const content = await receive(request);
     return this.gate.asMember(bearer, centreId, 'own.work', scope =>
       this.files.store(scope, content),

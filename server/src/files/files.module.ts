@@ -14,9 +14,10 @@ import { serveViewerAssets } from './viewer.ts';
 export class FilesModule implements OnModuleInit {
   constructor(private readonly host: HttpAdapterHost) {}
 
-  async onModuleInit(): Promise<void> {
+  onModuleInit(): void {
     const fastify = this.host.httpAdapter.getInstance<FastifyInstance>();
-    await fastify.register(multipart);
+    // Awaiting this would seal the routes before Nest has set its error handler.
+    fastify.register(multipart);
     serveViewerAssets(fastify);
   }
 }

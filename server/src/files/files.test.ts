@@ -3,8 +3,14 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { MAX_FILE_BYTES } from '@santun/domain/files';
 import { describe, expect, test } from 'vitest';
-import { PDF, PNG, upload } from '../../test/files.ts';
-import { addCentre, ok, startServer } from '../../test/index.ts';
+import {
+  addCentre,
+  ok,
+  PDF,
+  PNG,
+  startServer,
+  upload,
+} from '../../test/index.ts';
 import { FilesService } from './files.service.ts';
 
 const server = await startServer();

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { PDF, PNG, upload } from '../../test/files.ts';
 import {
   addCentre,
   addResident,
   at,
   ok,
+  PDF,
+  PNG,
   residentFields,
   startServer,
+  upload,
 } from '../../test/index.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
 import { ResidentsService } from './residents.service.ts';

@@ -22,7 +22,8 @@ export function useResidentEdit<Changes extends Omit<ResidentEdit, 'version'>>(
     schema,
     record: resident,
     draftOf: record => draftOf({ ...record, ...start }),
-    async onSubmit(changes, _id, { id, version } = resident) {
+    async onSubmit(changes, _id, base) {
+      const { id, version } = base ?? resident;
       await edit({ ...withOnePlace(changes), id, version }).unwrap();
       toast(t('common.saved'));
       onClose();
