@@ -80,10 +80,11 @@ function NotLoaded({
 }
 
 interface Props<Data> {
-  reading: Reading<Data | null>;
+  /** Null data is a record that does not exist. */
+  reading: Reading<Data>;
   /** Give this when the children are a whole screen, so that there is a header meanwhile. */
   screenTitle?: string;
-  children: (data: Data) => ReactNode;
+  children: (data: NonNullable<Data>) => ReactNode;
 }
 
 /** The data if there is any, however old, and otherwise the loading or failed state. */

@@ -12,6 +12,7 @@ export * from './Layout.tsx';
 export * from './ListRow.tsx';
 export * from './Loaded.tsx';
 export * from './Notice.tsx';
+export * from './Panes.tsx';
 export * from './Pills.tsx';
 export * from './ProgressBar.tsx';
 export * from './Screen.tsx';
