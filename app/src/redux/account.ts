@@ -1,7 +1,18 @@
 import type { Login, Me, SignIn } from '@santun/domain/accounts';
 import { noop } from 'es-toolkit';
+import { api } from '../api/api.ts';
 import { client, credentials } from '../api/client.ts';
-import { centreChosen, profileRead, signedIn, signedOut } from './session.ts';
+import { failureOf } from '../api/failure.ts';
+import { toast } from '../components/Toasts.tsx';
+import { i18n } from '../i18n/i18n.ts';
+import { deviceChanged } from './device.ts';
+import {
+  centreChosen,
+  membershipOf,
+  profileRead,
+  signedIn,
+  signedOut,
+} from './session.ts';
 import { store } from './store.ts';
 
 const readMe = (userId: string): Promise<Me> =>
@@ -14,10 +25,38 @@ export async function signIn(data: Login): Promise<SignIn> {
     url: '/auth/login',
     data,
   });
+  const previous = store.getState().session.me;
+  const replaced = previous && (await credentials.signInOf(previous.id));
   await credentials.replaceSignIn(tokens);
+  if (replaced) endOnServer(replaced);
   if (!tokens.must_change_password)
     store.dispatch(signedIn(await readMe(tokens.user_id)));
   return tokens;
+}
+
+export async function replaceTemporaryPassword(
+  userId: string,
+  { email, password }: Login,
+  new_password: string,
+): Promise<void> {
+  try {
+    await client.request({
+      method: 'POST',
+      url: '/auth/password',
+      data: { current_password: password, new_password },
+      caller: { userId },
+    });
+  } catch (error) {
+    // After a lost reply the change is already made, which signing in will show.
+    if (!failureOf(error).fields?.current_password) throw error;
+  }
+  await signIn({ email, password: new_password });
+}
+
+function endOnServer({ refresh_token }: SignIn): void {
+  client
+    .request({ method: 'POST', url: '/auth/logout', data: { refresh_token } })
+    .catch(noop);
 }
 
 /** Works offline: the tokens are gone from the phone whether or not the server hears of it. */
@@ -25,19 +64,29 @@ export async function signOut(userId: string): Promise<void> {
   const tokens = await credentials.signInOf(userId);
   if (tokens) {
     await credentials.replaceSignIn(null);
-    client
-      .request({
-        method: 'POST',
-        url: '/auth/logout',
-        data: { refresh_token: tokens.refresh_token },
-      })
-      .catch(noop);
+    endOnServer(tokens);
   }
   store.dispatch(signedOut());
 }
 
 export async function refreshProfile(userId: string): Promise<void> {
-  store.dispatch(profileRead(await readMe(userId)));
+  const me = await readMe(userId);
+  const centre = membershipOf(store.getState().session)?.centre_name;
+  store.dispatch(profileRead(me));
+  if (centre && !membershipOf(store.getState().session))
+    toast(i18n.t('accounts.accessEnded', { centre }), 'warning');
+}
+
+/** Has the server write mail and push in the language that the app is showing. */
+export async function saveLanguage(userId: string): Promise<void> {
+  const { language } = store.getState().device;
+  await client.request({
+    method: 'PUT',
+    url: '/me/language',
+    data: { language },
+    caller: { userId },
+  });
+  await refreshProfile(userId);
 }
 
 /** Needs a connection, because it clears the lists that an offline phone works from. */
@@ -47,4 +96,12 @@ export async function chooseCentre(
 ): Promise<void> {
   await refreshProfile(userId);
   store.dispatch(centreChosen(centreId));
+}
+
+/** Tokens go first. A queued write is sent only with one, so none can reach another operator. */
+export async function changeServer(serverUrl: string): Promise<void> {
+  await credentials.replaceSignIn(null);
+  await credentials.keepDeliveryTokensOf([]);
+  store.dispatch(deviceChanged({ serverUrl, sentryDsn: null }));
+  store.dispatch(api.util.resetApiState());
 }

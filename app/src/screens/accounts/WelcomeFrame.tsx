@@ -1,4 +1,6 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Image,
   KeyboardAvoidingView,
@@ -7,22 +9,35 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import mark from '../../assets/mark.png';
-import { Column, Typography } from '../../components/index.ts';
+import { Column, IconButton, Row, Typography } from '../../components/index.ts';
 import { space } from '../../theme/index.ts';
 
 /** The mark and a heading, over the screens that come before a centre. */
 export function WelcomeFrame({
   title,
   hint,
+  onBack,
   children,
 }: {
   title: string;
   hint: string;
+  onBack?: () => void;
   children: ReactNode;
 }): ReactElement {
+  const { t } = useTranslation();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <SafeAreaView style={styles.fill}>
+        {onBack && (
+          <Row style={styles.back}>
+            <IconButton
+              filled
+              glyph={ArrowLeft}
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          </Row>
+        )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -45,6 +60,7 @@ export function WelcomeFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  back: { paddingHorizontal: space.card, paddingTop: space.sm },
   content: {
     flexGrow: 1,
     width: '100%',

@@ -1,0 +1,102 @@
+import { permissionOver, type StaffMember } from '@santun/domain/staff';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditStaffMutation, useStaffMember } from '../../api/staff.ts';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  Divider,
+  Fact,
+  Loaded,
+  Notice,
+  Row,
+  Screen,
+  ScrollBody,
+} from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import type { RouteProps } from '../../navigation/routes.ts';
+import { useCan } from '../../redux/hooks.ts';
+import { FirstSignInCard } from './FirstSignInCard.tsx';
+import { PersonRow } from './PersonRow.tsx';
+
+function AccessButton({ member }: { member: StaffMember }): ReactElement {
+  const { t } = useTranslation();
+  const [edit] = useEditStaffMutation();
+  // Held as it was when asked, so that a live change cannot turn the question round.
+  const [asked, setAsked] = useState<StaffMember>();
+  const wordsFor = ({ active }: StaffMember) =>
+    active ? 'staff.deactivate' : 'staff.reactivate';
+
+  if (!useCan(permissionOver(member.role)))
+    return <Notice tone="neutral" text={t('staff.seniorOnly')} />;
+  return (
+    <>
+      <Button
+        variant={member.active ? 'danger' : 'secondary'}
+        label={t(`${wordsFor(member)}.action`)}
+        onPress={() => setAsked(member)}
+      />
+      {asked && (
+        <ConfirmSheet
+          destructive={asked.active}
+          title={t(`${wordsFor(asked)}.question`, { name: asked.full_name })}
+          text={t(`${wordsFor(asked)}.hint`)}
+          confirmLabel={t(`${wordsFor(asked)}.action`)}
+          onConfirm={() =>
+            edit({
+              id: asked.user_id,
+              version: asked.version,
+              active: !asked.active,
+            }).unwrap()
+          }
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function StaffMemberScreen({
+  route,
+  navigation,
+}: RouteProps<'StaffMember'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const title = t('staff.member');
+  return (
+    <Loaded reading={useStaffMember(route.params.id)} screenTitle={title}>
+      {member => (
+        <Screen
+          title={title}
+          footer={
+            <Button
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('EditStaff', route.params)}
+            />
+          }
+        >
+          <ScrollBody>
+            <Card>
+              <PersonRow person={member} />
+              <Divider />
+              <Fact label={t('accounts.email')} value={member.email} />
+              <Row align="flex-start">
+                <Fact grow label={t('staff.number')} value={member.staff_no} />
+                <Fact
+                  grow
+                  label={t('staff.joinedOn')}
+                  value={format.day(member.joined_on)}
+                />
+              </Row>
+            </Card>
+            {member.active && member.temporary_until ? (
+              <FirstSignInCard member={member} until={member.temporary_until} />
+            ) : null}
+            <AccessButton member={member} />
+          </ScrollBody>
+        </Screen>
+      )}
+    </Loaded>
+  );
+}
