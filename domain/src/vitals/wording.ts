@@ -8,6 +8,16 @@ import {
   type Sign,
 } from './reading.ts';
 
+export const UNITS: Record<Measure, string> = {
+  systolic: 'mmHg',
+  diastolic: 'mmHg',
+  pulse: '/min',
+  spo2: '%',
+  resp_rate: '/min',
+  temp_c: '°C',
+  glucose_mmol: 'mmol/L',
+};
+
 export const DECIMAL_MEASURES: readonly Measure[] = ['temp_c', 'glucose_mmol'];
 
 export function hasSign(

@@ -18,4 +18,6 @@ export const amendments = {
   askNurse:
     'You can change your own record for two hours. Ask a nurse to correct this one.',
   refused: 'A change made on this device was not accepted',
+  partialList:
+    'The full history could not be loaded. This is only what is on this device.',
 };

@@ -20,4 +20,6 @@ export const amendments: typeof english = {
   askNurse:
     'Anda boleh meminda rekod sendiri dalam tempoh dua jam. Minta jururawat membetulkan rekod ini.',
   refused: 'Pindaan yang dibuat pada peranti ini tidak diterima',
+  partialList:
+    'Sejarah penuh tidak dapat dimuatkan. Ini hanya rekod yang ada pada peranti ini.',
 };

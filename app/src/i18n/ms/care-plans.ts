@@ -1,3 +1,41 @@
 import type { carePlans as english } from '../en/care-plans.ts';
 
-export const carePlans: typeof english = {};
+export const carePlans: typeof english = {
+  add: 'Tambah matlamat',
+  edit: 'Sunting matlamat',
+  goal: 'Matlamat',
+  goalPrompt: 'Apa yang patut dicapai atau dikekalkan oleh penghuni',
+  reviewDate: 'Tarikh semakan',
+  review: 'Semakan {{day}}',
+  overdue: 'Semakan tertunggak · {{day}}',
+  tasks: 'Tugas',
+  task: 'Tugas {{number}}',
+  addTask: 'Tambah tugas',
+  removeTask: 'Buang tugas {{number}}',
+  overall: 'Kemajuan keseluruhan',
+  tasksDone_one: '{{done}} daripada {{count}} tugas selesai',
+  tasksDone_other: '{{done}} daripada {{count}} tugas selesai',
+  noTasks: 'Belum ada tugas',
+  tickedBy: '{{name}} · {{when}}',
+  untickedBy: 'Tanda dibuang oleh {{name}} · {{when}}',
+  untickTitle: 'Sebenarnya belum selesai?',
+  untickHint: '{{name}} telah menanda "{{task}}".',
+  untick: 'Tanda belum selesai',
+  open: 'Semasa',
+  closed: 'Ditutup',
+  close: 'Tutup matlamat',
+  closeHint: 'Matlamat dan tugasnya masih boleh dibaca di bawah Ditutup.',
+  outcome: 'Hasil',
+  outcomes: { achieved: 'Tercapai', discontinued: 'Dihentikan' },
+  goalClosed: 'Matlamat ditutup',
+  reopen: 'Buka semula matlamat',
+  goalReopened: 'Matlamat dibuka semula',
+  none: 'Tiada matlamat semasa',
+  noneHint: 'Tambah matlamat bersama tugas yang akan ditanda oleh penjaga.',
+  noneHintReader:
+    'Matlamat dan tugasnya muncul di sini setelah ditetapkan oleh jururawat.',
+  writes: {
+    tick: 'Tugas jagaan selesai untuk {{name}}',
+    untick: 'Tanda tugas jagaan dibuang untuk {{name}}',
+  },
+};

@@ -1,0 +1,41 @@
+import type {
+  CarePlan,
+  CarePlanEdit,
+  NewCarePlan,
+} from '@santun/domain/care-plans';
+import { api, follows, refreshes } from './api.ts';
+
+export const {
+  useCarePlansQuery,
+  useAddCarePlanMutation,
+  useEditCarePlanMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    carePlans: build.query<CarePlan[], string>({
+      query: residentId => ({
+        url: `/residents/${residentId}/care-plans`,
+        allPages: true,
+      }),
+      providesTags: (_plans, _error, residentId) =>
+        follows('carePlans', residentId),
+    }),
+    addCarePlan: build.mutation<CarePlan, NewCarePlan & { residentId: string }>(
+      {
+        query: ({ residentId, ...data }) => ({
+          method: 'POST',
+          url: `/residents/${residentId}/care-plans`,
+          data,
+        }),
+        invalidatesTags: refreshes('carePlans'),
+      },
+    ),
+    editCarePlan: build.mutation<CarePlan, CarePlanEdit & { id: string }>({
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/care-plans/${id}`,
+        data,
+      }),
+      invalidatesTags: refreshes('carePlans'),
+    }),
+  }),
+});

@@ -1,0 +1,67 @@
+import {
+  basisOf,
+  type Amendable,
+  type RecordKind,
+} from '@santun/domain/amendments';
+import type { Resident } from '@santun/domain/residents';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../../components/index.ts';
+import { useQueueWrite } from '../../offline/queue.ts';
+import type { Local, QueuedAmendment } from './withQueued.ts';
+
+/** One note or reading, and how to put it into words. */
+export interface Amending<Content, Stored extends Amendable<Content>> {
+  kind: RecordKind<Content, Stored>;
+  resident: Resident;
+  record: Local<Stored>;
+  describe: (content: Content) => string;
+}
+
+interface Change<Content> {
+  id: string;
+  reason: string;
+  /** With none, the record is struck through. */
+  content?: Content;
+  replaces?: string;
+}
+
+/** Queues a change to the record as it was when the form opened. */
+export function useAmend<Content, Stored extends Amendable<Content>>({
+  kind,
+  resident,
+  record,
+  describe,
+}: Amending<Content, Stored>): (change: Change<Content>) => Promise<void> {
+  const { t } = useTranslation();
+  const queueWrite = useQueueWrite();
+  const [basis] = useState(basisOf(record));
+  const { topic } = kind;
+
+  return async ({ id, reason, content, replaces }) => {
+    const verb = content ? 'amend' : 'strike';
+    const body: QueuedAmendment = {
+      ...content,
+      ...basis,
+      reason,
+      record_id: record.id,
+    };
+    await queueWrite({
+      id,
+      replaces,
+      kind: `${topic}.${verb}`,
+      topic,
+      subject: resident.id,
+      url: `/${topic}/${record.id}/${verb}`,
+      body,
+      summary: {
+        title: t(`${topic}.writes.${verb}`, { name: resident.name }),
+        detail: `${describe(content ?? record)}\n${t('amendments.because', { reason })}`,
+      },
+      fixLink: content
+        ? `residents/${resident.id}/${topic}/${record.id}/amend?fix=${id}`
+        : `residents/${resident.id}?tab=${topic}`,
+    });
+    toast(t('common.saved'));
+  };
+}

@@ -1,0 +1,192 @@
+import { useNavigation } from '@react-navigation/native';
+import { can } from '@santun/domain/access';
+import { differingFrom } from '@santun/domain/amendments';
+import {
+  correctedNoteSchema,
+  NOTE_TYPES,
+  NOTES,
+  noteSchema,
+  permissionToWrite,
+  type Note,
+  type NoteContent,
+  type NoteType,
+} from '@santun/domain/notes';
+import type { Resident } from '@santun/domain/residents';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  ChoiceField,
+  FormScreen,
+  Loaded,
+  optionsOf,
+  TextField,
+  toast,
+  useForm,
+  type Form,
+} from '../../components/index.ts';
+import type { RouteProps } from '../../navigation/routes.ts';
+import { rejectedWrite, useQueueWrite } from '../../offline/queue.ts';
+import { useMember } from '../../redux/hooks.ts';
+import { ReasonCard } from '../amendments/ReasonCard.tsx';
+import { recordIn } from '../amendments/recordIn.ts';
+import { useAmend } from '../amendments/useAmend.ts';
+import { ForResident } from '../residents/ForResident.tsx';
+import { ResidentIdentity } from '../residents/ResidentIdentity.tsx';
+import { describeNote } from './describeNote.ts';
+import { useNotes } from './useNotes.ts';
+
+const BODY_HEIGHT = 180;
+
+type Draft = NoteContent & { reason: string };
+
+interface FormProps {
+  resident: Resident;
+  /** The id of a rejected write to start from. */
+  fix?: string;
+}
+
+function useWritableTypes(): NoteType[] {
+  const { role } = useMember().centre;
+  return NOTE_TYPES.filter(type => can(role, permissionToWrite(type)));
+}
+
+function NoteForm({
+  form,
+  title,
+  resident,
+  children,
+}: {
+  form: Form<Draft>;
+  title: string;
+  resident: Resident;
+  children?: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const types = useWritableTypes();
+  return (
+    <FormScreen form={form} title={title}>
+      <Card>
+        <ResidentIdentity resident={resident} />
+      </Card>
+      <Card>
+        {types.length > 1 && (
+          <ChoiceField
+            form={form}
+            name="type"
+            label={t('notes.type')}
+            options={optionsOf(types, type => t(`notes.types.${type}`))}
+          />
+        )}
+        <TextField
+          form={form}
+          name="body"
+          label={t('notes.body')}
+          placeholder={t(`notes.prompts.${form.watch('type')}`)}
+          required
+          multiline
+          style={{ minHeight: BODY_HEIGHT }}
+        />
+      </Card>
+      {children}
+    </FormScreen>
+  );
+}
+
+function AddNote({
+  resident,
+  type,
+  fix,
+}: FormProps & { type?: NoteType }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queueWrite = useQueueWrite();
+  const draft: Draft = {
+    type: useWritableTypes().find(writable => writable === type) ?? 'clinical',
+    body: '',
+    reason: '',
+    ...rejectedWrite<NoteContent>(fix)?.body,
+  };
+  const form = useForm({
+    schema: noteSchema,
+    draft,
+    onSubmit: async (note, id) => {
+      await queueWrite({
+        id,
+        kind: 'notes.record',
+        topic: 'notes',
+        subject: resident.id,
+        url: `/residents/${resident.id}/notes`,
+        body: note,
+        summary: {
+          title: t('notes.writes.record', { name: resident.name }),
+          detail: describeNote(note),
+        },
+        fixLink: `notes/new?resident=${resident.id}&fix=${id}`,
+        replaces: fix,
+      });
+      toast(t('notes.saved'));
+      navigation.goBack();
+    },
+  });
+  return <NoteForm form={form} title={t('notes.add')} resident={resident} />;
+}
+
+function AmendNote({
+  resident,
+  record,
+  fix,
+}: FormProps & { record: Note }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const amend = useAmend({
+    kind: NOTES,
+    resident,
+    record,
+    describe: describeNote,
+  });
+  const start = rejectedWrite<Draft>(fix)?.body ?? { ...record, reason: '' };
+  const form = useForm({
+    schema: differingFrom(NOTES.contentOf(record), correctedNoteSchema),
+    draft: { ...NOTES.contentOf(start), reason: start.reason },
+    onSubmit: async ({ reason, ...content }, id) => {
+      await amend({ id, reason, content, replaces: fix });
+      navigation.goBack();
+    },
+  });
+  return (
+    <NoteForm form={form} title={t('notes.amend')} resident={resident}>
+      <ReasonCard form={form} />
+    </NoteForm>
+  );
+}
+
+export function AddNoteScreen({
+  route: { params },
+}: RouteProps<'AddNote'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ForResident title={t('notes.add')} residentId={params?.resident}>
+      {resident => <AddNote {...params} resident={resident} />}
+    </ForResident>
+  );
+}
+
+export function AmendNoteScreen({
+  route,
+}: RouteProps<'AmendNote'>): ReactElement {
+  const { id, recordId, type, fix } = route.params;
+  const title = useTranslation().t('notes.amend');
+  const note = recordIn(useNotes(id, type), recordId);
+  return (
+    <ForResident title={title} residentId={id}>
+      {resident => (
+        <Loaded reading={note} screenTitle={title}>
+          {record => (
+            <AmendNote resident={resident} record={record} fix={fix} />
+          )}
+        </Loaded>
+      )}
+    </ForResident>
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  NOTES,
+  type Note,
+  type NoteContent,
+  type NoteType,
+} from '@santun/domain/notes';
+import { useNotesInfiniteQuery } from '../../api/notes.ts';
+import { useQueuedWrites } from '../../offline/queue.ts';
+import type { QueuedWrite } from '../../offline/WriteQueue.ts';
+import type { Listing } from '../amendments/recordIn.ts';
+import { newRecord, withQueued, type Local } from '../amendments/withQueued.ts';
+
+function recordOf(write: QueuedWrite): Note {
+  return {
+    ...newRecord(write),
+    ...(write.body as NoteContent),
+    author: write.author.id,
+    author_name: write.author.full_name,
+    created_at: write.acted_at,
+  };
+}
+
+/** A resident's notes, of one type or of all, with this phone's unsent ones. */
+export function useNotes(
+  residentId: string,
+  type?: NoteType,
+): Listing<Local<Note>> {
+  const everyType = useNotesInfiniteQuery({ residentId });
+  const reading = useNotesInfiniteQuery({ residentId, type });
+  const writes = useQueuedWrites().filter(
+    ({ subject }) => subject === residentId,
+  );
+  // Until a filter's own list comes, which offline is never, the whole list stands in.
+  const pages = (reading.currentData ?? everyType.currentData)?.pages ?? [];
+  return {
+    reading,
+    records: withQueued(NOTES, { pages, writes, recordOf }).filter(
+      note => !type || note.type === type,
+    ),
+  };
+}
