@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { PNG } from '../../server/test/files.ts';
-import { addCentre, ok, startServer } from '../../server/test/index.ts';
+import { addCentre, startServer } from '../../server/test/index.ts';
 import { DESKTOP, startBrowser } from '../support/browser.ts';
 
 const server = await startServer();

@@ -80,12 +80,15 @@ export type StaffRequest = RequestContent & {
   product: Pick<Product, 'name' | 'unit' | 'qty'> | null;
 };
 
-export interface ColleagueAway {
+export interface TimeAway {
   id: string;
+  user_id: string;
   full_name: string;
-  status: RequestStatus;
+  status: 'pending' | 'approved';
   from: Day;
   to: Day;
+  /** Applied for at another centre. */
+  elsewhere: boolean;
 }
 
 /** What a decision on leave needs in view. */
@@ -94,7 +97,7 @@ export interface LeaveOutlook {
   /** The requester's published shifts that the leave would leave open. */
   rostered_days: Day[];
   /** Only for those who decide requests. */
-  also_away?: ColleagueAway[];
+  also_away?: TimeAway[];
 }
 
 export type RequestDetail = StaffRequest & { outlook: LeaveOutlook | null };

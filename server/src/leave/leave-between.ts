@@ -1,7 +1,9 @@
 import type { LeaveType } from '@santun/domain/leave';
+import type { TimeAway } from '@santun/domain/requests';
 import type { Day } from '@santun/domain/time';
 import { and, gte, inArray, lte, sql } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
+import { rowsOf } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { requests } from '../requests/requests.tables.ts';
 
@@ -48,4 +50,13 @@ export async function leaveBetween(
     ...leave,
     counted_days: leave.counted_days.filter(day => day >= from && day <= to),
   }));
+}
+
+/** When the centre's staff are on leave, at whichever centre they applied. */
+export function awayBetween(
+  scope: CentreScope,
+  from: Day,
+  to: Day,
+): Promise<TimeAway[]> {
+  return rowsOf(scope, sql`select * from members_away(${from}, ${to})`);
 }

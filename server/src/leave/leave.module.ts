@@ -6,6 +6,6 @@ import { LeaveController } from './leave.controller.ts';
 @Module({
   controllers: [LeaveController],
   providers: [BalancesService, CalendarService],
-  exports: [BalancesService],
+  exports: [BalancesService, CalendarService],
 })
 export class LeaveModule {}

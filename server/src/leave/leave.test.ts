@@ -148,7 +148,10 @@ describe('an application is refused', () => {
 
 describe('a balance', () => {
   test('can be exceeded, which both sides see; only the approver sees who else is away', async () => {
-    await ok(apply(centre.nurse, '2027-04-16', '2027-04-20'));
+    await ok(
+      apply(await atSecondCentre(centre.nurse), '2027-04-16', '2027-04-20'),
+    );
+    await ok(apply((await addCentre(server)).nurse, '2027-04-16'));
     const request = await ok(apply(caregiver, '2027-04-05', '2027-04-16'));
     const [own, approvers] = await Promise.all(
       [caregiver, admin].map(
@@ -160,7 +163,7 @@ describe('a balance', () => {
     expect(own).not.toHaveProperty('also_away');
     expect(approvers).toMatchObject({
       ...own,
-      also_away: [{ full_name: centre.nurse.full_name }],
+      also_away: [{ user_id: centre.nurse.id, elsewhere: true }],
     });
     expect((await approve(request)).status).toBe('approved');
   });

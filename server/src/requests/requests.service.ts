@@ -29,7 +29,7 @@ import { memberships } from '../centres/centres.tables.ts';
 import { FilesService } from '../files/files.service.ts';
 import { products } from '../inventory/inventory.tables.ts';
 import { BalancesService } from '../leave/balances.service.ts';
-import { leaveBetween } from '../leave/leave-between.ts';
+import { awayBetween } from '../leave/leave-between.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { notFound } from '../platform/http/problem.ts';
@@ -173,18 +173,16 @@ export class RequestsService {
   ): Promise<LeaveOutlook | null> {
     if (kind !== 'leave' || status === 'rejected' || status === 'cancelled')
       return null;
-    const [rostered_days, held] = await Promise.all([
+    const [rostered_days, away] = await Promise.all([
       publishedShiftDays(scope, requester, payload.from, payload.to),
       can(scope.role, 'requests.decide')
-        ? leaveBetween(scope, payload.from, payload.to)
+        ? awayBetween(scope, payload.from, payload.to)
         : undefined,
     ]);
     return {
       balances: await this.balances.drawnOn(scope, requester, payload),
       rostered_days,
-      also_away: held
-        ?.filter(({ user_id }) => user_id !== requester)
-        .map(leave => pick(leave, ['id', 'full_name', 'status', 'from', 'to'])),
+      also_away: away?.filter(({ user_id }) => user_id !== requester),
     };
   }
 }

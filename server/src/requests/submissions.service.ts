@@ -10,7 +10,7 @@ import { dayOf, typedDay } from '@santun/domain/time';
 import { claimWrite } from '../audit/audit.ts';
 import { FilesService } from '../files/files.service.ts';
 import { BalancesService } from '../leave/balances.service.ts';
-import { leaveBetween } from '../leave/leave-between.ts';
+import { awayBetween } from '../leave/leave-between.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import {
   conflict,
@@ -32,17 +32,17 @@ async function overlapRefusal(
   userId: string,
   { from, to }: PayloadOf<'leave'>,
 ): Promise<Problem> {
-  const held = (await leaveBetween(scope, from, to)).find(
+  const held = (await awayBetween(scope, from, to)).find(
     ({ user_id }) => user_id === userId,
   );
   return conflict(
     'leave_overlap',
     held
-      ? message('leave.overlaps', {
+      ? message(held.elsewhere ? 'leave.overlapsElsewhere' : 'leave.overlaps', {
           from: typedDay(held.from),
           to: typedDay(held.to),
         })
-      : message('leave.overlapsElsewhere'),
+      : message('core.clash'),
   );
 }
 

@@ -17,6 +17,6 @@ export const leave = {
   overlaps:
     'These dates overlap leave from {{from}} to {{to}}, which is pending or approved.',
   overlapsElsewhere:
-    'These dates overlap leave that is pending or approved at another centre.',
+    'These dates overlap leave from {{from}} to {{to}}, which is pending or approved at another centre.',
   otherYear: 'Use a date in {{year}}.',
 };

@@ -19,6 +19,6 @@ export const leave: typeof english = {
   overlaps:
     'Tarikh ini bertindih dengan cuti dari {{from}} hingga {{to}} yang sedang menunggu atau telah diluluskan.',
   overlapsElsewhere:
-    'Tarikh ini bertindih dengan cuti yang sedang menunggu atau telah diluluskan di pusat lain.',
+    'Tarikh ini bertindih dengan cuti dari {{from}} hingga {{to}} yang sedang menunggu atau telah diluluskan di pusat lain.',
   otherYear: 'Gunakan tarikh dalam tahun {{year}}.',
 };
