@@ -9,6 +9,8 @@ import type {
   StockMovement,
 } from '@santun/domain/inventory';
 import { api, byCursor, follows, refreshes } from './api.ts';
+import { itemOf } from './itemOf.ts';
+import type { Reading } from './reading.ts';
 
 type ForProduct<Body> = Body & { productId: string };
 
@@ -63,3 +65,7 @@ export const {
     }),
   }),
 });
+
+export function useProduct(id: string): Reading<Product | null> {
+  return itemOf<Product>(useProductsQuery(), id);
+}

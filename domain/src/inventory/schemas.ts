@@ -16,7 +16,7 @@ export const someQuantity = quantity.test(
   value => value !== 0,
 );
 
-export const productSchema = record({
+const productSchema = record({
   sku: text(40).required(),
   name: text(150).required(),
   category: choice(PRODUCT_CATEGORIES).required(),
