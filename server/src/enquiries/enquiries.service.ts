@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
+  isFinal,
   settleProgress,
   type Enquiry,
   type EnquiryEdit,
@@ -72,7 +73,7 @@ export class EnquiriesService {
     });
     if (!comment && Object.keys(changes).length === 0) return current;
     if (changes.stage) {
-      if (current.resident_id && changes.stage !== 'admitted')
+      if (isFinal(current))
         throw conflict('has_resident', message('enquiries.hasResident'));
       changes.stage_changed_at = scope.now;
     }
