@@ -371,6 +371,20 @@ CREATE TABLE "notes" (
 );
 --> statement-breakpoint
 ALTER TABLE "notes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "payslips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"user_id" uuid,
+	"month" date NOT NULL,
+	"file_path" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"published_at" timestamp with time zone,
+	CONSTRAINT "payslips_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "payslips_published_to_someone" CHECK ("payslips"."published_at" is null or "payslips"."user_id" is not null)
+);
+--> statement-breakpoint
+ALTER TABLE "payslips" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "outbox" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"delivery" jsonb NOT NULL,
@@ -587,6 +601,9 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_fk" FOREIGN KEY ("centre_
 ALTER TABLE "notes" ADD CONSTRAINT "notes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payslips" ADD CONSTRAINT "payslips_file_path_fk" FOREIGN KEY ("centre_id","file_path") REFERENCES "public"."files"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_requester_fk" FOREIGN KEY ("centre_id","requester") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_fk" FOREIGN KEY ("centre_id","approver") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -633,6 +650,9 @@ CREATE UNIQUE INDEX "channels_name" ON "channels" USING btree ("centre_id",lower
 CREATE INDEX "messages_centre_id_sender_sent_at_index" ON "messages" USING btree ("centre_id","sender","sent_at");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_resident_id_acted_at_sequence_index" ON "notes" USING btree ("centre_id","resident_id","acted_at","sequence");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_resident_id_type_acted_at_index" ON "notes" USING btree ("centre_id","resident_id","type","acted_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "payslips_centre_id_user_id_month_index" ON "payslips" USING btree ("centre_id","user_id","month") WHERE "payslips"."published_at" is not null;--> statement-breakpoint
+CREATE INDEX "payslips_centre_id_month_index" ON "payslips" USING btree ("centre_id","month");--> statement-breakpoint
+CREATE INDEX "payslips_centre_id_file_path_index" ON "payslips" USING btree ("centre_id","file_path");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_created_at_id_index" ON "requests" USING btree ("centre_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_centre_id_status_created_at_id_index" ON "requests" USING btree ("centre_id","status","created_at","id");--> statement-breakpoint
@@ -671,6 +691,7 @@ CREATE POLICY "current_centre_only" ON "channel_reads" AS PERMISSIVE FOR ALL TO 
 CREATE POLICY "current_centre_only" ON "channels" AS PERMISSIVE FOR ALL TO public USING ("channels"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "messages" AS PERMISSIVE FOR ALL TO public USING ("messages"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "notes" AS PERMISSIVE FOR ALL TO public USING ("notes"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "payslips" AS PERMISSIVE FOR ALL TO public USING ("payslips"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint

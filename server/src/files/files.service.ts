@@ -7,7 +7,7 @@ import {
 } from '@santun/domain/files';
 import { message } from '@santun/domain/text';
 import { addHours } from '@santun/domain/time';
-import { and, eq, isNull, lt, sum } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sum } from 'drizzle-orm';
 import { Database } from '../platform/database/database.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
@@ -119,8 +119,8 @@ export class FilesService {
   }
 
   /** Links that were already given out stop working too. */
-  async discard({ db }: CentreScope, fileId: string): Promise<void> {
-    await db.delete(files).where(eq(files.id, fileId));
+  async discard({ db }: CentreScope, fileIds: string[]): Promise<void> {
+    await db.delete(files).where(inArray(files.id, fileIds));
   }
 
   async read({ db }: CentreScope, fileId: string): Promise<FileContent> {

@@ -15,11 +15,11 @@ const KINDS: Record<string, FileKind> = {
   'image/webp': 'photo',
 };
 
-const refusal = (reason: Message): Problem =>
-  new Problem(400, 'invalid', reason, { fields: { file: reason } });
+const refusal = (code: string, reason: Message): Problem =>
+  new Problem(400, code, reason, { fields: { file: reason } });
 
 const unreadable = (): never => {
-  throw refusal(message('files.missing'));
+  throw refusal('invalid', message('files.missing'));
 };
 
 /** The bytes of a multipart request's `file`. */
@@ -45,13 +45,14 @@ export async function receive(request: FastifyRequest): Promise<Buffer> {
 export async function identify(
   content: Buffer,
 ): Promise<{ kind: FileKind; media_type: string }> {
-  if (content.length === 0) throw refusal(message('files.empty'));
+  if (content.length === 0) throw refusal('empty_file', message('files.empty'));
   // A cut-off archive makes the detector throw.
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
   const media_type = detected?.mime ?? '';
   const kind = KINDS[media_type];
   if (kind) return { kind, media_type };
   throw refusal(
+    'unsupported_file',
     message(
       media_type.startsWith('image/hei') ? 'files.heic' : 'files.unsupported',
     ),

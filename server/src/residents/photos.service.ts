@@ -46,6 +46,6 @@ export class PhotosService {
   }
 
   async discard(scope: MemberScope, { photo_id }: Resident): Promise<void> {
-    if (photo_id) await this.files.discard(scope, photo_id);
+    if (photo_id) await this.files.discard(scope, [photo_id]);
   }
 }

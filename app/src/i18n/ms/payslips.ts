@@ -1,3 +1,53 @@
 import type { payslips as english } from '../en/payslips.ts';
 
-export const payslips: typeof english = {};
+export const payslips: typeof english = {
+  title: 'Slip gaji',
+  payslip: 'Slip gaji',
+  issued: 'Dikeluarkan: {{when}}',
+  none: 'Belum ada slip gaji',
+  noneHint: 'Anda akan dimaklumkan apabila pejabat menerbitkannya.',
+  staffTitle: 'Slip gaji kakitangan',
+  upload: 'Muat naik slip gaji',
+  uploadMore: 'Tambah',
+  uploadFor: 'Muat naik slip gaji untuk {{name}}',
+  uploadHint:
+    'Pilih semua PDF bulan ini sekali gus. Setiap fail dipadankan melalui nombor kakitangan pada namanya, dan anda menyemaknya sebelum kakitangan melihatnya.',
+  uploading: 'Memuat naik {{number}} daripada {{total}}',
+  rejected_one: 'Satu fail tidak dimuat naik',
+  rejected_other: '{{count}} fail tidak dimuat naik',
+  unclear_one:
+    'Satu fail belum boleh diterbitkan. Ketik fail itu untuk memilih pemiliknya atau membuangnya.',
+  unclear_other:
+    '{{count}} fail belum boleh diterbitkan. Ketik fail itu untuk memilih pemiliknya atau membuangnya.',
+  checkHint:
+    'Pastikan setiap fail dipadankan dengan orang yang betul. Kakitangan tidak melihatnya sehingga anda menerbitkannya.',
+  standings: {
+    unmatched: 'Tiada nombor kakitangan',
+    ambiguous: 'Sepadan dengan beberapa orang',
+    doubled: 'Dua fail untuk orang ini',
+    replacing: 'Menggantikan yang diterbitkan',
+    ready: 'Sedia diterbitkan',
+    missing: 'Belum ada slip gaji',
+    published: 'Diterbitkan',
+  },
+  whose: 'Slip gaji siapa ini?',
+  owner: 'Kakitangan',
+  open: 'Buka PDF',
+  replace: 'Ganti dengan fail lain',
+  publish: 'Terbitkan',
+  publishTotal: 'Terbitkan {{total}}',
+  publishQuestion_one: 'Terbitkan satu slip gaji untuk {{month}}?',
+  publishQuestion_other: 'Terbitkan {{count}} slip gaji untuk {{month}}?',
+  publishHint:
+    'Setiap orang akan dimaklumkan, dan hanya boleh membuka slip gajinya sendiri.',
+  removal: {
+    action: 'Buang',
+    question: 'Buang fail ini?',
+    hint: 'Fail ini belum diterbitkan. Anda boleh memuat naiknya semula.',
+  },
+  withdrawal: {
+    action: 'Tarik balik',
+    question: 'Tarik balik slip gaji ini?',
+    hint: 'Slip ini hilang daripada senarainya serta-merta dan failnya dipadamkan. Dia mungkin sudah membukanya.',
+  },
+};

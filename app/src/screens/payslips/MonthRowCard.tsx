@@ -1,0 +1,73 @@
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Card,
+  IconButton,
+  IconDisc,
+  ListRow,
+  StatusPill,
+} from '../../components/index.ts';
+import type { Tone } from '../../theme/index.ts';
+import type { MonthRow, Standing } from './monthRows.ts';
+
+const TONES: Record<Standing, Tone> = {
+  unmatched: 'danger',
+  ambiguous: 'danger',
+  doubled: 'danger',
+  replacing: 'warning',
+  ready: 'info',
+  missing: 'neutral',
+  published: 'success',
+};
+
+interface Props {
+  row: MonthRow;
+  onOpen: () => void;
+  onUpload: (userId?: string) => void;
+}
+
+export function MonthRowCard({
+  row: { standing, payslip, person },
+  onOpen,
+  onUpload,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card onPress={payslip && onOpen}>
+      <ListRow
+        leading={
+          person ? (
+            <Avatar name={person.full_name} />
+          ) : (
+            <IconDisc glyph={FileQuestion} tone="danger" size={48} />
+          )
+        }
+        title={
+          person?.full_name ?? (payslip?.file_name || t('payslips.payslip'))
+        }
+        detail={
+          person &&
+          [person.staff_no, payslip?.file_name].filter(Boolean).join(' · ')
+        }
+        trailing={
+          !payslip && (
+            <IconButton
+              filled
+              glyph={Upload}
+              label={t('payslips.uploadFor', { name: person?.full_name })}
+              onPress={() => onUpload(person?.user_id)}
+            />
+          )
+        }
+      >
+        <StatusPill
+          tone={TONES[standing]}
+          label={t(`payslips.standings.${standing}`)}
+        />
+      </ListRow>
+    </Card>
+  );
+}

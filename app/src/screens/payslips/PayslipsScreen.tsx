@@ -1,0 +1,66 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileText from 'lucide-react-native/icons/file-text';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnPayslipsInfiniteQuery } from '../../api/payslips.ts';
+import {
+  Button,
+  Card,
+  CardList,
+  EmptyState,
+  Icon,
+  IconDisc,
+  ListRow,
+  Screen,
+} from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import type { RouteProps } from '../../navigation/routes.ts';
+import { useCan } from '../../redux/hooks.ts';
+import { useMonthName } from './useMonthName.ts';
+
+export function PayslipsScreen({
+  navigation,
+}: RouteProps<'Payslips'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const monthName = useMonthName();
+  const canManage = useCan('payslips.manage');
+  const reading = useOwnPayslipsInfiniteQuery();
+  return (
+    <Screen title={t('payslips.title')}>
+      <CardList
+        reading={reading}
+        items={reading.currentData?.pages.flatMap(({ items }) => items) ?? []}
+        renderItem={({ id, month, published_at }) => (
+          <Card onPress={() => navigation.navigate('Payslip', { id })}>
+            <ListRow
+              leading={<IconDisc glyph={FileText} size={48} />}
+              title={monthName(month)}
+              detail={t('payslips.issued', {
+                when: published_at && format.moment(published_at),
+              })}
+              trailing={<Icon glyph={ChevronRight} ink="muted" size={18} />}
+            />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            glyph={Wallet}
+            title={t('payslips.none')}
+            hint={t('payslips.noneHint')}
+          >
+            {canManage && (
+              <Button
+                compact
+                variant="secondary"
+                label={t('payslips.upload')}
+                onPress={() => navigation.navigate('StaffPayslips')}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './file-names.ts';
+export * from './payslip.ts';
+export * from './schemas.ts';
