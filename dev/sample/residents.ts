@@ -3,10 +3,12 @@ import {
   type CareStatus,
   type MyKadFacts,
   type NewResident,
+  type Resident,
 } from '@santun/domain/residents';
 import { addDays } from '@santun/domain/time';
 import { ResidentsService } from '@santun/server/residents/residents.service';
 import { HISTORY_DAYS, type SampleHome } from './home.ts';
+import { addTimeAway, completeProfile } from './profiles.ts';
 
 /** A place is a ward's letter and a room, or a homecare client's address. */
 type Entry = [
@@ -168,6 +170,15 @@ const KEDAH: Entry[] = [
   ],
 ];
 
+const DISCHARGED: Entry = [
+  'Rokiah binti Salleh',
+  '500821-10-5446',
+  'A107',
+  'independent',
+  'NKDA',
+  'Azman bin Idris (son), 012-555 0197',
+];
+
 function placeOf(
   place: string,
 ): Pick<NewResident, 'status' | 'ward' | 'floor' | 'room' | 'address'> {
@@ -182,35 +193,44 @@ function placeOf(
     : { status: 'homecare', address: place };
 }
 
-export async function addResidents(home: SampleHome): Promise<void> {
+async function admit(
+  home: SampleHome,
+  entry: Entry,
+  overrides?: Partial<NewResident>,
+): Promise<Resident> {
+  const [name, ic_no, place, care_status, allergies, emergency_contact] = entry;
   const admin = await home.as(
     home.first('admin'),
     home.at(HISTORY_DAYS + 1, '10:00'),
   );
-  for (const [
+  return home.app.get(ResidentsService).create(admin, {
     name,
     ic_no,
-    place,
     care_status,
     allergies,
     emergency_contact,
-  ] of home.centre.state === 'SGR' ? SELANGOR : KEDAH) {
+    ...placeOf(place),
+    ...(readMyKad(ic_no, home.today) as MyKadFacts),
+    ...overrides,
+  });
+}
+
+export async function addResidents(home: SampleHome): Promise<void> {
+  const entries = home.centre.state === 'SGR' ? SELANGOR : KEDAH;
+  for (const [index, entry] of entries.entries()) {
     const admitted_on = addDays(
       home.today,
       -home.chance.between(HISTORY_DAYS + 1, 900),
     );
-    const fields = {
-      name,
-      ic_no,
-      care_status,
-      allergies,
-      emergency_contact,
-      admitted_on,
-      ...placeOf(place),
-      ...(readMyKad(ic_no, home.today) as MyKadFacts),
-    };
-    home.residents.push(
-      await home.app.get(ResidentsService).create(admin, fields),
-    );
+    const resident = await admit(home, entry, { admitted_on });
+    home.residents.push(await completeProfile(home, resident, index));
   }
+  // She left before the month of history, so the other areas do not know of her.
+  if (entries === SELANGOR)
+    await admit(home, DISCHARGED, {
+      admitted_on: addDays(home.today, -95),
+      status: 'inactive',
+      left_reason: 'discharged',
+    });
+  await addTimeAway(home);
 }

@@ -1,7 +1,7 @@
 import type { Day } from '../time/index.ts';
 
 // The extension, a download's "(1)", and words that get run into the number.
-const NOISE = /\.pdf$|\(\d\)(?=\.pdf$|$)|pay|slips?|gaji|salary/gi;
+const NOISE = /\.pdf$|\(\d\)(?=\.pdf$|$)|(pay)?slip|gaji|salary/gi;
 const MONTH_NAME =
   '(jan|feb|ma[rcy]|apr|mei|ju[nl]|aug|ogo|sep|o[ck]t|nov|dec|dis)[a-z]*';
 const GAP = '[-_. ]?';
