@@ -1,0 +1,115 @@
+import { memoize, range, sortBy, uniq } from 'es-toolkit';
+import { isInsulin } from '../drugs/index.ts';
+import { addDays, dayOf, daysBetween, instantAt, minutesBetween, weekdayOf, type Day, type Instant, type TimeOfDay } from '../time/index.ts';
+import { MOST_TIMES } from './order-schemas.ts';
+import { currentVersion, type OrderVersion, type Prescription } from './order.ts';
+
+/** The present, on a centre's clock. A server scope is one. */
+export interface Moment {
+  now: Instant;
+  timezone: string;
+}
+
+export interface PlannedDose {
+  scheduled_at: Instant;
+  version: OrderVersion;
+  /** A later version dropped it before its time came. */
+  isWithdrawn: boolean;
+}
+
+const PREVIEW_DAYS = 800;
+
+// Zone arithmetic is slow on a phone, and a whole centre shares a few dose times.
+const instantOf = memoize((key: string) => instantAt(...(key.split(' ') as [Day, TimeOfDay, string])));
+
+function fallsOn({ start, end, weekdays, every_days }: Prescription, day: Day): boolean {
+  return (
+    day >= start &&
+    day <= (end ?? day) &&
+    (!weekdays || weekdays.includes(weekdayOf(day))) &&
+    (!every_days || daysBetween(start, day) % every_days === 0)
+  );
+}
+
+export function slotsOf(versions: readonly OrderVersion[]): number[] {
+  return uniq(versions.flatMap(({ slots }) => slots));
+}
+
+/**
+ * A slot has at most one dose a day, however the order changes. No record is
+ * consulted, so one that syncs late cannot alter the answer.
+ */
+export function planDose(
+  versions: readonly OrderVersion[],
+  { day, slot }: { day: Day; slot: number },
+  timezone: string,
+): PlannedDose | undefined {
+  let plan: PlannedDose | undefined;
+  for (const version of versions) {
+    const standing = plan?.isWithdrawn ? undefined : plan;
+    if (standing && standing.scheduled_at <= version.entered_at) break;
+    const time = version.times[version.slots.indexOf(slot)];
+    if (!time || !fallsOn(version, day)) {
+      plan &&= { ...plan, isWithdrawn: true };
+      continue;
+    }
+    const scheduled_at = instantOf(`${day} ${time} ${timezone}`);
+    if (minutesBetween(scheduled_at, version.entered_at) < 1) plan = { scheduled_at, version, isWithdrawn: false };
+    // Moved to a time that has passed: today's dose keeps its time rather than vanish.
+    else if (standing) plan = { ...standing, version };
+  }
+  return plan;
+}
+
+const minuteOfDay = (time: TimeOfDay): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** Each time takes the slot of the nearest earlier time, so that a moved dose is the same dose. */
+function slotsFor(times: TimeOfDay[], previous: OrderVersion | undefined): number[] {
+  const moves = (previous?.times ?? []).flatMap((from, index) =>
+    times.map(to => ({
+      to,
+      slot: previous?.slots[index] as number,
+      distance: Math.abs(minuteOfDay(to) - minuteOfDay(from)),
+    })),
+  );
+  const free = new Set(range(MOST_TIMES));
+  const kept = new Map<TimeOfDay, number>();
+  for (const { to, slot } of sortBy(moves, ['distance'])) {
+    if (!kept.has(to) && free.delete(slot)) kept.set(to, slot);
+  }
+  const spare = [...free];
+  return times.map(time => kept.get(time) ?? (spare.shift() as number));
+}
+
+export function nextVersion(
+  previous: OrderVersion | undefined,
+  prescription: Prescription,
+  entered_at: Instant,
+  entered_by_name: string,
+): OrderVersion {
+  return {
+    ...prescription,
+    version: (previous?.version ?? 0) + 1,
+    slots: slotsFor(prescription.times, previous),
+    is_insulin: isInsulin(prescription.drug, prescription.ingredients),
+    entered_at,
+    entered_by_name,
+  };
+}
+
+/** The first doses that the newest version will bring. */
+export function nextDoses(versions: OrderVersion[], count: number, timezone: string): Instant[] {
+  const newest = currentVersion({ versions });
+  const enteredOn = dayOf(newest.entered_at, timezone);
+  const firstDay = newest.start > enteredOn ? newest.start : enteredOn;
+  const doses: Instant[] = [];
+  for (let ahead = 0; ahead < PREVIEW_DAYS && doses.length < count; ahead++) {
+    const day = addDays(firstDay, ahead);
+    if (!fallsOn(newest, day)) continue;
+    for (const slot of newest.slots) {
+      const plan = planDose(versions, { day, slot }, timezone);
+      if (plan?.version === newest) doses.push(plan.scheduled_at);
+    }
+  }
+  return doses.sort().slice(0, count);
+}
