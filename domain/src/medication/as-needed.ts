@@ -13,14 +13,18 @@ export interface AsNeededUse {
 /** To the minute, as people read and enter them. */
 const toMinute = (at: Instant): Instant => `${at.slice(0, 16)}:00.000Z`;
 
-function timesGiven({ records }: ChartedOrder, exceptDoseId?: string): Instant[] {
+function timesGiven(
+  { records }: ChartedOrder,
+  exceptDoseId?: string,
+): Instant[] {
   return givings(records)
     .filter(({ dose_id }) => dose_id !== exceptDoseId)
     .map(({ given_at, acted_at }) => toMinute(given_at ?? acted_at))
     .sort();
 }
 
-const inDayUpTo = (times: Instant[], end: Instant): Instant[] => times.filter(at => at <= end && at > addHours(end, -24));
+const inDayUpTo = (times: Instant[], end: Instant): Instant[] =>
+  times.filter(at => at <= end && at > addHours(end, -24));
 
 export function asNeededUse(order: ChartedOrder, now: Instant): AsNeededUse {
   const { min_gap_hours, max_per_day } = currentVersion(order);
@@ -34,7 +38,10 @@ export function asNeededUse(order: ChartedOrder, now: Instant): AsNeededUse {
   return {
     lastGivenAt,
     countIn24Hours: times.filter(at => at > addHours(now, -24)).length,
-    nextAllowedAt: waits.filter(until => until && until > now).sort().at(-1),
+    nextAllowedAt: waits
+      .filter(until => until && until > now)
+      .sort()
+      .at(-1),
   };
 }
 
@@ -50,12 +57,26 @@ export function limitsBroken(
   const all = [...others, at];
   const gap = min_gap_hours ?? 0;
   const broken: Concern[] = [];
-  if (others.some(other => other > addHours(at, -gap) && other < addHours(at, gap))) broken.push('too_soon');
-  if (max_per_day && all.map(end => inDayUpTo(all, end)).some(day => day.includes(at) && day.length > max_per_day))
+  if (
+    others.some(
+      other => other > addHours(at, -gap) && other < addHours(at, gap),
+    )
+  )
+    broken.push('too_soon');
+  if (
+    max_per_day &&
+    all
+      .map(end => inDayUpTo(all, end))
+      .some(day => day.includes(at) && day.length > max_per_day)
+  )
     broken.push('over_maximum');
   return broken;
 }
 
-export function awaitsFollowUp({ as_needed, status, records }: MarEntry): boolean {
+export function awaitsFollowUp({
+  as_needed,
+  status,
+  records,
+}: MarEntry): boolean {
   return as_needed && status === 'given' && !records.some(isFollowUp);
 }

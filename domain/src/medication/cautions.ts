@@ -1,6 +1,19 @@
-import { checkAllergies, ingredientsOf, sharedIngredients, type AllergyCheck, type DrugEntry } from '../drugs/index.ts';
+import {
+  checkAllergies,
+  ingredientsOf,
+  sharedIngredients,
+  type AllergyCheck,
+  type DrugEntry,
+} from '../drugs/index.ts';
 import type { Day } from '../time/index.ts';
-import { currentVersion, isActive, type AllergyOverride, type Order, type OrderVersion, type Prescription } from './order.ts';
+import {
+  currentVersion,
+  isActive,
+  type AllergyOverride,
+  type Order,
+  type OrderVersion,
+  type Prescription,
+} from './order.ts';
 
 export interface AllergyStanding extends AllergyCheck {
   /** A nurse's override, for as long as neither the allergies nor the order has changed. */
@@ -9,11 +22,26 @@ export interface AllergyStanding extends AllergyCheck {
   needsOverride: boolean;
 }
 
-export function allergyStanding(order: Order, allergies: string, version: OrderVersion = currentVersion(order)): AllergyStanding {
-  const check = checkAllergies({ allergies, drug: version.drug, ingredients: version.ingredients });
+export function allergyStanding(
+  order: Order,
+  allergies: string,
+  version: OrderVersion = currentVersion(order),
+): AllergyStanding {
+  const check = checkAllergies({
+    allergies,
+    drug: version.drug,
+    ingredients: version.ingredients,
+  });
   const override =
-    order.override?.allergies === allergies && order.override.order_version === version.version ? order.override : undefined;
-  return { ...check, override, needsOverride: check.outcome === 'warning' && !override };
+    order.override?.allergies === allergies &&
+    order.override.order_version === version.version
+      ? order.override
+      : undefined;
+  return {
+    ...check,
+    override,
+    needsOverride: check.outcome === 'warning' && !override,
+  };
 }
 
 export interface Duplicate {
@@ -22,11 +50,19 @@ export interface Duplicate {
 }
 
 /** The resident's other active orders that hold an ingredient of this drug. */
-export function duplicatesOf(entry: DrugEntry, ownId: string | undefined, orders: readonly Order[], today: Day): Duplicate[] {
+export function duplicatesOf(
+  entry: DrugEntry,
+  ownId: string | undefined,
+  orders: readonly Order[],
+  today: Day,
+): Duplicate[] {
   return orders
     .filter(order => order.id !== ownId && isActive(order, today))
     .map(currentVersion)
-    .map(other => ({ drug: other.drug, ingredients: sharedIngredients(entry, other) }))
+    .map(other => ({
+      drug: other.drug,
+      ingredients: sharedIngredients(entry, other),
+    }))
     .filter(({ ingredients }) => ingredients.length > 0);
 }
 
@@ -44,9 +80,12 @@ export function weeklyDrugInDoubt(
 ): 'methotrexate' | 'alendronate' | undefined {
   if (!isMoreThanWeekly(order)) return undefined;
   const contents = ingredientsOf(order.drug, order.ingredients);
-  const holds = (name: string): boolean => ingredientsOf(name).some(ingredient => contents.includes(ingredient));
+  const holds = (name: string): boolean =>
+    ingredientsOf(name).some(ingredient => contents.includes(ingredient));
   if (holds('methotrexate')) return 'methotrexate';
   // Fosamax Plus is made in the weekly strength only.
-  const isWeeklyStrength = /(^|[^\d.])70(\D|$)|\bplus\b/i.test(`${order.drug} ${order.dose}`);
+  const isWeeklyStrength = /(^|[^\d.])70(\D|$)|\bplus\b/i.test(
+    `${order.drug} ${order.dose}`,
+  );
   return holds('alendronate') && isWeeklyStrength ? 'alendronate' : undefined;
 }

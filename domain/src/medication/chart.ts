@@ -5,15 +5,26 @@ import type { Moment } from './schedule.ts';
 
 export function sourcesOf({ orders, absences }: Chart): DoseSource[] {
   const byResident = groupBy(absences, ({ resident_id }) => resident_id);
-  return orders.map(order => ({ order, absences: byResident[order.resident_id] ?? [] }));
+  return orders.map(order => ({
+    order,
+    absences: byResident[order.resident_id] ?? [],
+  }));
 }
 
-export function chartEntries(chart: Chart, period: Period, moment: Moment): MarEntry[] {
+export function chartEntries(
+  chart: Chart,
+  period: Period,
+  moment: Moment,
+): MarEntry[] {
   return sourcesOf(chart).flatMap(source => entriesOf(source, period, moment));
 }
 
 /** Brings a held chart up to date. An order that did not change stays the same object. */
 export function mergeChart(held: Chart | undefined, reply: Chart): Chart {
   if (!held || !reply.is_partial) return reply;
-  return { ...reply, is_partial: false, orders: unionBy(reply.orders, held.orders, ({ id }) => id) };
+  return {
+    ...reply,
+    is_partial: false,
+    orders: unionBy(reply.orders, held.orders, ({ id }) => id),
+  };
 }

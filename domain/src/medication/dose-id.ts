@@ -17,18 +17,28 @@ export interface DoseKey {
   slot: number;
 }
 
-const hex = (value: number, digits: number): string => value.toString(16).padStart(digits, '0');
+const hex = (value: number, digits: number): string =>
+  value.toString(16).padStart(digits, '0');
 
 export function dosePrefixOf(orderId: string): string {
   return v5(orderId, NAMESPACE).slice(0, PREFIX_LENGTH);
 }
 
 export function doseId({ prefix, day, slot }: DoseKey): string {
-  return prefix + hex(daysBetween(FIRST_DAY, day), DAY_DIGITS) + hex(slot, SLOT_DIGITS);
+  return (
+    prefix +
+    hex(daysBetween(FIRST_DAY, day), DAY_DIGITS) +
+    hex(slot, SLOT_DIGITS)
+  );
 }
 
 export function readDoseId(id: string): DoseKey | undefined {
-  const day = addDays(FIRST_DAY, parseInt(id.slice(PREFIX_LENGTH, -SLOT_DIGITS), 16));
+  const day = addDays(
+    FIRST_DAY,
+    parseInt(id.slice(PREFIX_LENGTH, -SLOT_DIGITS), 16),
+  );
   const slot = parseInt(id.slice(-SLOT_DIGITS), 16);
-  return isDay(day) ? { prefix: id.slice(0, PREFIX_LENGTH), day, slot } : undefined;
+  return isDay(day)
+    ? { prefix: id.slice(0, PREFIX_LENGTH), day, slot }
+    : undefined;
 }

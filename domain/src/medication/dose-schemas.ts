@@ -1,5 +1,15 @@
 import type { InferType } from 'yup';
-import { bedsideFields, choice, day, decimal, instant, record, text, uuid, version } from '../core/index.ts';
+import {
+  bedsideFields,
+  choice,
+  day,
+  decimal,
+  instant,
+  record,
+  text,
+  uuid,
+  version,
+} from '../core/index.ts';
 import { message } from '../text/index.ts';
 import { DOSE_OUTCOMES, EFFECTS, INJECTION_SITES } from './dose.ts';
 

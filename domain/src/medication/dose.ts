@@ -12,7 +12,16 @@ export type DoseStatus = DoseOutcome | 'due' | 'cancelled';
 export const EFFECTS = ['helped', 'partly_helped', 'did_not_help'] as const;
 export type Effect = (typeof EFFECTS)[number];
 
-export const INJECTION_SITES = ['abdomen_left', 'abdomen_right', 'arm_left', 'arm_right', 'thigh_left', 'thigh_right', 'buttock_left', 'buttock_right'] as const;
+export const INJECTION_SITES = [
+  'abdomen_left',
+  'abdomen_right',
+  'arm_left',
+  'arm_right',
+  'thigh_left',
+  'thigh_right',
+  'buttock_left',
+  'buttock_right',
+] as const;
 export type InjectionSite = (typeof INJECTION_SITES)[number];
 
 /** What a record met that a nurse has to know of. */
@@ -63,7 +72,10 @@ export interface Chart {
   absences: ResidentAbsence[];
 }
 
-export interface MarEntry extends Pick<Prescription, 'drug' | 'dose' | 'route' | 'administered_by'> {
+export interface MarEntry extends Pick<
+  Prescription,
+  'drug' | 'dose' | 'route' | 'administered_by'
+> {
   id: string;
   medication_id: string;
   resident_id: string;

@@ -1,11 +1,24 @@
 import { compact, sortBy } from 'es-toolkit';
 import type { ResidentAbsence } from '../residents/index.ts';
-import { addDays, addMinutes, dayOf, eachDay, startOfDay, type Day, type Instant } from '../time/index.ts';
+import {
+  addDays,
+  addMinutes,
+  dayOf,
+  eachDay,
+  startOfDay,
+  type Day,
+  type Instant,
+} from '../time/index.ts';
 import { doseId, readDoseId, type DoseKey } from './dose-id.ts';
 import type { ChartedOrder, DoseStatus, MarEntry } from './dose.ts';
 import { versionOf } from './order.ts';
 import { recordsInTurn, standingRecord } from './records.ts';
-import { planDose, slotsOf, type Moment, type PlannedDose } from './schedule.ts';
+import {
+  planDose,
+  slotsOf,
+  type Moment,
+  type PlannedDose,
+} from './schedule.ts';
 
 /** A dose is on time for this long on either side of its scheduled time. */
 export const ON_TIME_MINUTES = 60;
@@ -17,14 +30,26 @@ export interface Period {
   days: Day[];
 }
 
-export function periodOf(from: Instant, until: Instant, timezone: string): Period {
+export function periodOf(
+  from: Instant,
+  until: Instant,
+  timezone: string,
+): Period {
   const lastDay = dayOf(until, timezone);
   const days = eachDay(dayOf(from, timezone), lastDay);
-  return { from, until, days: until === startOfDay(lastDay, timezone) ? days.slice(0, -1) : days };
+  return {
+    from,
+    until,
+    days: until === startOfDay(lastDay, timezone) ? days.slice(0, -1) : days,
+  };
 }
 
 export function periodOfDay(day: Day, timezone: string): Period {
-  return periodOf(startOfDay(day, timezone), startOfDay(addDays(day, 1), timezone), timezone);
+  return periodOf(
+    startOfDay(day, timezone),
+    startOfDay(addDays(day, 1), timezone),
+    timezone,
+  );
 }
 
 export function missedAt({ scheduled_at }: { scheduled_at: Instant }): Instant {
@@ -38,10 +63,15 @@ export interface DoseSource {
 }
 
 /** Leaving while a dose is still due counts as having been away for it. */
-function absenceFor(plan: PlannedDose, absences: DoseSource['absences']): MarEntry['absence'] {
+function absenceFor(
+  plan: PlannedDose,
+  absences: DoseSource['absences'],
+): MarEntry['absence'] {
   const kinds = absences
     .filter(({ starts_at, ends_at }) =>
-      [plan.scheduled_at, missedAt(plan)].some(at => starts_at <= at && (!ends_at || at < ends_at)),
+      [plan.scheduled_at, missedAt(plan)].some(
+        at => starts_at <= at && (!ends_at || at < ends_at),
+      ),
     )
     .map(({ kind }) => kind);
   return kinds.includes('inactive') ? 'inactive' : (kinds[0] ?? null);
@@ -54,18 +84,34 @@ function unrecordedStatus(
   now: Instant,
 ): DoseStatus {
   const deadline = missedAt(plan);
-  if (plan.isWithdrawn || absence === 'inactive' || (stopped_at && stopped_at < deadline)) return 'cancelled';
+  if (
+    plan.isWithdrawn ||
+    absence === 'inactive' ||
+    (stopped_at && stopped_at < deadline)
+  )
+    return 'cancelled';
   if (absence === 'away') return 'held';
-  return now >= deadline && plan.version.administered_by === 'staff' ? 'missed' : 'due';
+  return now >= deadline && plan.version.administered_by === 'staff'
+    ? 'missed'
+    : 'due';
 }
 
-function entryFor({ order, absences }: DoseSource, id: string, planned: PlannedDose | undefined, now: Instant): MarEntry | undefined {
+function entryFor(
+  { order, absences }: DoseSource,
+  id: string,
+  planned: PlannedDose | undefined,
+  now: Instant,
+): MarEntry | undefined {
   const records = order.records.filter(({ dose_id }) => dose_id === id);
   const standing = standingRecord(records);
   // A recorded dose stays as its author saw it, whatever became of the order.
   const seen = standing ?? (planned ? undefined : records[0]);
   const plan = seen
-    ? { scheduled_at: seen.scheduled_at, version: versionOf(order, seen.order_version), isWithdrawn: !planned }
+    ? {
+        scheduled_at: seen.scheduled_at,
+        version: versionOf(order, seen.order_version),
+        isWithdrawn: !planned,
+      }
     : planned;
   if (!plan) return undefined;
   const { version } = plan;
@@ -93,36 +139,67 @@ function entryFor({ order, absences }: DoseSource, id: string, planned: PlannedD
 }
 
 /** One order's entries in a period. They are never stored: the phone and the server both call this. */
-export function entriesOf(source: DoseSource, { from, until, days }: Period, { now, timezone }: Moment): MarEntry[] {
+export function entriesOf(
+  source: DoseSource,
+  { from, until, days }: Period,
+  { now, timezone }: Moment,
+): MarEntry[] {
   const { dose_prefix: prefix, versions, records } = source.order;
-  const plans = new Map<string, PlannedDose | undefined>(records.map(({ dose_id }) => [dose_id, undefined]));
+  const plans = new Map<string, PlannedDose | undefined>(
+    records.map(({ dose_id }) => [dose_id, undefined]),
+  );
   for (const slot of slotsOf(versions)) {
     for (const day of days) {
       const key: DoseKey = { prefix, day, slot };
       plans.set(doseId(key), planDose(versions, key, timezone));
     }
   }
-  return compact([...plans].map(([id, plan]) => entryFor(source, id, plan, now))).filter(
+  return compact(
+    [...plans].map(([id, plan]) => entryFor(source, id, plan, now)),
+  ).filter(
     entry =>
-      entry.scheduled_at >= from && entry.scheduled_at < until && (entry.status !== 'cancelled' || entry.records.length > 0),
+      entry.scheduled_at >= from &&
+      entry.scheduled_at < until &&
+      (entry.status !== 'cancelled' || entry.records.length > 0),
   );
 }
 
-export function inMarOrder(entries: readonly MarEntry[]): MarEntry[] {
+export function inMarOrder<Entry extends MarEntry>(
+  entries: readonly Entry[],
+): Entry[] {
   return sortBy(entries, ['scheduled_at', 'drug', 'id']);
 }
 
 /** Finds any dose that the order ever had, even a cancelled one. */
-export function entryById(source: DoseSource, id: string, { now, timezone }: Moment): MarEntry | undefined {
+export function entryById(
+  source: DoseSource,
+  id: string,
+  { now, timezone }: Moment,
+): MarEntry | undefined {
   const key = readDoseId(id);
   const { dose_prefix, versions } = source.order;
-  return entryFor(source, id, key?.prefix === dose_prefix ? planDose(versions, key, timezone) : undefined, now);
+  return entryFor(
+    source,
+    id,
+    key?.prefix === dose_prefix ? planDose(versions, key, timezone) : undefined,
+    now,
+  );
 }
 
 /** An as-needed dose that is about to be recorded. It takes the id of its first record. */
-export function asNeededEntry(source: DoseSource, id: string, orderVersion: number, at: Instant): MarEntry {
+export function asNeededEntry(
+  source: DoseSource,
+  id: string,
+  orderVersion: number,
+  at: Instant,
+): MarEntry {
   const version = versionOf(source.order, orderVersion);
-  return entryFor(source, id, { scheduled_at: at, version, isWithdrawn: false }, at) as MarEntry;
+  return entryFor(
+    source,
+    id,
+    { scheduled_at: at, version, isWithdrawn: false },
+    at,
+  ) as MarEntry;
 }
 
 /** The entry with the time and version that it had on a phone which knew only this much of the order. */
@@ -138,5 +215,12 @@ export function entryAsSeen(
   const plan = planDose(known, key, timezone);
   if (!plan) return entry;
   const { version, drug, dose, route } = plan.version;
-  return { ...entry, drug, dose, route, order_version: version, scheduled_at: plan.scheduled_at };
+  return {
+    ...entry,
+    drug,
+    dose,
+    route,
+    order_version: version,
+    scheduled_at: plan.scheduled_at,
+  };
 }

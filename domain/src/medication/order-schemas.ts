@@ -1,6 +1,16 @@
 import { isPlainObject, uniq } from 'es-toolkit';
 import { array, type InferType, type Schema } from 'yup';
-import { choice, day, decimal, integer, record, text, timeOfDay, uuid, version } from '../core/index.ts';
+import {
+  choice,
+  day,
+  decimal,
+  integer,
+  record,
+  text,
+  timeOfDay,
+  uuid,
+  version,
+} from '../core/index.ts';
 import { message } from '../text/index.ts';
 import { GIVERS, PATTERNS, type Pattern, type Prescription } from './order.ts';
 
@@ -8,9 +18,14 @@ export const MOST_TIMES = 12;
 export const MOST_INGREDIENTS = 10;
 
 /** Needed by these patterns, and dropped from an order of any other. */
-function onlyFor<Field extends Schema>(patterns: Pattern[], field: Field): Field {
+function onlyFor<Field extends Schema>(
+  patterns: Pattern[],
+  field: Field,
+): Field {
   return field.when('pattern', ([pattern]: Pattern[], own: Schema) =>
-    pattern && patterns.includes(pattern) ? (own.required() as Schema) : (own.strip() as Schema),
+    pattern && patterns.includes(pattern)
+      ? (own.required() as Schema)
+      : (own.strip() as Schema),
   );
 }
 
@@ -35,19 +50,31 @@ export const orderSchema = record({
       .min(1)
       .max(MOST_TIMES)
       .when('pattern', { is: 'once', then: times => times.max(1) })
-      .test('distinct', message('medication.repeatedTime'), (times = []) => uniq(times).length === times.length),
+      .test(
+        'distinct',
+        message('medication.repeatedTime'),
+        (times = []) => uniq(times).length === times.length,
+      ),
   ),
   start: day().required(),
   end: day()
     .when('pattern', { is: 'once', then: end => end.strip() })
-    .test('order', message('medication.endsBeforeStart'), (end, { parent }) => !end || end >= ((parent as { start?: string }).start ?? '')),
-  weekdays: onlyFor(['weekdays'], array(integer(1, 7).required()).min(1).max(7).nullable()),
+    .test(
+      'order',
+      message('medication.endsBeforeStart'),
+      (end, { parent }) =>
+        !end || end >= ((parent as { start?: string }).start ?? ''),
+    ),
+  weekdays: onlyFor(
+    ['weekdays'],
+    array(integer(1, 7).required()).min(1).max(7).nullable(),
+  ),
   every_days: onlyFor(['interval'], integer(2, 366)),
   indication: onlyFor(['as_needed'], text(150)),
   min_gap_hours: onlyFor(['as_needed'], decimal(0, 168, 2)),
   max_per_day: onlyFor(['as_needed'], integer(1, 24)),
   override_reason: text(300),
-});
+}).transform(withPattern);
 export type OrderFields = InferType<typeof orderSchema>;
 
 export const newOrderSchema = orderSchema.shape({ id: uuid() });

@@ -1,6 +1,12 @@
 import type { Day, Instant, TimeOfDay } from '../time/index.ts';
 
-export const PATTERNS = ['daily', 'weekdays', 'interval', 'once', 'as_needed'] as const;
+export const PATTERNS = [
+  'daily',
+  'weekdays',
+  'interval',
+  'once',
+  'as_needed',
+] as const;
 export type Pattern = (typeof PATTERNS)[number];
 
 export const GIVERS = ['staff', 'self', 'family'] as const;
@@ -61,21 +67,30 @@ export interface Order {
 }
 
 /** An order as it stands now. */
-export interface Medication extends OrderVersion, Omit<Order, 'versions' | 'dose_prefix'> {
+export interface Medication
+  extends OrderVersion, Omit<Order, 'versions' | 'dose_prefix'> {
   active: boolean;
   stop_reason: string | null;
   stopped_by_name: string | null;
 }
 
-export function currentVersion({ versions }: Pick<Order, 'versions'>): OrderVersion {
+export function currentVersion({
+  versions,
+}: Pick<Order, 'versions'>): OrderVersion {
   return versions.at(-1) as OrderVersion;
 }
 
 export function versionOf(order: Order, number: number): OrderVersion {
-  return order.versions.find(({ version }) => version === number) ?? currentVersion(order);
+  return (
+    order.versions.find(({ version }) => version === number) ??
+    currentVersion(order)
+  );
 }
 
 /** Neither stopped nor past its last day. It may not have started yet. */
-export function isActive(order: Pick<Order, 'versions' | 'stopped_at'>, today: Day): boolean {
+export function isActive(
+  order: Pick<Order, 'versions' | 'stopped_at'>,
+  today: Day,
+): boolean {
   return !order.stopped_at && (currentVersion(order).end ?? today) >= today;
 }

@@ -1,8 +1,13 @@
 import { compact, isEqual, pick } from 'es-toolkit';
 import { can, type Role } from '../access/index.ts';
-import type { FieldProblems } from '../core/index.ts';
+import type { BedsideTimes, FieldProblems } from '../core/index.ts';
 import { message } from '../text/index.ts';
-import { addHours, addMinutes, minutesBetween, type Instant } from '../time/index.ts';
+import {
+  addHours,
+  addMinutes,
+  minutesBetween,
+  type Instant,
+} from '../time/index.ts';
 import { limitsBroken } from './as-needed.ts';
 import { allergyStanding } from './cautions.ts';
 import type { DoseReport } from './dose-schemas.ts';
@@ -16,7 +21,18 @@ const EDIT_WINDOW_HOURS = 2;
 const OFFLINE_GRACE_HOURS = 48;
 const CLOCK_SLACK_MINUTES = 5;
 
-const WHAT_AND_WHEN = ['drug', 'dose', 'route', 'pattern', 'times', 'start', 'end', 'weekdays', 'every_days', 'administered_by'] as const;
+const WHAT_AND_WHEN = [
+  'drug',
+  'dose',
+  'route',
+  'pattern',
+  'times',
+  'start',
+  'end',
+  'weekdays',
+  'every_days',
+  'administered_by',
+] as const;
 
 export interface Actor {
   userId: string;
@@ -24,23 +40,46 @@ export interface Actor {
 }
 
 /** The end of a person's own window, while theirs is the standing record. It runs from their first. */
-export function editWindowEnd(records: readonly DoseRecord[], userId: string): Instant | undefined {
+export function editWindowEnd(
+  records: readonly DoseRecord[],
+  userId: string,
+): Instant | undefined {
   const first = recordsInTurn(records).find(({ by }) => by === userId);
-  return first && standingRecord(records)?.by === userId ? addHours(first.acted_at, EDIT_WINDOW_HOURS) : undefined;
+  return first && standingRecord(records)?.by === userId
+    ? addHours(first.acted_at, EDIT_WINDOW_HOURS)
+    : undefined;
 }
 
-export function mayAmend(records: readonly DoseRecord[], { userId, role }: Actor, actedAt: Instant, syncedAt: Instant = actedAt): boolean {
+export function mayAmend(
+  records: readonly DoseRecord[],
+  { userId, role }: Actor,
+  actedAt: Instant,
+  syncedAt: Instant = actedAt,
+): boolean {
   if (can(role, 'records.correct')) return true;
   const end = editWindowEnd(records, userId);
-  const predatesRecord = recordsInTurn(records).some(({ acted_at }) => acted_at > addMinutes(actedAt, CLOCK_SLACK_MINUTES));
-  return end !== undefined && actedAt <= end && !predatesRecord && syncedAt <= addHours(end, OFFLINE_GRACE_HOURS);
+  const predatesRecord = recordsInTurn(records).some(
+    ({ acted_at }) => acted_at > addMinutes(actedAt, CLOCK_SLACK_MINUTES),
+  );
+  return (
+    end !== undefined &&
+    actedAt <= end &&
+    !predatesRecord &&
+    syncedAt <= addHours(end, OFFLINE_GRACE_HOURS)
+  );
 }
 
 /** True when the report was made without knowing of a record that stands in its way. */
-export function isOvertaken(records: readonly DoseRecord[], { amends, version }: Pick<DoseReport, 'amends' | 'version'>): boolean {
+export function isOvertaken(
+  records: readonly DoseRecord[],
+  { amends, version }: Pick<DoseReport, 'amends' | 'version'>,
+): boolean {
   const inTurn = recordsInTurn(records);
+  if (inTurn.length === 0) return false;
   if (amends) return amends !== inTurn.at(-1)?.id;
-  return version ? version !== inTurn.length : standingRecord(records) !== undefined;
+  return version
+    ? version !== inTurn.length
+    : standingRecord(records) !== undefined;
 }
 
 /** Whole minutes late, or negative when early. Zero within the hour allowed either way. */
@@ -50,10 +89,15 @@ export function minutesOffTime(scheduledAt: Instant, givenAt: Instant): number {
 }
 
 /** What has become of the order since the version that a dose is for. */
-export function orderConcern(order: Order, orderVersion: number): 'order_stopped' | 'order_changed' | undefined {
+export function orderConcern(
+  order: Order,
+  orderVersion: number,
+): 'order_stopped' | 'order_changed' | undefined {
   if (order.stopped_at) return 'order_stopped';
   const [then, now] = [versionOf(order, orderVersion), currentVersion(order)];
-  return isEqual(pick(then, WHAT_AND_WHEN), pick(now, WHAT_AND_WHEN)) ? undefined : 'order_changed';
+  return isEqual(pick(then, WHAT_AND_WHEN), pick(now, WHAT_AND_WHEN))
+    ? undefined
+    : 'order_changed';
 }
 
 /** A dose, with all that bears on recording it. */
@@ -64,7 +108,10 @@ export interface DoseAtHand {
 }
 
 /** What stands against giving a dose. The phone warns of these; the server keeps the report and alerts. */
-export function concernsAbout({ entry, order, allergies }: DoseAtHand, givenAt: Instant): Concern[] {
+export function concernsAbout(
+  { entry, order, allergies }: DoseAtHand,
+  givenAt: Instant,
+): Concern[] {
   const version = versionOf(order, entry.order_version);
   const current = currentVersion(order);
   const limits = current.pattern === 'as_needed' ? current : version;
@@ -76,6 +123,9 @@ export function concernsAbout({ entry, order, allergies }: DoseAtHand, givenAt: 
   ]);
 }
 
+export type TimedReport = DoseReport &
+  BedsideTimes & { id: string; given_at: Instant };
+
 export interface Verdict {
   /** A report that loses is kept beside the record that stands. A forbidden one is not. */
   outcome: 'stands' | 'loses' | 'forbidden';
@@ -84,50 +134,88 @@ export interface Verdict {
 
 export function judgeReport(
   dose: DoseAtHand,
-  report: DoseReport & { given_at: Instant; acted_at: Instant },
+  report: TimedReport,
   actor: Actor,
-  now: Instant,
 ): Verdict {
   const { records } = dose.entry;
   const standing = standingRecord(records);
-  const [isGiven, wasGiven] = [report.status === 'given', standing?.status === 'given'];
+  const [isGiven, wasGiven] = [
+    report.status === 'given',
+    standing?.status === 'given',
+  ];
   const ofGiving = isGiven ? concernsAbout(dose, report.given_at) : [];
-  const clash: Concern[] = isGiven && wasGiven ? ['double_dose'] : isGiven || wasGiven ? ['disputed'] : [];
-  const loses: Verdict = { outcome: 'loses', concerns: [...clash, ...ofGiving] };
+  const clash: Concern[] =
+    isGiven && wasGiven
+      ? ['double_dose']
+      : isGiven || wasGiven
+        ? ['disputed']
+        : [];
+  const loses: Verdict = {
+    outcome: 'loses',
+    concerns: [...clash, ...ofGiving],
+  };
 
   if (isOvertaken(records, report)) return loses;
   if (!standing) return { outcome: 'stands', concerns: ofGiving };
-  if (!mayAmend(records, actor, report.acted_at, now)) {
+  if (!mayAmend(records, actor, report.acted_at, report.synced_at)) {
     const isNewGiving = isGiven && !(wasGiven && standing.by === actor.userId);
     return isNewGiving ? loses : { outcome: 'forbidden', concerns: [] };
   }
   // Only the phone vouches for when this was made, so it does not pass unseen.
-  const lateness: Concern[] = mayAmend(records, actor, now) ? [] : ['late_amendment'];
-  return { outcome: 'stands', concerns: [...(wasGiven ? [] : ofGiving), ...lateness] };
+  const lateness: Concern[] = mayAmend(records, actor, report.synced_at)
+    ? []
+    : ['late_amendment'];
+  return {
+    outcome: 'stands',
+    concerns: [...(wasGiven ? [] : ofGiving), ...lateness],
+  };
 }
 
-type Account = Pick<DoseReport, 'status' | 'reason' | 'override_reason' | 'units' | 'site'> & { given_at: Instant };
+type Account = Pick<
+  DoseReport,
+  'status' | 'reason' | 'override_reason' | 'units' | 'site'
+> & { given_at: Instant };
 
 /** What any report lacks before it may stand. */
-export function reportProblems({ entry, order }: DoseAtHand, { status, reason, given_at }: Account): FieldProblems {
+export function reportProblems(
+  { entry, order }: DoseAtHand,
+  { status, reason, given_at }: Account,
+): FieldProblems {
   const problems: FieldProblems = {};
-  if (status === 'entered_in_error' && !entry.by) problems.status = message('medication.nothingToStrike');
-  if (entry.by && !reason) problems.reason = message('medication.amendmentReasonNeeded');
+  if (status === 'entered_in_error' && !entry.by)
+    problems.status = message('medication.nothingToStrike');
+  if (entry.by && !reason)
+    problems.reason = message('medication.amendmentReasonNeeded');
   if (status !== 'given') return problems;
-  if (given_at < addHours(order.created_at, -24)) problems.given_at = message('medication.givenBeforeOrder');
-  const offTime = entry.as_needed ? 0 : minutesOffTime(entry.scheduled_at, given_at);
-  if (offTime && !reason) problems.reason ??= message(offTime > 0 ? 'medication.lateReasonNeeded' : 'medication.earlyReasonNeeded');
+  if (given_at < addHours(order.created_at, -24))
+    problems.given_at = message('medication.givenBeforeOrder');
+  const offTime = entry.as_needed
+    ? 0
+    : minutesOffTime(entry.scheduled_at, given_at);
+  if (offTime && !reason)
+    problems.reason ??= message(
+      offTime > 0
+        ? 'medication.lateReasonNeeded'
+        : 'medication.earlyReasonNeeded',
+    );
   return problems;
 }
 
 /** The bedside asks for more than the server, which would rather keep a thin report than drop it. */
-export function bedsideProblems(dose: DoseAtHand, account: Account, now: Instant): FieldProblems {
+export function bedsideProblems(
+  dose: DoseAtHand,
+  account: Account,
+  now: Instant,
+): FieldProblems {
   const problems = reportProblems(dose, account);
   if (account.status !== 'given') return problems;
   if (account.given_at > now) problems.given_at = message('core.inFuture');
-  for (const concern of dose.entry.status === 'given' ? [] : concernsAbout(dose, account.given_at)) {
+  for (const concern of dose.entry.status === 'given'
+    ? []
+    : concernsAbout(dose, account.given_at)) {
     const field = concern === 'allergy' ? 'override_reason' : 'reason';
-    if (!account[field]) problems[field] ??= message('medication.warningReasonNeeded');
+    if (!account[field])
+      problems[field] ??= message('medication.warningReasonNeeded');
   }
   if (versionOf(dose.order, dose.entry.order_version).is_insulin) {
     if (!account.units) problems.units = message('core.required');

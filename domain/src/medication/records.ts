@@ -1,5 +1,11 @@
 import { groupBy, uniq } from 'es-toolkit';
-import { EFFECTS, type Concern, type DoseOutcome, type DoseRecord, type Effect } from './dose.ts';
+import {
+  EFFECTS,
+  type Concern,
+  type DoseOutcome,
+  type DoseRecord,
+  type Effect,
+} from './dose.ts';
 
 export type OutcomeRecord = DoseRecord & { status: DoseOutcome };
 
@@ -13,9 +19,13 @@ export function recordsInTurn(records: readonly DoseRecord[]): DoseRecord[] {
 }
 
 /** What one dose's entry reads. There is none once it has been struck through. */
-export function standingRecord(records: readonly DoseRecord[]): OutcomeRecord | undefined {
+export function standingRecord(
+  records: readonly DoseRecord[],
+): OutcomeRecord | undefined {
   const last = recordsInTurn(records).at(-1);
-  return last?.status === 'entered_in_error' ? undefined : (last as OutcomeRecord | undefined);
+  return last?.status === 'entered_in_error'
+    ? undefined
+    : (last as OutcomeRecord | undefined);
 }
 
 /** Reports that a dose was given, which lost to another record and still have to be shown. */
@@ -25,10 +35,15 @@ export function rivalReports(records: readonly DoseRecord[]): DoseRecord[] {
 
 /** Every time that an order's drug may have gone in, whether or not the report stood. */
 export function givings(records: readonly DoseRecord[]): DoseRecord[] {
-  return Object.values(groupBy(records, ({ dose_id }) => dose_id)).flatMap(ofDose => {
-    const standing = standingRecord(ofDose);
-    return [...(standing?.status === 'given' ? [standing] : []), ...rivalReports(ofDose)];
-  });
+  return Object.values(groupBy(records, ({ dose_id }) => dose_id)).flatMap(
+    ofDose => {
+      const standing = standingRecord(ofDose);
+      return [
+        ...(standing?.status === 'given' ? [standing] : []),
+        ...rivalReports(ofDose),
+      ];
+    },
+  );
 }
 
 export function concernsOf(records: readonly DoseRecord[]): Concern[] {

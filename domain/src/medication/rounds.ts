@@ -1,5 +1,14 @@
 import { groupBy, memoize, sortBy } from 'es-toolkit';
-import { addDays, addHours, addMinutes, dayOf, startOfDay, timeOf, type Day, type Instant } from '../time/index.ts';
+import {
+  addDays,
+  addHours,
+  addMinutes,
+  dayOf,
+  startOfDay,
+  timeOf,
+  type Day,
+  type Instant,
+} from '../time/index.ts';
 import type { MarEntry } from './dose.ts';
 import { ON_TIME_MINUTES, periodOf, type Period } from './entries.ts';
 import type { Moment } from './schedule.ts';
@@ -38,7 +47,8 @@ export interface RoundSummary extends Round {
 const roundFinder = memoize((timezone: string) =>
   memoize((at: Instant): Round => {
     const [day, time] = [dayOf(at, timezone), timeOf(at, timezone)];
-    const [name, start] = ROUND_STARTS.find(([, from]) => from <= time) ?? ROUND_STARTS[0];
+    const [name, start] =
+      ROUND_STARTS.find(([, from]) => from <= time) ?? ROUND_STARTS[0];
     return { id: `${day}-${start.slice(0, 2)}`, day, name };
   }),
 );
@@ -47,10 +57,18 @@ export function roundOf(scheduledAt: Instant, timezone: string): Round {
   return roundFinder(timezone)(scheduledAt);
 }
 
-export function byRound(entries: readonly MarEntry[], timezone: string): { round: Round; entries: MarEntry[] }[] {
-  const groups = Object.values(groupBy(entries, ({ scheduled_at }) => roundOf(scheduled_at, timezone).id));
+export function byRound(
+  entries: readonly MarEntry[],
+  timezone: string,
+): { round: Round; entries: MarEntry[] }[] {
+  const groups = Object.values(
+    groupBy(entries, ({ scheduled_at }) => roundOf(scheduled_at, timezone).id),
+  );
   return sortBy(
-    groups.map(group => ({ round: roundOf((group[0] as MarEntry).scheduled_at, timezone), entries: group })),
+    groups.map(group => ({
+      round: roundOf((group[0] as MarEntry).scheduled_at, timezone),
+      entries: group,
+    })),
     [({ round }) => round.id],
   );
 }
@@ -63,49 +81,82 @@ export function roundsPeriod({ now, timezone }: Moment): Period {
 }
 
 /** A scheduled dose that staff have to account for. */
-export function isRoundWork({ as_needed, administered_by, absence, by, status }: MarEntry): boolean {
-  return !as_needed && administered_by === 'staff' && status !== 'cancelled' && (!absence || by !== null);
+export function isRoundWork({
+  as_needed,
+  administered_by,
+  absence,
+  by,
+  status,
+}: MarEntry): boolean {
+  return (
+    !as_needed &&
+    administered_by === 'staff' &&
+    status !== 'cancelled' &&
+    (!absence || by !== null)
+  );
 }
 
 export function isMissedByClock({ status, by }: MarEntry): boolean {
   return status === 'missed' && !by;
 }
 
-export function summariseRounds(entries: readonly MarEntry[], { now, timezone }: Moment): RoundSummary[] {
+export function summariseRounds(
+  entries: readonly MarEntry[],
+  { now, timezone }: Moment,
+): RoundSummary[] {
   const givableUntil = addMinutes(now, ON_TIME_MINUTES);
   let hasNext = false;
-  return byRound(entries.filter(isRoundWork), timezone).map(({ round, entries: doses }) => {
-    const times = [...new Set(doses.map(({ scheduled_at }) => scheduled_at))].sort();
-    const waiting = doses.filter(({ status }) => status === 'due');
-    const missed = doses.filter(isMissedByClock).length;
-    let state: RoundSummary['state'] = missed > 0 ? 'overdue' : 'done';
-    if (waiting.some(({ scheduled_at }) => scheduled_at <= givableUntil)) state = 'due';
-    else if (waiting.length > 0 && missed === 0) {
-      state = hasNext ? 'later' : 'next';
-      hasNext = true;
-    }
-    return {
-      ...round,
-      state,
-      first_at: times[0] as Instant,
-      last_at: times.at(-1) as Instant,
-      total: doses.length,
-      recorded: doses.length - waiting.length - missed,
-      missed,
-    };
-  });
+  return byRound(entries.filter(isRoundWork), timezone).map(
+    ({ round, entries: doses }) => {
+      const times = [
+        ...new Set(doses.map(({ scheduled_at }) => scheduled_at)),
+      ].sort();
+      const waiting = doses.filter(({ status }) => status === 'due');
+      const missed = doses.filter(isMissedByClock).length;
+      let state: RoundSummary['state'] = missed > 0 ? 'overdue' : 'done';
+      if (waiting.some(({ scheduled_at }) => scheduled_at <= givableUntil))
+        state = 'due';
+      else if (waiting.length > 0 && missed === 0) {
+        state = hasNext ? 'later' : 'next';
+        hasNext = true;
+      }
+      return {
+        ...round,
+        state,
+        first_at: times[0] as Instant,
+        last_at: times.at(-1) as Instant,
+        total: doses.length,
+        recorded: doses.length - waiting.length - missed,
+        missed,
+      };
+    },
+  );
 }
 
 /** The rounds that are overdue, due or next. */
-export function pressingRounds(rounds: readonly RoundSummary[]): RoundSummary[] {
+export function pressingRounds(
+  rounds: readonly RoundSummary[],
+): RoundSummary[] {
   return rounds.filter(({ state }) => state !== 'done' && state !== 'later');
 }
 
 /** The round that a carer most likely wants to see. */
-export function currentRound(rounds: readonly RoundSummary[], now: Instant): RoundSummary | undefined {
-  const inState = (wanted: RoundSummary['state']): RoundSummary[] => rounds.filter(({ state }) => state === wanted);
+export function currentRound(
+  rounds: readonly RoundSummary[],
+  now: Instant,
+): RoundSummary | undefined {
+  const inState = (wanted: RoundSummary['state']): RoundSummary[] =>
+    rounds.filter(({ state }) => state === wanted);
   const underWay = rounds.find(
-    ({ first_at, last_at }) => addMinutes(first_at, -ON_TIME_MINUTES) <= now && now < addMinutes(last_at, ON_TIME_MINUTES),
+    ({ first_at, last_at }) =>
+      addMinutes(first_at, -ON_TIME_MINUTES) <= now &&
+      now < addMinutes(last_at, ON_TIME_MINUTES),
   );
-  return inState('due')[0] ?? underWay ?? inState('overdue').at(-1) ?? inState('next')[0] ?? rounds.at(-1);
+  return (
+    inState('due')[0] ??
+    underWay ??
+    inState('overdue').at(-1) ??
+    inState('next')[0] ??
+    rounds.at(-1)
+  );
 }

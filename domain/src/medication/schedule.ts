@@ -1,8 +1,22 @@
 import { memoize, range, sortBy, uniq } from 'es-toolkit';
 import { isInsulin } from '../drugs/index.ts';
-import { addDays, dayOf, daysBetween, instantAt, minutesBetween, weekdayOf, type Day, type Instant, type TimeOfDay } from '../time/index.ts';
+import {
+  addDays,
+  dayOf,
+  daysBetween,
+  instantAt,
+  minutesBetween,
+  weekdayOf,
+  type Day,
+  type Instant,
+  type TimeOfDay,
+} from '../time/index.ts';
 import { MOST_TIMES } from './order-schemas.ts';
-import { currentVersion, type OrderVersion, type Prescription } from './order.ts';
+import {
+  currentVersion,
+  type OrderVersion,
+  type Prescription,
+} from './order.ts';
 
 /** The present, on a centre's clock. A server scope is one. */
 export interface Moment {
@@ -20,9 +34,14 @@ export interface PlannedDose {
 const PREVIEW_DAYS = 800;
 
 // Zone arithmetic is slow on a phone, and a whole centre shares a few dose times.
-const instantOf = memoize((key: string) => instantAt(...(key.split(' ') as [Day, TimeOfDay, string])));
+const instantOf = memoize((key: string) =>
+  instantAt(...(key.split(' ') as [Day, TimeOfDay, string])),
+);
 
-function fallsOn({ start, end, weekdays, every_days }: Prescription, day: Day): boolean {
+function fallsOn(
+  { start, end, weekdays, every_days }: Prescription,
+  day: Day,
+): boolean {
   return (
     day >= start &&
     day <= (end ?? day) &&
@@ -54,17 +73,22 @@ export function planDose(
       continue;
     }
     const scheduled_at = instantOf(`${day} ${time} ${timezone}`);
-    if (minutesBetween(scheduled_at, version.entered_at) < 1) plan = { scheduled_at, version, isWithdrawn: false };
+    if (minutesBetween(scheduled_at, version.entered_at) < 1)
+      plan = { scheduled_at, version, isWithdrawn: false };
     // Moved to a time that has passed: today's dose keeps its time rather than vanish.
     else if (standing) plan = { ...standing, version };
   }
   return plan;
 }
 
-const minuteOfDay = (time: TimeOfDay): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const minuteOfDay = (time: TimeOfDay): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** Each time takes the slot of the nearest earlier time, so that a moved dose is the same dose. */
-function slotsFor(times: TimeOfDay[], previous: OrderVersion | undefined): number[] {
+function slotsFor(
+  times: TimeOfDay[],
+  previous: OrderVersion | undefined,
+): number[] {
   const moves = (previous?.times ?? []).flatMap((from, index) =>
     times.map(to => ({
       to,
@@ -98,7 +122,11 @@ export function nextVersion(
 }
 
 /** The first doses that the newest version will bring. */
-export function nextDoses(versions: OrderVersion[], count: number, timezone: string): Instant[] {
+export function nextDoses(
+  versions: OrderVersion[],
+  count: number,
+  timezone: string,
+): Instant[] {
   const newest = currentVersion({ versions });
   const enteredOn = dayOf(newest.entered_at, timezone);
   const firstDay = newest.start > enteredOn ? newest.start : enteredOn;

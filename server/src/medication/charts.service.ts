@@ -1,0 +1,155 @@
+import { Injectable } from '@nestjs/common';
+import type { Page } from '@santun/domain/core';
+import {
+  allergyStanding,
+  chartEntries,
+  entriesOf,
+  inMarOrder,
+  periodOfDay,
+  pressingRounds,
+  roundsPeriod,
+  sourcesOf,
+  summariseRounds,
+  versionOf,
+  type Chart,
+  type ChartQuery,
+  type CheckedEntry,
+  type LatestGlucose,
+  type MarQuery,
+  type Period,
+  type RoundSummary,
+} from '@santun/domain/medication';
+import { addMinutes, dayOf, type Instant } from '@santun/domain/time';
+import { and, desc, eq, gte, inArray, isNotNull, not } from 'drizzle-orm';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { ResidentsService } from '../residents/residents.service.ts';
+import { residentAbsences, residents } from '../residents/residents.tables.ts';
+import { vitalReadings } from '../vitals/vitals.tables.ts';
+import { medications, medicationVersions } from './medication.tables.ts';
+import { lastsUntil, readChart } from './read-chart.ts';
+
+// A write is stamped as it begins, and may commit after a read that began later.
+const OVERLAP_MINUTES = 2;
+
+const periodAsked = (
+  { now, timezone }: CentreScope,
+  { date }: MarQuery,
+): Period => periodOfDay(date ?? dayOf(now, timezone), timezone);
+
+@Injectable()
+export class ChartsService {
+  constructor(private readonly residents: ResidentsService) {}
+
+  /** What a phone holds. With `since`, only the orders that have changed, where that is enough. */
+  async ofCentre(scope: CentreScope, { since }: ChartQuery): Promise<Chart> {
+    const changedSince =
+      since && (await this.canCatchUp(scope, since))
+        ? addMinutes(since, -OVERLAP_MINUTES)
+        : undefined;
+    return readChart(scope, roundsPeriod(scope), {
+      changedSince,
+      withLastGiven: true,
+    });
+  }
+
+  async ofResident(
+    scope: CentreScope,
+    residentId: string,
+    query: MarQuery,
+  ): Promise<Chart> {
+    await this.residents.get(scope, residentId);
+    return readChart(scope, periodAsked(scope, query), { residentId });
+  }
+
+  async entries(
+    scope: CentreScope,
+    residentId: string,
+    query: MarQuery,
+  ): Promise<Page<CheckedEntry>> {
+    const { allergies } = await this.residents.get(scope, residentId);
+    const period = periodAsked(scope, query);
+    const entries = sourcesOf(
+      await readChart(scope, period, { residentId }),
+    ).flatMap(source =>
+      entriesOf(source, period, scope).map(entry => {
+        const { outcome } = allergyStanding(
+          source.order,
+          allergies,
+          versionOf(source.order, entry.order_version),
+        );
+        return { ...entry, allergy_warning: outcome === 'warning' };
+      }),
+    );
+    return { items: inMarOrder(entries), next: null };
+  }
+
+  /** The rounds that are overdue, due and next. */
+  async rounds(scope: CentreScope): Promise<RoundSummary[]> {
+    const period = roundsPeriod(scope);
+    const chart = await readChart(scope, period);
+    return pressingRounds(
+      summariseRounds(chartEntries(chart, period, scope), scope),
+    );
+  }
+
+  /** For each resident on insulin. */
+  async latestGlucose(scope: CentreScope): Promise<Page<LatestGlucose>> {
+    const { db } = scope;
+    const onInsulin = db
+      .select({ id: medications.resident_id })
+      .from(medications)
+      .innerJoin(
+        medicationVersions,
+        eq(medicationVersions.medication_id, medications.id),
+      )
+      .where(
+        and(
+          medicationVersions.is_insulin,
+          lastsUntil(dayOf(roundsPeriod(scope).from, scope.timezone)),
+        ),
+      );
+    const { id, glucose_mmol, taken_at, resident_id, struck } = vitalReadings;
+    const latest = db
+      .select({ id, glucose_mmol, taken_at })
+      .from(vitalReadings)
+      .where(
+        and(
+          eq(resident_id, residents.id),
+          isNotNull(glucose_mmol),
+          not(struck),
+        ),
+      )
+      .orderBy(desc(taken_at))
+      .limit(1)
+      .as('latest');
+    const items = await db
+      .select({
+        resident_id: residents.id,
+        reading_id: latest.id,
+        glucose_mmol: latest.glucose_mmol,
+        taken_at: latest.taken_at,
+      })
+      .from(residents)
+      .crossJoinLateral(latest)
+      .where(inArray(residents.id, onInsulin));
+    return { items: items as LatestGlucose[], next: null };
+  }
+
+  /** A phone starts afresh each day, and after a readmission, which brings back orders that it lacks. */
+  private async canCatchUp(
+    { db, now, timezone }: CentreScope,
+    since: Instant,
+  ): Promise<boolean> {
+    const from = addMinutes(since, -OVERLAP_MINUTES);
+    if (from > now || dayOf(since, timezone) !== dayOf(now, timezone))
+      return false;
+    const readmissions = await db.$count(
+      residentAbsences,
+      and(
+        eq(residentAbsences.kind, 'inactive'),
+        gte(residentAbsences.ends_at, from),
+      ),
+    );
+    return readmissions === 0;
+  }
+}

@@ -1,0 +1,147 @@
+import { Injectable } from '@nestjs/common';
+import {
+  byRound,
+  chartEntries,
+  isMissedByClock,
+  missedAt,
+  ON_TIME_MINUTES,
+  periodOf,
+  roundOf,
+  type MarEntry,
+} from '@santun/domain/medication';
+import { message } from '@santun/domain/text';
+import {
+  addHours,
+  addMinutes,
+  toInstant,
+  type Instant,
+} from '@santun/domain/time';
+import { min } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import { AlertsService } from '../alerts/alerts.service.ts';
+import { takeTurn } from '../platform/database/queries.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { Jobs } from '../platform/jobs.ts';
+import { announce } from '../platform/live-events.ts';
+import { residents } from '../residents/residents.tables.ts';
+import {
+  medications,
+  missedDoses,
+  missedDoseSweeps,
+} from './medication.tables.ts';
+import { readChart } from './read-chart.ts';
+
+const HOURS_PER_STEP = 48;
+/** After a longer outage, older rounds would only bury the ones that can still be put right. */
+const ALERTED_HOURS = 72;
+const ROWS_PER_INSERT = 1000;
+
+@Injectable()
+export class MissedDosesJob {
+  constructor(
+    jobs: Jobs,
+    private readonly alerts: AlertsService,
+  ) {
+    jobs.inEachCentre('missed doses', 1, scope => this.sweep(scope));
+  }
+
+  async sweep(scope: CentreScope): Promise<void> {
+    await takeTurn(scope, `missed doses ${scope.centreId}`);
+    // A period leaves out its end, and a dose scheduled exactly an hour ago is missed.
+    const end = toInstant(
+      Date.parse(addMinutes(scope.now, -ON_TIME_MINUTES)) + 1,
+    );
+    let from = (await this.sweptUntil(scope)) ?? end;
+    while (from < end) {
+      const stepEnd = addHours(from, HOURS_PER_STEP);
+      const period = periodOf(
+        from,
+        stepEnd < end ? stepEnd : end,
+        scope.timezone,
+      );
+      const missed = chartEntries(
+        await readChart(scope, period),
+        period,
+        scope,
+      ).filter(isMissedByClock);
+      await this.count(scope, missed);
+      await this.alert(
+        scope,
+        missed.filter(
+          ({ scheduled_at }) => scheduled_at > addHours(end, -ALERTED_HOURS),
+        ),
+      );
+      from = period.until;
+    }
+    await scope.db
+      .insert(missedDoseSweeps)
+      .values({ centre_id: scope.centreId, swept_until: end })
+      .onConflictDoUpdate({
+        target: missedDoseSweeps.centre_id,
+        set: { swept_until: end },
+      });
+  }
+
+  private async sweptUntil({ db }: CentreScope): Promise<Instant | undefined> {
+    const [sweep] = await db.select().from(missedDoseSweeps);
+    if (sweep) return sweep.swept_until;
+    const [first] = await db
+      .select({ at: min(medications.created_at) })
+      .from(medications);
+    return first?.at ? addMinutes(first.at, -1) : undefined;
+  }
+
+  private async count(
+    { db, centreId, timezone }: CentreScope,
+    missed: MarEntry[],
+  ): Promise<void> {
+    const rows = missed.map(entry => ({
+      id: entry.id,
+      centre_id: centreId,
+      resident_id: entry.resident_id,
+      day: roundOf(entry.scheduled_at, timezone).day,
+      missed_at: missedAt(entry),
+    }));
+    for (const some of chunk(rows, ROWS_PER_INSERT))
+      await db.insert(missedDoses).values(some).onConflictDoNothing();
+  }
+
+  private async alert(scope: CentreScope, missed: MarEntry[]): Promise<void> {
+    if (missed.length === 0) return;
+    const people = await scope.db
+      .select({
+        id: residents.id,
+        ward: residents.ward,
+        status: residents.status,
+      })
+      .from(residents);
+    const wards = new Map(
+      people.map(({ id, ward, status }) => [
+        id,
+        status === 'homecare' ? '' : ward,
+      ]),
+    );
+    for (const { round, entries } of byRound(missed, scope.timezone)) {
+      for (const ward of new Set(
+        entries.map(({ resident_id }) => wards.get(resident_id)),
+      )) {
+        const times = entries
+          .filter(({ resident_id }) => wards.get(resident_id) === ward)
+          .map(({ scheduled_at }) => scheduled_at);
+        await this.alerts.raise(scope, {
+          kind: 'dose_missed',
+          to: 'nursesOnShift',
+          text: message('medication.alerts.missed', {
+            ward: ward || 'medication.alerts.homecare',
+            count: times.length,
+            at: times.sort()[0] as Instant,
+          }),
+          formats: { at: 'moment', ...(!ward && { ward: 'key' }) },
+          link: `rounds/${round.id}`,
+          once: `${round.id} ${ward}`,
+        });
+      }
+    }
+    announce(scope, 'mar');
+  }
+}

@@ -1,0 +1,155 @@
+import type { Chart, Period } from '@santun/domain/medication';
+import { dayOf, startOfDay, type Day, type Instant } from '@santun/domain/time';
+import {
+  and,
+  between,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
+import type { CentreScope } from '../platform/database/scope.ts';
+import {
+  residentAbsences as absences,
+  residents,
+} from '../residents/residents.tables.ts';
+import {
+  doseRecords as records,
+  medications,
+  medicationVersions as versions,
+} from './medication.tables.ts';
+import {
+  absenceColumns,
+  assembleOrders,
+  orderColumns,
+  recordRow,
+  versionRow,
+} from './order-rows.ts';
+
+interface Selection {
+  /** Without it, every current resident. */
+  residentId?: string;
+  changedSince?: Instant;
+  /** Adds the latest doses of each as-needed order, however long ago they were. */
+  withLastGiven?: boolean;
+}
+
+// Enough to find the last one given behind a few that were struck through.
+const LATEST_AS_NEEDED_RECORDS = 5;
+
+export function lastsUntil(day: Day): SQL | undefined {
+  return or(isNull(medications.last_day), gte(medications.last_day, day));
+}
+
+/** Reads no more history than the period needs, in a fixed number of queries. */
+export async function readChart(
+  { db, now, timezone }: CentreScope,
+  { from, until }: Period,
+  { residentId, changedSince, withLastGiven }: Selection = {},
+): Promise<Chart> {
+  const firstDay = dayOf(from, timezone);
+  const currentResidents = db
+    .select({ id: residents.id })
+    .from(residents)
+    .where(ne(residents.status, 'inactive'));
+  const [orders, absent] = await Promise.all([
+    db
+      .select(orderColumns)
+      .from(medications)
+      .where(
+        and(
+          residentId
+            ? eq(medications.resident_id, residentId)
+            : inArray(medications.resident_id, currentResidents),
+          changedSince
+            ? gte(medications.changed_at, changedSince)
+            : lastsUntil(firstDay),
+        ),
+      ),
+    db
+      .select(absenceColumns)
+      .from(absences)
+      .where(
+        and(
+          or(isNull(absences.ends_at), gt(absences.ends_at, from)),
+          residentId ? eq(absences.resident_id, residentId) : undefined,
+        ),
+      ),
+  ]);
+
+  const orderIds = sql`any(${sql.param(orders.map(({ id }) => id))}::uuid[])`;
+  const onTheseDays = between(records.day, firstDay, dayOf(until, timezone));
+  const isRecordedAgainst = sql`exists (select from ${records} where ${and(
+    eq(records.medication_id, versions.medication_id),
+    eq(records.order_version, versions.version),
+    onTheseDays,
+  )})`;
+  const latestAsNeeded = sql`(
+    select latest.dose_id from ${versions}, lateral (
+      select dose_id from ${records} given
+      where given.medication_id = ${versions.medication_id} and given.status = 'given'
+      order by given.day desc, given.given_at desc limit ${LATEST_AS_NEEDED_RECORDS}
+    ) latest
+    where ${and(eq(versions.medication_id, orderIds), eq(versions.pattern, 'as_needed'), isNull(versions.replaced_at))}
+  )`;
+  const [versionRows, inPeriod, lastGiven] = await Promise.all([
+    db
+      .select(versionRow)
+      .from(versions)
+      .where(
+        and(
+          eq(versions.medication_id, orderIds),
+          or(
+            isNull(versions.replaced_at),
+            gte(versions.replaced_at, startOfDay(firstDay, timezone)),
+            isRecordedAgainst,
+          ),
+        ),
+      )
+      .orderBy(versions.version),
+    db
+      .select(recordRow)
+      .from(records)
+      .innerJoin(medications, eq(medications.id, records.medication_id))
+      .where(
+        and(
+          eq(records.medication_id, orderIds),
+          onTheseDays,
+          // A changed order's dose may have been recorded under another time of its day.
+          or(
+            and(
+              gte(records.scheduled_at, from),
+              lt(records.scheduled_at, until),
+            ),
+            gt(medications.version, 1),
+          ),
+        ),
+      )
+      .orderBy(records.position),
+    withLastGiven
+      ? db
+          .select(recordRow)
+          .from(records)
+          .where(inArray(records.dose_id, latestAsNeeded))
+          .orderBy(records.position)
+      : [],
+  ]);
+  return {
+    as_of: now,
+    from,
+    is_partial: changedSince !== undefined,
+    orders: assembleOrders(
+      orders,
+      versionRows,
+      uniqBy([...inPeriod, ...lastGiven], ({ record }) => record.id),
+    ),
+    absences: absent,
+  };
+}
