@@ -53,7 +53,7 @@ export const orderSchema = record({
       .test(
         'distinct',
         message('medication.repeatedTime'),
-        (times = []) => uniq(times).length === times.length,
+        times => !times || uniq(times).length === times.length,
       ),
   ),
   start: day().required(),

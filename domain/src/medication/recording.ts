@@ -1,5 +1,6 @@
 import { compact, isEqual, pick } from 'es-toolkit';
-import { can, type Role } from '../access/index.ts';
+import type { Role } from '../access/index.ts';
+import { mayAmend } from '../amendments/index.ts';
 import type { BedsideTimes, FieldProblems } from '../core/index.ts';
 import { message } from '../text/index.ts';
 import {
@@ -16,7 +17,6 @@ import { ON_TIME_MINUTES } from './entries.ts';
 import { currentVersion, versionOf, type Order } from './order.ts';
 import { recordsInTurn, standingRecord } from './records.ts';
 
-const EDIT_WINDOW_HOURS = 2;
 /** After this, a claim to have amended in time and offline is no longer taken. */
 const OFFLINE_GRACE_HOURS = 48;
 const CLOCK_SLACK_MINUTES = 5;
@@ -39,33 +39,23 @@ export interface Actor {
   role: Role;
 }
 
-/** The end of a person's own window, while theirs is the standing record. It runs from their first. */
-export function editWindowEnd(
-  records: readonly DoseRecord[],
-  userId: string,
-): Instant | undefined {
-  const first = recordsInTurn(records).find(({ by }) => by === userId);
-  return first && standingRecord(records)?.by === userId
-    ? addHours(first.acted_at, EDIT_WINDOW_HOURS)
-    : undefined;
-}
-
-export function mayAmend(
+/** A person's window runs from their first record of the dose, and only while theirs stands. */
+export function mayAmendDose(
   records: readonly DoseRecord[],
   { userId, role }: Actor,
   actedAt: Instant,
   syncedAt: Instant = actedAt,
 ): boolean {
-  if (can(role, 'records.correct')) return true;
-  const end = editWindowEnd(records, userId);
-  const predatesRecord = recordsInTurn(records).some(
-    ({ acted_at }) => acted_at > addMinutes(actedAt, CLOCK_SLACK_MINUTES),
-  );
-  return (
-    end !== undefined &&
-    actedAt <= end &&
-    !predatesRecord &&
-    syncedAt <= addHours(end, OFFLINE_GRACE_HOURS)
+  const standing = standingRecord(records);
+  const first = recordsInTurn(records).find(({ by }) => by === standing?.by);
+  if (!standing || !first) return false;
+  const isBelievable =
+    addMinutes(actedAt, CLOCK_SLACK_MINUTES) >= standing.acted_at &&
+    addHours(actedAt, OFFLINE_GRACE_HOURS) >= syncedAt;
+  return mayAmend(
+    { author: first.by, acted_at: first.acted_at },
+    { id: userId, role },
+    isBelievable ? actedAt : syncedAt,
   );
 }
 
@@ -157,12 +147,12 @@ export function judgeReport(
 
   if (isOvertaken(records, report)) return loses;
   if (!standing) return { outcome: 'stands', concerns: ofGiving };
-  if (!mayAmend(records, actor, report.acted_at, report.synced_at)) {
+  if (!mayAmendDose(records, actor, report.acted_at, report.synced_at)) {
     const isNewGiving = isGiven && !(wasGiven && standing.by === actor.userId);
     return isNewGiving ? loses : { outcome: 'forbidden', concerns: [] };
   }
   // Only the phone vouches for when this was made, so it does not pass unseen.
-  const lateness: Concern[] = mayAmend(records, actor, report.synced_at)
+  const lateness: Concern[] = mayAmendDose(records, actor, report.synced_at)
     ? []
     : ['late_amendment'];
   return {

@@ -11,6 +11,7 @@ import { found } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
 import {
   medications,
@@ -67,10 +68,17 @@ export async function overrideFor(
 
 @Injectable()
 export class AllergyWatch {
-  constructor(private readonly alerts: AlertsService) {}
+  constructor(
+    residentsService: ResidentsService,
+    private readonly alerts: AlertsService,
+  ) {
+    residentsService.onAllergiesChanged((scope, resident) =>
+      this.recheck(scope, resident),
+    );
+  }
 
   /** Ends the overrides that answered the old allergies, and alerts on whatever matches the new. */
-  async recheck(
+  private async recheck(
     scope: CentreScope,
     { id, name, allergies, status }: Resident,
   ): Promise<void> {

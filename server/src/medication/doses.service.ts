@@ -265,15 +265,13 @@ export class DosesService {
       by: scope.userId,
       synced_at: scope.now,
     };
-    await scope.db
-      .insert(doseRecords)
-      .values({
-        ...record,
-        centre_id: scope.centreId,
-        medication_id: order.id,
-        position: entry.records.length,
-        day,
-      });
+    await scope.db.insert(doseRecords).values({
+      ...record,
+      centre_id: scope.centreId,
+      medication_id: order.id,
+      position: entry.records.length,
+      day,
+    });
     // A dose given after its order ended has to be found on its own day.
     if (row.last_day && row.last_day < day)
       await scope.db

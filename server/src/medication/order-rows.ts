@@ -97,7 +97,7 @@ export async function lockOrder(
       .where(which)
       .returning({
         ...getTableColumns(medications),
-        caller_name: nameOf(userId),
+        caller_name: nameOf<string>(userId),
       }),
   );
 }

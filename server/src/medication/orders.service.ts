@@ -15,8 +15,9 @@ import {
   type OrderVersion,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
-import { dayOf } from '@santun/domain/time';
+import { dayOf, type Day } from '@santun/domain/time';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { audit, auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
@@ -24,8 +25,10 @@ import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { ResidentsService } from '../residents/residents.service.ts';
 import { holdResident, overrideFor } from './allergy-watch.ts';
 import {
+  doseRecords,
   medications,
   medicationVersions as versions,
 } from './medication.tables.ts';
@@ -39,14 +42,26 @@ import {
 const PAGE_SIZE = 100;
 const VERSIONS_SHOWN = 100;
 
+/** Never before today, nor before a dose that was recorded ahead of its day. */
+function lastDay(
+  { now, timezone }: CentreScope,
+  id: string,
+  end: Day | null,
+): SQL {
+  const recorded = sql`select max(day) from ${doseRecords} where medication_id = ${id}`;
+  return sql`greatest(${end}::date, ${dayOf(now, timezone)}::date, (${recorded}))`;
+}
+
 @Injectable()
 export class OrdersService {
+  constructor(private readonly residents: ResidentsService) {}
+
   async list(
     scope: CentreScope,
     residentId: string,
     { cursor }: PageQuery,
   ): Promise<Page<Medication>> {
-    await holdResident(scope, residentId);
+    await this.residents.get(scope, residentId);
     const which = and(
       eq(medications.resident_id, residentId),
       afterCursor(medications, medications.created_at, 'desc', cursor),
@@ -141,7 +156,7 @@ export class OrdersService {
       stopped_at: scope.now,
       stopped_by: scope.userId,
       stop_reason: reason,
-      last_day: dayOf(scope.now, scope.timezone),
+      last_day: lastDay(scope, id, null),
     });
     return this.get(scope, id);
   }
@@ -206,16 +221,13 @@ export class OrdersService {
       next,
       fields.override_reason,
     );
-    await scope.db
-      .insert(versions)
-      .values({
-        ...next,
-        centre_id: scope.centreId,
-        medication_id: order.id,
-        entered_by: scope.userId,
-      });
-    const today = dayOf(scope.now, scope.timezone);
-    const last_day = next.end && next.end < today ? today : next.end;
+    await scope.db.insert(versions).values({
+      ...next,
+      centre_id: scope.centreId,
+      medication_id: order.id,
+      entered_by: scope.userId,
+    });
+    const last_day = next.end && lastDay(scope, order.id, next.end);
     await this.update(scope, order, {
       version: next.version,
       last_day,
@@ -226,7 +238,7 @@ export class OrdersService {
   private async update(
     scope: MemberScope,
     order: LockedOrder,
-    changes: Partial<typeof medications.$inferInsert>,
+    changes: PgUpdateSetSource<typeof medications>,
   ): Promise<void> {
     await scope.db
       .update(medications)

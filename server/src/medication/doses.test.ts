@@ -1,0 +1,412 @@
+import { randomUUID } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  addCentre,
+  addMember,
+  addResident,
+  at,
+  ok,
+  startServer,
+} from '../../test/index.ts';
+import {
+  addOrder,
+  alertsAbout,
+  AS_NEEDED,
+  marOf,
+} from '../../test/medication.ts';
+import { auditEvents } from '../audit/audit.tables.ts';
+
+const server = await startServer();
+const centre = await addCentre(server);
+const { caregiver, nurse, admin } = centre;
+const devi = await addMember(
+  server,
+  centre.id,
+  'caregiver',
+  'Devi Subramaniam',
+);
+
+let resident, order, dose;
+beforeEach(async () => {
+  server.clock.set('2027-03-01 07:00');
+  resident = await addResident(centre, { allergies: 'NKDA' });
+  order = await addOrder(nurse, resident);
+  [dose] = await marOf(nurse, resident);
+  server.clock.set('2027-03-01 08:10');
+});
+
+const monday = time => at(`2027-03-01 ${time}`);
+const record = (person, body = {}, { id } = dose) =>
+  person.post(`/mar/${id}/records`, {
+    id: randomUUID(),
+    status: 'given',
+    ...body,
+  });
+const change = fields =>
+  ok(nurse.put(`/medications/${order.id}`, { ...order, ...fields }));
+const stop = () =>
+  ok(
+    nurse.post(`/medications/${order.id}/stop`, {
+      version: 1,
+      reason: 'Low BP',
+    }),
+  );
+const mar = (date?) => marOf(nurse, resident, date);
+const concernsAlerted = async ({ id } = dose) =>
+  (await alertsAbout(nurse, id)).flatMap(({ wording }) =>
+    wording.facts.map(({ key }) => key.split('.').at(-1)),
+  );
+
+describe('recording', () => {
+  test('a dose given offline at 08:10 and synced at 10:00 reads given 08:10, with both times', async () => {
+    server.clock.set('2027-03-01 10:00');
+    expect(await mar()).toMatchObject([
+      { status: 'missed', by: null, version: 0 },
+    ]);
+    const entry = await ok(
+      record(caregiver, { acted_at: monday('08:10'), version: dose.version }),
+    );
+    expect(entry).toMatchObject({
+      status: 'given',
+      given_at: monday('08:10'),
+      by: caregiver.id,
+      records: [{ acted_at: monday('08:10'), synced_at: monday('10:00') }],
+    });
+    expect(await mar()).toEqual([{ ...entry, allergy_warning: false }]);
+    expect(await concernsAlerted()).toEqual([]);
+  });
+
+  test.each([
+    ['08:10', { status: 'refused' }, 'reason'],
+    ['08:10', { status: 'held', reason: ' ' }, 'reason'],
+    ['09:01', {}, 'reason'],
+    ['08:10', { given_at: monday('06:59') }, 'reason'],
+    ['08:10', { given_at: monday('08:30') }, 'given_at'],
+    [
+      '08:10',
+      { given_at: at('2026-03-01 08:00'), reason: 'Wrong year' },
+      'given_at',
+    ],
+    ['08:10', { status: 'due' }, 'status'],
+    ['08:10', { status: 'entered_in_error', reason: 'Slip' }, 'status'],
+  ])('at %s, %j is refused for its %s', async (time, body, field) => {
+    server.clock.set(`2027-03-01 ${time}`);
+    const reply = await record(caregiver, body);
+    expect([reply.status, Object.keys(reply.body.fields)]).toEqual([
+      400,
+      [field],
+    ]);
+  });
+
+  test('only a carer of this centre records, and only a dose that exists', async () => {
+    const other = await addCentre(server, 'Pusat Jagaan Damai');
+    const replies = [
+      await record(admin),
+      await record(other.nurse),
+      await record(nurse, {}, { id: randomUUID() }),
+      await record(nurse, {}, { id: `${dose.id.slice(0, -2)}ff` }),
+    ];
+    expect(replies.map(({ status }) => status)).toEqual([403, 404, 404, 404]);
+  });
+
+  test('one write sent three times at once makes one record', async () => {
+    const id = randomUUID();
+    await Promise.all([1, 2, 3].map(() => ok(record(caregiver, { id }))));
+    expect((await mar())[0].records).toHaveLength(1);
+  });
+
+  test.each([
+    'delete from dose_records',
+    "update dose_records set status = 'held'",
+    "update medication_versions set dose = '1 g'",
+    'delete from medications',
+  ])('the database refuses to %s', async statement => {
+    await expect(
+      server.asSystem(centre.id, ({ db }) => db.execute(sql.raw(statement))),
+    ).rejects.toMatchObject({ cause: { code: '42501' } });
+  });
+});
+
+describe('two people on one dose', () => {
+  test('the second is told who recorded what and when, again on a replay, and their report is kept', async () => {
+    await ok(record(caregiver));
+    const id = randomUUID();
+    const reply = await record(devi, { id });
+    expect(reply).toMatchObject({
+      status: 409,
+      body: { code: 'dose_conflict', current: { by: caregiver.id } },
+    });
+    expect(reply.body.message).toContain(
+      'Siti Aminah already recorded this dose as given at 08:10',
+    );
+    expect(await record(devi, { id })).toMatchObject({
+      status: 409,
+      body: reply.body,
+    });
+    expect((await mar())[0].records).toMatchObject([
+      { by: caregiver.id },
+      { id, by: devi.id, lost: true },
+    ]);
+    expect(await concernsAlerted()).toEqual(['double_dose']);
+    expect(
+      await server.asSystem(centre.id, ({ db }) =>
+        db.$count(auditEvents, eq(auditEvents.id, id)),
+      ),
+    ).toBe(1);
+  });
+
+  test('of six simultaneous reports one stands and none is dropped', async () => {
+    const replies = await Promise.all(
+      [caregiver, devi, nurse, caregiver, devi, nurse].map(person =>
+        record(person),
+      ),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([
+      201, 409, 409, 409, 409, 409,
+    ]);
+    const [{ version, records }] = await mar();
+    expect([version, records.length]).toEqual([1, 6]);
+  });
+
+  test.each([
+    ['refused', 'given', ['disputed']],
+    ['held', 'given', ['disputed']],
+    ['given', 'refused', ['disputed']],
+    ['held', 'refused', []],
+  ])('%s stands against a later %s', async (first, second, concerns) => {
+    await ok(record(caregiver, { status: first, reason: 'First' }));
+    expect(
+      (await record(nurse, { status: second, reason: 'Second', version: 0 }))
+        .status,
+    ).toBe(409);
+    expect(await mar()).toMatchObject([{ status: first }]);
+    expect(await concernsAlerted()).toEqual(concerns);
+  });
+
+  test('sending the current version does not let a caregiver replace a colleague’s record', async () => {
+    await ok(record(caregiver, { status: 'refused', reason: 'Asleep' }));
+    expect(
+      (await record(devi, { status: 'held', reason: 'Mine', version: 1 }))
+        .status,
+    ).toBe(403);
+    expect((await record(devi, { reason: 'Woke up', version: 1 })).status).toBe(
+      409,
+    );
+    expect(await mar()).toMatchObject([
+      { status: 'refused', records: [{}, { status: 'given', lost: true }] },
+    ]);
+  });
+
+  test('an offline amendment of a record that lost does not overwrite the one that won', async () => {
+    await ok(record(caregiver));
+    const id = randomUUID();
+    await record(nurse, { id });
+    const strike = await record(nurse, {
+      status: 'entered_in_error',
+      reason: 'Wrong resident',
+      version: 1,
+      amends: id,
+    });
+    expect(strike.status).toBe(409);
+    expect(await mar()).toMatchObject([{ status: 'given', by: caregiver.id }]);
+  });
+});
+
+describe('amending', () => {
+  const amend = (person, version, more = {}) =>
+    record(person, {
+      status: 'refused',
+      reason: 'Spat it out',
+      version,
+      ...more,
+    });
+
+  test('the author’s two hours run from the first recording, and a nurse has no limit', async () => {
+    await ok(record(caregiver));
+    server.clock.set('2027-03-01 10:10');
+    await ok(amend(caregiver, 1));
+    server.clock.set('2027-03-01 10:11');
+    expect((await amend(caregiver, 2)).status).toBe(403);
+    expect(
+      (await amend(caregiver, 2, { acted_at: monday('09:00') })).status,
+    ).toBe(403);
+    expect((await amend(nurse, 1)).status).toBe(409);
+    expect(await ok(amend(nurse, 2, { status: 'held' }))).toMatchObject({
+      status: 'held',
+      version: 3,
+    });
+  });
+
+  test('striking a record reopens the dose without restarting the window', async () => {
+    await ok(record(caregiver));
+    server.clock.set('2027-03-01 10:00');
+    expect(
+      await ok(amend(caregiver, 1, { status: 'entered_in_error' })),
+    ).toMatchObject({ status: 'missed', by: null });
+    await ok(record(caregiver, { reason: 'Was at physio' }));
+    server.clock.set('2027-03-01 10:30');
+    expect((await amend(caregiver, 3)).status).toBe(403);
+  });
+
+  test('one made in time but synced late stands and alerts, unless it is days late', async () => {
+    await ok(record(caregiver));
+    server.clock.set('2027-03-01 13:00');
+    await ok(amend(caregiver, 1, { acted_at: monday('08:30') }));
+    expect(await concernsAlerted()).toEqual(['late_amendment']);
+    server.clock.set('2027-03-05 13:00');
+    expect(
+      (await amend(caregiver, 2, { acted_at: monday('08:40') })).status,
+    ).toBe(403);
+  });
+});
+
+describe('a dose given while the order moved on', () => {
+  test.each(['07:30', '09:00'])(
+    'moving 08:00 to 10:00 at %s makes no second dose when the record syncs later',
+    async time => {
+      server.clock.set(`2027-03-01 ${time}`);
+      await change({ times: ['10:00'], dose: '10 mg' });
+      server.clock.set('2027-03-01 09:30');
+      await ok(
+        record(caregiver, { acted_at: monday('08:10'), order_version: 1 }),
+      );
+      expect(await mar()).toMatchObject([
+        {
+          id: dose.id,
+          status: 'given',
+          dose: '5 mg',
+          scheduled_at: monday('08:00'),
+        },
+      ]);
+      expect(await mar('2027-03-02')).toMatchObject([
+        { dose: '10 mg', scheduled_at: at('2027-03-02 10:00') },
+      ]);
+      expect(await concernsAlerted()).toEqual(['order_changed']);
+    },
+  );
+
+  test.each([
+    ['order_stopped', stop],
+    [
+      'order_changed',
+      () => change({ pattern: 'weekdays', weekdays: [5], dose: '10 mg' }),
+    ],
+    [
+      'resident_absent',
+      () =>
+        ok(
+          admin.patch(`/residents/${resident.id}`, {
+            version: 1,
+            status: 'inactive',
+            left_reason: 'discharged',
+          }),
+        ),
+    ],
+  ])(
+    'a dose seen two days ahead still shows and alerts: %s',
+    async (concern, withdraw) => {
+      const [ahead] = await mar('2027-03-03');
+      await withdraw();
+      expect(await mar('2027-03-03')).toEqual([]);
+      server.clock.set('2027-03-03 08:05');
+      await ok(record(caregiver, {}, ahead));
+      expect(await mar('2027-03-03')).toMatchObject([
+        { id: ahead.id, status: 'given', dose: '5 mg' },
+      ]);
+      expect(await concernsAlerted(ahead)).toEqual([concern]);
+    },
+  );
+
+  test('a dose recorded ahead of its day stays on the MAR when the order is stopped', async () => {
+    await ok(
+      record(
+        nurse,
+        { reason: 'Packed for an outing' },
+        (await mar('2027-03-02'))[0],
+      ),
+    );
+    await stop();
+    expect(await mar('2027-03-02')).toMatchObject([{ status: 'given' }]);
+  });
+
+  test('against a new allergy it is kept and alerts, and only a nurse’s override lasts', async () => {
+    await ok(
+      nurse.patch(`/residents/${resident.id}`, {
+        version: 1,
+        allergies: 'Norvasc',
+      }),
+    );
+    await ok(record(caregiver, { override_reason: 'Nurse said so' }));
+    expect(await concernsAlerted()).toEqual(['allergy']);
+    for (const [day, person, body, concerns] of [
+      [
+        '02',
+        nurse,
+        { override_reason: 'Mild', allergies_seen: 'Adalat' },
+        ['allergy'],
+      ],
+      ['03', nurse, { override_reason: 'Ankle swelling only' }, []],
+      ['04', caregiver, {}, []],
+    ]) {
+      server.clock.set(`2027-03-${day} 08:00`);
+      const [today] = await mar();
+      await ok(record(person, body, today));
+      expect(await concernsAlerted(today)).toEqual(concerns);
+    }
+  });
+});
+
+describe('as needed', () => {
+  const give = (time, id = randomUUID()) =>
+    caregiver.post(`/medications/${order.id}/doses`, {
+      id,
+      given_at: monday(time),
+    });
+  const concernsOfGiving = async time => concernsAlerted(await ok(give(time)));
+  beforeEach(async () => {
+    order = await addOrder(nurse, resident, AS_NEEDED);
+    server.clock.set('2027-03-01 23:00');
+  });
+
+  test('a dose inside the gap or over the maximum is kept and alerts, in whichever order they sync', async () => {
+    expect(await concernsOfGiving('12:00')).toEqual([]);
+    expect(await concernsOfGiving('16:00')).toEqual([]);
+    expect(await concernsOfGiving('08:00')).toEqual(['over_maximum']);
+    expect(await concernsOfGiving('19:59')).toEqual([
+      'too_soon',
+      'over_maximum',
+    ]);
+    expect((await mar()).filter(({ as_needed }) => as_needed)).toHaveLength(4);
+  });
+
+  test('of two simultaneous doses the second sees the first', async () => {
+    const concerns = await Promise.all(
+      ['22:00', '22:05'].map(concernsOfGiving),
+    );
+    expect(concerns.flat()).toEqual(['too_soon']);
+  });
+
+  test('a struck dose stops counting, and any carer follows one up', async () => {
+    await ok(
+      record(
+        caregiver,
+        { status: 'entered_in_error', reason: 'Wrong resident', version: 1 },
+        await ok(give('21:00')),
+      ),
+    );
+    const entry = await ok(give('22:00'));
+    expect(await concernsAlerted(entry)).toEqual([]);
+    expect(
+      await ok(devi.post(`/mar/${entry.id}/effects`, { status: 'helped' })),
+    ).toMatchObject({
+      status: 'given',
+      version: 1,
+      records: [{}, { status: 'helped', by: devi.id }],
+    });
+  });
+
+  test('it cannot take the id of a scheduled dose', async () => {
+    expect((await give('22:00', dose.id)).body.code).toBe('id_reused');
+  });
+});
