@@ -1,5 +1,5 @@
 import { isPlainObject, uniq } from 'es-toolkit';
-import { array, type InferType, type Schema } from 'yup';
+import { array, boolean, type InferType, type Schema } from 'yup';
 import {
   choice,
   day,
@@ -12,10 +12,11 @@ import {
   version,
 } from '../core/index.ts';
 import { message } from '../text/index.ts';
+import { weeklyDrugInDoubt } from './cautions.ts';
 import { GIVERS, PATTERNS, type Pattern, type Prescription } from './order.ts';
 
 export const MOST_TIMES = 12;
-export const MOST_INGREDIENTS = 10;
+const MOST_INGREDIENTS = 10;
 
 /** Needed by these patterns, and dropped from an order of any other. */
 function onlyFor<Field extends Schema>(
@@ -76,6 +77,11 @@ export const orderSchema = record({
   override_reason: text(300),
 }).transform(withPattern);
 export type OrderFields = InferType<typeof orderSchema>;
+
+/** The form also has the nurse confirm a weekly medicine that is ordered more often. */
+export const confirmedOrderSchema = orderSchema
+  .shape({ is_rhythm_confirmed: boolean() })
+  .test('rhythm', message('medication.confirmRhythm'), fields => fields.is_rhythm_confirmed || !weeklyDrugInDoubt(prescriptionOf(fields)));
 
 export const newOrderSchema = orderSchema.shape({ id: uuid() });
 export type NewOrder = InferType<typeof newOrderSchema>;

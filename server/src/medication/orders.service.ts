@@ -18,7 +18,6 @@ import { message } from '@santun/domain/text';
 import { dayOf, type Day } from '@santun/domain/time';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { omit } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { audit, auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
@@ -254,7 +253,7 @@ export class OrdersService {
   ): Promise<Medication[]> {
     const rows = await db
       .select({
-        ...omit(orderColumns, ['dose_prefix']),
+        ...orderColumns,
         ...versionColumns,
         stop_reason: medications.stop_reason,
         stopped_by_name: nameOf<string | null>(medications.stopped_by),

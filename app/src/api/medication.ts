@@ -1,0 +1,63 @@
+import type { Chart, LatestGlucose, Medication, NewOrder, OrderChange, OrderDecision, OrderVersion } from '@santun/domain/medication';
+import type { Day } from '@santun/domain/time';
+import type { SessionState } from '../redux/session.ts';
+import { api, follows, refreshes } from './api.ts';
+import { readHeldChart } from './heldChart.ts';
+
+interface State {
+  session: SessionState;
+  api: { queries: Record<string, { data?: Chart } | undefined> };
+}
+
+const ORDERS_CHANGED = [...refreshes('medications'), ...refreshes('mar')];
+
+export const {
+  useHeldChartQuery,
+  useDayChartQuery,
+  useLatestGlucoseQuery,
+  useMedicationsQuery,
+  useOrderVersionsQuery,
+  useAddOrderMutation,
+  useChangeOrderMutation,
+  useDecideOrderMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    heldChart: build.query<Chart, void>({
+      queryFn(_args, { getState, queryCacheKey = '' }) {
+        const state = getState as () => State;
+        return readHeldChart(state().api.queries[queryCacheKey]?.data, () => state().session);
+      },
+      // Merging already keeps the orders that did not change.
+      structuralSharing: false,
+      providesTags: [...follows('mar'), ...follows('medications')],
+    }),
+    dayChart: build.query<Chart, { residentId: string; date: Day }>({
+      query: ({ residentId, date }) => ({ url: `/residents/${residentId}/mar/chart`, params: { date } }),
+      providesTags: (_chart, _error, { residentId }) => follows('mar', residentId),
+    }),
+    latestGlucose: build.query<LatestGlucose[], void>({
+      query: () => ({ url: '/mar/glucose', allPages: true }),
+      providesTags: [...follows('vitals'), ...follows('medications')],
+    }),
+    medications: build.query<Medication[], string>({
+      query: residentId => ({ url: `/residents/${residentId}/medications`, allPages: true }),
+      providesTags: (_list, _error, residentId) => follows('medications', residentId),
+    }),
+    orderVersions: build.query<OrderVersion[], string>({
+      query: id => ({ url: `/medications/${id}/versions`, allPages: true }),
+      providesTags: follows('medications'),
+    }),
+    addOrder: build.mutation<Medication, NewOrder & { residentId: string }>({
+      query: ({ residentId, ...data }) => ({ method: 'POST', url: `/residents/${residentId}/medications`, data }),
+      invalidatesTags: ORDERS_CHANGED,
+    }),
+    changeOrder: build.mutation<Medication, OrderChange & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PUT', url: `/medications/${id}`, data }),
+      invalidatesTags: ORDERS_CHANGED,
+    }),
+    decideOrder: build.mutation<Medication, OrderDecision & { id: string; decision: 'stop' | 'override' }>({
+      query: ({ id, decision, ...data }) => ({ method: 'POST', url: `/medications/${id}/${decision}`, data }),
+      invalidatesTags: ORDERS_CHANGED,
+    }),
+  }),
+});

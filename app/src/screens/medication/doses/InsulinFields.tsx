@@ -1,0 +1,12 @@
+import { INJECTION_SITES, type LatestGlucose } from '@santun/domain/medication';
+import { minutesBetween, type Instant } from '@santun/domain/time';
+import { sortBy } from 'es-toolkit';
+import Droplet from 'lucide-react-native/icons/droplet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLatestGlucoseQuery } from '../../../api/medication.ts';
+import { Notice, optionsOf, Row, SelectField, TextField, type Form } from '../../../components/index.ts';
+import { useFormat } from '../../../i18n/useFormat.ts';
+import { useQueuedWrites } from '../../../offline/queue.ts';
+import { useNow } from '../../../offline/useNow.ts';
+import type { DoseDraft } from './DoseForm.tsx';

@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { allergyStanding, currentVersion, duplicatesOf, isActive, orderDecisionSchema, type Medication, type Order } from '@santun/domain/medication';
+import type { Resident } from '@santun/domain/residents';
+import type { Instant } from '@santun/domain/time';
+import { sortBy } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDecideOrderMutation, useOrderVersionsQuery } from '../../../api/medication.ts';
+import { Button, Fact, FormSheet, Row, Section, Sheet, TextField, toast, Typography, useForm } from '../../../components/index.ts';
+import { useFormat } from '../../../i18n/useFormat.ts';
+import { useToday } from '../../../offline/useNow.ts';
+import { useCan } from '../../../redux/hooks.ts';
+import { RecordHistory, type HistoryStep } from '../../amendments/RecordHistory.tsx';
+import { AllergyResult, DuplicateNotice } from '../AllergyResult.tsx';
+import { useActiveOrders } from '../useDoses.ts';
+import { doseAndRoute, orderInFull, scheduleOf } from '../wording.ts';
+
+/** An order from the resident's full list also tells how it ended. */
+export type ListedOrder = Order & Partial<Pick<Medication, 'active' | 'stop_reason' | 'stopped_by_name'>>;
+
+type Decision = 'stop' | 'override';
+
+interface Props {
+  resident: Resident;
+  order: ListedOrder;
+  onClose: () => void;
+}
+
+function DecisionSheet({ resident, order, decision, onClose }: Props & { decision: Decision }): ReactElement {
+  const { t } = useTranslation();
+  const [decide] = useDecideOrderMutation();
+  const { version, drug } = currentVersion(order);
+  const form = useForm({
+    schema: orderDecisionSchema,
+    draft: { version, reason: '' },
+    async onSubmit(fields) {
+      await decide({ ...fields, id: order.id, decision }).unwrap();
+      toast(t(`medication.order.${decision}.done`));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t(`medication.order.${decision}.title`, { drug })}
+      subtitle={resident.name}
+      submitLabel={t(`medication.order.${decision}.action`)}
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      {decision === 'override' && <AllergyResult check={allergyStanding(order, resident.allergies)} />}
+      <Typography ink="muted">{t(`medication.order.${decision}.hint`)}</Typography>
+      <TextField form={form} name="reason" label={t('medication.reason')} required />
+    </FormSheet>
+  );
+}
+
+function OrderHistory({ order }: Pick<Props, 'order'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const versions = useOrderVersionsQuery(order.id).currentData ?? order.versions;
+  const stepAt = (at: Instant, id: string): Omit<HistoryStep, 'title' | 'by'> => ({ id, acted_at: at, synced_at: at, clock_offset_ms: 0 });
+  const steps = sortBy(versions, ['version']).map((version, index, all): HistoryStep => {
+    const before = all[index - 1];
+    return {
+      ...stepAt(version.entered_at, String(version.version)),
+      title: t(version.version === 1 ? 'medication.order.ordered' : 'medication.order.changed'),
+      by: version.entered_by_name,
+      before: before && orderInFull(before, format),
+    };
+  });
+  if (order.stopped_at)
+    steps.push({ ...stepAt(order.stopped_at, 'stop'), title: t('medication.order.stopped'), by: order.stopped_by_name ?? '', reason: order.stop_reason });
+  return (
+    <Section title={t('medication.order.history')}>
+      <RecordHistory steps={steps} />
+    </Section>
+  );
+}
+
+export function OrderSheet(props: Props): ReactElement {
+  const { resident, order, onClose } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const others = useActiveOrders(resident.id);
+  const [decision, setDecision] = useState<Decision>();
+  const isInForce = isActive(order, today);
+  const mayChange = useCan('orders.write') && isInForce;
+  if (decision) return <DecisionSheet {...props} decision={decision} />;
+
+  const version = currentVersion(order);
+  const check = allergyStanding(order, resident.allergies);
+  function edit(): void {
+    onClose();
+    navigation.navigate('EditOrder', { id: resident.id, order: order.id });
+  }
+  return (
+    <Sheet title={version.drug} subtitle={doseAndRoute(version)} onClose={onClose}>
+      {isInForce && <AllergyResult check={check} />}
+      {isInForce && <DuplicateNotice duplicates={duplicatesOf(version, order.id, others, today)} />}
+      <Fact label={t('medication.order.when')} value={scheduleOf(version, format)} />
+      <Row align="flex-start">
+        <Fact grow label={t('medication.order.start')} value={format.day(version.start)} />
+        <Fact grow label={t('medication.order.end')} value={version.end ? format.day(version.end) : t('medication.order.noEnd')} />
+      </Row>
+      {version.instructions ? <Fact label={t('medication.order.instructions')} value={version.instructions} /> : null}
+      {version.ingredients.length > 0 && <Fact label={t('medication.order.ingredients')} value={version.ingredients.join(', ')} />}
+      <Fact label={t('medication.order.giver')} value={t(`medication.order.givers.${version.administered_by}`)} />
+      {mayChange && (
+        <Row>
+          <Button grow variant="danger" label={t('medication.order.stop.action')} onPress={() => setDecision('stop')} />
+          <Button grow variant="secondary" label={t('common.edit')} onPress={edit} />
+        </Row>
+      )}
+      {mayChange && check.needsOverride && <Button variant="secondary" label={t('medication.order.override.action')} onPress={() => setDecision('override')} />}
+      <OrderHistory order={order} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import type { AsNeededUse, DoseRecord, Prescription, Round } from '@santun/domain/medication';
+import { addDays } from '@santun/domain/time';
+import { i18n } from '../../i18n/i18n.ts';
+import type { Format } from '../../i18n/useFormat.ts';
+
+/** The routes that the form offers. The API takes any text. */
+export const ROUTES = ['oral', 'feeding_tube', 'sublingual', 'subcutaneous', 'intramuscular', 'inhaled', 'topical', 'patch', 'eye', 'ear', 'nasal', 'rectal'] as const;
+
+const A_SUNDAY = '2023-01-01';
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function routeName(route: string): string {
+  const known = ROUTES.find(name => name === route);
+  return known ? i18n.t(`medication.routes.${known}`) : route;
+}
+
+export function doseAndRoute({ dose, route }: Pick<Prescription, 'dose' | 'route'>): string {
+  return dotted(dose, routeName(route));
+}
+
+export function weekdayName(weekday: number, format: Format): string {
+  return format.day(addDays(A_SUNDAY, weekday), 'EEE');
+}
+
+export function scheduleOf(order: Prescription, format: Format): string {
+  return i18n.t(`medication.schedules.${order.pattern}`, {
+    times: order.times.join(', '),
+    days: order.weekdays?.map(weekday => weekdayName(weekday, format)).join(', '),
+    every: order.every_days,
+    day: format.day(order.start),
+    indication: order.indication,
+    gap: format.duration((order.min_gap_hours ?? 0) * 60),
+    most: order.max_per_day,
+  });
+}
+
+export function orderInFull(order: Prescription, format: Format): string {
+ return dotted(order.drug, doseAndRoute(order), scheduleOf(order, format));
+}
+
+export function roundName({ name }: Round): string {
+  return i18n.t(`medication.rounds.${name}`);
+}
+
+export function recordTitle({ status, given_at, units, site }: Pick<DoseRecord, 'status' | 'given_at' | 'units' | 'site'>, format: Format): string {
+  return dotted(
+    given_at ? i18n.t('medication.givenAt', { time: format.time(given_at) }) : i18n.t(`medication.statuses.${status}`),
+    units !== undefined && i18n.t('medication.insulin.unitCount', { count: units }),
+    site && i18n.t(`medication.insulin.sites.${site}`),
+  );
+}
+
+export function recentUse({ lastGivenAt, countIn24Hours }: AsNeededUse, format: Format): string {
+  return lastGivenAt
+    ? i18n.t('medication.asNeeded.lastGiven', { when: format.moment(lastGivenAt), doses: countIn24Hours })
+    : i18n.t('medication.asNeeded.neverGiven');
+}
