@@ -323,6 +323,99 @@ CREATE TABLE "leave_policies" (
 );
 --> statement-breakpoint
 ALTER TABLE "leave_policies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "dose_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"dose_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"medication_id" uuid NOT NULL,
+	"order_version" integer NOT NULL,
+	"day" date NOT NULL,
+	"scheduled_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"given_at" timestamp with time zone,
+	"reason" text,
+	"override_reason" text,
+	"units" numeric(4, 1),
+	"site" text,
+	"by" uuid NOT NULL,
+	"lost" boolean DEFAULT false NOT NULL,
+	"concerns" text[],
+	CONSTRAINT "dose_records_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "dose_records_centre_id_dose_id_position_unique" UNIQUE("centre_id","dose_id","position")
+);
+--> statement-breakpoint
+ALTER TABLE "dose_records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "medication_versions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"medication_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"drug" text NOT NULL,
+	"dose" text NOT NULL,
+	"route" text NOT NULL,
+	"instructions" text NOT NULL,
+	"ingredients" text[] NOT NULL,
+	"is_insulin" boolean NOT NULL,
+	"administered_by" text NOT NULL,
+	"pattern" text NOT NULL,
+	"times" text[] NOT NULL,
+	"slots" smallint[] NOT NULL,
+	"start" date NOT NULL,
+	"end" date,
+	"weekdays" smallint[],
+	"every_days" smallint,
+	"indication" text,
+	"min_gap_hours" numeric(5, 2),
+	"max_per_day" smallint,
+	"entered_at" timestamp with time zone NOT NULL,
+	"entered_by" uuid NOT NULL,
+	"replaced_at" timestamp with time zone,
+	CONSTRAINT "medication_versions_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "medication_versions_centre_id_medication_id_version_unique" UNIQUE("centre_id","medication_id","version")
+);
+--> statement-breakpoint
+ALTER TABLE "medication_versions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "medications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"dose_prefix" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL,
+	"last_day" date,
+	"stopped_at" timestamp with time zone,
+	"stopped_by" uuid,
+	"stop_reason" text,
+	"override" jsonb,
+	CONSTRAINT "medications_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "medications_centre_id_dose_prefix_unique" UNIQUE("centre_id","dose_prefix")
+);
+--> statement-breakpoint
+ALTER TABLE "medications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "missed_dose_sweeps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"swept_until" timestamp with time zone NOT NULL,
+	CONSTRAINT "missed_dose_sweeps_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "missed_dose_sweeps_centre_id_unique" UNIQUE("centre_id")
+);
+--> statement-breakpoint
+ALTER TABLE "missed_dose_sweeps" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "missed_doses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"resident_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"missed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "missed_doses_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "missed_doses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "channel_reads" (
 	"centre_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -591,6 +684,18 @@ ALTER TABLE "holiday_lists" ADD CONSTRAINT "holiday_lists_centre_id_centres_id_f
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_policies" ADD CONSTRAINT "leave_policies_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_records" ADD CONSTRAINT "dose_records_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_records" ADD CONSTRAINT "dose_records_order_version_fk" FOREIGN KEY ("centre_id","medication_id","order_version") REFERENCES "public"."medication_versions"("centre_id","medication_id","version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dose_records" ADD CONSTRAINT "dose_records_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_medication_id_fk" FOREIGN KEY ("centre_id","medication_id") REFERENCES "public"."medications"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD CONSTRAINT "medication_versions_entered_by_fk" FOREIGN KEY ("centre_id","entered_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medications" ADD CONSTRAINT "medications_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medications" ADD CONSTRAINT "medications_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "medications" ADD CONSTRAINT "medications_stopped_by_fk" FOREIGN KEY ("centre_id","stopped_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missed_dose_sweeps" ADD CONSTRAINT "missed_dose_sweeps_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missed_doses" ADD CONSTRAINT "missed_doses_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missed_doses" ADD CONSTRAINT "missed_doses_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_reads" ADD CONSTRAINT "channel_reads_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_reads" ADD CONSTRAINT "channel_reads_channel_id_fk" FOREIGN KEY ("centre_id","channel_id") REFERENCES "public"."channels"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_reads" ADD CONSTRAINT "channel_reads_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -646,6 +751,12 @@ CREATE INDEX "files_centre_id_uploaded_by_index" ON "files" USING btree ("centre
 CREATE UNIQUE INDEX "products_sku" ON "products" USING btree ("centre_id",lower("sku"));--> statement-breakpoint
 CREATE INDEX "products_centre_id_name_id_index" ON "products" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_movements" USING btree ("centre_id","product_id","sequence","id");--> statement-breakpoint
+CREATE INDEX "dose_records_centre_id_medication_id_day_index" ON "dose_records" USING btree ("centre_id","medication_id","day");--> statement-breakpoint
+CREATE INDEX "dose_records_centre_id_day_index" ON "dose_records" USING btree ("centre_id","day");--> statement-breakpoint
+CREATE INDEX "medications_centre_id_resident_id_created_at_id_index" ON "medications" USING btree ("centre_id","resident_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "medications_centre_id_changed_at_index" ON "medications" USING btree ("centre_id","changed_at");--> statement-breakpoint
+CREATE INDEX "medications_centre_id_last_day_index" ON "medications" USING btree ("centre_id","last_day");--> statement-breakpoint
+CREATE INDEX "missed_doses_centre_id_day_index" ON "missed_doses" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE UNIQUE INDEX "channels_name" ON "channels" USING btree ("centre_id",lower("name"));--> statement-breakpoint
 CREATE INDEX "messages_centre_id_sender_sent_at_index" ON "messages" USING btree ("centre_id","sender","sent_at");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_resident_id_acted_at_sequence_index" ON "notes" USING btree ("centre_id","resident_id","acted_at","sequence");--> statement-breakpoint
@@ -687,6 +798,11 @@ CREATE POLICY "current_centre_only" ON "stock_movements" AS PERMISSIVE FOR ALL T
 CREATE POLICY "current_centre_only" ON "holiday_lists" AS PERMISSIVE FOR ALL TO public USING ("holiday_lists"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "leave_adjustments" AS PERMISSIVE FOR ALL TO public USING ("leave_adjustments"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "leave_policies" AS PERMISSIVE FOR ALL TO public USING ("leave_policies"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "dose_records" AS PERMISSIVE FOR ALL TO public USING ("dose_records"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "medication_versions" AS PERMISSIVE FOR ALL TO public USING ("medication_versions"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "medications" AS PERMISSIVE FOR ALL TO public USING ("medications"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "missed_dose_sweeps" AS PERMISSIVE FOR ALL TO public USING ("missed_dose_sweeps"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "missed_doses" AS PERMISSIVE FOR ALL TO public USING ("missed_doses"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "channel_reads" AS PERMISSIVE FOR ALL TO public USING ("channel_reads"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "channels" AS PERMISSIVE FOR ALL TO public USING ("channels"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "messages" AS PERMISSIVE FOR ALL TO public USING ("messages"."centre_id" = (select current_centre()));--> statement-breakpoint

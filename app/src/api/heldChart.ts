@@ -25,13 +25,32 @@ export async function readHeldChart(
   const caller = callerOf(session());
   const key = JSON.stringify([caller, URL]);
   const stored = held ? undefined : await readCached(key).catch(reportCrash);
-  if (stored) return { data: stored.value as Chart, meta: { fetchedAt: stored.fetchedAt, isFromStorage: true } };
+  if (stored)
+    return {
+      data: stored.value as Chart,
+      meta: { fetchedAt: stored.fetchedAt, isFromStorage: true },
+    };
   try {
-    const chart = mergeChart(held, await client.request<Chart>({ url: URL, params: { since: held?.as_of }, caller }));
-    const canWait = held && chart.orders.length > LARGE_CHART && minuteOf(held) === minuteOf(chart);
+    const chart = mergeChart(
+      held,
+      await client.request<Chart>({
+        url: URL,
+        params: { since: held?.as_of },
+        caller,
+      }),
+    );
+    const canWait =
+      held &&
+      chart.orders.length > LARGE_CHART &&
+      minuteOf(held) === minuteOf(chart);
     if (!canWait && isEqual(caller, callerOf(session())))
-      writeCached(key, { value: chart, fetchedAt: chart.as_of }).catch(reportCrash);
-    return { data: chart, meta: { fetchedAt: chart.as_of, isFromStorage: false } };
+      writeCached(key, { value: chart, fetchedAt: chart.as_of }).catch(
+        reportCrash,
+      );
+    return {
+      data: chart,
+      meta: { fetchedAt: chart.as_of, isFromStorage: false },
+    };
   } catch (error) {
     if (isRefusal(failureOf(error))) forgetCached([key]).catch(reportCrash);
     return { error: failureOf(error) };

@@ -1,4 +1,12 @@
-import type { Chart, LatestGlucose, Medication, NewOrder, OrderChange, OrderDecision, OrderVersion } from '@santun/domain/medication';
+import type {
+  Chart,
+  LatestGlucose,
+  Medication,
+  NewOrder,
+  OrderChange,
+  OrderDecision,
+  OrderVersion,
+} from '@santun/domain/medication';
 import type { Day } from '@santun/domain/time';
 import type { SessionState } from '../redux/session.ts';
 import { api, follows, refreshes } from './api.ts';
@@ -25,38 +33,64 @@ export const {
     heldChart: build.query<Chart, void>({
       queryFn(_args, { getState, queryCacheKey = '' }) {
         const state = getState as () => State;
-        return readHeldChart(state().api.queries[queryCacheKey]?.data, () => state().session);
+        return readHeldChart(
+          state().api.queries[queryCacheKey]?.data,
+          () => state().session,
+        );
       },
       // Merging already keeps the orders that did not change.
       structuralSharing: false,
       providesTags: [...follows('mar'), ...follows('medications')],
     }),
     dayChart: build.query<Chart, { residentId: string; date: Day }>({
-      query: ({ residentId, date }) => ({ url: `/residents/${residentId}/mar/chart`, params: { date } }),
-      providesTags: (_chart, _error, { residentId }) => follows('mar', residentId),
+      query: ({ residentId, date }) => ({
+        url: `/residents/${residentId}/mar/chart`,
+        params: { date },
+      }),
+      providesTags: (_chart, _error, { residentId }) =>
+        follows('mar', residentId),
     }),
     latestGlucose: build.query<LatestGlucose[], void>({
       query: () => ({ url: '/mar/glucose', allPages: true }),
       providesTags: [...follows('vitals'), ...follows('medications')],
     }),
     medications: build.query<Medication[], string>({
-      query: residentId => ({ url: `/residents/${residentId}/medications`, allPages: true }),
-      providesTags: (_list, _error, residentId) => follows('medications', residentId),
+      query: residentId => ({
+        url: `/residents/${residentId}/medications`,
+        allPages: true,
+      }),
+      providesTags: (_list, _error, residentId) =>
+        follows('medications', residentId),
     }),
     orderVersions: build.query<OrderVersion[], string>({
       query: id => ({ url: `/medications/${id}/versions`, allPages: true }),
       providesTags: follows('medications'),
     }),
     addOrder: build.mutation<Medication, NewOrder & { residentId: string }>({
-      query: ({ residentId, ...data }) => ({ method: 'POST', url: `/residents/${residentId}/medications`, data }),
+      query: ({ residentId, ...data }) => ({
+        method: 'POST',
+        url: `/residents/${residentId}/medications`,
+        data,
+      }),
       invalidatesTags: ORDERS_CHANGED,
     }),
     changeOrder: build.mutation<Medication, OrderChange & { id: string }>({
-      query: ({ id, ...data }) => ({ method: 'PUT', url: `/medications/${id}`, data }),
+      query: ({ id, ...data }) => ({
+        method: 'PUT',
+        url: `/medications/${id}`,
+        data,
+      }),
       invalidatesTags: ORDERS_CHANGED,
     }),
-    decideOrder: build.mutation<Medication, OrderDecision & { id: string; decision: 'stop' | 'override' }>({
-      query: ({ id, decision, ...data }) => ({ method: 'POST', url: `/medications/${id}/${decision}`, data }),
+    decideOrder: build.mutation<
+      Medication,
+      OrderDecision & { id: string; decision: 'stop' | 'override' }
+    >({
+      query: ({ id, decision, ...data }) => ({
+        method: 'POST',
+        url: `/medications/${id}/${decision}`,
+        data,
+      }),
       invalidatesTags: ORDERS_CHANGED,
     }),
   }),

@@ -81,7 +81,12 @@ export type OrderFields = InferType<typeof orderSchema>;
 /** The form also has the nurse confirm a weekly medicine that is ordered more often. */
 export const confirmedOrderSchema = orderSchema
   .shape({ is_rhythm_confirmed: boolean() })
-  .test('rhythm', message('medication.confirmRhythm'), fields => fields.is_rhythm_confirmed || !weeklyDrugInDoubt(prescriptionOf(fields)));
+  .test(
+    'rhythm',
+    message('medication.confirmRhythm'),
+    fields =>
+      fields.is_rhythm_confirmed || !weeklyDrugInDoubt(prescriptionOf(fields)),
+  );
 
 export const newOrderSchema = orderSchema.shape({ id: uuid() });
 export type NewOrder = InferType<typeof newOrderSchema>;

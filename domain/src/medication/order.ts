@@ -67,8 +67,7 @@ export interface Order {
 }
 
 /** An order as it stands now. */
-export interface Medication
-  extends OrderVersion, Omit<Order, 'versions'> {
+export interface Medication extends OrderVersion, Omit<Order, 'versions'> {
   active: boolean;
   stop_reason: string | null;
   stopped_by_name: string | null;

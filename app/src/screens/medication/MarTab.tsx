@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { byRound, inMarOrder, periodOfDay, type MarEntry } from '@santun/domain/medication';
+import {
+  byRound,
+  inMarOrder,
+  periodOfDay,
+  type MarEntry,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { addDays, isDay, type Day } from '@santun/domain/time';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -8,7 +13,17 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDayChartQuery, useHeldChartQuery } from '../../api/medication.ts';
-import { Button, EmptyState, Footer, Loaded, ReadingAge, Screen, ScrollBody, Section, Stepper } from '../../components/index.ts';
+import {
+  Button,
+  EmptyState,
+  Footer,
+  Loaded,
+  ReadingAge,
+  Screen,
+  ScrollBody,
+  Section,
+  Stepper,
+} from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useToday } from '../../offline/useNow.ts';
@@ -22,7 +37,13 @@ import { DoseSheet } from './doses/DoseSheet.tsx';
 import { useDoses } from './useDoses.ts';
 import { roundName } from './wording.ts';
 
-export function MarTab({ resident, firstDay }: { resident: Resident; firstDay?: Day }): ReactElement {
+export function MarTab({
+  resident,
+  firstDay,
+}: {
+  resident: Resident;
+  firstDay?: Day;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -34,7 +55,9 @@ export function MarTab({ resident, firstDay }: { resident: Resident; firstDay?: 
 
   const isHeld = day >= today && resident.status !== 'inactive';
   const held = useHeldChartQuery();
-  const past = useDayChartQuery(isHeld ? skipToken : { residentId: resident.id, date: day });
+  const past = useDayChartQuery(
+    isHeld ? skipToken : { residentId: resident.id, date: day },
+  );
   const reading = isHeld ? held : past;
   const period = useMemo(() => periodOfDay(day, timezone), [day, timezone]);
   const orders = useDoses(reading.currentData, period, resident.id);
@@ -43,8 +66,14 @@ export function MarTab({ resident, firstDay }: { resident: Resident; firstDay?: 
 
   const entries = inMarOrder(orders.flatMap(order => order.entries));
   const groups = [
-    ...byRound(entries.filter(({ as_needed }) => !as_needed), timezone).map(group => ({ ...group, title: roundName(group.round) })),
-    { title: t('medication.asNeeded.given'), entries: entries.filter(({ as_needed }) => as_needed) },
+    ...byRound(
+      entries.filter(({ as_needed }) => !as_needed),
+      timezone,
+    ).map(group => ({ ...group, title: roundName(group.round) })),
+    {
+      title: t('medication.asNeeded.given'),
+      entries: entries.filter(({ as_needed }) => as_needed),
+    },
   ].filter(group => group.entries.length > 0);
 
   function step(direction: number): void {
@@ -62,11 +91,20 @@ export function MarTab({ resident, firstDay }: { resident: Resident; firstDay?: 
         <Loaded reading={reading}>
           {() =>
             groups.length === 0 ? (
-              <EmptyState glyph={Pill} title={t('medication.noDoses')} hint={t('medication.noDosesHint')} />
+              <EmptyState
+                glyph={Pill}
+                title={t('medication.noDoses')}
+                hint={t('medication.noDosesHint')}
+              />
             ) : (
               groups.map(group => (
                 <Section key={group.title} title={group.title}>
-                  <DoseRows resident={resident} entries={group.entries} sources={orders} onTap={setTapped} />
+                  <DoseRows
+                    resident={resident}
+                    entries={group.entries}
+                    sources={orders}
+                    onTap={setTapped}
+                  />
                 </Section>
               ))
             )
@@ -79,9 +117,23 @@ export function MarTab({ resident, firstDay }: { resident: Resident; firstDay?: 
         )}
       </ScrollBody>
       <Footer>
-        <Button variant="secondary" glyph={ClipboardList} label={t('medication.schedule')} onPress={() => navigation.navigate('MedicationSchedule', { id: resident.id })} />
+        <Button
+          variant="secondary"
+          glyph={ClipboardList}
+          label={t('medication.schedule')}
+          onPress={() =>
+            navigation.navigate('MedicationSchedule', { id: resident.id })
+          }
+        />
       </Footer>
-      {tapped && <DoseSheet tapped={tapped} resident={resident} sources={orders} onClose={() => setTapped(undefined)} />}
+      {tapped && (
+        <DoseSheet
+          tapped={tapped}
+          resident={resident}
+          sources={orders}
+          onClose={() => setTapped(undefined)}
+        />
+      )}
     </>
   );
 }
@@ -94,7 +146,11 @@ export function MarDayScreen({ route }: RouteProps<'MarDay'>): ReactElement {
     <ForResident title={t('medication.mar')} residentId={id}>
       {resident => (
         <Screen title={t('medication.mar')} subtitle={resident.name}>
-          <MarTab key={date} resident={resident} firstDay={isDay(date) ? date : undefined} />
+          <MarTab
+            key={date}
+            resident={resident}
+            firstDay={isDay(date) ? date : undefined}
+          />
         </Screen>
       )}
     </ForResident>

@@ -2,7 +2,12 @@ import type { RoundSummary } from '@santun/domain/medication';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconDisc, ListRow, RowGroup, StatusPill } from '../../components/index.ts';
+import {
+  IconDisc,
+  ListRow,
+  RowGroup,
+  StatusPill,
+} from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { dotted, roundName } from './wording.ts';
@@ -13,10 +18,14 @@ interface Props {
   onOpen?: (id: string) => void;
 }
 
-const openRound = (id: string): void => rootNavigation.navigate('MedicationRound', { id });
+const openRound = (id: string): void =>
+  rootNavigation.navigate('MedicationRound', { id });
 
 /** A card with a row for each round. Draws nothing when there is none. */
-export function RoundRows({ rounds, onOpen = openRound }: Props): ReactElement | null {
+export function RoundRows({
+  rounds,
+  onOpen = openRound,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   if (rounds.length === 0) return null;
@@ -28,13 +37,28 @@ export function RoundRows({ rounds, onOpen = openRound }: Props): ReactElement |
         return (
           <ListRow
             key={id}
-            leading={<IconDisc glyph={Pill} tone={state === 'overdue' ? 'danger' : tone} />}
+            leading={
+              <IconDisc
+                glyph={Pill}
+                tone={state === 'overdue' ? 'danger' : tone}
+              />
+            }
             title={roundName(round)}
-            detail={dotted(format.moment(round.first_at), t('medication.round.progress', { recorded, total }))}
+            detail={dotted(
+              format.moment(round.first_at),
+              t('medication.round.progress', { recorded, total }),
+            )}
             onPress={() => onOpen(id)}
           >
-            {(state === 'due' || state === 'next') && <StatusPill tone={tone} label={t(`medication.round.${state}`)} />}
-            {missed > 0 && <StatusPill tone="danger" label={t('medication.round.overdue', { doses: missed })} />}
+            {(state === 'due' || state === 'next') && (
+              <StatusPill tone={tone} label={t(`medication.round.${state}`)} />
+            )}
+            {missed > 0 && (
+              <StatusPill
+                tone="danger"
+                label={t('medication.round.overdue', { doses: missed })}
+              />
+            )}
           </ListRow>
         );
       })}

@@ -1,12 +1,33 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { inMarOrder, type MarEntry, type RoundSummary } from '@santun/domain/medication';
+import {
+  inMarOrder,
+  type MarEntry,
+  type RoundSummary,
+} from '@santun/domain/medication';
 import { filterResidents, placesOf } from '@santun/domain/residents';
 import PillGlyph from 'lucide-react-native/icons/pill';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  useCallback,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  CardList, Column, EmptyState, optionsOf, Pill, ProgressBar, Row, Screen, SearchField, SelectPill, Typography, type FrameProps,
+  CardList,
+  Column,
+  EmptyState,
+  FilterPills,
+  optionsOf,
+  Pill,
+  ProgressBar,
+  Row,
+  Screen,
+  SearchField,
+  SelectPill,
+  Typography,
+  type FrameProps,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
@@ -32,9 +53,13 @@ function RoundProgress({ round }: { round: RoundSummary }): ReactElement {
     <Column gap={6} style={{ paddingBottom: space.xs }}>
       <Row spread>
         <Typography variant="caption" ink="muted">
-          {format.moment(first_at) + (last_at === first_at ? '' : `–${format.time(last_at)}`)}
+          {format.moment(first_at) +
+            (last_at === first_at ? '' : `–${format.time(last_at)}`)}
         </Typography>
-        <Typography variant="label" ink={recorded === total ? 'success' : 'ink'}>
+        <Typography
+          variant="label"
+          ink={recorded === total ? 'success' : 'ink'}
+        >
           {label}
         </Typography>
       </Row>
@@ -43,7 +68,13 @@ function RoundProgress({ round }: { round: RoundSummary }): ReactElement {
   );
 }
 
-function Round({ Frame, firstId }: { Frame: ComponentType<FrameProps & { title: string }>; firstId?: string }): ReactElement {
+function Round({
+  Frame,
+  firstId,
+}: {
+  Frame: ComponentType<FrameProps & { title: string }>;
+  firstId?: string;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -54,18 +85,35 @@ function Round({ Frame, firstId }: { Frame: ComponentType<FrameProps & { title: 
   // The round being worked on stays put, and moves on with the clock once the screen is left.
   useFocusEffect(useCallback(() => setChosenId(firstId), [firstId]));
 
-  const { reading, residents, orders, rounds, shownId, followUps, stops } = useRound(ward, chosenId);
+  const { reading, residents, orders, rounds, shownId, followUps, stops } =
+    useRound(ward, chosenId);
   const shown = rounds.find(({ id }) => id === shownId);
-  const waiting = rounds.filter(({ id, state }) => id !== shownId && (state === 'overdue' || state === 'due'));
-  const found = search ? new Set(filterResidents(residents, { search })) : undefined;
+  const waiting = rounds.filter(
+    ({ id, state }) =>
+      id !== shownId && (state === 'overdue' || state === 'due'),
+  );
+  const found = search
+    ? new Set(filterResidents(residents, { search }))
+    : undefined;
   const wards = [
     { value: '', label: t('medication.round.allWards') },
     ...optionsOf(placesOf(residents, 'ward')),
-    ...(residents.some(({ status }) => status === 'homecare') ? [{ value: HOMECARE, label: t('residents.statuses.homecare') }] : []),
+    ...(residents.some(({ status }) => status === 'homecare')
+      ? [{ value: HOMECARE, label: t('residents.statuses.homecare') }]
+      : []),
   ];
-  const followUpOption = { value: FOLLOW_UPS, label: t('medication.round.followUps', { doses: followUps }) };
+  const followUpOption = {
+    value: FOLLOW_UPS,
+    label: t('medication.round.followUps', { doses: followUps }),
+  };
   const choices = [
-    ...rounds.map(round => ({ value: round.id, label: dotted(roundName(round), round.day !== today && format.nearDay(round.day)) })),
+    ...rounds.map(round => ({
+      value: round.id,
+      label: dotted(
+        roundName(round),
+        round.day !== today && format.nearDay(round.day),
+      ),
+    })),
     ...(followUps > 0 ? [followUpOption] : []),
   ];
 
@@ -76,11 +124,31 @@ function Round({ Frame, firstId }: { Frame: ComponentType<FrameProps & { title: 
 
   const toolbar = (
     <>
-      <PillStrip>
-        {shownId ? <SelectPill label={t('medication.round.choose')} options={choices} value={shownId} onChange={setChosenId} /> : null}
-        {(wards.length > 2 || ward !== '') && <SelectPill label={t('residents.ward')} options={wards} value={ward} onChange={setWard} />}
-        {followUps > 0 && shownId !== FOLLOW_UPS && <Pill role="button" label={followUpOption.label} onPress={() => setChosenId(FOLLOW_UPS)} />}
-      </PillStrip>
+      <FilterPills options={[]} value={ward} onChange={setWard}>
+        {shownId ? (
+          <SelectPill
+            label={t('medication.round.choose')}
+            options={choices}
+            value={shownId}
+            onChange={setChosenId}
+          />
+        ) : null}
+        {(wards.length > 2 || ward !== '') && (
+          <SelectPill
+            label={t('residents.ward')}
+            options={wards}
+            value={ward}
+            onChange={setWard}
+          />
+        )}
+        {followUps > 0 && shownId !== FOLLOW_UPS && (
+          <Pill
+            role="button"
+            label={followUpOption.label}
+            onPress={() => setChosenId(FOLLOW_UPS)}
+          />
+        )}
+      </FilterPills>
       {shown && <RoundProgress round={shown} />}
     </>
   );
@@ -89,26 +157,53 @@ function Round({ Frame, firstId }: { Frame: ComponentType<FrameProps & { title: 
       <CardList
         key={`${shownId} ${ward}`}
         reading={reading}
-        items={found ? stops.filter(({ resident }) => found.has(resident)) : stops}
+        items={
+          found ? stops.filter(({ resident }) => found.has(resident)) : stops
+        }
         header={
           <>
             <RoundRows rounds={waiting} onOpen={setChosenId} />
-            {(stops.length > STOPS_WORTH_SEARCHING || found) && <SearchField label={t('residents.search')} value={search} onChange={setSearch} />}
+            {(stops.length > STOPS_WORTH_SEARCHING || found) && (
+              <SearchField
+                label={t('residents.search')}
+                value={search}
+                onChange={setSearch}
+              />
+            )}
           </>
         }
         renderItem={({ resident, sources, entries }) => (
-          <DoseRows heading={<ResidentIdentity resident={resident} />} resident={resident} sources={sources} entries={inMarOrder(entries)} onTap={openDose} />
+          <DoseRows
+            heading={<ResidentIdentity resident={resident} />}
+            resident={resident}
+            sources={sources}
+            entries={inMarOrder(entries)}
+            onTap={openDose}
+          />
         )}
         empty={
           found ? (
-            <EmptyState glyph={SearchX} title={t('residents.noMatch')} hint={t('residents.noMatchHint')} />
+            <EmptyState
+              glyph={SearchX}
+              title={t('residents.noMatch')}
+              hint={t('residents.noMatchHint')}
+            />
           ) : (
-            <EmptyState glyph={PillGlyph} title={t('medication.round.none')} hint={t('medication.noDosesHint')} />
+            <EmptyState
+              glyph={PillGlyph}
+              title={t('medication.round.none')}
+              hint={t('medication.noDosesHint')}
+            />
           )
         }
       />
       {tapped && (
-        <DoseSheet tapped={tapped} resident={residents.find(({ id }) => id === tapped.resident_id)} sources={orders} onClose={() => setTapped(undefined)} />
+        <DoseSheet
+          tapped={tapped}
+          resident={residents.find(({ id }) => id === tapped.resident_id)}
+          sources={orders}
+          onClose={() => setTapped(undefined)}
+        />
       )}
     </Frame>
   );
@@ -119,6 +214,8 @@ export function RoundScreen(): ReactElement {
 }
 
 /** Reached from Home and from alerts, also by the roles that have no Round tab. */
-export function LinkedRoundScreen({ route }: RouteProps<'MedicationRound'>): ReactElement {
+export function LinkedRoundScreen({
+  route,
+}: RouteProps<'MedicationRound'>): ReactElement {
   return <Round Frame={Screen} firstId={route.params.id} />;
 }

@@ -1,7 +1,10 @@
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Pill from 'lucide-react-native/icons/pill';
 import Tablets from 'lucide-react-native/icons/tablets';
-import { useHeldChartQuery, useLatestGlucoseQuery } from '../../api/medication.ts';
+import {
+  useHeldChartQuery,
+  useLatestGlucoseQuery,
+} from '../../api/medication.ts';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
 import { AsNeededScreen } from './AsNeededScreen.tsx';
 import { MarDayScreen } from './MarTab.tsx';
@@ -32,17 +35,57 @@ function KeepChart(): null {
 
 export const medication: Area = {
   routes: {
-    MedicationRound: { component: LinkedRoundScreen, path: 'rounds/:id', access: 'residents.read' },
-    MarDay: { component: MarDayScreen, path: 'residents/:id/mar', access: 'residents.read' },
-    MedicationSchedule: { component: ScheduleScreen, path: 'residents/:id/medications', access: 'residents.read' },
-    AddOrder: { component: AddOrderScreen, path: 'medications/new', access: 'orders.write' },
-    EditOrder: { component: EditOrderScreen, path: 'residents/:id/medications/:order', access: 'orders.write' },
-    AsNeededDose: { component: AsNeededScreen, path: 'as-needed', access: 'care.record' },
+    MedicationRound: {
+      component: LinkedRoundScreen,
+      path: 'rounds/:id',
+      access: 'residents.read',
+    },
+    MarDay: {
+      component: MarDayScreen,
+      path: 'residents/:id/mar',
+      access: 'residents.read',
+    },
+    MedicationSchedule: {
+      component: ScheduleScreen,
+      path: 'residents/:id/medications',
+      access: 'residents.read',
+    },
+    AddOrder: {
+      component: AddOrderScreen,
+      path: 'medications/new',
+      access: 'orders.write',
+    },
+    EditOrder: {
+      component: EditOrderScreen,
+      path: 'residents/:id/medications/:order',
+      access: 'orders.write',
+    },
+    AsNeededDose: {
+      component: AsNeededScreen,
+      path: 'as-needed',
+      access: 'care.record',
+    },
   },
   quickActions: [
-    { label: 'medication.round.open', glyph: Pill, permission: 'care.record', open: () => rootNavigation.navigate('Tabs', { screen: 'Round' }, { pop: true }) },
-    { label: 'medication.asNeeded.give', glyph: Tablets, permission: 'care.record', open: () => rootNavigation.navigate('AsNeededDose') },
-    { label: 'medication.order.add', glyph: ClipboardPlus, permission: 'orders.write', open: () => rootNavigation.navigate('AddOrder') },
+    {
+      label: 'medication.round.open',
+      glyph: Pill,
+      permission: 'care.record',
+      open: () =>
+        rootNavigation.navigate('Tabs', { screen: 'Round' }, { pop: true }),
+    },
+    {
+      label: 'medication.asNeeded.give',
+      glyph: Tablets,
+      permission: 'care.record',
+      open: () => rootNavigation.navigate('AsNeededDose'),
+    },
+    {
+      label: 'medication.order.add',
+      glyph: ClipboardPlus,
+      permission: 'orders.write',
+      open: () => rootNavigation.navigate('AddOrder'),
+    },
   ],
   Background: KeepChart,
 };

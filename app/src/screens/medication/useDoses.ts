@@ -1,6 +1,18 @@
 import {
-  entriesOf, isActive, missedAt, pressingRounds, roundsPeriod, sourcesOf, summariseRounds,
-  type Chart, type ChartedOrder, type DoseSource, type MarEntry, type Moment, type Period, type RoundSummary,
+  entriesOf,
+  isActive,
+  missedAt,
+  pressingRounds,
+  roundsPeriod,
+  sourcesOf,
+  summariseRounds,
+  type Chart,
+  type ChartedOrder,
+  type DoseSource,
+  type MarEntry,
+  type Moment,
+  type Period,
+  type RoundSummary,
 } from '@santun/domain/medication';
 import type { Instant } from '@santun/domain/time';
 import { groupBy } from 'es-toolkit';
@@ -9,7 +21,11 @@ import { useHeldChartQuery } from '../../api/medication.ts';
 import type { Reading } from '../../api/reading.ts';
 import { useNow, useToday } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
-import { useDoseWrites, withWrites, type DoseWrite } from './doses/doseWrites.ts';
+import {
+  useDoseWrites,
+  withWrites,
+  type DoseWrite,
+} from './doses/doseWrites.ts';
 
 export interface OrderDoses extends DoseSource {
   entries: MarEntry[];
@@ -26,7 +42,12 @@ interface Derived {
 // One dose changes one order, so the centre's other thousands are not derived again.
 const derived = new WeakMap<ChartedOrder, Derived>();
 
-function derive({ order, absences }: DoseSource, writes: DoseWrite[], period: Period, moment: Moment): OrderDoses {
+function derive(
+  { order, absences }: DoseSource,
+  writes: DoseWrite[],
+  period: Period,
+  moment: Moment,
+): OrderDoses {
   const { now } = moment;
   const inputs = [
     period.from,
@@ -35,7 +56,12 @@ function derive({ order, absences }: DoseSource, writes: DoseWrite[], period: Pe
     ...writes.map(({ id, state }) => id + state),
   ].join();
   const known = derived.get(order);
-  if (known?.inputs === inputs && known.validFrom <= now && (!known.validUntil || now < known.validUntil)) return known.doses;
+  if (
+    known?.inputs === inputs &&
+    known.validFrom <= now &&
+    (!known.validUntil || now < known.validUntil)
+  )
+    return known.doses;
 
   const source = { order: withWrites(order, writes), absences };
   const entries = entriesOf(source, period, moment);
@@ -50,28 +76,48 @@ function derive({ order, absences }: DoseSource, writes: DoseWrite[], period: Pe
 }
 
 /** A chart's orders and entries as of now, with whatever anyone has queued on this phone. */
-export function useDoses(chart: Chart | undefined, period: Period, residentId?: string): OrderDoses[] {
+export function useDoses(
+  chart: Chart | undefined,
+  period: Period,
+  residentId?: string,
+): OrderDoses[] {
   const writes = useDoseWrites();
   const now = useNow();
   const timezone = useTimezone();
   return useMemo(() => {
     if (!chart) return [];
     // The chart knows nothing of earlier doses, which would wrongly read as missed.
-    const known = { ...period, from: period.from < chart.from ? chart.from : period.from };
-    const recent = writes.filter(({ state, body }) => state !== 'sent' || body.scheduled_at >= chart.from);
+    const known = {
+      ...period,
+      from: period.from < chart.from ? chart.from : period.from,
+    };
+    const recent = writes.filter(
+      ({ state, body }) => state !== 'sent' || body.scheduled_at >= chart.from,
+    );
     const writesTo = groupBy(recent, ({ body }) => body.medication_id);
     return sourcesOf(chart)
       .filter(({ order }) => !residentId || order.resident_id === residentId)
-      .map(source => derive(source, writesTo[source.order.id] ?? [], known, { now, timezone }));
+      .map(source =>
+        derive(source, writesTo[source.order.id] ?? [], known, {
+          now,
+          timezone,
+        }),
+      );
   }, [chart, period, residentId, writes, now, timezone]);
 }
 
 /** From what the phone holds: one resident's doses, or everyone's. */
-export function useHeldDoses(residentId?: string): { reading: Reading<Chart>; orders: OrderDoses[] } {
+export function useHeldDoses(residentId?: string): {
+  reading: Reading<Chart>;
+  orders: OrderDoses[];
+} {
   const reading = useHeldChartQuery();
   const now = useNow();
   const timezone = useTimezone();
-  const period = useMemo(() => roundsPeriod({ now, timezone }), [now, timezone]);
+  const period = useMemo(
+    () => roundsPeriod({ now, timezone }),
+    [now, timezone],
+  );
   return { reading, orders: useDoses(reading.currentData, period, residentId) };
 }
 
@@ -81,7 +127,13 @@ export function usePressingRounds(): RoundSummary[] | undefined {
   const now = useNow();
   const timezone = useTimezone();
   const rounds = useMemo(
-    () => pressingRounds(summariseRounds(orders.flatMap(({ entries }) => entries), { now, timezone })),
+    () =>
+      pressingRounds(
+        summariseRounds(
+          orders.flatMap(({ entries }) => entries),
+          { now, timezone },
+        ),
+      ),
     [orders, now, timezone],
   );
   return reading.currentData && rounds;
@@ -92,7 +144,10 @@ export function useActiveOrders(residentId: string): ChartedOrder[] {
   const chart = useHeldChartQuery().currentData;
   const today = useToday();
   return useMemo(
-    () => chart?.orders.filter(order => order.resident_id === residentId && isActive(order, today)) ?? [],
+    () =>
+      chart?.orders.filter(
+        order => order.resident_id === residentId && isActive(order, today),
+      ) ?? [],
     [chart, residentId, today],
   );
 }

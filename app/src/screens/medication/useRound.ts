@@ -1,4 +1,12 @@
-import { awaitsFollowUp, currentRound, roundOf, summariseRounds, type Chart, type MarEntry, type RoundSummary } from '@santun/domain/medication';
+import {
+  awaitsFollowUp,
+  currentRound,
+  roundOf,
+  summariseRounds,
+  type Chart,
+  type MarEntry,
+  type RoundSummary,
+} from '@santun/domain/medication';
 import { naturalKey, type Resident } from '@santun/domain/residents';
 import { groupBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -32,22 +40,36 @@ export interface WardRound {
   stops: Stop[];
 }
 
-const placeOf = ({ status, ward }: Resident): string => (status === 'homecare' ? HOMECARE : ward);
+const placeOf = ({ status, ward }: Resident): string =>
+  status === 'homecare' ? HOMECARE : ward;
 
 function inWalkingOrder(residents: Resident[]): Resident[] {
   const keyed = residents
     .filter(({ status }) => status !== 'inactive')
-    .map(resident => ({ resident, key: naturalKey([resident.status, resident.ward, resident.room, resident.name].join('\t')) }));
+    .map(resident => ({
+      resident,
+      key: naturalKey(
+        [resident.status, resident.ward, resident.room, resident.name].join(
+          '\t',
+        ),
+      ),
+    }));
   return sortBy(keyed, ['key']).map(({ resident }) => resident);
 }
 
 /** A ward's rounds, or with `''` the whole centre's, from what the phone holds. */
-export function useRound(ward: string, chosenId: string | undefined): WardRound {
+export function useRound(
+  ward: string,
+  chosenId: string | undefined,
+): WardRound {
   const now = useNow();
   const timezone = useTimezone();
   const people = useResidentsQuery();
   const { reading, orders } = useHeldDoses();
-  const residents = useMemo(() => inWalkingOrder(people.currentData ?? []), [people.currentData]);
+  const residents = useMemo(
+    () => inWalkingOrder(people.currentData ?? []),
+    [people.currentData],
+  );
 
   const round = useMemo(() => {
     const ordersOf = groupBy(orders, ({ order }) => order.resident_id);
@@ -55,18 +77,35 @@ export function useRound(ward: string, chosenId: string | undefined): WardRound 
       .filter(resident => !ward || placeOf(resident) === ward)
       .map((resident): Stop => {
         const sources = ordersOf[resident.id] ?? [];
-        return { id: resident.id, resident, sources, entries: sources.flatMap(({ entries }) => entries) };
+        return {
+          id: resident.id,
+          resident,
+          sources,
+          entries: sources.flatMap(({ entries }) => entries),
+        };
       });
     const entries = everyone.flatMap(stop => stop.entries);
     const rounds = summariseRounds(entries, { now, timezone });
     const followUps = entries.filter(awaitsFollowUp).length;
-    const isChoiceOffered = chosenId === FOLLOW_UPS ? followUps > 0 : rounds.some(({ id }) => id === chosenId);
+    const isChoiceOffered =
+      chosenId === FOLLOW_UPS
+        ? followUps > 0
+        : rounds.some(({ id }) => id === chosenId);
     const shownId = isChoiceOffered ? chosenId : currentRound(rounds, now)?.id;
     const isShown = (entry: MarEntry): boolean =>
-      entry.as_needed ? shownId === FOLLOW_UPS && awaitsFollowUp(entry) : roundOf(entry.scheduled_at, timezone).id === shownId;
-    const stops = everyone.map(stop => ({ ...stop, entries: stop.entries.filter(isShown) })).filter(stop => stop.entries.length > 0);
+      entry.as_needed
+        ? shownId === FOLLOW_UPS && awaitsFollowUp(entry)
+        : roundOf(entry.scheduled_at, timezone).id === shownId;
+    const stops = everyone
+      .map(stop => ({ ...stop, entries: stop.entries.filter(isShown) }))
+      .filter(stop => stop.entries.length > 0);
     return { rounds, shownId, followUps, stops };
   }, [orders, residents, ward, chosenId, now, timezone]);
 
-  return { ...round, residents, orders, reading: people.currentData ? reading : people };
+  return {
+    ...round,
+    residents,
+    orders,
+    reading: people.currentData ? reading : people,
+  };
 }

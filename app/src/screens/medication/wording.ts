@@ -1,14 +1,34 @@
-import type { AsNeededUse, DoseRecord, Prescription, Round } from '@santun/domain/medication';
+import type {
+  AsNeededUse,
+  DoseRecord,
+  Prescription,
+  Round,
+} from '@santun/domain/medication';
 import { addDays } from '@santun/domain/time';
 import { i18n } from '../../i18n/i18n.ts';
 import type { Format } from '../../i18n/useFormat.ts';
 
 /** The routes that the form offers. The API takes any text. */
-export const ROUTES = ['oral', 'feeding_tube', 'sublingual', 'subcutaneous', 'intramuscular', 'inhaled', 'topical', 'patch', 'eye', 'ear', 'nasal', 'rectal'] as const;
+export const ROUTES = [
+  'oral',
+  'feeding_tube',
+  'sublingual',
+  'subcutaneous',
+  'intramuscular',
+  'inhaled',
+  'topical',
+  'patch',
+  'eye',
+  'ear',
+  'nasal',
+  'rectal',
+] as const;
 
 const A_SUNDAY = '2023-01-01';
 
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function dotted(
+  ...parts: (string | false | null | undefined)[]
+): string {
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -17,7 +37,10 @@ export function routeName(route: string): string {
   return known ? i18n.t(`medication.routes.${known}`) : route;
 }
 
-export function doseAndRoute({ dose, route }: Pick<Prescription, 'dose' | 'route'>): string {
+export function doseAndRoute({
+  dose,
+  route,
+}: Pick<Prescription, 'dose' | 'route'>): string {
   return dotted(dose, routeName(route));
 }
 
@@ -28,7 +51,9 @@ export function weekdayName(weekday: number, format: Format): string {
 export function scheduleOf(order: Prescription, format: Format): string {
   return i18n.t(`medication.schedules.${order.pattern}`, {
     times: order.times.join(', '),
-    days: order.weekdays?.map(weekday => weekdayName(weekday, format)).join(', '),
+    days: order.weekdays
+      ?.map(weekday => weekdayName(weekday, format))
+      .join(', '),
     every: order.every_days,
     day: format.day(order.start),
     indication: order.indication,
@@ -38,23 +63,40 @@ export function scheduleOf(order: Prescription, format: Format): string {
 }
 
 export function orderInFull(order: Prescription, format: Format): string {
- return dotted(order.drug, doseAndRoute(order), scheduleOf(order, format));
+  return dotted(order.drug, doseAndRoute(order), scheduleOf(order, format));
 }
 
 export function roundName({ name }: Round): string {
   return i18n.t(`medication.rounds.${name}`);
 }
 
-export function recordTitle({ status, given_at, units, site }: Pick<DoseRecord, 'status' | 'given_at' | 'units' | 'site'>, format: Format): string {
+export function recordTitle(
+  {
+    status,
+    given_at,
+    units,
+    site,
+  }: Pick<DoseRecord, 'status' | 'given_at' | 'units' | 'site'>,
+  format: Format,
+): string {
   return dotted(
-    given_at ? i18n.t('medication.givenAt', { time: format.time(given_at) }) : i18n.t(`medication.statuses.${status}`),
-    units !== undefined && i18n.t('medication.insulin.unitCount', { count: units }),
+    given_at
+      ? i18n.t('medication.givenAt', { time: format.time(given_at) })
+      : i18n.t(`medication.statuses.${status}`),
+    units !== undefined &&
+      i18n.t('medication.insulin.unitCount', { count: units }),
     site && i18n.t(`medication.insulin.sites.${site}`),
   );
 }
 
-export function recentUse({ lastGivenAt, countIn24Hours }: AsNeededUse, format: Format): string {
+export function recentUse(
+  { lastGivenAt, countIn24Hours }: AsNeededUse,
+  format: Format,
+): string {
   return lastGivenAt
-    ? i18n.t('medication.asNeeded.lastGiven', { when: format.moment(lastGivenAt), doses: countIn24Hours })
+    ? i18n.t('medication.asNeeded.lastGiven', {
+        when: format.moment(lastGivenAt),
+        doses: countIn24Hours,
+      })
     : i18n.t('medication.asNeeded.neverGiven');
 }

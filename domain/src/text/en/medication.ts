@@ -4,8 +4,9 @@ export const medication = {
   timeHasPassed: 'This time has passed. Enter the present time or a later one.',
   allergyWarning:
     '{{drug}} matches a recorded allergy: {{allergens}}. Give a reason to go ahead.',
-  confirmRhythm: 'This medicine is usually taken once a week. Change how often it is given, or confirm it at the end of the form.',
- orderStopped: 'This order has been stopped.',
+  confirmRhythm:
+    'This medicine is usually taken once a week. Change how often it is given, or confirm it at the end of the form.',
+  orderStopped: 'This order has been stopped.',
   residentInactive: 'Readmit this resident before ordering for them.',
   notAsNeeded: 'This order is not an as-needed one.',
   reasonNeeded: 'Give a reason.',

@@ -7,8 +7,9 @@ export const medication: typeof english = {
     'Waktu ini sudah berlalu. Masukkan waktu sekarang atau selepasnya.',
   allergyWarning:
     '{{drug}} sepadan dengan alahan yang direkodkan: {{allergens}}. Nyatakan sebab untuk meneruskan.',
-  confirmRhythm: 'Ubat ini biasanya diambil seminggu sekali. Ubah kekerapannya, atau sahkan di hujung borang.',
- orderStopped: 'Arahan ubat ini telah dihentikan.',
+  confirmRhythm:
+    'Ubat ini biasanya diambil seminggu sekali. Ubah kekerapannya, atau sahkan di hujung borang.',
+  orderStopped: 'Arahan ubat ini telah dihentikan.',
   residentInactive: 'Daftar masuk semula penghuni ini sebelum menambah ubat.',
   notAsNeeded: 'Ubat ini bukan ubat bila perlu.',
   reasonNeeded: 'Nyatakan sebab.',

@@ -1,4 +1,10 @@
-import { asNeededEntry, asNeededUse, currentVersion, isActive, type DoseSource } from '@santun/domain/medication';
+import {
+  asNeededEntry,
+  asNeededUse,
+  currentVersion,
+  isActive,
+  type DoseSource,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -21,7 +27,13 @@ export function useAsNeeded(sources: readonly DoseSource[]): DoseSource[] {
 }
 
 /** The as-needed orders that can be given today. A tap opens the dose sheet. */
-export function AsNeededOrders({ resident, sources }: { resident: Resident; sources: DoseSource[] }): ReactElement {
+export function AsNeededOrders({
+  resident,
+  sources,
+}: {
+  resident: Resident;
+  sources: DoseSource[];
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -40,7 +52,14 @@ export function AsNeededOrders({ resident, sources }: { resident: Resident; sour
               detail={`${dotted(doseAndRoute(version), version.indication)}\n${recentUse(use, format)}`}
               onPress={() => setOpenId(order.id)}
             >
-              {use.nextAllowedAt ? <StatusPill tone="warning" label={t('medication.asNeeded.notBefore', { when: format.moment(use.nextAllowedAt) })} /> : null}
+              {use.nextAllowedAt ? (
+                <StatusPill
+                  tone="warning"
+                  label={t('medication.asNeeded.notBefore', {
+                    when: format.moment(use.nextAllowedAt),
+                  })}
+                />
+              ) : null}
             </ListRow>
           );
         })}
@@ -49,7 +68,12 @@ export function AsNeededOrders({ resident, sources }: { resident: Resident; sour
         <DoseForm
           resident={resident}
           source={open}
-          entry={asNeededEntry(open, UNSAVED_ID, currentVersion(open.order).version, now)}
+          entry={asNeededEntry(
+            open,
+            UNSAVED_ID,
+            currentVersion(open.order).version,
+            now,
+          )}
           onClose={() => setOpenId(undefined)}
         />
       )}

@@ -1,6 +1,15 @@
 import {
-  alwaysNeedsReason, asNeededEntry, bedsideProblems, DOSE_OUTCOMES, doseReportSchema, standingRecord, versionOf,
-  type DoseAtHand, type DoseReport, type DoseSource, type MarEntry,
+  alwaysNeedsReason,
+  asNeededEntry,
+  bedsideProblems,
+  DOSE_OUTCOMES,
+  doseReportSchema,
+  standingRecord,
+  versionOf,
+  type DoseAtHand,
+  type DoseReport,
+  type DoseSource,
+  type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import type { Instant } from '@santun/domain/time';
@@ -10,7 +19,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clock } from '../../../api/client.ts';
 import { ApiError } from '../../../api/failure.ts';
-import { Button, ChoiceField, FormSheet, InstantField, Notice, optionsOf, TextField, toast, useForm } from '../../../components/index.ts';
+import {
+  Button,
+  ChoiceField,
+  FormSheet,
+  InstantField,
+  Notice,
+  optionsOf,
+  TextField,
+  toast,
+  useForm,
+} from '../../../components/index.ts';
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
@@ -20,7 +39,8 @@ import { useRecordDose, type Said } from './doseWrites.ts';
 import { GivingCautions } from './GivingCautions.tsx';
 import { InsulinFields } from './InsulinFields.tsx';
 
-export type DoseDraft = Pick<DoseReport, 'status'> & Record<'given_at' | 'reason' | 'override_reason' | 'units' | 'site', string>;
+export type DoseDraft = Pick<DoseReport, 'status'> &
+  Record<'given_at' | 'reason' | 'override_reason' | 'units' | 'site', string>;
 
 export interface DoseSheetProps {
   resident: Resident;
@@ -30,10 +50,16 @@ export interface DoseSheetProps {
 }
 
 /** The field holds other text while a time is half typed. */
-const instantIn = (typed: string): Instant | undefined => (typed.endsWith('Z') ? typed : undefined);
+const instantIn = (typed: string): Instant | undefined =>
+  typed.endsWith('Z') ? typed : undefined;
 
 /** Records a dose, or amends the record that stood when the sheet opened. */
-export function DoseForm({ resident, source, entry: live, onClose }: DoseSheetProps): ReactElement {
+export function DoseForm({
+  resident,
+  source,
+  entry: live,
+  onClose,
+}: DoseSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -42,7 +68,11 @@ export function DoseForm({ resident, source, entry: live, onClose }: DoseSheetPr
   const [entry] = useState(live);
   const amended = standingRecord(entry.records);
   const [isTimeShown, setIsTimeShown] = useState(Boolean(amended));
-  const dose: DoseAtHand = { entry, order: source.order, allergies: resident.allergies };
+  const dose: DoseAtHand = {
+    entry,
+    order: source.order,
+    allergies: resident.allergies,
+  };
   const isNewAsNeeded = entry.as_needed && entry.records.length === 0;
 
   const draft: DoseDraft = {
@@ -60,11 +90,36 @@ export function DoseForm({ resident, source, entry: live, onClose }: DoseSheetPr
       const actedAt = clock.now();
       const given_at = report.given_at ?? actedAt;
       const problems = bedsideProblems(dose, { ...report, given_at }, actedAt);
-      if (Object.keys(problems).length > 0) throw new ApiError({ status: 400, code: 'invalid', message: '', fields: mapValues(problems, problem => say(problem)) });
+      if (Object.keys(problems).length > 0)
+        throw new ApiError({
+          status: 400,
+          code: 'invalid',
+          message: '',
+          fields: mapValues(problems, problem => say(problem)),
+        });
       const { status, reason, override_reason, units, site } = report;
-      const giving = { given_at, site, units: units ?? undefined, ...(override_reason && { override_reason, allergies_seen: resident.allergies }) };
-      const said: Said = { status, reason, amends: amended?.id, ...(status === 'given' && giving) };
-      await recordDose(id, isNewAsNeeded ? asNeededEntry(source, id, entry.order_version, given_at) : entry, said);
+      const giving = {
+        given_at,
+        site,
+        units: units ?? undefined,
+        ...(override_reason && {
+          override_reason,
+          allergies_seen: resident.allergies,
+        }),
+      };
+      const said: Said = {
+        status,
+        reason,
+        amends: amended?.id,
+        ...(status === 'given' && giving),
+      };
+      await recordDose(
+        id,
+        isNewAsNeeded
+          ? asNeededEntry(source, id, entry.order_version, given_at)
+          : entry,
+        said,
+      );
       toast(dotted(entry.drug, t(`medication.statuses.${status}`)));
       onClose();
     },
@@ -73,11 +128,20 @@ export function DoseForm({ resident, source, entry: live, onClose }: DoseSheetPr
   const { status, given_at, reason } = form.watch();
   const isGiving = status === 'given';
   const givenAt = instantIn(given_at) ?? now;
-  const asked = { ...form.formState.errors, ...bedsideProblems(dose, { status, given_at: givenAt }, now) };
+  const asked = {
+    ...form.formState.errors,
+    ...bedsideProblems(dose, { status, given_at: givenAt }, now),
+  };
   const standing = standingRecord(live.records);
-  const newer = standing?.id === amended?.id || form.isSaving ? undefined : standing;
-  const statuses: DoseReport['status'][] = amended ? [...DOSE_OUTCOMES, 'entered_in_error'] : [...DOSE_OUTCOMES];
-  const submitLabel = amended || status === 'entered_in_error' ? t('medication.dose.saveChange') : t(`medication.dose.record.${status}`);
+  const newer =
+    standing?.id === amended?.id || form.isSaving ? undefined : standing;
+  const statuses: DoseReport['status'][] = amended
+    ? [...DOSE_OUTCOMES, 'entered_in_error']
+    : [...DOSE_OUTCOMES];
+  const submitLabel =
+    amended || status === 'entered_in_error'
+      ? t('medication.dose.saveChange')
+      : t(`medication.dose.record.${status}`);
 
   function showTime(): void {
     form.setValue('given_at', now);
@@ -93,21 +157,64 @@ export function DoseForm({ resident, source, entry: live, onClose }: DoseSheetPr
       onClose={onClose}
     >
       <DoseHeader resident={resident} order={source.order} entry={entry} />
-      {isGiving && amended?.status !== 'given' && <GivingCautions dose={dose} givenAt={givenAt} />}
+      {isGiving && amended?.status !== 'given' && (
+        <GivingCautions dose={dose} givenAt={givenAt} />
+      )}
       {!isNewAsNeeded && (
-        <ChoiceField form={form} name="status" label={t('medication.dose.outcome')} options={optionsOf(statuses, value => t(`medication.statuses.${value}`))} />
+        <ChoiceField
+          form={form}
+          name="status"
+          label={t('medication.dose.outcome')}
+          options={optionsOf(statuses, value =>
+            t(`medication.statuses.${value}`),
+          )}
+        />
       )}
-      {isGiving && versionOf(source.order, entry.order_version).is_insulin && <InsulinFields form={form} residentId={resident.id} />}
-      {isGiving && (isTimeShown || asked.given_at ? (
-        <InstantField form={form} name="given_at" label={t('medication.dose.timeGiven')} />
-      ) : (
-        <Button compact variant="plain" glyph={Clock} label={t('medication.dose.addTimeOrNote')} onPress={showTime} />
-      ))}
-      {asked.override_reason && <TextField form={form} name="override_reason" label={t('medication.allergy.overrideReason')} required />}
-      {(asked.reason !== undefined || reason !== '' || isTimeShown || !isGiving) && (
-        <TextField form={form} name="reason" label={t('medication.reason')} required={Boolean(asked.reason) || alwaysNeedsReason(status)} />
+      {isGiving && versionOf(source.order, entry.order_version).is_insulin && (
+        <InsulinFields form={form} residentId={resident.id} />
       )}
-      {newer && <Notice tone="danger" title={t('medication.dose.justRecorded', { name: newer.by_name })} text={dotted(recordTitle(newer, format), newer.reason)} />}
+      {isGiving &&
+        (isTimeShown || asked.given_at ? (
+          <InstantField
+            form={form}
+            name="given_at"
+            label={t('medication.dose.timeGiven')}
+          />
+        ) : (
+          <Button
+            compact
+            variant="plain"
+            glyph={Clock}
+            label={t('medication.dose.addTimeOrNote')}
+            onPress={showTime}
+          />
+        ))}
+      {asked.override_reason && (
+        <TextField
+          form={form}
+          name="override_reason"
+          label={t('medication.allergy.overrideReason')}
+          required
+        />
+      )}
+      {(asked.reason !== undefined ||
+        reason !== '' ||
+        isTimeShown ||
+        !isGiving) && (
+        <TextField
+          form={form}
+          name="reason"
+          label={t('medication.reason')}
+          required={Boolean(asked.reason) || alwaysNeedsReason(status)}
+        />
+      )}
+      {newer && (
+        <Notice
+          tone="danger"
+          title={t('medication.dose.justRecorded', { name: newer.by_name })}
+          text={dotted(recordTitle(newer, format), newer.reason)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,10 +1,18 @@
-import { allergyStanding, versionOf, type MarEntry, type Order } from '@santun/domain/medication';
+import {
+  allergyStanding,
+  versionOf,
+  type MarEntry,
+  type Order,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import type { ReactElement } from 'react';
 import { Card, Column, Typography } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { space } from '../../../theme/index.ts';
-import { AllergyNotice, ResidentIdentity } from '../../residents/ResidentIdentity.tsx';
+import {
+  AllergyNotice,
+  ResidentIdentity,
+} from '../../residents/ResidentIdentity.tsx';
 import { AllergyResult } from '../AllergyResult.tsx';
 import { doseAndRoute, scheduleOf } from '../wording.ts';
 
@@ -15,20 +23,32 @@ export interface DoseProps {
 }
 
 /** The right resident, their allergies, and then the right drug, dose, route and time. */
-export function DoseHeader({ resident, order, entry }: DoseProps): ReactElement {
+export function DoseHeader({
+  resident,
+  order,
+  entry,
+}: DoseProps): ReactElement {
   const format = useFormat();
   const version = versionOf(order, entry.order_version);
   return (
     <Column gap={space.sm}>
       <ResidentIdentity resident={resident} />
       <AllergyNotice resident={resident} />
-      <AllergyResult check={allergyStanding(order, resident.allergies, version)} />
+      <AllergyResult
+        check={allergyStanding(order, resident.allergies, version)}
+      />
       <Card>
         <Column gap={2}>
           <Typography variant="title">{entry.drug}</Typography>
           <Typography variant="button">{doseAndRoute(entry)}</Typography>
-          <Typography ink="muted">{entry.as_needed ? scheduleOf(version, format) : format.moment(entry.scheduled_at)}</Typography>
-          {version.instructions ? <Typography>{version.instructions}</Typography> : null}
+          <Typography ink="muted">
+            {entry.as_needed
+              ? scheduleOf(version, format)
+              : format.moment(entry.scheduled_at)}
+          </Typography>
+          {version.instructions ? (
+            <Typography>{version.instructions}</Typography>
+          ) : null}
         </Column>
       </Card>
     </Column>

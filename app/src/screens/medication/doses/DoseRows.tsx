@@ -1,6 +1,16 @@
 import {
-  allergyStanding, awaitsFollowUp, concernsOf, isMissedByClock, minutesOffTime, orderConcern, rivalReports, versionOf,
-  type DoseAtHand, type DoseSource, type DoseStatus, type MarEntry,
+  allergyStanding,
+  awaitsFollowUp,
+  concernsOf,
+  isMissedByClock,
+  minutesOffTime,
+  orderConcern,
+  rivalReports,
+  versionOf,
+  type DoseAtHand,
+  type DoseSource,
+  type DoseStatus,
+  type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { message } from '@santun/domain/text';
@@ -8,7 +18,12 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, StatusPill, SyncMark } from '../../../components/index.ts';
+import {
+  ListRow,
+  RowGroup,
+  StatusPill,
+  SyncMark,
+} from '../../../components/index.ts';
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useIsOnline } from '../../../redux/hooks.ts';
@@ -30,13 +45,31 @@ function DoseStatusPill({ entry }: { entry: MarEntry }): ReactElement {
   const format = useFormat();
   const isOnline = useIsOnline();
   const { status, given_at, administered_by: giver } = entry;
-  if (given_at) return <StatusPill tone="success" glyph={Check} label={t('medication.givenAt', { time: format.time(given_at) })} />;
+  if (given_at)
+    return (
+      <StatusPill
+        tone="success"
+        glyph={Check}
+        label={t('medication.givenAt', { time: format.time(given_at) })}
+      />
+    );
   // A colleague may have given it since this phone last heard.
-  if (isMissedByClock(entry) && !isOnline) return <StatusPill tone="warning" label={t('medication.nothingRecordedHere')} />;
-  if (status === 'due' && giver !== 'staff') return <StatusPill label={t(`medication.givenBy.${giver}`)} />;
-  if (status === 'held' && !entry.by) return <StatusPill label={t('medication.heldAway')} />;
-  if (status === 'cancelled' && entry.version > 0) return <StatusPill label={t('medication.statuses.entered_in_error')} />;
-  return <StatusPill tone={TONES[status]} label={t(`medication.statuses.${status}`)} />;
+  if (isMissedByClock(entry) && !isOnline)
+    return (
+      <StatusPill tone="warning" label={t('medication.nothingRecordedHere')} />
+    );
+  if (status === 'due' && giver !== 'staff')
+    return <StatusPill label={t(`medication.givenBy.${giver}`)} />;
+  if (status === 'held' && !entry.by)
+    return <StatusPill label={t('medication.heldAway')} />;
+  if (status === 'cancelled' && entry.version > 0)
+    return <StatusPill label={t('medication.statuses.entered_in_error')} />;
+  return (
+    <StatusPill
+      tone={TONES[status]}
+      label={t(`medication.statuses.${status}`)}
+    />
+  );
 }
 
 /** What has become of a dose, as pills. */
@@ -44,40 +77,83 @@ export function DosePills({ entry }: { entry: MarEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { records, given_at } = entry;
-  const unsynced = useDoseWrites().filter(({ id }) => records.some(record => record.id === id && !record.synced_at));
-  const offTime = given_at && !entry.as_needed ? minutesOffTime(entry.scheduled_at, given_at) : 0;
+  const unsynced = useDoseWrites().filter(({ id }) =>
+    records.some(record => record.id === id && !record.synced_at),
+  );
+  const offTime =
+    given_at && !entry.as_needed
+      ? minutesOffTime(entry.scheduled_at, given_at)
+      : 0;
   return (
     <>
       <DoseStatusPill entry={entry} />
-      {offTime !== 0 && <StatusPill tone="warning" label={t(offTime > 0 ? 'medication.late' : 'medication.early')} />}
+      {offTime !== 0 && (
+        <StatusPill
+          tone="warning"
+          label={t(offTime > 0 ? 'medication.late' : 'medication.early')}
+        />
+      )}
       {rivalReports(records).map(report => (
         <StatusPill
           key={report.id}
           tone="danger"
-          label={t('medication.rivalReport', { name: report.by_name, time: format.time(report.given_at ?? report.acted_at) })}
+          label={t('medication.rivalReport', {
+            name: report.by_name,
+            time: format.time(report.given_at ?? report.acted_at),
+          })}
         />
       ))}
       {concernsOf(records).map(concern => (
-        <StatusPill key={concern} tone="danger" glyph={TriangleAlert} label={say(message(`medication.concerns.${concern}`))} />
+        <StatusPill
+          key={concern}
+          tone="danger"
+          glyph={TriangleAlert}
+          label={say(message(`medication.concerns.${concern}`))}
+        />
       ))}
-      {awaitsFollowUp(entry) && <StatusPill tone="info" label={t('medication.asNeeded.awaitsFollowUp')} />}
+      {awaitsFollowUp(entry) && (
+        <StatusPill
+          tone="info"
+          label={t('medication.asNeeded.awaitsFollowUp')}
+        />
+      )}
       <SyncMark write={unsynced.at(-1)} />
     </>
   );
 }
 
-function DoseRow({ entry, order, allergies, onPress }: DoseAtHand & { onPress: () => void }): ReactElement {
+function DoseRow({
+  entry,
+  order,
+  allergies,
+  onPress,
+}: DoseAtHand & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isOpen = !entry.by && entry.status !== 'cancelled';
   const change = isOpen && orderConcern(order, entry.order_version);
   return (
-    <ListRow title={entry.drug} detail={dotted(format.time(entry.scheduled_at), doseAndRoute(entry))} onPress={onPress}>
+    <ListRow
+      title={entry.drug}
+      detail={dotted(format.time(entry.scheduled_at), doseAndRoute(entry))}
+      onPress={onPress}
+    >
       <DosePills entry={entry} />
-      {isOpen && allergyStanding(order, allergies, versionOf(order, entry.order_version)).needsOverride && (
-        <StatusPill tone="danger" glyph={TriangleAlert} label={t('medication.allergy.warning')} />
+      {isOpen &&
+        allergyStanding(order, allergies, versionOf(order, entry.order_version))
+          .needsOverride && (
+          <StatusPill
+            tone="danger"
+            glyph={TriangleAlert}
+            label={t('medication.allergy.warning')}
+          />
+        )}
+      {change && (
+        <StatusPill
+          tone="warning"
+          label={say(message(`medication.concerns.${change}`))}
+        />
       )}
-      {change && <StatusPill tone="warning" label={say(message(`medication.concerns.${change}`))} />}
     </ListRow>
   );
 }
@@ -91,13 +167,31 @@ interface Props {
 }
 
 /** One card of a resident's doses. */
-export function DoseRows({ resident, entries, sources, heading, onTap }: Props): ReactElement {
+export function DoseRows({
+  resident,
+  entries,
+  sources,
+  heading,
+  onTap,
+}: Props): ReactElement {
   return (
     <RowGroup>
       {heading}
       {entries.map(entry => {
-        const source = sources.find(({ order }) => order.id === entry.medication_id);
-        return source && <DoseRow key={entry.id} entry={entry} order={source.order} allergies={resident.allergies} onPress={() => onTap(entry)} />;
+        const source = sources.find(
+          ({ order }) => order.id === entry.medication_id,
+        );
+        return (
+          source && (
+            <DoseRow
+              key={entry.id}
+              entry={entry}
+              order={source.order}
+              allergies={resident.allergies}
+              onPress={() => onTap(entry)}
+            />
+          )
+        );
       })}
     </RowGroup>
   );

@@ -1,9 +1,28 @@
-import { awaitsFollowUp, effectReportSchema, EFFECTS, entryById, mayAmendDose, type DoseSource, type MarEntry } from '@santun/domain/medication';
+import {
+  awaitsFollowUp,
+  effectReportSchema,
+  EFFECTS,
+  entryById,
+  mayAmendDose,
+  type DoseSource,
+  type MarEntry,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { message } from '@santun/domain/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceField, FormSheet, optionsOf, Row, Sheet, TextField, toast, Typography, useForm } from '../../../components/index.ts';
+import {
+  Button,
+  ChoiceField,
+  FormSheet,
+  optionsOf,
+  Row,
+  Sheet,
+  TextField,
+  toast,
+  Typography,
+  useForm,
+} from '../../../components/index.ts';
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
@@ -15,7 +34,12 @@ import { DoseHeader } from './DoseHeader.tsx';
 import { DosePills } from './DoseRows.tsx';
 import { useRecordDose } from './doseWrites.ts';
 
-function FollowUpForm({ resident, source, entry, onClose }: DoseSheetProps): ReactElement {
+function FollowUpForm({
+  resident,
+  source,
+  entry,
+  onClose,
+}: DoseSheetProps): ReactElement {
   const { t } = useTranslation();
   const recordDose = useRecordDose(resident);
   const form = useForm({
@@ -28,10 +52,26 @@ function FollowUpForm({ resident, source, entry, onClose }: DoseSheetProps): Rea
     },
   });
   return (
-    <FormSheet form={form} title={t('medication.asNeeded.followUp')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('medication.asNeeded.followUp')}
+      onClose={onClose}
+    >
       <DoseHeader resident={resident} order={source.order} entry={entry} />
-      <ChoiceField form={form} name="status" label={t('medication.asNeeded.effect')} required options={optionsOf(EFFECTS, effect => t(`medication.statuses.${effect}`))} />
-      <TextField form={form} name="reason" label={t('medication.asNeeded.note')} />
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t('medication.asNeeded.effect')}
+        required
+        options={optionsOf(EFFECTS, effect =>
+          t(`medication.statuses.${effect}`),
+        )}
+      />
+      <TextField
+        form={form}
+        name="reason"
+        label={t('medication.asNeeded.note')}
+      />
     </FormSheet>
   );
 }
@@ -43,14 +83,20 @@ function OpenDose(props: DoseSheetProps): ReactElement {
   const now = useNow();
   const { user, centre } = useMember();
   const mayRecord = useCan('care.record');
-  const [step, setStep] = useState<'details' | 'record' | 'followUp'>(mayRecord && entry.records.length === 0 ? 'record' : 'details');
+  const [step, setStep] = useState<'details' | 'record' | 'followUp'>(
+    mayRecord && entry.records.length === 0 ? 'record' : 'details',
+  );
   if (step === 'record') return <DoseForm {...props} />;
   if (step === 'followUp') return <FollowUpForm {...props} />;
 
-  const mayChange = !entry.by || mayAmendDose(entry.records, { userId: user.id, role: centre.role }, now);
+  const mayChange =
+    !entry.by ||
+    mayAmendDose(entry.records, { userId: user.id, role: centre.role }, now);
   const steps = entry.records.map(record => ({
     id: record.id,
-    title: record.lost ? t('medication.dose.lostReport', { report: recordTitle(record, format) }) : recordTitle(record, format),
+    title: record.lost
+      ? t('medication.dose.lostReport', { report: recordTitle(record, format) })
+      : recordTitle(record, format),
     by: record.by_name,
     reason: dotted(record.reason, record.override_reason),
     acted_at: record.acted_at,
@@ -64,9 +110,20 @@ function OpenDose(props: DoseSheetProps): ReactElement {
         <DosePills entry={entry} />
       </Row>
       {steps.length > 0 && <RecordHistory steps={steps} />}
-      {mayRecord && awaitsFollowUp(entry) && <Button label={t('medication.asNeeded.followUp')} onPress={() => setStep('followUp')} />}
+      {mayRecord && awaitsFollowUp(entry) && (
+        <Button
+          label={t('medication.asNeeded.followUp')}
+          onPress={() => setStep('followUp')}
+        />
+      )}
       {mayRecord && mayChange && entry.status !== 'cancelled' && (
-        <Button variant="secondary" label={t(entry.by ? 'medication.dose.amend' : 'medication.dose.title')} onPress={() => setStep('record')} />
+        <Button
+          variant="secondary"
+          label={t(
+            entry.by ? 'medication.dose.amend' : 'medication.dose.title',
+          )}
+          onPress={() => setStep('record')}
+        />
       )}
       {mayRecord && !mayChange && (
         <Typography variant="caption" ink="muted">
@@ -85,9 +142,21 @@ interface Props {
   onClose: () => void;
 }
 
-export function DoseSheet({ tapped, resident, sources, onClose }: Props): ReactElement | null {
+export function DoseSheet({
+  tapped,
+  resident,
+  sources,
+  onClose,
+}: Props): ReactElement | null {
   const moment = { now: useNow(), timezone: useTimezone() };
   const source = sources.find(({ order }) => order.id === tapped.medication_id);
   if (!resident || !source) return null;
-  return <OpenDose resident={resident} source={source} entry={entryById(source, tapped.id, moment) ?? tapped} onClose={onClose} />;
+  return (
+    <OpenDose
+      resident={resident}
+      source={source}
+      entry={entryById(source, tapped.id, moment) ?? tapped}
+      onClose={onClose}
+    />
+  );
 }

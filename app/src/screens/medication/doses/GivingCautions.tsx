@@ -1,4 +1,11 @@
-import { asNeededUse, concernsAbout, currentVersion, duplicatesOf, rivalReports, type DoseAtHand } from '@santun/domain/medication';
+import {
+  asNeededUse,
+  concernsAbout,
+  currentVersion,
+  duplicatesOf,
+  rivalReports,
+  type DoseAtHand,
+} from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -14,7 +21,13 @@ import { useActiveOrders } from '../useDoses.ts';
 import { orderInFull, recentUse } from '../wording.ts';
 
 /** All that a carer should know before giving a dose, apart from allergies, which head the sheet. */
-export function GivingCautions({ dose, givenAt }: { dose: DoseAtHand; givenAt: Instant }): ReactElement {
+export function GivingCautions({
+  dose,
+  givenAt,
+}: {
+  dose: DoseAtHand;
+  givenAt: Instant;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [now, today, isOnline] = [useNow(), useToday(), useIsOnline()];
@@ -23,13 +36,35 @@ export function GivingCautions({ dose, givenAt }: { dose: DoseAtHand; givenAt: I
   const active = useActiveOrders(order.resident_id);
   return (
     <>
-      {entry.as_needed && <Notice tone="neutral" text={recentUse(asNeededUse(order, now), format)} />}
-      {!isOnline && !entry.by && (
-        <Notice tone="warning" glyph={CloudOff} text={t(entry.as_needed ? 'medication.asNeeded.offline' : 'medication.nothingRecordedHere')} />
+      {entry.as_needed && (
+        <Notice
+          tone="neutral"
+          text={recentUse(asNeededUse(order, now), format)}
+        />
       )}
-      {rivalReports(entry.records).map(({ id, by_name, given_at, acted_at }) => (
-        <Notice key={id} tone="danger" title={t('medication.rivalReport', { name: by_name, time: format.time(given_at ?? acted_at) })} />
-      ))}
+      {!isOnline && !entry.by && (
+        <Notice
+          tone="warning"
+          glyph={CloudOff}
+          text={t(
+            entry.as_needed
+              ? 'medication.asNeeded.offline'
+              : 'medication.nothingRecordedHere',
+          )}
+        />
+      )}
+      {rivalReports(entry.records).map(
+        ({ id, by_name, given_at, acted_at }) => (
+          <Notice
+            key={id}
+            tone="danger"
+            title={t('medication.rivalReport', {
+              name: by_name,
+              time: format.time(given_at ?? acted_at),
+            })}
+          />
+        ),
+      )}
       {concernsAbout(dose, givenAt)
         .filter(concern => concern !== 'allergy')
         .map(concern => (
@@ -37,10 +72,18 @@ export function GivingCautions({ dose, givenAt }: { dose: DoseAtHand; givenAt: I
             key={concern}
             tone="danger"
             title={say(message(`medication.concerns.${concern}`))}
-            text={concern === 'order_changed' ? t('medication.dose.nowOrdered', { order: orderInFull(current, format) }) : t('medication.dose.askNurse')}
+            text={
+              concern === 'order_changed'
+                ? t('medication.dose.nowOrdered', {
+                    order: orderInFull(current, format),
+                  })
+                : t('medication.dose.askNurse')
+            }
           />
         ))}
-      <DuplicateNotice duplicates={duplicatesOf(current, order.id, active, today)} />
+      <DuplicateNotice
+        duplicates={duplicatesOf(current, order.id, active, today)}
+      />
     </>
   );
 }

@@ -1,4 +1,10 @@
-import { isFollowUp, isOvertaken, type ChartedOrder, type DoseRecord, type MarEntry } from '@santun/domain/medication';
+import {
+  isFollowUp,
+  isOvertaken,
+  type ChartedOrder,
+  type DoseRecord,
+  type MarEntry,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { dayOf } from '@santun/domain/time';
 import { useFormat } from '../../../i18n/useFormat.ts';
@@ -9,14 +15,20 @@ import { dotted, recordTitle } from '../wording.ts';
 
 const KIND = 'dose.record';
 
-export type Said = Pick<DoseRecord, 'status' | 'given_at' | 'reason' | 'override_reason' | 'units' | 'site'> & {
+export type Said = Pick<
+  DoseRecord,
+  'status' | 'given_at' | 'reason' | 'override_reason' | 'units' | 'site'
+> & {
   amends?: string;
   allergies_seen?: string;
 };
 
 /** Besides what the server reads, the body says where the write belongs on the chart. */
 export type DoseWrite = QueuedWrite<
-  Said & Pick<DoseRecord, 'dose_id' | 'order_version' | 'scheduled_at'> & { medication_id: string }
+  Said &
+    Pick<DoseRecord, 'dose_id' | 'order_version' | 'scheduled_at'> & {
+      medication_id: string;
+    }
 >;
 
 export function useDoseWrites(): DoseWrite[] {
@@ -28,13 +40,21 @@ function urlFor(id: string, entry: MarEntry, said: Said): string {
   return `/mar/${entry.id}/${isFollowUp(said) ? 'effects' : 'records'}`;
 }
 
-export function useRecordDose(resident: Resident): (id: string, entry: MarEntry, said: Said) => Promise<void> {
+export function useRecordDose(
+  resident: Resident,
+): (id: string, entry: MarEntry, said: Said) => Promise<void> {
   const queueWrite = useQueueWrite();
   const format = useFormat();
   const timezone = useTimezone();
   return (id, entry, said) => {
     const { medication_id, order_version, scheduled_at, drug, dose } = entry;
-    const body: DoseWrite['body'] = { ...said, dose_id: entry.id, medication_id, order_version, scheduled_at };
+    const body: DoseWrite['body'] = {
+      ...said,
+      dose_id: entry.id,
+      medication_id,
+      order_version,
+      scheduled_at,
+    };
     return queueWrite({
       id,
       kind: KIND,
@@ -42,7 +62,12 @@ export function useRecordDose(resident: Resident): (id: string, entry: MarEntry,
       subject: resident.id,
       summary: {
         title: dotted(drug, resident.name),
-        detail: dotted(`${drug} ${dose} (${format.time(scheduled_at)})`, recordTitle(said, format), said.reason, said.override_reason),
+        detail: dotted(
+          `${drug} ${dose} (${format.time(scheduled_at)})`,
+          recordTitle(said, format),
+          said.reason,
+          said.override_reason,
+        ),
       },
       fixLink: `residents/${resident.id}/mar?date=${dayOf(scheduled_at, timezone)}`,
       url: urlFor(id, entry, said),
@@ -52,15 +77,32 @@ export function useRecordDose(resident: Resident): (id: string, entry: MarEntry,
 }
 
 /** The order with this phone's writes laid over it, as the server is expected to judge them. */
-export function withWrites(order: ChartedOrder, writes: readonly DoseWrite[]): ChartedOrder {
+export function withWrites(
+  order: ChartedOrder,
+  writes: readonly DoseWrite[],
+): ChartedOrder {
   const records = [...order.records];
   for (const { id, body, author, state, acted_at, clock_offset_ms } of writes) {
     const isRejected = state === 'rejected';
     // Even a rejected report that a dose was given stays in sight.
-    if (records.some(record => record.id === id) || (isRejected && body.status !== 'given')) continue;
+    if (
+      records.some(record => record.id === id) ||
+      (isRejected && body.status !== 'given')
+    )
+      continue;
     const earlier = records.filter(({ dose_id }) => dose_id === body.dose_id);
-    const lost = isRejected || (state === 'waiting' && !isFollowUp(body) && isOvertaken(earlier, body));
-    records.push({ ...body, id, by: author.id, by_name: author.full_name, acted_at, clock_offset_ms, lost });
+    const lost =
+      isRejected ||
+      (state === 'waiting' && !isFollowUp(body) && isOvertaken(earlier, body));
+    records.push({
+      ...body,
+      id,
+      by: author.id,
+      by_name: author.full_name,
+      acted_at,
+      clock_offset_ms,
+      lost,
+    });
   }
   return { ...order, records };
 }

@@ -3,7 +3,17 @@ import { uniq, without } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, FieldFrame, IconButton, Pill, Row, TextBox, TextField, useField, type Form } from '../../../components/index.ts';
+import {
+  Column,
+  FieldFrame,
+  IconButton,
+  Pill,
+  Row,
+  TextBox,
+  TextField,
+  useField,
+  type Form,
+} from '../../../components/index.ts';
 import { space } from '../../../theme/index.ts';
 import type { OrderDraft } from './orderDraft.ts';
 
@@ -17,18 +27,38 @@ export function DrugField({ form }: OrderFieldProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const suggestions = suggestDrugs(typed, SUGGESTIONS);
-  const isComplete = suggestions[0]?.name.toLowerCase() === typed.trim().toLowerCase();
+  const isComplete =
+    suggestions[0]?.name.toLowerCase() === typed.trim().toLowerCase();
   function choose(name: string): void {
     form.setValue('drug', name, { shouldDirty: true, shouldValidate: true });
     setTyped('');
   }
   return (
     <Column gap={space.xs}>
-      <TextField form={form} name="drug" label={t('medication.order.drug')} required autoCorrect={false} onChangeText={setTyped} />
+      <TextField
+        form={form}
+        name="drug"
+        label={t('medication.order.drug')}
+        required
+        autoCorrect={false}
+        onChangeText={setTyped}
+      />
       {suggestions.length > 0 && !isComplete && (
-        <Row wrap gap={space.xs} role="group" aria-label={t('medication.order.suggestions')}>
+        <Row
+          wrap
+          gap={space.xs}
+          role="group"
+          aria-label={t('medication.order.suggestions')}
+        >
           {suggestions.map(({ name, kind, ingredients }) => (
-            <Pill key={name} role="button" label={kind === 'brand' ? `${name} (${ingredients.join(' + ')})` : name} onPress={() => choose(name)} />
+            <Pill
+              key={name}
+              role="button"
+              label={
+                kind === 'brand' ? `${name} (${ingredients.join(' + ')})` : name
+              }
+              onPress={() => choose(name)}
+            />
           ))}
         </Row>
       )}
@@ -40,7 +70,11 @@ export function DrugField({ form }: OrderFieldProps): ReactElement {
 export function IngredientsField({ form }: OrderFieldProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const { value: named, onChange, frame } = useField<OrderDraft, string[]>({
+  const {
+    value: named,
+    onChange,
+    frame,
+  } = useField<OrderDraft, string[]>({
     form,
     name: 'ingredients',
     label: t('medication.order.ingredients'),
@@ -60,12 +94,31 @@ export function IngredientsField({ form }: OrderFieldProps): ReactElement {
         autoCorrect={false}
         onChangeText={setTyped}
         onSubmitEditing={addTyped}
-        accessory={<IconButton glyph={Plus} label={t('medication.order.addIngredient')} disabled={!typed.trim()} onPress={addTyped} />}
+        accessory={
+          <IconButton
+            glyph={Plus}
+            label={t('medication.order.addIngredient')}
+            disabled={!typed.trim()}
+            onPress={addTyped}
+          />
+        }
       />
       <Row wrap gap={space.xs}>
-        {uniq([...named, ...suggestIngredients(typed, SUGGESTIONS)]).map(name => (
-          <Pill key={name} role="checkbox" label={name} selected={named.includes(name)} onPress={() => (named.includes(name) ? onChange(without(named, name)) : add(name))} />
-        ))}
+        {uniq([...named, ...suggestIngredients(typed, SUGGESTIONS)]).map(
+          name => (
+            <Pill
+              key={name}
+              role="checkbox"
+              label={name}
+              selected={named.includes(name)}
+              onPress={() =>
+                named.includes(name)
+                  ? onChange(without(named, name))
+                  : add(name)
+              }
+            />
+          ),
+        )}
       </Row>
     </FieldFrame>
   );

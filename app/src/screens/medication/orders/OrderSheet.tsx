@@ -1,22 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { allergyStanding, currentVersion, duplicatesOf, isActive, orderDecisionSchema, type Medication, type Order } from '@santun/domain/medication';
+import {
+  allergyStanding,
+  currentVersion,
+  duplicatesOf,
+  isActive,
+  orderDecisionSchema,
+  type Medication,
+  type Order,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import type { Instant } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDecideOrderMutation, useOrderVersionsQuery } from '../../../api/medication.ts';
-import { Button, Fact, FormSheet, Row, Section, Sheet, TextField, toast, Typography, useForm } from '../../../components/index.ts';
+import {
+  useDecideOrderMutation,
+  useOrderVersionsQuery,
+} from '../../../api/medication.ts';
+import {
+  Button,
+  Fact,
+  FormSheet,
+  Row,
+  Section,
+  Sheet,
+  TextField,
+  toast,
+  Typography,
+  useForm,
+} from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useToday } from '../../../offline/useNow.ts';
 import { useCan } from '../../../redux/hooks.ts';
-import { RecordHistory, type HistoryStep } from '../../amendments/RecordHistory.tsx';
+import {
+  RecordHistory,
+  type HistoryStep,
+} from '../../amendments/RecordHistory.tsx';
 import { AllergyResult, DuplicateNotice } from '../AllergyResult.tsx';
 import { useActiveOrders } from '../useDoses.ts';
 import { doseAndRoute, orderInFull, scheduleOf } from '../wording.ts';
 
 /** An order from the resident's full list also tells how it ended. */
-export type ListedOrder = Order & Partial<Pick<Medication, 'active' | 'stop_reason' | 'stopped_by_name'>>;
+export type ListedOrder = Order &
+  Partial<Pick<Medication, 'active' | 'stop_reason' | 'stopped_by_name'>>;
 
 type Decision = 'stop' | 'override';
 
@@ -26,7 +52,12 @@ interface Props {
   onClose: () => void;
 }
 
-function DecisionSheet({ resident, order, decision, onClose }: Props & { decision: Decision }): ReactElement {
+function DecisionSheet({
+  resident,
+  order,
+  decision,
+  onClose,
+}: Props & { decision: Decision }): ReactElement {
   const { t } = useTranslation();
   const [decide] = useDecideOrderMutation();
   const { version, drug } = currentVersion(order);
@@ -48,9 +79,18 @@ function DecisionSheet({ resident, order, decision, onClose }: Props & { decisio
       submitVariant="danger"
       onClose={onClose}
     >
-      {decision === 'override' && <AllergyResult check={allergyStanding(order, resident.allergies)} />}
-      <Typography ink="muted">{t(`medication.order.${decision}.hint`)}</Typography>
-      <TextField form={form} name="reason" label={t('medication.reason')} required />
+      {decision === 'override' && (
+        <AllergyResult check={allergyStanding(order, resident.allergies)} />
+      )}
+      <Typography ink="muted">
+        {t(`medication.order.${decision}.hint`)}
+      </Typography>
+      <TextField
+        form={form}
+        name="reason"
+        label={t('medication.reason')}
+        required
+      />
     </FormSheet>
   );
 }
@@ -58,19 +98,39 @@ function DecisionSheet({ resident, order, decision, onClose }: Props & { decisio
 function OrderHistory({ order }: Pick<Props, 'order'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const versions = useOrderVersionsQuery(order.id).currentData ?? order.versions;
-  const stepAt = (at: Instant, id: string): Omit<HistoryStep, 'title' | 'by'> => ({ id, acted_at: at, synced_at: at, clock_offset_ms: 0 });
-  const steps = sortBy(versions, ['version']).map((version, index, all): HistoryStep => {
-    const before = all[index - 1];
-    return {
-      ...stepAt(version.entered_at, String(version.version)),
-      title: t(version.version === 1 ? 'medication.order.ordered' : 'medication.order.changed'),
-      by: version.entered_by_name,
-      before: before && orderInFull(before, format),
-    };
+  const versions =
+    useOrderVersionsQuery(order.id).currentData ?? order.versions;
+  const stepAt = (
+    at: Instant,
+    id: string,
+  ): Omit<HistoryStep, 'title' | 'by'> => ({
+    id,
+    acted_at: at,
+    synced_at: at,
+    clock_offset_ms: 0,
   });
+  const steps = sortBy(versions, ['version']).map(
+    (version, index, all): HistoryStep => {
+      const before = all[index - 1];
+      return {
+        ...stepAt(version.entered_at, String(version.version)),
+        title: t(
+          version.version === 1
+            ? 'medication.order.ordered'
+            : 'medication.order.changed',
+        ),
+        by: version.entered_by_name,
+        before: before && orderInFull(before, format),
+      };
+    },
+  );
   if (order.stopped_at)
-    steps.push({ ...stepAt(order.stopped_at, 'stop'), title: t('medication.order.stopped'), by: order.stopped_by_name ?? '', reason: order.stop_reason });
+    steps.push({
+      ...stepAt(order.stopped_at, 'stop'),
+      title: t('medication.order.stopped'),
+      by: order.stopped_by_name ?? '',
+      reason: order.stop_reason,
+    });
   return (
     <Section title={t('medication.order.history')}>
       <RecordHistory steps={steps} />
@@ -97,24 +157,74 @@ export function OrderSheet(props: Props): ReactElement {
     navigation.navigate('EditOrder', { id: resident.id, order: order.id });
   }
   return (
-    <Sheet title={version.drug} subtitle={doseAndRoute(version)} onClose={onClose}>
+    <Sheet
+      title={version.drug}
+      subtitle={doseAndRoute(version)}
+      onClose={onClose}
+    >
       {isInForce && <AllergyResult check={check} />}
-      {isInForce && <DuplicateNotice duplicates={duplicatesOf(version, order.id, others, today)} />}
-      <Fact label={t('medication.order.when')} value={scheduleOf(version, format)} />
+      {isInForce && (
+        <DuplicateNotice
+          duplicates={duplicatesOf(version, order.id, others, today)}
+        />
+      )}
+      <Fact
+        label={t('medication.order.when')}
+        value={scheduleOf(version, format)}
+      />
       <Row align="flex-start">
-        <Fact grow label={t('medication.order.start')} value={format.day(version.start)} />
-        <Fact grow label={t('medication.order.end')} value={version.end ? format.day(version.end) : t('medication.order.noEnd')} />
+        <Fact
+          grow
+          label={t('medication.order.start')}
+          value={format.day(version.start)}
+        />
+        <Fact
+          grow
+          label={t('medication.order.end')}
+          value={
+            version.end ? format.day(version.end) : t('medication.order.noEnd')
+          }
+        />
       </Row>
-      {version.instructions ? <Fact label={t('medication.order.instructions')} value={version.instructions} /> : null}
-      {version.ingredients.length > 0 && <Fact label={t('medication.order.ingredients')} value={version.ingredients.join(', ')} />}
-      <Fact label={t('medication.order.giver')} value={t(`medication.order.givers.${version.administered_by}`)} />
+      {version.instructions ? (
+        <Fact
+          label={t('medication.order.instructions')}
+          value={version.instructions}
+        />
+      ) : null}
+      {version.ingredients.length > 0 && (
+        <Fact
+          label={t('medication.order.ingredients')}
+          value={version.ingredients.join(', ')}
+        />
+      )}
+      <Fact
+        label={t('medication.order.giver')}
+        value={t(`medication.order.givers.${version.administered_by}`)}
+      />
       {mayChange && (
         <Row>
-          <Button grow variant="danger" label={t('medication.order.stop.action')} onPress={() => setDecision('stop')} />
-          <Button grow variant="secondary" label={t('common.edit')} onPress={edit} />
+          <Button
+            grow
+            variant="danger"
+            label={t('medication.order.stop.action')}
+            onPress={() => setDecision('stop')}
+          />
+          <Button
+            grow
+            variant="secondary"
+            label={t('common.edit')}
+            onPress={edit}
+          />
         </Row>
       )}
-      {mayChange && check.needsOverride && <Button variant="secondary" label={t('medication.order.override.action')} onPress={() => setDecision('override')} />}
+      {mayChange && check.needsOverride && (
+        <Button
+          variant="secondary"
+          label={t('medication.order.override.action')}
+          onPress={() => setDecision('override')}
+        />
+      )}
       <OrderHistory order={order} />
     </Sheet>
   );

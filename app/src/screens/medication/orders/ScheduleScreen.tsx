@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { allergyStanding, currentVersion, duplicatesOf, type Medication, type Order } from '@santun/domain/medication';
+import {
+  allergyStanding,
+  currentVersion,
+  duplicatesOf,
+  type Medication,
+  type Order,
+} from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { sortBy } from 'es-toolkit';
@@ -8,8 +14,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHeldChartQuery, useMedicationsQuery } from '../../../api/medication.ts';
-import { Button, Card, CardList, EmptyState, FilterPills, ListRow, optionsOf, Screen, StatusPill } from '../../../components/index.ts';
+import {
+  useHeldChartQuery,
+  useMedicationsQuery,
+} from '../../../api/medication.ts';
+import {
+  Button,
+  Card,
+  CardList,
+  EmptyState,
+  FilterPills,
+  ListRow,
+  optionsOf,
+  Screen,
+  StatusPill,
+} from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import type { RouteProps } from '../../../navigation/routes.ts';
 import { useToday } from '../../../offline/useNow.ts';
@@ -22,9 +41,20 @@ import { OrderSheet, type ListedOrder } from './OrderSheet.tsx';
 
 const LISTS = ['active', 'past'] as const;
 
-const asOrder = (medication: Medication): ListedOrder => ({ ...medication, versions: [medication] });
+const asOrder = (medication: Medication): ListedOrder => ({
+  ...medication,
+  versions: [medication],
+});
 
-function ActivePills({ resident, order, others }: { resident: Resident; order: Order; others: Order[] }): ReactElement {
+function ActivePills({
+  resident,
+  order,
+  others,
+}: {
+  resident: Resident;
+  order: Order;
+  others: Order[];
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -34,16 +64,35 @@ function ActivePills({ resident, order, others }: { resident: Resident; order: O
   return (
     <>
       {start > today ? (
-        <StatusPill tone="info" label={t('medication.order.starts', { day: format.nearDay(start) })} />
+        <StatusPill
+          tone="info"
+          label={t('medication.order.starts', { day: format.nearDay(start) })}
+        />
       ) : (
         <StatusPill tone="success" label={t('medication.order.lists.active')} />
       )}
-      {end && pattern !== 'once' ? <StatusPill label={t('medication.order.until', { day: format.nearDay(end) })} /> : null}
-      {giver !== 'staff' && <StatusPill label={t(`medication.givenBy.${giver}`)} />}
-      {outcome === 'warning' && (
-        <StatusPill tone={override ? 'warning' : 'danger'} glyph={TriangleAlert} label={t(override ? 'medication.allergy.overriddenPill' : 'medication.allergy.warning')} />
+      {end && pattern !== 'once' ? (
+        <StatusPill
+          label={t('medication.order.until', { day: format.nearDay(end) })}
+        />
+      ) : null}
+      {giver !== 'staff' && (
+        <StatusPill label={t(`medication.givenBy.${giver}`)} />
       )}
-      {duplicatesOf(version, order.id, others, today).length > 0 && <StatusPill tone="warning" label={t('medication.duplicate')} />}
+      {outcome === 'warning' && (
+        <StatusPill
+          tone={override ? 'warning' : 'danger'}
+          glyph={TriangleAlert}
+          label={t(
+            override
+              ? 'medication.allergy.overriddenPill'
+              : 'medication.allergy.warning',
+          )}
+        />
+      )}
+      {duplicatesOf(version, order.id, others, today).length > 0 && (
+        <StatusPill tone="warning" label={t('medication.duplicate')} />
+      )}
     </>
   );
 }
@@ -55,10 +104,14 @@ function Schedule({ resident }: { resident: Resident }): ReactElement {
   const [list, setList] = useState<(typeof LISTS)[number]>('active');
   const [openId, setOpenId] = useState<string>();
   const held = useHeldChartQuery();
-  const active = sortBy(useActiveOrders(resident.id), [order => currentVersion(order).drug]);
+  const active = sortBy(useActiveOrders(resident.id), [
+    order => currentVersion(order).drug,
+  ]);
   const all = useMedicationsQuery(list === 'past' ? resident.id : skipToken);
   const hasLeft = resident.status === 'inactive';
-  const past = (all.currentData ?? []).filter(order => hasLeft || !order.active).map(asOrder);
+  const past = (all.currentData ?? [])
+    .filter(order => hasLeft || !order.active)
+    .map(asOrder);
   const orders: ListedOrder[] = list === 'active' ? active : past;
   const open = orders.find(({ id }) => id === openId);
   const mayOrder = useCan('orders.write') && !hasLeft;
@@ -66,8 +119,26 @@ function Schedule({ resident }: { resident: Resident }): ReactElement {
     <Screen
       title={t('medication.schedule')}
       subtitle={resident.name}
-      toolbar={<FilterPills options={optionsOf(LISTS, name => t(`medication.order.lists.${name}`))} value={list} onChange={setList} />}
-      footer={mayOrder && <Button glyph={Plus} label={t('medication.order.add')} onPress={() => navigation.navigate('AddOrder', { resident: resident.id })} />}
+      toolbar={
+        <FilterPills
+          options={optionsOf(LISTS, name =>
+            t(`medication.order.lists.${name}`),
+          )}
+          value={list}
+          onChange={setList}
+        />
+      }
+      footer={
+        mayOrder && (
+          <Button
+            glyph={Plus}
+            label={t('medication.order.add')}
+            onPress={() =>
+              navigation.navigate('AddOrder', { resident: resident.id })
+            }
+          />
+        )
+      }
     >
       <CardList
         reading={list === 'active' ? held : all}
@@ -77,24 +148,53 @@ function Schedule({ resident }: { resident: Resident }): ReactElement {
           const version = currentVersion(order);
           return (
             <Card onPress={() => setOpenId(order.id)}>
-              <ListRow title={version.drug} detail={`${doseAndRoute(version)}\n${scheduleOf(version, format)}`}>
+              <ListRow
+                title={version.drug}
+                detail={`${doseAndRoute(version)}\n${scheduleOf(version, format)}`}
+              >
                 {list === 'active' ? (
-                  <ActivePills resident={resident} order={order} others={active} />
+                  <ActivePills
+                    resident={resident}
+                    order={order}
+                    others={active}
+                  />
                 ) : (
-                  <StatusPill label={t(order.stopped_at ? 'medication.order.stopped' : order.active ? 'medication.order.suspended' : 'medication.order.finished')} />
+                  <StatusPill
+                    label={t(
+                      order.stopped_at
+                        ? 'medication.order.stopped'
+                        : order.active
+                          ? 'medication.order.suspended'
+                          : 'medication.order.finished',
+                    )}
+                  />
                 )}
               </ListRow>
             </Card>
           );
         }}
-        empty={<EmptyState glyph={Pill} title={t(`medication.order.none.${list}`)} hint={t(`medication.order.noneHint.${list}`)} />}
+        empty={
+          <EmptyState
+            glyph={Pill}
+            title={t(`medication.order.none.${list}`)}
+            hint={t(`medication.order.noneHint.${list}`)}
+          />
+        }
       />
-      {open && <OrderSheet resident={resident} order={open} onClose={() => setOpenId(undefined)} />}
+      {open && (
+        <OrderSheet
+          resident={resident}
+          order={open}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
     </Screen>
   );
 }
 
-export function ScheduleScreen({ route }: RouteProps<'MedicationSchedule'>): ReactElement {
+export function ScheduleScreen({
+  route,
+}: RouteProps<'MedicationSchedule'>): ReactElement {
   const { t } = useTranslation();
   return (
     <ForResident title={t('medication.schedule')} residentId={route.params.id}>

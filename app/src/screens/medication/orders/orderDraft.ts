@@ -1,7 +1,18 @@
 import type { Giver, Pattern, Prescription } from '@santun/domain/medication';
 import type { Day } from '@santun/domain/time';
 
-type Typed = 'drug' | 'dose' | 'route' | 'instructions' | 'start' | 'end' | 'every_days' | 'indication' | 'min_gap_hours' | 'max_per_day' | 'override_reason';
+type Typed =
+  | 'drug'
+  | 'dose'
+  | 'route'
+  | 'instructions'
+  | 'start'
+  | 'end'
+  | 'every_days'
+  | 'indication'
+  | 'min_gap_hours'
+  | 'max_per_day'
+  | 'override_reason';
 
 export interface OrderDraft extends Record<Typed, string> {
   ingredients: string[];
@@ -13,8 +24,12 @@ export interface OrderDraft extends Record<Typed, string> {
   is_rhythm_confirmed: boolean;
 }
 
-export function draftOf(order: Prescription | undefined, today: Day): OrderDraft {
-  const typed = (name: Exclude<Typed, 'override_reason'>): string => String(order?.[name] ?? '');
+export function draftOf(
+  order: Prescription | undefined,
+  today: Day,
+): OrderDraft {
+  const typed = (name: Exclude<Typed, 'override_reason'>): string =>
+    String(order?.[name] ?? '');
   return {
     drug: typed('drug'),
     dose: typed('dose'),

@@ -1,0 +1,163 @@
+import { beforeEach, expect, test } from 'vitest';
+import {
+  addCentre,
+  addResident,
+  ok,
+  startServer,
+} from '../../server/test/index.ts';
+import { addOrder, AS_NEEDED, marOf } from '../../server/test/medication.ts';
+import { startBrowser } from '../support/browser.ts';
+
+const server = await startServer();
+const browser = await startBrowser(server.url);
+
+let centre, resident;
+beforeEach(async () => {
+  server.clock.set('2027-03-01 07:00');
+  centre = await addCentre(server);
+  resident = await addResident(centre, { allergies: 'Penisilin' });
+});
+
+const mar = () => marOf(centre.nurse, resident);
+const marTab = person =>
+  browser.signedInAs(person, `residents/${resident.id}?tab=mar`);
+
+test('a dose due at 08:00 with no action taken shows missed at 09:01, and then needs a reason', async () => {
+  await addOrder(centre.nurse, resident);
+  server.clock.set('2027-03-01 09:01');
+  const carer = await marTab(centre.caregiver);
+  await carer.tap(/Amlodipine 08:00.* Missed/);
+  await carer.tap('Record as given');
+  await carer.sees('This is over 60 minutes late');
+  await carer.type('Reason', 'Was at physiotherapy');
+  await carer.tap('Record as given');
+  await carer.sees('Given 09:01');
+});
+
+test('a nurse orders a drug, gives it from the round in two taps, and strikes the record', async () => {
+  server.clock.set('2027-03-01 07:50');
+  const nurse = await marTab(centre.nurse);
+  await nurse.tap('Medication schedule');
+  await nurse.tap('Add medication');
+  await nurse.type('Drug', 'amlo');
+  await nurse.tap('Amlodipine');
+  await nurse.type('Dose', '5 mg');
+  await nurse.sees(/Today, 08:00\s+Tomorrow, 08:00/);
+  await nurse.tap('Save');
+  await nurse.sees('Every day at 08:00');
+
+  await nurse.page.goto(`${server.url}/app/round`);
+  await nurse.sees('0 of 1 recorded');
+  await nurse.tap(/Amlodipine/);
+  await nurse.tap('Record as given');
+  await nurse.sees('1 of 1 recorded');
+  await expect
+    .poll(mar)
+    .toMatchObject([{ status: 'given', by: centre.nurse.id }]);
+
+  await nurse.tap(/Amlodipine/);
+  await nurse.tap('Change record');
+  await nurse.tap('Entered in error', 'radio');
+  await nurse.type('Reason', 'Wrong resident');
+  await nurse.tap('Save change');
+  await nurse.sees('0 of 1 recorded');
+  await expect.poll(mar).toMatchObject([{ status: 'due', version: 2 }]);
+  await nurse.tap(/Amlodipine/);
+  await nurse.sees('Wrong resident');
+});
+
+test('an allergy warning needs a reason once, which a caregiver then sees at the dose', async () => {
+  const nurse = await browser.signedInAs(
+    centre.nurse,
+    `medications/new?resident=${resident.id}`,
+  );
+  await nurse.type('Drug', 'Methotrexate');
+  await nurse.type('Dose', '625 mg');
+  await nurse.tap('Save');
+  await nurse.sees('Change how often it is given, or confirm it');
+  await nurse.type('Drug', 'Augmentin');
+  await nurse.sees('Contains amoxicillin, in the same class as Penisilin');
+  await nurse.tap('Save');
+  await nurse.sees('Give a reason to go ahead');
+  await nurse.type(
+    'Reason to go ahead despite the allergy',
+    'Tolerated in hospital',
+  );
+  await nurse.tap('Save');
+  await nurse.sees(/^Saved$/);
+
+  const carer = await browser.signedInAs(centre.caregiver, 'round');
+  await carer.tap(/Augmentin/);
+  await carer.sees(/Overridden by Kavitha Raman.*Tolerated in hospital/);
+  await carer.seesNo('Reason to go ahead');
+  await ok(
+    centre.admin.patch(`/residents/${resident.id}`, {
+      version: 1,
+      allergies: 'Penicillin (anaphylaxis)',
+    }),
+  );
+  await carer.sees('Reason to go ahead');
+});
+
+test('when two carers give one dose, the first record stands and the second report shows beside it', async () => {
+  await addOrder(centre.nurse, resident);
+  server.clock.set('2027-03-01 08:05');
+  const carer = await browser.signedInAs(centre.caregiver, 'round');
+  await carer.tap(/Amlodipine/);
+  await carer.setOffline(true);
+  await carer.sees('Nothing recorded here, check before giving');
+  await carer.tap('Record as given');
+  await carer.sees('Pending sync');
+
+  const nurse = await browser.signedInAs(centre.nurse, 'round');
+  await nurse.tap(/Amlodipine/);
+  await nurse.tap('Record as given');
+  await expect.poll(mar).toMatchObject([{ by: centre.nurse.id }]);
+
+  await carer.setOffline(false);
+  await carer.sees(
+    /Kavitha Raman already recorded this dose as given at 08:05/,
+  );
+  for (const person of [carer, nurse]) {
+    await person.sees('Siti Aminah reports giving it at 08:05');
+    await person.sees('Possible double dose');
+  }
+});
+
+test('offline, insulin shows the latest glucose, and a second as-needed dose is warned of', async () => {
+  await addOrder(centre.nurse, resident, { drug: 'Mixtard', dose: '12 units' });
+  await addOrder(centre.nurse, resident, AS_NEEDED);
+  await ok(
+    centre.nurse.post(`/residents/${resident.id}/vitals`, {
+      glucose_mmol: 7.8,
+    }),
+  );
+  server.clock.set('2027-03-01 07:45');
+  const carer = await marTab(centre.caregiver);
+  await carer.tap(/Mixtard/);
+  await carer.sees('Glucose 7.8 mmol/L');
+  await carer.setOffline(true);
+  await carer.sees('Taken 45 min ago');
+  await carer.type('Units', '12');
+  await carer.select('Injection site', 'Left thigh');
+  await carer.tap('Record as given');
+
+  await carer.tap(/Paracetamol.*Not given yet/);
+  await carer.tap('Record as given');
+  await carer.tap(/Paracetamol.*Next allowed: Today, 11:45/);
+  await carer.sees('Within the minimum gap');
+  await carer.tap('Close');
+  await carer.tap(/Effect not recorded/);
+  await carer.tap('Record the effect');
+  await carer.tap('Helped', 'radio');
+  await carer.tap('Save');
+
+  await carer.setOffline(false);
+  await expect.poll(mar).toMatchObject([
+    {
+      drug: 'Paracetamol',
+      records: [{ status: 'given' }, { status: 'helped' }],
+    },
+    { drug: 'Mixtard', records: [{ units: 12, site: 'thigh_left' }] },
+  ]);
+});
