@@ -1,1 +1,3 @@
+export * from './schemas.ts';
 export * from './shift.ts';
+export * from './week.ts';

@@ -24,14 +24,16 @@ export const attendance = pgTable(
     ...ownedColumns,
     version: integer().notNull().default(1),
     user_id: uuid().notNull(),
-    /** The centre's day on which it starts. */
     day: date().notNull(),
     clock_in: instant().notNull(),
     clock_out: instant(),
-    /** The clock-in's time is the device's word, not the server's. */
+    /** The id of the write that closed it, by which a repeat finds it. */
+    clock_out_id: uuid(),
     offline: boolean().notNull().default(false),
     clock_out_offline: boolean().notNull().default(false),
     clock_offset_ms: bigint({ mode: 'number' }).notNull().default(0),
+    overran: boolean().notNull().default(false),
+    voided: boolean().notNull().default(false),
     corrected_by: uuid(),
     correction_reason: text(),
   },
@@ -47,6 +49,7 @@ export const attendance = pgTable(
     uniqueIndex('attendance_one_open')
       .on(table.user_id)
       .where(isNull(table.clock_out)),
+    index('attendance_unsettled').on(table.centre_id, table.clock_in).where(sql`${table.clock_out} is null or ${table.overran}`),
     index().on(table.centre_id, table.day),
     index().on(table.centre_id, table.user_id, table.day),
   ],

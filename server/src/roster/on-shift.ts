@@ -1,28 +1,23 @@
 import { LONGEST_SHIFT_HOURS } from '@santun/domain/roster';
-import { addDays, addHours, dayOf } from '@santun/domain/time';
-import { and, between, eq, gt, gte, inArray, isNull, lte } from 'drizzle-orm';
+import { addHours } from '@santun/domain/time';
+import { and, eq, gte, inArray, isNull } from 'drizzle-orm';
 import { attendance } from '../attendance/attendance.tables.ts';
 import { memberships } from '../centres/centres.tables.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { shifts } from './roster.tables.ts';
+import { isUnderWay } from './shift-queries.ts';
 
 /**
  * The active members who are clocked in here or on a published shift now. A
  * record forgotten open does not count, or alerts would stop at someone at home.
  */
-export async function onShiftUserIds({
-  db,
-  now,
-  timezone,
-}: CentreScope): Promise<string[]> {
-  const today = dayOf(now, timezone);
-  const yesterday = addDays(today, -1);
+export async function onShiftUserIds(scope: CentreScope): Promise<string[]> {
+  const { db, now } = scope;
   const clockedIn = db
     .select({ user_id: attendance.user_id })
     .from(attendance)
     .where(
       and(
-        gte(attendance.day, yesterday),
         gte(attendance.clock_in, addHours(now, -LONGEST_SHIFT_HOURS)),
         isNull(attendance.clock_out),
       ),
@@ -30,14 +25,7 @@ export async function onShiftUserIds({
   const rostered = db
     .select({ user_id: shifts.user_id })
     .from(shifts)
-    .where(
-      and(
-        between(shifts.day, yesterday, today),
-        eq(shifts.published, true),
-        lte(shifts.start, now),
-        gt(shifts.end, now),
-      ),
-    );
+    .where(isUnderWay(scope));
   const members = await db
     .select({ user_id: memberships.user_id })
     .from(memberships)

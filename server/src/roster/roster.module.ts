@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { StaffModule } from '../staff/staff.module.ts';
+import { PresetsService } from './presets.service.ts';
+import { RosterAlertsService } from './roster-alerts.service.ts';
+import { RosterController } from './roster.controller.ts';
+import { RosterService } from './roster.service.ts';
+import { ShiftsController } from './shifts.controller.ts';
+import { ShiftsService } from './shifts.service.ts';
 
-@Module({})
+@Module({
+  imports: [StaffModule],
+  controllers: [RosterController, ShiftsController],
+  providers: [PresetsService, RosterAlertsService, RosterService, ShiftsService],
+})
 export class RosterModule {}

@@ -1,4 +1,4 @@
-import { SHIFT_KINDS } from '@santun/domain/roster';
+import { SHIFT_KINDS, type ShiftPresets } from '@santun/domain/roster';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -6,9 +6,11 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import {
@@ -27,7 +29,6 @@ export const shifts = pgTable(
     version: integer().notNull().default(1),
     user_id: uuid().notNull(),
     kind: shiftKind().notNull(),
-    /** The centre's day on which it starts. */
     day: date().notNull(),
     start: instant().notNull(),
     end: instant().notNull(),
@@ -41,4 +42,14 @@ export const shifts = pgTable(
     index().on(table.centre_id, table.day),
     index().on(table.centre_id, table.user_id, table.day),
   ],
+);
+
+/** A centre has a row once it has changed the defaults. */
+export const shiftPresets = pgTable(
+  'shift_presets',
+  {
+    ...ownedColumns,
+    presets: jsonb().$type<ShiftPresets>().notNull(),
+  },
+  table => [...ownedByCentre(table), unique().on(table.centre_id)],
 );

@@ -1,0 +1,3 @@
+export * from './record.ts';
+export * from './schemas.ts';
+export * from './status.ts';

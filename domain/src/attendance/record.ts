@@ -1,0 +1,108 @@
+import { sortBy, sumBy } from 'es-toolkit';
+import {
+  LONGEST_SHIFT_HOURS,
+  overlaps,
+  type Shift,
+  type Span,
+} from '../roster/index.ts';
+import {
+  addHours,
+  minutesBetween,
+  type Day,
+  type Instant,
+} from '../time/index.ts';
+
+export interface AttendanceRecord {
+  id: string;
+  user_id: string;
+  /** The centre's day on which it starts. */
+  day: Day;
+  clock_in: Instant;
+  clock_out: Instant | null;
+  /** The clock-in's time is the device's word, not the server's. */
+  offline: boolean;
+  clock_out_offline: boolean;
+  clock_offset_ms: number;
+  /** Clocked out too late to be believed, and not yet corrected. */
+  overran: boolean;
+  /** Entered in error. It stays in the history and counts for nothing. */
+  voided: boolean;
+  corrected_by_name: string | null;
+  correction_reason: string | null;
+  version: number;
+}
+
+export interface HistoryRecord extends AttendanceRecord {
+  /** Absent from a record that only the phone has. */
+  late_minutes?: number;
+}
+
+export type Named<Item> = Item & { full_name: string };
+
+export interface AttendanceOverview {
+  present: Named<AttendanceRecord>[];
+  /** Shifts under way that nobody has clocked in for. */
+  awaited: Named<Shift>[];
+  to_fix: Named<AttendanceRecord>[];
+}
+
+const LATE_AFTER_MINUTES = 5;
+
+/** The last moment at which a clock-out is believed. */
+export function latestClockOut(clockIn: Instant): Instant {
+  return addHours(clockIn, LONGEST_SHIFT_HOURS);
+}
+
+export function needsFixing(
+  { clock_in, clock_out, overran }: AttendanceRecord,
+  now: Instant,
+): boolean {
+  return clock_out ? overran : now > latestClockOut(clock_in);
+}
+
+// Seconds are dropped first, so that a duration agrees with the times on screen.
+const wholeMinutes = (from: Instant, to: Instant): number =>
+  minutesBetween(`${from.slice(0, 16)}Z`, `${to.slice(0, 16)}Z`);
+
+/** Records that are open, voided or waiting to be fixed add nothing. */
+export function workedMinutes(records: readonly AttendanceRecord[]): number {
+  return sumBy(records, ({ clock_in, clock_out, overran, voided }) =>
+    clock_out && !overran && !voided ? wholeMinutes(clock_in, clock_out) : 0,
+  );
+}
+
+function presenceOf({ clock_in, clock_out, overran }: AttendanceRecord): Span {
+  return {
+    start: clock_in,
+    end: clock_out && !overran ? clock_out : latestClockOut(clock_in),
+  };
+}
+
+/** The record with which a shift's person first turned up for it. */
+export function arrivalFor(
+  shift: Shift,
+  records: readonly AttendanceRecord[],
+): AttendanceRecord | undefined {
+  const during = records.filter(
+    record =>
+      record.user_id === shift.user_id &&
+      !record.voided &&
+      overlaps(shift, presenceOf(record)),
+  );
+  return sortBy(during, ['clock_in'])[0];
+}
+
+/** Minutes late, by the id of each record that was. */
+export function lateArrivals(
+  shifts: readonly Shift[],
+  records: readonly AttendanceRecord[],
+): Map<string, number> {
+  const late = new Map<string, number>();
+  for (const shift of shifts) {
+    const arrival = arrivalFor(shift, records);
+    if (!arrival) continue;
+    const minutes = wholeMinutes(shift.start, arrival.clock_in);
+    if (minutes > LATE_AFTER_MINUTES) late.set(arrival.id, minutes);
+  }
+  return late;
+}

@@ -1,0 +1,132 @@
+import { Injectable } from '@nestjs/common';
+import { can } from '@santun/domain/access';
+import {
+  repeatWeek,
+  weekAround,
+  type CopyOutcome,
+  type DraftsOutcome,
+  type RosterLeave,
+  type RosterWeek,
+  type Shift,
+  type Workload,
+} from '@santun/domain/roster';
+import { addDays, mondayOf, type Day } from '@santun/domain/time';
+import { and, between, not, sql, type SQL } from 'drizzle-orm';
+import { audit } from '../audit/audit.ts';
+import { leaveBetween, type HeldLeave } from '../leave/leave-between.ts';
+import { rowsOf } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { announce } from '../platform/live-events.ts';
+import { StaffService } from '../staff/staff.service.ts';
+import { PresetsService } from './presets.service.ts';
+import { RosterAlertsService } from './roster-alerts.service.ts';
+import { shifts } from './roster.tables.ts';
+import { isPublished, lockRoster, shiftsBetween } from './shift-queries.ts';
+
+const isDraftOf = (week: Day): SQL | undefined =>
+  and(between(shifts.day, ...weekAround(week)), not(isPublished));
+
+/** Colleagues learn that someone is away, but not why, nor what is only asked for. */
+function leaveSeenBy(
+  { role, userId }: MemberScope,
+  leave: HeldLeave[],
+): RosterLeave[] {
+  return leave.flatMap(({ user_id, status, from, to, type }): RosterLeave[] => {
+    const away = { user_id, status, from, to };
+    if (user_id === userId || can(role, 'leave.manage'))
+      return [{ ...away, type }];
+    return status === 'approved' ? [away] : [];
+  });
+}
+
+@Injectable()
+export class RosterService {
+  constructor(
+    private readonly presets: PresetsService,
+    private readonly staff: StaffService,
+    private readonly alerts: RosterAlertsService,
+  ) {}
+
+  async week(scope: MemberScope, week: Day): Promise<RosterWeek> {
+    const [monday, sunday] = weekAround(week);
+    const isPlanner = can(scope.role, 'roster.write');
+    const [presets, placed, leave, workloads] = await Promise.all([
+      this.presets.get(scope),
+      shiftsBetween(scope, [monday, sunday], isPlanner ? undefined : isPublished),
+      leaveBetween(scope, monday, sunday),
+      isPlanner
+        ? rowsOf<Workload>(
+            scope,
+            sql`select * from rostered_workloads(${monday}, ${sunday})`,
+          )
+        : undefined,
+    ]);
+    return {
+      monday,
+      presets,
+      shifts: placed,
+      leave: leaveSeenBy(scope, leave),
+      workloads,
+    };
+  }
+
+  /** Fills a week with drafts of the one before. Doing it again adds nothing. */
+  async copy(scope: MemberScope, week: Day): Promise<CopyOutcome> {
+    await lockRoster(scope);
+    const [lastWeek, placed, leave, staff] = await Promise.all([
+      shiftsBetween(scope, weekAround(addDays(week, -7))),
+      shiftsBetween(scope, weekAround(week)),
+      leaveBetween(scope, ...weekAround(week)),
+      this.staff.list(scope),
+    ]);
+    const drafts = repeatWeek(lastWeek, { shifts: placed, leave }, staff, scope.timezone);
+    const copies =
+      drafts.length === 0
+        ? []
+        : await scope.db
+            .insert(shifts)
+            .values(drafts.map(draft => ({ ...draft, centre_id: scope.centreId })))
+            .onConflictDoNothing()
+            .returning();
+    await this.record(scope, 'copy', week, copies);
+    return { copied: copies.length, skipped: lastWeek.length - copies.length };
+  }
+
+  async publish(scope: MemberScope, week: Day): Promise<DraftsOutcome> {
+    await lockRoster(scope);
+    const published = await scope.db
+      .update(shifts)
+      .set({ published: true, version: sql`${shifts.version} + 1` })
+      .where(isDraftOf(week))
+      .returning();
+    await this.alerts.ofWeek(
+      scope,
+      mondayOf(week),
+      published.map(({ user_id }) => user_id),
+    );
+    await this.record(scope, 'publish', week, published);
+    return { shifts: published.length };
+  }
+
+  async discard(scope: MemberScope, week: Day): Promise<DraftsOutcome> {
+    await lockRoster(scope);
+    const drafts = await scope.db.delete(shifts).where(isDraftOf(week)).returning();
+    await this.record(scope, 'discard', week, drafts);
+    return { shifts: drafts.length };
+  }
+
+  private async record(
+    scope: MemberScope,
+    verb: string,
+    week: Day,
+    changed: Shift[],
+  ): Promise<void> {
+    if (changed.length === 0) return;
+    await audit(scope, {
+      action: `roster.${verb}`,
+      subjectId: scope.centreId,
+      detail: { week: mondayOf(week), shift_ids: changed.map(({ id }) => id) },
+    });
+    announce(scope, 'shifts');
+  }
+}

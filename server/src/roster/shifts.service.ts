@@ -1,0 +1,173 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import {
+  shiftTimesSchema,
+  spanOf,
+  timesOf,
+  type NewShift,
+  type Shift,
+  type ShiftEdit,
+  type ShiftTimes,
+  type Span,
+} from '@santun/domain/roster';
+import { message } from '@santun/domain/text';
+import { addDays, typedDay, type Day } from '@santun/domain/time';
+import { and, between, eq, gt, lt, ne } from 'drizzle-orm';
+import { nameOf } from '../accounts/names.ts';
+import { audit, auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
+import { memberships } from '../centres/centres.tables.ts';
+import { found, violates } from '../platform/database/queries.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import {
+  checkVersion,
+  conflict,
+  invalid,
+  parse,
+} from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
+import { PresetsService } from './presets.service.ts';
+import { RosterAlertsService } from './roster-alerts.service.ts';
+import { shifts } from './roster.tables.ts';
+import { lockRoster } from './shift-queries.ts';
+
+type Placement = Pick<Shift, 'id' | 'user_id' | 'day' | 'start' | 'end'>;
+
+function spanFrom(
+  { timezone }: MemberScope,
+  day: Day,
+  given: Pick<NewShift, keyof ShiftTimes>,
+  usual: ShiftTimes,
+): Span {
+  const times = parse(shiftTimesSchema, {
+    start_time: given.start_time ?? usual.start_time,
+    end_time: given.end_time ?? usual.end_time,
+  });
+  return spanOf(day, times, timezone);
+}
+
+@Injectable()
+export class ShiftsService {
+  constructor(
+    private readonly presets: PresetsService,
+    private readonly alerts: RosterAlertsService,
+  ) {}
+
+  /** A new shift is a draft until its week is published. */
+  async place(
+    scope: MemberScope,
+    { id = randomUUID(), ...detail }: NewShift,
+  ): Promise<Shift> {
+    await lockRoster(scope);
+    const event = { action: 'shift.place', subjectId: id, detail } as const;
+    if (!(await claimWrite(scope, id, event))) return this.get(scope, id);
+
+    const { user_id, kind, day, ward } = detail;
+    const presets = await this.presets.get(scope);
+    const span = spanFrom(scope, day, detail, presets[kind]);
+    const shift = { id, user_id, kind, day, ward, ...span };
+    await this.checkStaff(scope, user_id);
+    announce(scope, 'shifts', user_id);
+    return this.unlessOverlapping(scope, shift, () =>
+      scope.db
+        .insert(shifts)
+        .values({ ...shift, centre_id: scope.centreId })
+        .returning(),
+    );
+  }
+
+  async edit(
+    scope: MemberScope,
+    id: string,
+    { version, user_id, kind, ward, ...times }: ShiftEdit,
+  ): Promise<Shift> {
+    await lockRoster(scope);
+    const current = await this.get(scope, id);
+    checkVersion(current, version);
+    const usual =
+      kind && kind !== current.kind
+        ? (await this.presets.get(scope))[kind]
+        : timesOf(current, scope.timezone);
+    const span = spanFrom(scope, current.day, times, usual);
+    const changes = changesTo(current, { user_id, kind, ward, ...span });
+    if (Object.keys(changes).length === 0) return current;
+    if (changes.user_id) await this.checkStaff(scope, changes.user_id);
+
+    const edited = await this.unlessOverlapping(
+      scope,
+      { ...current, ...changes },
+      () =>
+        scope.db
+          .update(shifts)
+          .set({ ...changes, version: version + 1 })
+          .where(eq(shifts.id, id))
+          .returning(),
+    );
+    await auditEdit(scope, 'shift.edit', current, changes);
+    if (changes.user_id) await this.alerts.ofShift(scope, 'removed', current);
+    await this.alerts.ofShift(scope, changes.user_id ? 'added' : 'changed', edited);
+    announce(scope, 'shifts', current.user_id);
+    announce(scope, 'shifts', edited.user_id);
+    return edited;
+  }
+
+  async remove(scope: MemberScope, id: string): Promise<Shift> {
+    await lockRoster(scope);
+    const shift = found(
+      await scope.db.delete(shifts).where(eq(shifts.id, id)).returning(),
+    );
+    await audit(scope, { action: 'shift.remove', subjectId: id, detail: shift });
+    await this.alerts.ofShift(scope, 'removed', shift);
+    announce(scope, 'shifts', shift.user_id);
+    return shift;
+  }
+
+  private async get({ db }: MemberScope, id: string): Promise<Shift> {
+    return found(await db.select().from(shifts).where(eq(shifts.id, id)));
+  }
+
+  private async checkStaff({ db }: MemberScope, userId: string): Promise<void> {
+    const members = await db.$count(
+      memberships,
+      and(eq(memberships.user_id, userId), eq(memberships.active, true)),
+    );
+    if (members === 0) throw invalid({ user_id: message('roster.notStaff') });
+  }
+
+  /** A clash here is named. One that only the constraint can see is another centre's. */
+  private async unlessOverlapping(
+    { db, timezone }: MemberScope,
+    { id, user_id, day, start, end }: Placement,
+    write: () => Promise<Shift[]>,
+  ): Promise<Shift> {
+    const [clash] = await db
+      .select({ name: nameOf<string>(shifts.user_id), shift: shifts })
+      .from(shifts)
+      .where(
+        and(
+          eq(shifts.user_id, user_id),
+          between(shifts.day, addDays(day, -1), addDays(day, 1)),
+          ne(shifts.id, id),
+          lt(shifts.start, end),
+          gt(shifts.end, start),
+        ),
+      );
+    if (clash)
+      throw conflict(
+        'shift_overlap',
+        message('roster.overlap', {
+          name: clash.name,
+          day: typedDay(clash.shift.day),
+          ...timesOf(clash.shift, timezone),
+        }),
+      );
+    try {
+      return found(await write());
+    } catch (error) {
+      if (!violates(error, 'shifts_no_overlap')) throw error;
+      throw conflict(
+        'shift_overlap',
+        message('roster.overlapElsewhere', { day: typedDay(day) }),
+      );
+    }
+  }
+}
