@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy, unionBy } from 'es-toolkit';
 import type { Shift } from '../roster/index.ts';
 import { dayOf, minutesBetween, type Instant } from '../time/index.ts';
 import { latestClockOut, type AttendanceRecord, type HistoryRecord } from './record.ts';
@@ -45,18 +45,18 @@ export interface ShownRecord extends HistoryRecord {
   isPending?: boolean;
 }
 
-const newestFirst = (records: Iterable<ShownRecord>): ShownRecord[] =>
-  orderBy(
-    [...records],
-    ['clock_in', ({ clock_out }) => clock_out === null],
-    ['desc'],
-  );
+export function openRecord(records: readonly ShownRecord[]): ShownRecord | undefined {
+  return records.find(({ clock_out }) => clock_out === null);
+}
 
-/** Of records that come newest first, the one that says whether the person is in. */
-export function lastRecord(
-  records: readonly ShownRecord[],
-): ShownRecord | undefined {
-  return records.find(({ voided }) => !voided);
+const SECOND_TAP_MINUTES = 1;
+
+/** True so soon after a clocking that another tap is probably a slip of the thumb. */
+export function hasJustClocked(records: readonly ShownRecord[], now: Instant): boolean {
+  return records.some(
+    ({ clock_in, clock_out }) =>
+      Math.abs(minutesBetween(clock_out ?? clock_in, now)) < SECOND_TAP_MINUTES,
+  );
 }
 
 function openedBy(
@@ -80,35 +80,44 @@ function openedBy(
   };
 }
 
+/** The record as a clocking leaves it, or nothing if the records already show it. */
+function effectOf(
+  clocking: Clocking,
+  records: readonly ShownRecord[],
+  timezone: string,
+): ShownRecord | undefined {
+  const { direction, at, offline, record } = clocking;
+  const known = records.find(({ id }) => id === (record ?? clocking).id);
+  if (record) {
+    // An old answer must not bring back a record that has since left the list.
+    const isNews = known
+      ? record.version > known.version
+      : records.every(({ clock_in }) => clock_in <= record.clock_in);
+    return isNews ? { ...known, ...record } : undefined;
+  }
+  if (direction === 'in')
+    return known ? undefined : { ...openedBy(clocking, timezone), isPending: true };
+  const open = openRecord(records);
+  return (
+    open && {
+      ...open,
+      clock_out: at > open.clock_in ? at : open.clock_in,
+      clock_out_offline: offline,
+      overran: at > latestClockOut(open.clock_in),
+      isPending: true,
+    }
+  );
+}
+
 /** The server's records, newest first, with the clockings that they do not show yet. */
 export function withClockings(
   records: readonly HistoryRecord[],
   clockings: readonly Clocking[],
   timezone: string,
 ): ShownRecord[] {
-  const shown = new Map<string, ShownRecord>(
-    records.map(record => [record.id, record]),
-  );
-  for (const clocking of clockings) {
-    const { id, direction, at, offline, record } = clocking;
-    if (record) {
-      const known = shown.get(record.id);
-      if (record.version > (known?.version ?? 0))
-        shown.set(record.id, { ...known, ...record });
-    } else if (direction === 'in') {
-      if (!shown.has(id))
-        shown.set(id, { ...openedBy(clocking, timezone), isPending: true });
-    } else {
-      const last = lastRecord(newestFirst(shown.values()));
-      if (last?.clock_out === null)
-        shown.set(last.id, {
-          ...last,
-          clock_out: at > last.clock_in ? at : last.clock_in,
-          clock_out_offline: offline,
-          overran: at > latestClockOut(last.clock_in),
-          isPending: true,
-        });
-    }
-  }
-  return newestFirst(shown.values());
+  const shown = clockings.reduce<readonly ShownRecord[]>((soFar, clocking) => {
+    const changed = effectOf(clocking, soFar, timezone);
+    return changed ? unionBy([changed], soFar, ({ id }) => id) : soFar;
+  }, records);
+  return orderBy(shown, ['clock_in'], ['desc']);
 }

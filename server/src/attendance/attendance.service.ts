@@ -27,21 +27,20 @@ const OVERVIEW_LIMIT = 500;
 const STATUS_RECORDS = 5;
 const STATUS_SHIFTS = 7;
 
-const selectOpenHere = prepared(db =>
-  db
+const selectRecent = prepared(db => {
+  const isOwn = eq(attendance.user_id, sql.placeholder('userId'));
+  const latest = db
     .select(recordColumns)
     .from(attendance)
-    .where(and(eq(attendance.user_id, sql.placeholder('userId')), isNull(attendance.clock_out))),
-);
-
-const selectRecent = prepared(db =>
-  db
-    .select(recordColumns)
-    .from(attendance)
-    .where(eq(attendance.user_id, sql.placeholder('userId')))
+    .where(isOwn)
     .orderBy(desc(attendance.day), desc(attendance.clock_in))
-    .limit(STATUS_RECORDS),
-);
+    .limit(STATUS_RECORDS);
+  return db
+    .select(recordColumns)
+    .from(attendance)
+    .where(and(isOwn, isNull(attendance.clock_out)))
+    .union(latest);
+});
 
 const selectComingShifts = prepared(db =>
   db
@@ -65,18 +64,16 @@ const yesterdayAt = ({ now, timezone }: CentreScope): Day =>
 export class AttendanceService {
   async status(scope: MemberScope): Promise<ClockStatus> {
     const { userId } = scope;
-    const [[open = null], [anywhere], recent, coming] = await Promise.all([
-      selectOpenHere(scope).execute({ userId }),
+    const [[open], recent, coming] = await Promise.all([
       selectOwnOpen(scope).execute(),
       selectRecent(scope).execute({ userId }),
       selectComingShifts(scope).execute({ userId, yesterday: yesterdayAt(scope) }),
     ]);
     return {
-      open,
       recent,
       elsewhere:
-        anywhere && anywhere.centre_id !== scope.centreId
-          ? pick(anywhere, ['centre_name', 'clock_in'])
+        open && open.centre_id !== scope.centreId
+          ? pick(open, ['centre_name', 'clock_in'])
           : null,
       shifts: coming,
     };

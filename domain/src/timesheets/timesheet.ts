@@ -1,0 +1,115 @@
+import { sum, uniqBy } from 'es-toolkit';
+import type { InferType } from 'yup';
+import {
+  arrivalFor,
+  lateArrivals,
+  needsFixing,
+  workedMinutes,
+  type AttendanceRecord,
+} from '../attendance/index.ts';
+import { day, record } from '../core/index.ts';
+import type { LeaveType } from '../leave/index.ts';
+import {
+  isOnLeave,
+  totalMinutes,
+  type RosterLeave,
+  type Shift,
+} from '../roster/index.ts';
+import type { StaffMember } from '../staff/index.ts';
+import { monthEnd, monthStart, type Day, type Instant } from '../time/index.ts';
+
+/** Any day of the month names it. */
+export const timesheetQuerySchema = record({ month: day().required() });
+export type TimesheetQuery = InferType<typeof timesheetQuerySchema>;
+
+export interface TimesheetRow extends Pick<StaffMember, 'user_id' | 'full_name' | 'staff_no'> {
+  rostered_shifts: number;
+  rostered_minutes: number;
+  worked_days: number;
+  worked_minutes: number;
+  holiday_minutes: number;
+  late_count: number;
+  late_minutes: number;
+  missed_shifts: number;
+  /** Records left out of the hours until someone fixes them. */
+  to_fix: number;
+  leave_days: Partial<Record<LeaveType, number>>;
+  claims_myr: number;
+}
+
+export interface Timesheet {
+  month: Day;
+  rows: TimesheetRow[];
+}
+
+export interface MonthOfWork {
+  /** Its first day. */
+  month: Day;
+  staff: StaffMember[];
+  /** The published ones. */
+  shifts: Shift[];
+  /** With those of the day before and the day after. */
+  records: AttendanceRecord[];
+  leave: (Required<RosterLeave> & { counted_days: Day[] })[];
+  holidays: Day[];
+  claims: Map<string, number>;
+}
+
+function rowFor(
+  { user_id, full_name, staff_no }: StaffMember,
+  work: MonthOfWork,
+  now: Instant,
+): TimesheetRow {
+  const isTheirs = (item: { user_id: string }): boolean => item.user_id === user_id;
+  const shifts = work.shifts.filter(isTheirs);
+  const records = work.records.filter(isTheirs);
+  const leave = work.leave.filter(held => isTheirs(held) && held.status === 'approved');
+
+  const inMonth = records.filter(({ day }) => monthStart(day) === work.month);
+  const worked = inMonth.filter(record => workedMinutes([record]) > 0);
+  const late = [...lateArrivals(shifts, records).values()];
+  const missed = shifts.filter(
+    shift => shift.end <= now && !arrivalFor(shift, records) && !isOnLeave(leave, shift),
+  );
+  const leave_days: TimesheetRow['leave_days'] = {};
+  for (const { type, counted_days } of leave)
+    leave_days[type] = (leave_days[type] ?? 0) + counted_days.length;
+
+  return {
+    user_id,
+    full_name,
+    staff_no,
+    rostered_shifts: shifts.length,
+    rostered_minutes: totalMinutes(shifts),
+    worked_days: uniqBy(worked, ({ day }) => day).length,
+    worked_minutes: workedMinutes(worked),
+    holiday_minutes: workedMinutes(worked.filter(({ day }) => work.holidays.includes(day))),
+    late_count: late.length,
+    late_minutes: sum(late),
+    missed_shifts: missed.length,
+    to_fix: inMonth.filter(record => needsFixing(record, now)).length,
+    leave_days,
+    claims_myr: work.claims.get(user_id) ?? 0,
+  };
+}
+
+export function totalLeaveDays({ leave_days }: TimesheetRow): number {
+  return sum(Object.values(leave_days));
+}
+
+const hasEntries = (row: TimesheetRow): boolean =>
+  [row.rostered_shifts, row.worked_days, row.to_fix, row.claims_myr, totalLeaveDays(row)].some(Boolean);
+
+/** A row for everyone on the staff that month, and for anyone else with something to be paid for. */
+export function timesheetOf(work: MonthOfWork, now: Instant): Timesheet {
+  const rows = work.staff.flatMap(member => {
+    const row = rowFor(member, work, now);
+    const wasOnStaff = member.active && member.joined_on <= monthEnd(work.month);
+    return wasOnStaff || hasEntries(row) ? [row] : [];
+  });
+  return { month: work.month, rows };
+}
+
+export function timesheetFileName(month: Day): string {
+  return `timesheet-${month.slice(0, 7)}.csv`;
+}

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import { yearOf } from '@santun/domain/leave';
+import type { Language } from '@santun/domain/text';
+import { monthEnd, monthStart, type Day } from '@santun/domain/time';
+import { timesheetOf, type Timesheet } from '@santun/domain/timesheets';
+import { isAround, recordsWhere } from '../attendance/records.ts';
+import { audit } from '../audit/audit.ts';
+import { CalendarService } from '../leave/calendar.service.ts';
+import { leaveBetween } from '../leave/leave-between.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { approvedClaimTotals } from '../requests/claim-totals.ts';
+import { isPublished, shiftsBetween } from '../roster/shift-queries.ts';
+import { StaffService } from '../staff/staff.service.ts';
+import { timesheetCsv } from './timesheet-csv.ts';
+
+@Injectable()
+export class TimesheetsService {
+  constructor(
+    private readonly staff: StaffService,
+    private readonly calendar: CalendarService,
+  ) {}
+
+  async get(scope: CentreScope, day: Day): Promise<Timesheet> {
+    const month = monthStart(day);
+    const days: [Day, Day] = [month, monthEnd(month)];
+    const [staff, shifts, records, leave, claims, year] = await Promise.all([
+      this.staff.list(scope),
+      shiftsBetween(scope, days, isPublished),
+      recordsWhere(scope, isAround(days)),
+      leaveBetween(scope, ...days),
+      approvedClaimTotals(scope, month),
+      this.calendar.holidays(scope, yearOf(month)),
+    ]);
+    const holidays = year.holidays.map(({ date }) => date);
+    return timesheetOf({ month, staff, shifts, records, leave, claims, holidays }, scope.now);
+  }
+
+  async export(scope: CentreScope, day: Day, language: Language): Promise<string> {
+    const { month, rows } = await this.get(scope, day);
+    await audit(scope, {
+      action: 'timesheet.export',
+      subjectId: scope.centreId,
+      detail: { month, people: rows.length },
+    });
+    return timesheetCsv(rows, language);
+  }
+}
