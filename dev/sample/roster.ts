@@ -33,7 +33,9 @@ const PATTERNS: Record<Role, string[]> = {
 
 function dutiesOf(home: SampleHome, pattern: string, days: Day[]): Duty[] {
   return days.flatMap(day =>
-    SHIFT_KINDS.filter(([initial]) => initial === pattern[weekdayOf(day) - 1]).map(kind => ({
+    SHIFT_KINDS.filter(
+      ([initial]) => initial === pattern[weekdayOf(day) - 1],
+    ).map(kind => ({
       kind,
       day,
       ...spanOf(day, DEFAULT_PRESETS[kind], home.scope.timezone),
@@ -81,7 +83,10 @@ function recordOf(
     centre_id: centre.id,
     user_id,
     day,
-    clock_in: addMinutes(start, isLate ? chance.between(7, 35) : -chance.between(1, 12)),
+    clock_in: addMinutes(
+      start,
+      isLate ? chance.between(7, 35) : -chance.between(1, 12),
+    ),
     clock_out: left <= scope.now ? left : null,
     offline: chance.happens(0.06),
   };
@@ -115,7 +120,13 @@ export async function addRoster(home: SampleHome): Promise<void> {
     const rostered = shiftsOf(home, person);
     await db
       .insert(shifts)
-      .values(rostered.map(shift => ({ ...shift, centre_id: centreId, published: true })));
+      .values(
+        rostered.map(shift => ({
+          ...shift,
+          centre_id: centreId,
+          published: true,
+        })),
+      );
     await db.insert(attendance).values(recordsOf(home, person, rostered));
   }
 }

@@ -71,6 +71,11 @@ export function workedMinutes(records: readonly AttendanceRecord[]): number {
   );
 }
 
+export function workedDays(records: readonly AttendanceRecord[]): number {
+  const counted = records.filter(record => workedMinutes([record]) > 0);
+  return new Set(counted.map(({ day }) => day)).size;
+}
+
 function presenceOf({ clock_in, clock_out, overran }: AttendanceRecord): Span {
   return {
     start: clock_in,

@@ -1,7 +1,11 @@
 import { orderBy, unionBy } from 'es-toolkit';
 import type { Shift } from '../roster/index.ts';
 import { dayOf, minutesBetween, type Instant } from '../time/index.ts';
-import { latestClockOut, type AttendanceRecord, type HistoryRecord } from './record.ts';
+import {
+  latestClockOut,
+  type AttendanceRecord,
+  type HistoryRecord,
+} from './record.ts';
 
 /** What the clock button needs, with enough shifts to stay right for days offline. */
 export interface ClockStatus {
@@ -45,14 +49,19 @@ export interface ShownRecord extends HistoryRecord {
   isPending?: boolean;
 }
 
-export function openRecord(records: readonly ShownRecord[]): ShownRecord | undefined {
+export function openRecord(
+  records: readonly ShownRecord[],
+): ShownRecord | undefined {
   return records.find(({ clock_out }) => clock_out === null);
 }
 
 const SECOND_TAP_MINUTES = 1;
 
 /** True so soon after a clocking that another tap is probably a slip of the thumb. */
-export function hasJustClocked(records: readonly ShownRecord[], now: Instant): boolean {
+export function hasJustClocked(
+  records: readonly ShownRecord[],
+  now: Instant,
+): boolean {
   return records.some(
     ({ clock_in, clock_out }) =>
       Math.abs(minutesBetween(clock_out ?? clock_in, now)) < SECOND_TAP_MINUTES,
@@ -96,7 +105,9 @@ function effectOf(
     return isNews ? { ...known, ...record } : undefined;
   }
   if (direction === 'in')
-    return known ? undefined : { ...openedBy(clocking, timezone), isPending: true };
+    return known
+      ? undefined
+      : { ...openedBy(clocking, timezone), isPending: true };
   const open = openRecord(records);
   return (
     open && {

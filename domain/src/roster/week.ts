@@ -1,3 +1,4 @@
+import type { Role } from '../access/index.ts';
 import type { LeaveType } from '../leave/index.ts';
 import type { StaffMember } from '../staff/index.ts';
 import {
@@ -36,11 +37,17 @@ export interface Workload {
   days: number;
 }
 
+export interface RosterHoliday {
+  day: Day;
+  name: string;
+}
+
 export interface RosterWeek {
   monday: Day;
   presets: ShiftPresets;
   shifts: Shift[];
   leave: RosterLeave[];
+  holidays: RosterHoliday[];
   /** Only for those who plan the roster. */
   workloads?: Workload[];
 }
@@ -57,6 +64,13 @@ export function daysOfWeek(day: Day): Day[] {
 
 type PersonDay = Pick<Shift, 'user_id' | 'day'>;
 
+export function shiftsOn(
+  shifts: readonly Shift[],
+  { user_id, day }: PersonDay,
+): Shift[] {
+  return shifts.filter(shift => shift.user_id === user_id && shift.day === day);
+}
+
 export function leaveOn(
   leave: readonly RosterLeave[],
   { user_id, day }: PersonDay,
@@ -71,6 +85,29 @@ export function isOnLeave(
   personDay: PersonDay,
 ): boolean {
   return leaveOn(leave, personDay)?.status === 'approved';
+}
+
+const ROW_ORDER: Role[] = ['nurse', 'caregiver', 'admin', 'management'];
+
+/** The grid's rows: current staff, and former staff who still hold a shift, by name or ward. */
+export function peopleOf(
+  { shifts }: RosterWeek,
+  staff: readonly StaffMember[],
+  search: string = '',
+): StaffMember[] {
+  const sought = search.trim().toLowerCase();
+  const listed = staff.filter(({ user_id, full_name, active }) => {
+    const wards = shifts
+      .filter(shift => shift.user_id === user_id)
+      .map(({ ward }) => ward);
+    return (
+      (active || wards.length > 0) &&
+      [full_name, ...wards].some(text => text.toLowerCase().includes(sought))
+    );
+  });
+  return ROW_ORDER.flatMap(role =>
+    listed.filter(member => member.role === role),
+  );
 }
 
 export type WorkloadWarning = 'overHours' | 'noRestDay';
@@ -139,7 +176,7 @@ export function repeatWeek(
     const isFree =
       staff.some(member => member.user_id === user_id && member.active) &&
       !isOnLeave(leave, { user_id, day }) &&
-      !shifts.some(held => held.user_id === user_id && held.day === day);
+      shiftsOn(shifts, { user_id, day }).length === 0;
     const span = spanOf(day, timesOf(shift, timezone), timezone);
     return isFree ? [{ user_id, kind, ward, day, ...span }] : [];
   });

@@ -1,9 +1,10 @@
-import { sum, uniqBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import type { InferType } from 'yup';
 import {
   arrivalFor,
   lateArrivals,
   needsFixing,
+  workedDays,
   workedMinutes,
   type AttendanceRecord,
 } from '../attendance/index.ts';
@@ -12,6 +13,7 @@ import type { LeaveType } from '../leave/index.ts';
 import {
   isOnLeave,
   totalMinutes,
+  type RosterHoliday,
   type RosterLeave,
   type Shift,
 } from '../roster/index.ts';
@@ -22,7 +24,10 @@ import { monthEnd, monthStart, type Day, type Instant } from '../time/index.ts';
 export const timesheetQuerySchema = record({ month: day().required() });
 export type TimesheetQuery = InferType<typeof timesheetQuerySchema>;
 
-export interface TimesheetRow extends Pick<StaffMember, 'user_id' | 'full_name' | 'staff_no'> {
+export interface TimesheetRow extends Pick<
+  StaffMember,
+  'user_id' | 'full_name' | 'staff_no'
+> {
   rostered_shifts: number;
   rostered_minutes: number;
   worked_days: number;
@@ -51,7 +56,7 @@ export interface MonthOfWork {
   /** With those of the day before and the day after. */
   records: AttendanceRecord[];
   leave: (Required<RosterLeave> & { counted_days: Day[] })[];
-  holidays: Day[];
+  holidays: RosterHoliday[];
   claims: Map<string, number>;
 }
 
@@ -60,16 +65,21 @@ function rowFor(
   work: MonthOfWork,
   now: Instant,
 ): TimesheetRow {
-  const isTheirs = (item: { user_id: string }): boolean => item.user_id === user_id;
+  const isTheirs = (item: { user_id: string }): boolean =>
+    item.user_id === user_id;
   const shifts = work.shifts.filter(isTheirs);
   const records = work.records.filter(isTheirs);
-  const leave = work.leave.filter(held => isTheirs(held) && held.status === 'approved');
+  const leave = work.leave.filter(
+    held => isTheirs(held) && held.status === 'approved',
+  );
 
   const inMonth = records.filter(({ day }) => monthStart(day) === work.month);
-  const worked = inMonth.filter(record => workedMinutes([record]) > 0);
   const late = [...lateArrivals(shifts, records).values()];
   const missed = shifts.filter(
-    shift => shift.end <= now && !arrivalFor(shift, records) && !isOnLeave(leave, shift),
+    shift =>
+      shift.end <= now &&
+      !arrivalFor(shift, records) &&
+      !isOnLeave(leave, shift),
   );
   const leave_days: TimesheetRow['leave_days'] = {};
   for (const { type, counted_days } of leave)
@@ -81,9 +91,13 @@ function rowFor(
     staff_no,
     rostered_shifts: shifts.length,
     rostered_minutes: totalMinutes(shifts),
-    worked_days: uniqBy(worked, ({ day }) => day).length,
-    worked_minutes: workedMinutes(worked),
-    holiday_minutes: workedMinutes(worked.filter(({ day }) => work.holidays.includes(day))),
+    worked_days: workedDays(inMonth),
+    worked_minutes: workedMinutes(inMonth),
+    holiday_minutes: workedMinutes(
+      inMonth.filter(({ day }) =>
+        work.holidays.some(holiday => holiday.day === day),
+      ),
+    ),
     late_count: late.length,
     late_minutes: sum(late),
     missed_shifts: missed.length,
@@ -98,13 +112,20 @@ export function totalLeaveDays({ leave_days }: TimesheetRow): number {
 }
 
 const hasEntries = (row: TimesheetRow): boolean =>
-  [row.rostered_shifts, row.worked_days, row.to_fix, row.claims_myr, totalLeaveDays(row)].some(Boolean);
+  [
+    row.rostered_shifts,
+    row.worked_days,
+    row.to_fix,
+    row.claims_myr,
+    totalLeaveDays(row),
+  ].some(Boolean);
 
 /** A row for everyone on the staff that month, and for anyone else with something to be paid for. */
 export function timesheetOf(work: MonthOfWork, now: Instant): Timesheet {
   const rows = work.staff.flatMap(member => {
     const row = rowFor(member, work, now);
-    const wasOnStaff = member.active && member.joined_on <= monthEnd(work.month);
+    const wasOnStaff =
+      member.active && member.joined_on <= monthEnd(work.month);
     return wasOnStaff || hasEntries(row) ? [row] : [];
   });
   return { month: work.month, rows };

@@ -9,8 +9,23 @@ import {
   type HistoryRecord,
 } from '@santun/domain/attendance';
 import type { Page } from '@santun/domain/core';
-import { addDays, dayOf, monthEnd, monthStart, type Day } from '@santun/domain/time';
-import { and, between, desc, eq, getTableColumns, gte, isNull, sql } from 'drizzle-orm';
+import {
+  addDays,
+  dayOf,
+  monthEnd,
+  monthStart,
+  type Day,
+} from '@santun/domain/time';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  isNull,
+  sql,
+} from 'drizzle-orm';
 import { partition, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { memberships } from '../centres/centres.tables.ts';
@@ -18,9 +33,18 @@ import { afterCursor, prepared, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { demand } from '../platform/http/problem.ts';
 import { shifts } from '../roster/roster.tables.ts';
-import { isPublished, isUnderWay, shiftsBetween } from '../roster/shift-queries.ts';
+import {
+  isPublished,
+  isUnderWay,
+  shiftsBetween,
+} from '../roster/shift-queries.ts';
 import { attendance } from './attendance.tables.ts';
-import { isAround, recordColumns, recordsWhere, selectOwnOpen } from './records.ts';
+import {
+  isAround,
+  recordColumns,
+  recordsWhere,
+  selectOwnOpen,
+} from './records.ts';
 
 const PAGE_SIZE = 200;
 const OVERVIEW_LIMIT = 500;
@@ -67,7 +91,10 @@ export class AttendanceService {
     const [[open], recent, coming] = await Promise.all([
       selectOwnOpen(scope).execute(),
       selectRecent(scope).execute({ userId }),
-      selectComingShifts(scope).execute({ userId, yesterday: yesterdayAt(scope) }),
+      selectComingShifts(scope).execute({
+        userId,
+        yesterday: yesterdayAt(scope),
+      }),
     ]);
     return {
       recent,
@@ -102,11 +129,19 @@ export class AttendanceService {
         .orderBy(desc(attendance.clock_in), desc(attendance.id))
         .limit(PAGE_SIZE + 1),
       recordsWhere(scope, and(isTheirs, isAround([first, last]))),
-      shiftsBetween(scope, [addDays(first, -1), last], isPublished, eq(shifts.user_id, user_id)),
+      shiftsBetween(
+        scope,
+        [addDays(first, -1), last],
+        isPublished,
+        eq(shifts.user_id, user_id),
+      ),
     ]);
     const late = lateArrivals(rostered, around);
     return toPage(
-      records.map(record => ({ ...record, late_minutes: late.get(record.id) ?? 0 })),
+      records.map(record => ({
+        ...record,
+        late_minutes: late.get(record.id) ?? 0,
+      })),
       PAGE_SIZE,
     );
   }
@@ -115,20 +150,28 @@ export class AttendanceService {
     const { db, now } = scope;
     const [unsettled, underWay, lately] = await Promise.all([
       db
-        .select({ ...recordColumns, full_name: nameOf<string>(attendance.user_id) })
+        .select({
+          ...recordColumns,
+          full_name: nameOf<string>(attendance.user_id),
+        })
         .from(attendance)
         .where(sql`${attendance.clock_out} is null or ${attendance.overran}`)
         .orderBy(desc(attendance.clock_in))
         .limit(OVERVIEW_LIMIT),
       db
-        .select({ ...getTableColumns(shifts), full_name: nameOf<string>(shifts.user_id) })
+        .select({
+          ...getTableColumns(shifts),
+          full_name: nameOf<string>(shifts.user_id),
+        })
         .from(shifts)
         .innerJoin(memberships, eq(memberships.user_id, shifts.user_id))
         .where(and(isUnderWay(scope), eq(memberships.active, true)))
         .orderBy(shifts.start),
       recordsWhere(scope, gte(attendance.day, yesterdayAt(scope))),
     ]);
-    const [to_fix, present] = partition(unsettled, record => needsFixing(record, now));
+    const [to_fix, present] = partition(unsettled, record =>
+      needsFixing(record, now),
+    );
     return {
       present,
       awaited: underWay.filter(shift => !arrivalFor(shift, lately)),

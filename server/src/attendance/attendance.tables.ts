@@ -49,7 +49,9 @@ export const attendance = pgTable(
     uniqueIndex('attendance_one_open')
       .on(table.user_id)
       .where(isNull(table.clock_out)),
-    index('attendance_unsettled').on(table.centre_id, table.clock_in).where(sql`${table.clock_out} is null or ${table.overran}`),
+    index('attendance_unsettled')
+      .on(table.centre_id, table.clock_in)
+      .where(sql`${table.clock_out} is null or ${table.overran}`),
     index().on(table.centre_id, table.day),
     index().on(table.centre_id, table.user_id, table.day),
   ],

@@ -82,7 +82,10 @@ export class ClockingService {
       return found(
         await recordsWhere(
           scope,
-          and(eq(attendance.user_id, scope.userId), eq(attendance.clock_out_id, id)),
+          and(
+            eq(attendance.user_id, scope.userId),
+            eq(attendance.clock_out_id, id),
+          ),
         ),
       );
 

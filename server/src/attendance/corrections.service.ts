@@ -62,7 +62,10 @@ export class CorrectionsService {
   ): Promise<AttendanceRecord> {
     // Asked first, because the constraints would answer for any centre's staff.
     const { user_id } = found(
-      await scope.db.select().from(memberships).where(eq(memberships.user_id, detail.user_id)),
+      await scope.db
+        .select()
+        .from(memberships)
+        .where(eq(memberships.user_id, detail.user_id)),
     );
     await lockAttendanceOf(scope, user_id);
     const event = { action: 'attendance.add', subjectId: id, detail } as const;
@@ -72,7 +75,12 @@ export class CorrectionsService {
     return stored(
       scope.db
         .insert(attendance)
-        .values({ ...columnsOf(scope, detail), id, user_id, centre_id: scope.centreId })
+        .values({
+          ...columnsOf(scope, detail),
+          id,
+          user_id,
+          centre_id: scope.centreId,
+        })
         .returning(recordColumns),
     );
   }
@@ -87,7 +95,10 @@ export class CorrectionsService {
     // Read again, as the person may have clocked out while this waited.
     const current = await this.get(scope, id);
     checkVersion(current, version);
-    const changes = columnsOf(scope, parse(correctionSchema, { ...current, ...edit }));
+    const changes = columnsOf(
+      scope,
+      parse(correctionSchema, { ...current, ...edit }),
+    );
 
     await auditEdit(scope, 'attendance.correct', current, changes);
     announce(scope, 'attendance', user_id);

@@ -12,6 +12,11 @@ export async function publishedShiftDays(
   from: Day,
   to: Day,
 ): Promise<Day[]> {
-  const own = await shiftsBetween(scope, [from, to], isPublished, eq(shifts.user_id, userId));
+  const own = await shiftsBetween(
+    scope,
+    [from, to],
+    isPublished,
+    eq(shifts.user_id, userId),
+  );
   return uniq(own.map(({ day }) => day));
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { LeaveModule } from '../leave/leave.module.ts';
 import { StaffModule } from '../staff/staff.module.ts';
 import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
@@ -8,8 +9,13 @@ import { ShiftsController } from './shifts.controller.ts';
 import { ShiftsService } from './shifts.service.ts';
 
 @Module({
-  imports: [StaffModule],
+  imports: [LeaveModule, StaffModule],
   controllers: [RosterController, ShiftsController],
-  providers: [PresetsService, RosterAlertsService, RosterService, ShiftsService],
+  providers: [
+    PresetsService,
+    RosterAlertsService,
+    RosterService,
+    ShiftsService,
+  ],
 })
 export class RosterModule {}

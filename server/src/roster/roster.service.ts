@@ -13,11 +13,13 @@ import {
 import { addDays, mondayOf, type Day } from '@santun/domain/time';
 import { and, between, not, sql, type SQL } from 'drizzle-orm';
 import { audit } from '../audit/audit.ts';
+import { CalendarService } from '../leave/calendar.service.ts';
 import { leaveBetween, type HeldLeave } from '../leave/leave-between.ts';
 import { rowsOf } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
 import { StaffService } from '../staff/staff.service.ts';
+import { holidaysBetween } from './holidays-between.ts';
 import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
 import { shifts } from './roster.tables.ts';
@@ -44,16 +46,22 @@ export class RosterService {
   constructor(
     private readonly presets: PresetsService,
     private readonly staff: StaffService,
+    private readonly calendar: CalendarService,
     private readonly alerts: RosterAlertsService,
   ) {}
 
   async week(scope: MemberScope, week: Day): Promise<RosterWeek> {
     const [monday, sunday] = weekAround(week);
     const isPlanner = can(scope.role, 'roster.write');
-    const [presets, placed, leave, workloads] = await Promise.all([
+    const [presets, placed, leave, holidays, workloads] = await Promise.all([
       this.presets.get(scope),
-      shiftsBetween(scope, [monday, sunday], isPlanner ? undefined : isPublished),
+      shiftsBetween(
+        scope,
+        [monday, sunday],
+        isPlanner ? undefined : isPublished,
+      ),
       leaveBetween(scope, monday, sunday),
+      holidaysBetween(this.calendar, scope, [monday, sunday]),
       isPlanner
         ? rowsOf<Workload>(
             scope,
@@ -66,6 +74,7 @@ export class RosterService {
       presets,
       shifts: placed,
       leave: leaveSeenBy(scope, leave),
+      holidays,
       workloads,
     };
   }
@@ -79,13 +88,20 @@ export class RosterService {
       leaveBetween(scope, ...weekAround(week)),
       this.staff.list(scope),
     ]);
-    const drafts = repeatWeek(lastWeek, { shifts: placed, leave }, staff, scope.timezone);
+    const drafts = repeatWeek(
+      lastWeek,
+      { shifts: placed, leave },
+      staff,
+      scope.timezone,
+    );
     const copies =
       drafts.length === 0
         ? []
         : await scope.db
             .insert(shifts)
-            .values(drafts.map(draft => ({ ...draft, centre_id: scope.centreId })))
+            .values(
+              drafts.map(draft => ({ ...draft, centre_id: scope.centreId })),
+            )
             .onConflictDoNothing()
             .returning();
     await this.record(scope, 'copy', week, copies);
@@ -110,7 +126,10 @@ export class RosterService {
 
   async discard(scope: MemberScope, week: Day): Promise<DraftsOutcome> {
     await lockRoster(scope);
-    const drafts = await scope.db.delete(shifts).where(isDraftOf(week)).returning();
+    const drafts = await scope.db
+      .delete(shifts)
+      .where(isDraftOf(week))
+      .returning();
     await this.record(scope, 'discard', week, drafts);
     return { shifts: drafts.length };
   }

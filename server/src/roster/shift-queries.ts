@@ -21,7 +21,11 @@ export function shiftsBetween(
 }
 
 /** Published, running now, and not given up for approved leave. */
-export function isUnderWay({ db, now, timezone }: CentreScope): SQL | undefined {
+export function isUnderWay({
+  db,
+  now,
+  timezone,
+}: CentreScope): SQL | undefined {
   const today = dayOf(now, timezone);
   const leaveThatDay = db
     .select({ id: requests.id })

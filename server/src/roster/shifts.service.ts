@@ -104,7 +104,11 @@ export class ShiftsService {
     );
     await auditEdit(scope, 'shift.edit', current, changes);
     if (changes.user_id) await this.alerts.ofShift(scope, 'removed', current);
-    await this.alerts.ofShift(scope, changes.user_id ? 'added' : 'changed', edited);
+    await this.alerts.ofShift(
+      scope,
+      changes.user_id ? 'added' : 'changed',
+      edited,
+    );
     announce(scope, 'shifts', current.user_id);
     announce(scope, 'shifts', edited.user_id);
     return edited;
@@ -115,7 +119,11 @@ export class ShiftsService {
     const shift = found(
       await scope.db.delete(shifts).where(eq(shifts.id, id)).returning(),
     );
-    await audit(scope, { action: 'shift.remove', subjectId: id, detail: shift });
+    await audit(scope, {
+      action: 'shift.remove',
+      subjectId: id,
+      detail: shift,
+    });
     await this.alerts.ofShift(scope, 'removed', shift);
     announce(scope, 'shifts', shift.user_id);
     return shift;

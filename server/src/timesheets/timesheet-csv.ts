@@ -20,7 +20,10 @@ function columnsIn(language: Language): Column[] {
     [say('attendance.columns.staffNo'), row => row.staff_no],
     [say('attendance.columns.name'), row => row.full_name],
     [say('attendance.columns.rosteredShifts'), row => row.rostered_shifts],
-    [say('attendance.columns.rosteredHours'), row => hours(row.rostered_minutes)],
+    [
+      say('attendance.columns.rosteredHours'),
+      row => hours(row.rostered_minutes),
+    ],
     [say('attendance.columns.workedDays'), row => row.worked_days],
     [say('attendance.columns.workedHours'), row => hours(row.worked_minutes)],
     [say('attendance.columns.holidayHours'), row => hours(row.holiday_minutes)],

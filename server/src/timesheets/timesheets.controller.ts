@@ -1,4 +1,10 @@
-import { Controller, Get, Headers, Query, StreamableFile } from '@nestjs/common';
+import {
+  Controller,
+  Get,
+  Headers,
+  Query,
+  StreamableFile,
+} from '@nestjs/common';
 import { languageOf } from '@santun/domain/text';
 import {
   timesheetFileName,
@@ -30,7 +36,11 @@ export class TimesheetsController {
     @Query({ schema: timesheetQuerySchema }) { month }: TimesheetQuery,
     @Headers('accept-language') language?: string,
   ): Promise<StreamableFile> {
-    const csv = await this.timesheets.export(scope, month, languageOf(language));
+    const csv = await this.timesheets.export(
+      scope,
+      month,
+      languageOf(language),
+    );
     return new StreamableFile(Buffer.from(csv), {
       type: 'text/csv; charset=utf-8',
       disposition: `attachment; filename="${timesheetFileName(month)}"`,

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { yearOf } from '@santun/domain/leave';
 import type { Language } from '@santun/domain/text';
 import { monthEnd, monthStart, type Day } from '@santun/domain/time';
 import { timesheetOf, type Timesheet } from '@santun/domain/timesheets';
@@ -9,6 +8,7 @@ import { CalendarService } from '../leave/calendar.service.ts';
 import { leaveBetween } from '../leave/leave-between.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { approvedClaimTotals } from '../requests/claim-totals.ts';
+import { holidaysBetween } from '../roster/holidays-between.ts';
 import { isPublished, shiftsBetween } from '../roster/shift-queries.ts';
 import { StaffService } from '../staff/staff.service.ts';
 import { timesheetCsv } from './timesheet-csv.ts';
@@ -23,19 +23,27 @@ export class TimesheetsService {
   async get(scope: CentreScope, day: Day): Promise<Timesheet> {
     const month = monthStart(day);
     const days: [Day, Day] = [month, monthEnd(month)];
-    const [staff, shifts, records, leave, claims, year] = await Promise.all([
-      this.staff.list(scope),
-      shiftsBetween(scope, days, isPublished),
-      recordsWhere(scope, isAround(days)),
-      leaveBetween(scope, ...days),
-      approvedClaimTotals(scope, month),
-      this.calendar.holidays(scope, yearOf(month)),
-    ]);
-    const holidays = year.holidays.map(({ date }) => date);
-    return timesheetOf({ month, staff, shifts, records, leave, claims, holidays }, scope.now);
+    const [staff, shifts, records, leave, claims, holidays] = await Promise.all(
+      [
+        this.staff.list(scope),
+        shiftsBetween(scope, days, isPublished),
+        recordsWhere(scope, isAround(days)),
+        leaveBetween(scope, ...days),
+        approvedClaimTotals(scope, month),
+        holidaysBetween(this.calendar, scope, days),
+      ],
+    );
+    return timesheetOf(
+      { month, staff, shifts, records, leave, claims, holidays },
+      scope.now,
+    );
   }
 
-  async export(scope: CentreScope, day: Day, language: Language): Promise<string> {
+  async export(
+    scope: CentreScope,
+    day: Day,
+    language: Language,
+  ): Promise<string> {
     const { month, rows } = await this.get(scope, day);
     await audit(scope, {
       action: 'timesheet.export',

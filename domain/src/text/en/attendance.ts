@@ -4,7 +4,8 @@ export const attendance = {
   notIn: 'You are not clocked in.',
   outBeforeIn: 'The clock-out cannot be before the clock-in.',
   tooLong: 'One record covers {{hours}} hours at most.',
-  overlap: 'This overlaps another attendance record, here or at another centre.',
+  overlap:
+    'This overlaps another attendance record, here or at another centre.',
   anotherOpen:
     'This person has another open record, here or at another centre.',
   columns: {

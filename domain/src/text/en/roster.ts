@@ -7,7 +7,8 @@ export const roster = {
     'This person has a shift at another centre that overlaps this one on {{day}}.',
   published: 'Your shifts for the week of {{day}} are ready.',
   added: 'You have a new shift on {{day}}, from {{start}} to {{end}}.',
-  changed: 'Your shift on {{day}} has changed. It is from {{start}} to {{end}}.',
+  changed:
+    'Your shift on {{day}} has changed. It is from {{start}} to {{end}}.',
   removed: 'You no longer work on {{day}} from {{start}} to {{end}}.',
   ward: '{{ward}}',
 };

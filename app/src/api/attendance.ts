@@ -1,0 +1,50 @@
+import type {
+  AttendanceEdit,
+  AttendanceOverview,
+  AttendanceRecord,
+  ClockStatus,
+  HistoryQuery,
+  HistoryRecord,
+  NewAttendance,
+} from '@santun/domain/attendance';
+import { api, follows, refreshes } from './api.ts';
+
+const followsWork = [...follows('attendance'), ...follows('shifts')];
+
+export const {
+  useClockStatusQuery,
+  useAttendanceHistoryQuery,
+  useAttendanceOverviewQuery,
+  useAddAttendanceMutation,
+  useCorrectAttendanceMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    clockStatus: build.query<ClockStatus, void>({
+      query: () => ({ url: '/attendance/status' }),
+      providesTags: followsWork,
+    }),
+    attendanceHistory: build.query<HistoryRecord[], HistoryQuery>({
+      query: params => ({ url: '/attendance', params, allPages: true }),
+      providesTags: followsWork,
+    }),
+    attendanceOverview: build.query<AttendanceOverview, void>({
+      query: () => ({ url: '/attendance/overview' }),
+      providesTags: followsWork,
+    }),
+    addAttendance: build.mutation<AttendanceRecord, NewAttendance>({
+      query: data => ({ method: 'POST', url: '/attendance', data }),
+      invalidatesTags: refreshes('attendance'),
+    }),
+    correctAttendance: build.mutation<
+      AttendanceRecord,
+      AttendanceEdit & { id: string }
+    >({
+      query: ({ id, ...data }) => ({
+        method: 'PATCH',
+        url: `/attendance/${id}`,
+        data,
+      }),
+      invalidatesTags: refreshes('attendance'),
+    }),
+  }),
+});

@@ -1,0 +1,95 @@
+import { CARE_SHIFT_KINDS, coverOn, daysOfWeek } from '@santun/domain/roster';
+import type { Day } from '@santun/domain/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Icon,
+  Notice,
+  Row,
+  Tappable,
+  Typography,
+} from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import { useTimezone } from '../../redux/hooks.ts';
+import { space, themedStyles, useIsWide } from '../../theme/index.ts';
+import type { WeekProps } from './GridRow.tsx';
+import { joinFacts, SHIFT_GLYPHS } from './shiftWords.ts';
+
+/** How many work each of a day's care shifts. One with no nurse is marked. */
+export function CoverCell({
+  week,
+  staff,
+  day,
+  onPress,
+}: WeekProps & { day: Day; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const covers = coverOn(day, week, staff, useTimezone());
+  const label = covers.map(({ kind, people, nurses }) =>
+    joinFacts(
+      `${t(`roster.kinds.${kind}`)}: ${people}`,
+      nurses === 0 && t('roster.noNurse'),
+    ),
+  );
+  return (
+    <Tappable
+      aria-label={label.join(', ')}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {covers.map(({ kind, people, nurses }) => {
+        const isMarked = nurses === 0 && week.shifts.length > 0;
+        const ink = isMarked ? 'danger' : 'muted';
+        return (
+          <Row
+            key={kind}
+            gap={space.xs}
+            style={[styles.line, isMarked && styles.marked]}
+          >
+            <Icon glyph={SHIFT_GLYPHS[kind]} ink={ink} size={13} />
+            <Typography variant="small" ink={ink}>
+              {isWide
+                ? joinFacts(
+                    String(people),
+                    nurses > 0
+                      ? t('roster.nurses', { count: nurses })
+                      : isMarked && t('roster.noNurse'),
+                  )
+                : `${people}${isMarked ? '!' : ''}`}
+            </Typography>
+          </Row>
+        );
+      })}
+    </Tappable>
+  );
+}
+
+/** Says in words what a phone's cover cells have no room to. */
+export function NoNurseNotice({ week, staff }: WeekProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const timezone = useTimezone();
+  const gaps = daysOfWeek(week.monday).flatMap(day =>
+    coverOn(day, week, staff, timezone)
+      .filter(({ nurses }) => nurses === 0)
+      .map(({ kind }) => ({ kind, day })),
+  );
+  if (gaps.length === 0 || week.shifts.length === 0) return null;
+  const lines = CARE_SHIFT_KINDS.flatMap(kind => {
+    const days = gaps
+      .filter(gap => gap.kind === kind)
+      .map(({ day }) => format.day(day, 'EEE'));
+    const when = days.length === 7 ? t('roster.everyDay') : days.join(', ');
+    return when ? [`${t(`roster.kinds.${kind}`)}: ${when}`] : [];
+  });
+  return (
+    <Notice tone="danger" title={t('roster.noNurse')} text={lines.join('\n')} />
+  );
+}
+
+const useStyles = themedStyles(({ tones }) => ({
+  cell: { gap: 1 },
+  line: { minHeight: 20, justifyContent: 'center', borderRadius: space.xs },
+  marked: { backgroundColor: tones.danger.fill },
+}));

@@ -1,0 +1,48 @@
+import type { RosterWeek } from '@santun/domain/roster';
+import type { Day } from '@santun/domain/time';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { Icon, Row, Tappable, Typography } from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import { useToday } from '../../offline/useNow.ts';
+import { size, themedStyles } from '../../theme/index.ts';
+import { CELL_RADIUS } from './GridRow.tsx';
+import { holidaysOn, joinFacts, LONG_DAY } from './shiftWords.ts';
+
+interface Props {
+  week: RosterWeek;
+  day: Day;
+  onPress: () => void;
+}
+
+export function DayHeading({ week, day, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const isToday = day === useToday();
+  const holiday = holidaysOn(week, day);
+  return (
+    <Tappable
+      aria-label={joinFacts(format.day(day, LONG_DAY), holiday)}
+      onPress={onPress}
+      style={[styles.heading, isToday && styles.today]}
+    >
+      <Typography variant="small" ink={isToday ? 'primary' : 'muted'}>
+        {format.day(day, 'EEE')}
+      </Typography>
+      <Row gap={2}>
+        <Typography variant="heading">{format.day(day, 'd')}</Typography>
+        {holiday ? <Icon glyph={Flag} size={12} /> : null}
+      </Row>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  heading: {
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CELL_RADIUS,
+  },
+  today: { backgroundColor: colours.tint },
+}));

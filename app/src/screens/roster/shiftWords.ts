@@ -1,0 +1,60 @@
+import {
+  timesOf,
+  type RosterLeave,
+  type RosterWeek,
+  type Shift,
+  type ShiftKind,
+  type ShiftTimes,
+} from '@santun/domain/roster';
+import type { Day } from '@santun/domain/time';
+import { compact } from 'es-toolkit';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useTranslation } from 'react-i18next';
+import type { Glyph } from '../../components/index.ts';
+import { useTimezone } from '../../redux/hooks.ts';
+
+export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
+  morning: Sunrise,
+  afternoon: Sun,
+  night: Moon,
+  office: Briefcase,
+};
+
+export const LONG_DAY = 'EEEE d MMMM';
+
+export function joinFacts(...facts: (string | false | undefined)[]): string {
+  return compact(facts).join(' · ');
+}
+
+export function hoursOf({ start_time, end_time }: ShiftTimes): string {
+  return `${start_time}–${end_time}`;
+}
+
+export function holidaysOn({ holidays }: RosterWeek, day: Day): string {
+  return joinFacts(
+    ...holidays.map(holiday => holiday.day === day && holiday.name),
+  );
+}
+
+interface ShiftWords {
+  /** 07:00–14:00 · Ward A */
+  hoursAndWard: (shift: Shift) => string;
+  /** Names its type only if the server did. */
+  leave: (leave: RosterLeave) => string;
+}
+
+export function useShiftWords(): ShiftWords {
+  const { t } = useTranslation();
+  const timezone = useTimezone();
+  return {
+    hoursAndWard: shift =>
+      joinFacts(hoursOf(timesOf(shift, timezone)), shift.ward),
+    leave: ({ type, status }) => {
+      const leave = t(type ? `leave.types.${type}` : 'roster.onLeave');
+      return status === 'approved' ? leave : t('roster.leaveAsked', { leave });
+    },
+  };
+}

@@ -1,0 +1,123 @@
+import type { TimesheetRow } from '@santun/domain/timesheets';
+import { chunk } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Column,
+  Divider,
+  Fact,
+  ListRow,
+  Row,
+  RowGroup,
+  StatusPill,
+  Tappable,
+  Typography,
+} from '../../components/index.ts';
+import { size } from '../../theme/index.ts';
+import { useFigures } from './figures.ts';
+
+function ToFix({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatusPill
+      tone="danger"
+      label={t('attendance.timesheet.toFix', { total: count })}
+    />
+  );
+}
+
+export function TimesheetCard({
+  row,
+  onPress,
+}: {
+  row: TimesheetRow;
+  onPress: () => void;
+}): ReactElement {
+  const figures = useFigures();
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        leading={<Avatar name={row.full_name} size={40} />}
+        title={row.full_name}
+        detail={row.staff_no}
+      >
+        {row.to_fix > 0 && <ToFix count={row.to_fix} />}
+      </ListRow>
+      <Divider />
+      {chunk(figures, 2).map((pair, index) => (
+        <Row key={index} align="flex-start">
+          {pair.map(({ label, of }) => (
+            <Fact grow key={label} label={label} {...of(row)} />
+          ))}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+export function TimesheetTable({
+  rows,
+  onOpen,
+}: {
+  rows: TimesheetRow[];
+  onOpen: (row: TimesheetRow) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const figures = useFigures();
+  return (
+    <RowGroup>
+      <Row style={styles.headings}>
+        <Typography variant="label" ink="muted" style={styles.person}>
+          {t('roster.person')}
+        </Typography>
+        {figures.map(({ label }) => (
+          <Typography
+            key={label}
+            variant="label"
+            ink="muted"
+            style={styles.figure}
+          >
+            {label}
+          </Typography>
+        ))}
+      </Row>
+      {rows.map(row => (
+        <Tappable
+          key={row.user_id}
+          aria-label={[
+            row.full_name,
+            ...figures.map(({ label, of }) => `${label}: ${of(row).value}`),
+          ].join(', ')}
+          onPress={() => onOpen(row)}
+        >
+          <Row style={styles.row}>
+            <Row style={styles.person}>
+              <Column grow gap={0}>
+                <Typography variant="strong">{row.full_name}</Typography>
+                <Typography variant="small" ink="muted">
+                  {row.staff_no}
+                </Typography>
+              </Column>
+              {row.to_fix > 0 && <ToFix count={row.to_fix} />}
+            </Row>
+            {figures.map(({ label, of }) => (
+              <Typography key={label} ink={of(row).ink} style={styles.figure}>
+                {of(row).value}
+              </Typography>
+            ))}
+          </Row>
+        </Tappable>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { minHeight: 32 },
+  row: { minHeight: size.touch },
+  person: { flex: 2.2 },
+  figure: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,128 @@
+import { monthStart, type Day } from '@santun/domain/time';
+import {
+  timesheetFileName,
+  type TimesheetRow,
+} from '@santun/domain/timesheets';
+import { sumBy } from 'es-toolkit';
+import Download from 'lucide-react-native/icons/download';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  useExportTimesheetMutation,
+  useTimesheetQuery,
+} from '../../api/timesheets.ts';
+import {
+  Button,
+  CardList,
+  EmptyState,
+  Notice,
+  ReadingAge,
+  Row,
+  Screen,
+  ScrollBody,
+  toast,
+  useAction,
+} from '../../components/index.ts';
+import { saveTextFile } from '../../device/saveFile';
+import type { RouteProps } from '../../navigation/routes.ts';
+import { useToday } from '../../offline/useNow.ts';
+import { useIsWide } from '../../theme/index.ts';
+import { MonthStepper } from '../attendance/MonthStepper.tsx';
+import { TimesheetCard, TimesheetTable } from './TimesheetRows.tsx';
+
+function ExportButton({ month }: { month: Day }): ReactElement {
+  const { t } = useTranslation();
+  const [exportTimesheet] = useExportTimesheetMutation();
+  const { run, isBusy } = useAction(async () => {
+    const name = timesheetFileName(month);
+    const text = await exportTimesheet(month).unwrap();
+    if (await saveTextFile({ name, type: 'text/csv', text }))
+      toast(t('attendance.timesheet.exported', { name }));
+  });
+  return (
+    <Button
+      compact={useIsWide()}
+      glyph={Download}
+      label={t('attendance.timesheet.export')}
+      busy={isBusy}
+      onPress={() => run()}
+    />
+  );
+}
+
+export function TimesheetScreen({
+  navigation,
+}: RouteProps<'Timesheet'>): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [month, setMonth] = useState(monthStart(useToday()));
+  const reading = useTimesheetQuery(month);
+  const rows = reading.currentData?.rows ?? [];
+  const toFix = sumBy(rows, row => row.to_fix);
+  const open = ({ user_id }: TimesheetRow): void =>
+    navigation.navigate('StaffAttendance', { userId: user_id, month });
+
+  const stepper = <MonthStepper month={month} onChange={setMonth} />;
+  const exportButton = <ExportButton month={month} />;
+  const warning = toFix > 0 && (
+    <Notice
+      tone="warning"
+      text={t('attendance.timesheet.incomplete', { count: toFix })}
+    >
+      <Row>
+        <Button
+          compact
+          variant="plain"
+          label={t('attendance.timesheet.fix')}
+          onPress={() => navigation.navigate('Attendance', { tab: 'team' })}
+        />
+      </Row>
+    </Notice>
+  );
+  return (
+    <Screen
+      fullWidth={isWide}
+      title={t('attendance.timesheet.title')}
+      actions={
+        isWide && (
+          <Row>
+            <View style={styles.stepper}>{stepper}</View>
+            {exportButton}
+          </Row>
+        )
+      }
+      toolbar={!isWide && stepper}
+      footer={!isWide && exportButton}
+    >
+      {isWide && rows.length > 0 ? (
+        <ScrollBody fullWidth>
+          <ReadingAge reading={reading} />
+          {warning}
+          <TimesheetTable rows={rows} onOpen={open} />
+        </ScrollBody>
+      ) : (
+        <CardList
+          reading={reading}
+          items={rows.map(row => ({ ...row, id: row.user_id }))}
+          header={warning}
+          renderItem={row => (
+            <TimesheetCard row={row} onPress={() => open(row)} />
+          )}
+          empty={
+            <EmptyState
+              glyph={FileSpreadsheet}
+              title={t('attendance.timesheet.none')}
+              hint={t('attendance.timesheet.noneHint')}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { minWidth: 260 },
+});
