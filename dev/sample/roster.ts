@@ -118,15 +118,13 @@ export async function addRoster(home: SampleHome): Promise<void> {
   const { db, centreId } = home.scope;
   for (const person of home.staff) {
     const rostered = shiftsOf(home, person);
-    await db
-      .insert(shifts)
-      .values(
-        rostered.map(shift => ({
-          ...shift,
-          centre_id: centreId,
-          published: true,
-        })),
-      );
+    await db.insert(shifts).values(
+      rostered.map(shift => ({
+        ...shift,
+        centre_id: centreId,
+        published: true,
+      })),
+    );
     await db.insert(attendance).values(recordsOf(home, person, rostered));
   }
 }

@@ -30,7 +30,8 @@ function PresetsSheet({
     schema: presetsSchema,
     record: presets,
     draftOf: (stored = presets) => pick(stored, SHIFT_KINDS),
-    onSubmit: async (value, _formId, { version } = presets) => {
+    onSubmit: async (value, _formId, base) => {
+      const { version } = base ?? presets;
       await setPresets({ ...value, version }).unwrap();
       toast(t('common.saved'));
       onClose();

@@ -67,7 +67,8 @@ export function ShiftSheet({
       ...pick(stored, ['user_id', 'kind', 'ward']),
       ...timesOf(stored, timezone),
     }),
-    onSubmit: async (value, _formId, { id, version } = shift) => {
+    onSubmit: async (value, _formId, base) => {
+      const { id, version } = base ?? shift;
       await editShift({ ...value, id, version }).unwrap();
       onClose();
     },

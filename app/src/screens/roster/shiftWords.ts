@@ -6,6 +6,7 @@ import {
   type ShiftKind,
   type ShiftTimes,
 } from '@santun/domain/roster';
+import { message } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import { compact } from 'es-toolkit';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -14,6 +15,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import type { Glyph } from '../../components/index.ts';
+import { say } from '../../i18n/i18n.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 
 export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
@@ -53,7 +55,9 @@ export function useShiftWords(): ShiftWords {
     hoursAndWard: shift =>
       joinFacts(hoursOf(timesOf(shift, timezone)), shift.ward),
     leave: ({ type, status }) => {
-      const leave = t(type ? `leave.types.${type}` : 'roster.onLeave');
+      const leave = type
+        ? say(message(`leave.types.${type}`))
+        : t('roster.onLeave');
       return status === 'approved' ? leave : t('roster.leaveAsked', { leave });
     },
   };

@@ -1,0 +1,339 @@
+import { randomUUID } from 'node:crypto';
+import { parse } from 'csv-parse/sync';
+import { eq } from 'drizzle-orm';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { addCentre, addMember, at, ok, startServer } from '../../test/index.ts';
+import { auditEvents } from '../audit/audit.tables.ts';
+import { memberships } from '../centres/centres.tables.ts';
+import { onShiftUserIds } from './on-shift.ts';
+
+const server = await startServer();
+const other = await addCentre(server, 'Pusat Jagaan Damai');
+const [WEEK, NEXT_WEEK] = ['2027-03-01', '2027-03-08'];
+let centre, admin, caregiver, nurse;
+
+beforeEach(async () => {
+  server.clock.set('2027-03-01 07:00');
+  centre = await addCentre(server);
+  ({ admin, caregiver, nurse } = centre);
+});
+
+const place = (person, day, kind, more = {}, planner = admin) =>
+  planner.post('/shifts', { user_id: person.id, day, kind, ...more });
+const edit = ({ id, version }, changes) =>
+  admin.patch(`/shifts/${id}`, { version, ...changes });
+const publish = (week = WEEK) => ok(admin.post('/roster/publish', { week }));
+const weekOf = (person, week = WEEK) => ok(person.get(`/roster?week=${week}`));
+const toldTo = async person =>
+  (await ok(person.get('/alerts'))).items
+    .filter(({ kind }) => kind === 'roster_published')
+    .map(({ wording }) => wording.text.key)
+    .sort();
+const ask = (person, kind, payload) =>
+  ok(person.post('/requests', { kind, payload }));
+const askLeave = (person, type, from, to = from) =>
+  ask(person, 'leave', { type, from, to, reason: 'Private' });
+const approve = ({ id }) => ok(admin.post(`/requests/${id}/approve`, {}));
+const deactivate = ({ id }) =>
+  server.asSystem(centre.id, ({ db }) =>
+    db
+      .update(memberships)
+      .set({ active: false })
+      .where(eq(memberships.user_id, id)),
+  );
+
+describe('placing a shift', () => {
+  test("takes the preset's times, and a night ends next morning", async () => {
+    expect(
+      await ok(place(nurse, '2027-03-07', 'night', { ward: 'Ward A' })),
+    ).toMatchObject({
+      day: '2027-03-07',
+      start: at('2027-03-07 21:00'),
+      end: at('2027-03-08 07:00'),
+      ward: 'Ward A',
+    });
+    expect((await weekOf(admin, NEXT_WEEK)).shifts).toEqual([]);
+  });
+
+  test('follows an edited preset, which leaves earlier shifts alone', async () => {
+    await ok(place(nurse, '2027-03-02', 'morning'));
+    const changed = {
+      ...(await weekOf(admin)).presets,
+      morning: { start_time: '06:30', end_time: '14:30' },
+    };
+    await ok(admin.put('/roster/presets', changed));
+    expect((await admin.put('/roster/presets', changed)).body.code).toBe(
+      'stale_version',
+    );
+    expect((await admin.put('/roster/presets', { version: 1 })).status).toBe(
+      400,
+    );
+    await ok(place(nurse, '2027-03-03', 'morning'));
+    expect((await weekOf(admin)).shifts.map(({ start }) => start)).toEqual([
+      at('2027-03-02 07:00'),
+      at('2027-03-03 06:30'),
+    ]);
+  });
+
+  test('three times with one id makes one shift', async () => {
+    const id = randomUUID();
+    await Promise.all(
+      [1, 2, 3].map(() => ok(place(nurse, WEEK, 'night', { id }))),
+    );
+    expect((await weekOf(admin)).shifts).toHaveLength(1);
+  });
+
+  test("is refused when it is too long, a stranger's, or not the office's doing", async () => {
+    expect(
+      (await place(nurse, WEEK, 'morning', { end_time: '07:00' })).body.fields,
+    ).toHaveProperty('end_time');
+    expect(
+      (await place(other.nurse, WEEK, 'morning')).body.fields,
+    ).toHaveProperty('user_id');
+    expect((await place(nurse, WEEK, 'morning', {}, nurse)).status).toBe(403);
+  });
+});
+
+describe('overlapping shifts', () => {
+  test('are refused across midnight and by an edit, while touching ones are not', async () => {
+    await ok(place(nurse, '2027-03-02', 'night'));
+    const morning = await ok(place(nurse, '2027-03-03', 'morning'));
+    const { status, body } = await edit(morning, { start_time: '06:59' });
+    expect([status, body.message]).toEqual([
+      409,
+      'Kavitha Raman already has a shift from 21:00 to 07:00 on 02/03/2027.',
+    ]);
+  });
+
+  test('are refused across centres, with nothing of the other shift', async () => {
+    await addMember(server, other.id, 'nurse', nurse);
+    await ok(place(nurse, WEEK, 'office', { ward: 'Mawar' }, other.admin));
+    expect((await place(nurse, WEEK, 'morning')).body).toEqual({
+      code: 'shift_overlap',
+      message:
+        'This person has a shift at another centre that overlaps this one on 01/03/2027.',
+    });
+    await ok(place(nurse, '2027-03-02', 'morning'));
+    const { shifts, workloads } = await weekOf(admin);
+    expect([shifts.length, workloads]).toEqual([
+      1,
+      [{ user_id: nurse.id, minutes: 15 * 60, days: 2 }],
+    ]);
+  });
+
+  test('placed at the same moment have exactly one winner', async () => {
+    await addMember(server, other.id, 'nurse', nurse);
+    const replies = await Promise.all(
+      [admin, other.admin, centre.management, other.management].flatMap(
+        planner =>
+          ['morning', 'office'].map(kind =>
+            place(nurse, WEEK, kind, {}, planner),
+          ),
+      ),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([
+      201,
+      ...Array(7).fill(409),
+    ]);
+  });
+});
+
+describe('publishing', () => {
+  test('shows staff the drafts, puts them on shift and tells each once', async () => {
+    for (const day of [WEEK, '2027-03-02', NEXT_WEEK])
+      await ok(place(nurse, day, 'morning'));
+    const onShift = () => server.asSystem(centre.id, onShiftUserIds);
+    expect(await weekOf(nurse)).not.toHaveProperty('workloads');
+    expect([
+      (await weekOf(nurse)).shifts,
+      (await ok(nurse.get('/attendance/status'))).shifts,
+      await onShift(),
+    ]).toEqual([[], [], []]);
+
+    expect([await publish(), await publish()]).toEqual([
+      { shifts: 2 },
+      { shifts: 0 },
+    ]);
+    expect((await weekOf(caregiver)).shifts).toHaveLength(2);
+    expect((await weekOf(nurse, NEXT_WEEK)).shifts).toEqual([]);
+    expect([
+      await onShift(),
+      await toldTo(nurse),
+      await toldTo(caregiver),
+    ]).toEqual([[nurse.id], ['roster.published'], []]);
+
+    await approve(await askLeave(nurse, 'sick', WEEK));
+    expect(await onShift()).toEqual([]);
+  });
+
+  test('makes every later change known to the people whom it touches', async () => {
+    await ok(
+      edit(await ok(place(nurse, '2027-03-02', 'morning')), { ward: 'Ward B' }),
+    );
+    await publish();
+    const [shift] = (await weekOf(admin)).shifts;
+    const moved = await ok(edit(shift, { kind: 'night' }));
+    expect(moved).toMatchObject({
+      start: at('2027-03-02 21:00'),
+      ward: 'Ward B',
+    });
+    expect((await edit(shift, { ward: 'Ward C' })).body.current).toEqual(moved);
+    await ok(edit(moved, { user_id: caregiver.id }));
+    await ok(admin.delete(`/shifts/${shift.id}`));
+
+    expect(await toldTo(nurse)).toEqual([
+      'roster.changed',
+      'roster.published',
+      'roster.removed',
+    ]);
+    expect(await toldTo(caregiver)).toEqual(['roster.added', 'roster.removed']);
+  });
+});
+
+test('copying last week skips leave, former staff, filled days and clashes, and can be undone', async () => {
+  const leaver = await addMember(server, centre.id, 'caregiver', 'Jason Tan');
+  await addMember(server, other.id, 'nurse', nurse);
+  for (const day of ['2027-03-01', '2027-03-02', '2027-03-04', '2027-03-05'])
+    await ok(place(nurse, day, 'morning', { ward: 'Ward A' }));
+  await ok(place(leaver, WEEK, 'night'));
+  await deactivate(leaver);
+  await approve(await askLeave(nurse, 'annual', '2027-03-08'));
+  await ok(place(nurse, '2027-03-09', 'night'));
+  await publish(NEXT_WEEK);
+  await ok(place(nurse, '2027-03-11', 'office', {}, other.admin));
+
+  const copy = () => ok(admin.post('/roster/copy', { week: NEXT_WEEK }));
+  expect([await copy(), await copy()]).toEqual([
+    { copied: 1, skipped: 4 },
+    { copied: 0, skipped: 5 },
+  ]);
+  expect((await weekOf(admin, NEXT_WEEK)).shifts).toMatchObject([
+    { kind: 'night' },
+    { start: at('2027-03-12 07:00'), ward: 'Ward A', published: false },
+  ]);
+  await ok(admin.post('/roster/discard', { week: NEXT_WEEK }));
+  expect((await weekOf(admin, NEXT_WEEK)).shifts).toMatchObject([
+    { kind: 'night' },
+  ]);
+});
+
+test('colleagues see approved leave but not why, and nothing that is only asked for', async () => {
+  await approve(await askLeave(nurse, 'sick', '2027-03-02'));
+  await askLeave(nurse, 'annual', '2027-03-04');
+  expect((await weekOf(caregiver)).leave).toEqual([
+    {
+      user_id: nurse.id,
+      status: 'approved',
+      from: '2027-03-02',
+      to: '2027-03-02',
+    },
+  ]);
+  for (const person of [nurse, admin])
+    expect((await weekOf(person)).leave).toMatchObject([
+      { type: 'sick' },
+      { type: 'annual', status: 'pending' },
+    ]);
+});
+
+describe('the timesheet', () => {
+  const work = (person, start, end) =>
+    ok(
+      admin.post('/attendance', {
+        user_id: person.id,
+        clock_in: at(start),
+        clock_out: at(end),
+        reason: 'From the book',
+      }),
+    );
+  async function download(language = 'en') {
+    const response = await fetch(
+      `${server.url}/timesheet/csv?month=2027-03-15`,
+      {
+        headers: {
+          authorization: `Bearer ${await admin.token()}`,
+          'x-centre-id': centre.id,
+          'accept-language': language,
+        },
+      },
+    );
+    const bytes = Buffer.from(await response.arrayBuffer());
+    return { bytes, rows: parse(bytes, { bom: true, columns: true }) };
+  }
+
+  test('adds up hours, lateness, missed shifts, leave and claims', async () => {
+    for (const date of ['01', '02', '03', '04', '05', '07', '09'])
+      await ok(place(caregiver, `2027-03-${date}`, 'morning'));
+    await publish();
+    await approve(await askLeave(caregiver, 'annual', '2027-03-07'));
+    for (const amount_myr of [0.1, 45.2])
+      await approve(
+        await ask(caregiver, 'claim', {
+          amount_myr,
+          category: 'transport',
+          date: WEEK,
+        }),
+      );
+    await ask(caregiver, 'claim', {
+      amount_myr: 99,
+      category: 'meals',
+      date: WEEK,
+    });
+    server.clock.set('2027-04-01 09:00');
+    await work(caregiver, '2027-03-01 07:05', '2027-03-01 14:05');
+    await work(caregiver, '2027-03-02 07:20', '2027-03-02 14:00');
+    // Hari Raya.
+    await work(caregiver, '2027-03-10 14:00', '2027-03-10 18:00');
+    await ok(
+      caregiver.post('/attendance/clock-in', { at: at('2027-03-03 07:00') }),
+    );
+
+    expect(
+      (await download()).rows.find(row => row.Name === caregiver.full_name),
+    ).toMatchObject({
+      'Shifts rostered': '6',
+      'Hours rostered': '42.00',
+      'Days worked': '3',
+      'Hours worked': '17.67',
+      'Of which on holidays': '4.00',
+      'Times late': '1',
+      'Minutes late': '20',
+      'Shifts missed': '2',
+      'Records to fix': '1',
+      'Annual leave (days)': '1',
+      'Sick leave (days)': '0',
+      'Approved claims (RM)': '45.30',
+    });
+  });
+
+  test("keeps names as text in any script, speaks the reader's language, and is audited", async () => {
+    for (const name of [
+      '陈美玲',
+      'கவிதா',
+      '=HYPERLINK("x","y")',
+      'Tan, "Ah" Kow',
+    ])
+      await addMember(server, centre.id, 'caregiver', name);
+    await deactivate(nurse);
+    const { bytes, rows } = await download('ms');
+    const names = rows.map(row => row.Nama);
+
+    expect(bytes.subarray(0, 3).toString('hex')).toBe('efbbbf');
+    expect(names).toEqual(
+      expect.arrayContaining([
+        '陈美玲',
+        'கவிதா',
+        `'=HYPERLINK("x","y")`,
+        'Tan, "Ah" Kow',
+      ]),
+    );
+    expect(names).not.toContain(nurse.full_name);
+    expect(
+      await server.asSystem(centre.id, ({ db }) =>
+        db
+          .select()
+          .from(auditEvents)
+          .where(eq(auditEvents.action, 'timesheet.export')),
+      ),
+    ).toMatchObject([{ actor: admin.id, detail: { month: WEEK } }]);
+  });
+});
