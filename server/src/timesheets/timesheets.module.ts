@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
-import { LeaveModule } from '../leave/leave.module.ts';
+import { CalendarService } from '../leave/calendar.service.ts';
 import { StaffModule } from '../staff/staff.module.ts';
 import { TimesheetsController } from './timesheets.controller.ts';
 import { TimesheetsService } from './timesheets.service.ts';
 
 @Module({
-  imports: [LeaveModule, StaffModule],
+  imports: [StaffModule],
   controllers: [TimesheetsController],
-  providers: [TimesheetsService],
+  providers: [CalendarService, TimesheetsService],
 })
 export class TimesheetsModule {}
