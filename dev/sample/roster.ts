@@ -26,7 +26,7 @@ type SampleRecord = typeof attendance.$inferInsert;
 /** A week from Monday, by each shift's initial. Four nurses cover every hour. */
 const PATTERNS: Record<Role, string[]> = {
   nurse: ['mmmmmm-', 'aa-aaaa', '-nn--nn', 'n-ann-m'],
-  caregiver: ['m-mmmmm', 'aaaa-aa', 'nnnn---', 'mm--nnn', '-aaaaaa', 'ammm-mm'],
+  caregiver: ['m-mmmmm', 'aaaa-aa', 'nnnn---', '-mm-nnn', '-aaaaaa', 'ammm-mm'],
   admin: ['ooooo--'],
   management: [],
 };

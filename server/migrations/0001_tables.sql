@@ -126,9 +126,12 @@ CREATE TABLE "attendance" (
 	"day" date NOT NULL,
 	"clock_in" timestamp with time zone NOT NULL,
 	"clock_out" timestamp with time zone,
+	"clock_out_id" uuid,
 	"offline" boolean DEFAULT false NOT NULL,
 	"clock_out_offline" boolean DEFAULT false NOT NULL,
 	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"overran" boolean DEFAULT false NOT NULL,
+	"voided" boolean DEFAULT false NOT NULL,
 	"corrected_by" uuid,
 	"correction_reason" text,
 	CONSTRAINT "attendance_centre_id_id_unique" UNIQUE("centre_id","id"),
@@ -565,6 +568,15 @@ CREATE TABLE "residents" (
 );
 --> statement-breakpoint
 ALTER TABLE "residents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "shift_presets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"presets" jsonb NOT NULL,
+	CONSTRAINT "shift_presets_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "shift_presets_centre_id_unique" UNIQUE("centre_id")
+);
+--> statement-breakpoint
+ALTER TABLE "shift_presets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "shifts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -720,6 +732,7 @@ ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_resident_id_fk
 ALTER TABLE "resident_absences" ADD CONSTRAINT "resident_absences_reviewed_by_fk" FOREIGN KEY ("centre_id","reviewed_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "residents" ADD CONSTRAINT "residents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "residents" ADD CONSTRAINT "residents_photo_id_fk" FOREIGN KEY ("centre_id","photo_id") REFERENCES "public"."files"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_presets" ADD CONSTRAINT "shift_presets_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -735,6 +748,7 @@ CREATE INDEX "alert_recipients_unread" ON "alert_recipients" USING btree ("centr
 CREATE INDEX "alerts_centre_id_subject_id_index" ON "alerts" USING btree ("centre_id","subject_id");--> statement-breakpoint
 CREATE INDEX "alerts_centre_id_answer_due_at_index" ON "alerts" USING btree ("centre_id","answer_due_at") WHERE "alerts"."answer_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_one_open" ON "attendance" USING btree ("user_id") WHERE "attendance"."clock_out" is null;--> statement-breakpoint
+CREATE INDEX "attendance_unsettled" ON "attendance" USING btree ("centre_id","clock_in") WHERE "attendance"."clock_out" is null or "attendance"."overran";--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_day_index" ON "attendance" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "attendance_centre_id_user_id_day_index" ON "attendance" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_subject_id_index" ON "audit_events" USING btree ("centre_id","subject_id");--> statement-breakpoint
@@ -811,6 +825,7 @@ CREATE POLICY "current_centre_only" ON "payslips" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "current_centre_only" ON "requests" AS PERMISSIVE FOR ALL TO public USING ("requests"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL TO public USING ("resident_absences"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "shift_presets" AS PERMISSIVE FOR ALL TO public USING ("shift_presets"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "invitations" AS PERMISSIVE FOR ALL TO public USING ("invitations"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "held_writes" AS PERMISSIVE FOR ALL TO public USING ("held_writes"."centre_id" = (select current_centre()));--> statement-breakpoint
