@@ -1,6 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
 import { hashPassword } from '@santun/server/accounts/secrets';
 import { Database } from '@santun/server/platform/database/database';
+import { addAccounts } from './accounts.ts';
 import { addAlerts } from './alerts.ts';
 import { addCarePlans } from './care-plans.ts';
 import { addEnquiries } from './enquiries.ts';
@@ -29,6 +30,7 @@ const AREAS = [
   addEnquiries,
   addMessages,
   addAlerts,
+  addAccounts,
 ];
 
 /** Two invented homes, with a month of history up to the server's present moment. */
