@@ -1,3 +1,28 @@
-import type { Area } from '../../navigation/routes.ts';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { rootNavigation, type Area } from '../../navigation/routes.ts';
+import { AnalyticsScreen } from './AnalyticsScreen.tsx';
 
-export const analytics: Area = { routes: {} };
+declare module '../../navigation/routes.ts' {
+  interface StackParams {
+    Analytics: undefined;
+  }
+}
+
+export const analytics: Area = {
+  routes: {
+    Analytics: {
+      component: AnalyticsScreen,
+      path: 'analytics',
+      access: 'analytics.read',
+    },
+  },
+  menu: [
+    {
+      group: 'centre',
+      label: 'analytics.title',
+      glyph: ChartColumn,
+      permission: 'analytics.read',
+      open: () => rootNavigation.navigate('Analytics'),
+    },
+  ],
+};

@@ -1,0 +1,206 @@
+import { percentage, type Analytics } from '@santun/domain/analytics';
+import { maxBy, sumBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { Column, Divider, Typography } from '../../components/index.ts';
+import { formatNumber, formatPercent } from '../../i18n/numbers.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
+import { useTheme } from '../../theme/index.ts';
+import { useChartTheme } from '../../theme/useChartTheme.ts';
+import { ChartCard } from './ChartCard.tsx';
+import { KeyRow, Ring } from './Ring.tsx';
+
+interface Props {
+  report: Analytics;
+}
+
+type Bar = { label: string; enquiries: number };
+
+// Each bar carries its number, so there is no scale, only room for the longest bar's.
+const NUMBERED_BARS = {
+  xKey: 'label',
+  showValuesOnTopOfBars: true,
+  showHorizontalGridLines: false,
+} as const;
+const roomFor = (bars: Bar[]): [number, number] => [
+  0,
+  1.1 * Math.max(...bars.map(bar => bar.enquiries)),
+];
+
+function Bars({ width, bars }: { width: number; bars: Bar[] }): ReactElement {
+  return (
+    <BarChart
+      {...NUMBERED_BARS}
+      data={bars}
+      yKey="enquiries"
+      yDomain={roomFor(bars)}
+      orientation="horizontal"
+      showXAxisLabels={false}
+      width={width}
+      height={180}
+      theme={useChartTheme()}
+      accessibilityLabel={bars
+        .map(bar => `${bar.label}: ${bar.enquiries}`)
+        .join(', ')}
+    />
+  );
+}
+
+export function ConversionChart({ report }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colours, tones } = useTheme();
+  const { enquiries, admitted, lost } = report;
+  const slices = [
+    {
+      label: t('enquiries.stages.admitted'),
+      value: admitted,
+      colour: tones.success.text,
+    },
+    {
+      label: t('analytics.stillOpen'),
+      value: enquiries - admitted - lost,
+      colour: colours.primary,
+    },
+    { label: t('enquiries.stages.lost'), value: lost, colour: colours.outline },
+  ];
+  return (
+    <ChartCard
+      title={t('analytics.conversion')}
+      figure={formatPercent(report.conversion_rate)}
+      caption={
+        enquiries > 0
+          ? t('analytics.conversionCaption', { admitted, count: enquiries })
+          : t('analytics.noEnquiries')
+      }
+      isEmpty={enquiries === 0}
+    >
+      {width => <Ring width={width} slices={slices} />}
+    </ChartCard>
+  );
+}
+
+export function SourceChart({ report }: Props): ReactElement {
+  const { t } = useTranslation();
+  const bars = report.by_source.map(figures => ({
+    ...figures,
+    label: t(`enquiries.sources.${figures.source}`),
+  }));
+  const most = maxBy(bars, bar => bar.enquiries)?.enquiries;
+  const leaders = bars.filter(bar => bar.enquiries === most);
+  return (
+    <ChartCard
+      title={t('analytics.bySource')}
+      figure={leaders.map(bar => bar.label).join(', ')}
+      caption={t('analytics.bySourceCaption')}
+    >
+      {width => (
+        <>
+          <Bars width={width} bars={bars} />
+          <Divider />
+          <Column gap={6}>
+            <Typography variant="small" ink="muted">
+              {t('analytics.admittedFromEach')}
+            </Typography>
+            {bars.map(({ label, admitted, conversion_rate }) => (
+              <KeyRow
+                key={label}
+                label={label}
+                text={`${admitted} · ${formatPercent(conversion_rate)}`}
+              />
+            ))}
+          </Column>
+        </>
+      )}
+    </ChartCard>
+  );
+}
+
+export function FunnelChart({ report }: Props): ReactElement {
+  const { t } = useTranslation();
+  const bars = report.funnel.map(step => ({
+    ...step,
+    label: t(`enquiries.stages.${step.stage}`),
+  }));
+  const visits = bars.find(({ stage }) => stage === 'visit')?.enquiries ?? 0;
+  return (
+    <ChartCard
+      title={t('analytics.funnel')}
+      figure={formatPercent(percentage(visits, report.enquiries))}
+      caption={t('analytics.funnelCaption')}
+    >
+      {width => (
+        <>
+          <Bars width={width} bars={bars} />
+          {report.lost > 0 && (
+            <>
+              <Divider />
+              <Column gap={6}>
+                <Typography variant="small" ink="muted">
+                  {t('analytics.whyLost')}
+                </Typography>
+                {report.lost_reasons.map(({ reason, enquiries }) => (
+                  <KeyRow
+                    key={String(reason)}
+                    label={t(
+                      reason
+                        ? `enquiries.lostReasons.${reason}`
+                        : 'common.notRecorded',
+                    )}
+                    text={formatNumber(enquiries)}
+                  />
+                ))}
+              </Column>
+            </>
+          )}
+        </>
+      )}
+    </ChartCard>
+  );
+}
+
+export function TrendChart({ report }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const theme = useChartTheme();
+  const { tones } = useTheme();
+  const bars = report.by_month.map(figures => ({
+    ...figures,
+    label: format.day(figures.month, 'MMM'),
+  }));
+  const total = sumBy(bars, bar => bar.enquiries);
+  const months = bars.map(({ month }) => format.day(month, 'MMM yyyy'));
+  const inWords = bars.map(
+    ({ label, admitted, enquiries }) =>
+      `${label}: ${t('analytics.conversionCaption', { admitted, count: enquiries })}`,
+  );
+  return (
+    <ChartCard
+      title={t('analytics.trend')}
+      figure={t('analytics.enquiries', { count: total })}
+      caption={t('analytics.span', { from: months[0], to: months.at(-1) })}
+      isEmpty={total === 0}
+    >
+      {width => (
+        <BarChart
+          {...NUMBERED_BARS}
+          data={bars}
+          series={[
+            { yKey: 'enquiries', label: t('enquiries.title') },
+            {
+              yKey: 'admitted',
+              label: t('enquiries.stages.admitted'),
+              color: tones.success.text,
+            },
+          ]}
+          yDomain={roomFor(bars)}
+          showYAxisLabels={false}
+          width={width}
+          height={260}
+          theme={theme}
+          accessibilityLabel={inWords.join(', ')}
+        />
+      )}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DonutChart } from 'react-native-chart-kit/v2';
+import { Column, Row, Typography } from '../../components/index.ts';
+import { formatNumber } from '../../i18n/numbers.ts';
+import { radius, space } from '../../theme/index.ts';
+import { useChartTheme } from '../../theme/useChartTheme.ts';
+
+type Slice = { label: string; value: number; colour: string };
+
+export function KeyRow({
+  label,
+  text,
+  colour,
+}: {
+  label: string;
+  text: string;
+  colour?: string;
+}): ReactElement {
+  return (
+    <Row gap={space.sm}>
+      {colour ? (
+        <View style={[styles.swatch, { backgroundColor: colour }]} />
+      ) : null}
+      <Typography style={styles.label}>{label}</Typography>
+      <Typography variant="strong">{text}</Typography>
+    </Row>
+  );
+}
+
+interface Props {
+  width: number;
+  slices: Slice[];
+  format?: (value: number) => string;
+}
+
+/** Shares of a whole. The key gives each in words, so screen readers skip the drawing. */
+export function Ring({
+  width,
+  slices,
+  format = formatNumber,
+}: Props): ReactElement {
+  return (
+    <>
+      <View aria-hidden>
+        <DonutChart
+          data={slices.filter(({ value }) => value > 0)}
+          labelKey="label"
+          valueKey="value"
+          colorKey="colour"
+          width={width}
+          height={160}
+          innerRadiusRatio={0.66}
+          sliceSeparator
+          legend={false}
+          theme={useChartTheme()}
+        />
+      </View>
+      <Column gap={6}>
+        {slices.map(({ label, value, colour }) => (
+          <KeyRow
+            key={label}
+            label={label}
+            text={format(value)}
+            colour={colour}
+          />
+        ))}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: 10, height: 10, borderRadius: radius.round },
+  label: { flex: 1 },
+});

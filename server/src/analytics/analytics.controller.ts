@@ -1,0 +1,23 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import {
+  periodQuerySchema,
+  type Analytics,
+  type PeriodQuery,
+} from '@santun/domain/analytics';
+import { Allow, Scope } from '../access/policy.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { AnalyticsService } from './analytics.service.ts';
+
+@Controller('analytics')
+export class AnalyticsController {
+  constructor(private readonly analytics: AnalyticsService) {}
+
+  @Get()
+  @Allow('analytics.read')
+  report(
+    @Scope() scope: MemberScope,
+    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+  ): Promise<Analytics> {
+    return this.analytics.report(scope, query);
+  }
+}
