@@ -7,7 +7,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
  */
 export function diallableNumber(typed: string): string | null {
   const readings = typed
-    .split(/[/,;\n]/)
+    .split(/[a-z/,;&\n]+/i)
     .flatMap(part => [part, `+${part.replace(/\D/g, '')}`])
     .map(reading => parsePhoneNumberFromString(reading, 'MY'));
   return readings.find(reading => reading?.isValid())?.number ?? null;
