@@ -71,7 +71,7 @@ export const accounts = {
     expiresIn: 'The code expires in {{time}}',
     expired: 'The code has expired.',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{time}}',
+    resendIn: 'Nothing yet? You can ask again in {{time}}',
     choose: 'Choose a new password',
   },
   invitation: {

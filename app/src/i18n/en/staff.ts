@@ -12,6 +12,9 @@ export const staff = {
   noMatchHint: 'Check the spelling, or change the filters.',
   noFormer: 'No former staff',
   noFormerHint: 'People whom you deactivate are listed here.',
+  choose: 'Choose a staff member',
+  chooseHint: 'Their details open here.',
+  leave: 'Leave and balances',
   name: 'Full name',
   nameHint: 'A correction also shows on their earlier records.',
   post: 'At this centre',
@@ -29,7 +32,8 @@ export const staff = {
   seniorOnly: 'Only management can grant, change or end this role.',
   worksElsewhere: 'From another of my centres',
   person: 'Person',
-  personHint: 'They keep the password that they have.',
+  personHint:
+    'Check with them that they sign in with this e-mail. They keep their password.',
   shared: 'Added. They keep the password that they have.',
   standings: {
     invited: 'Invited',

@@ -74,7 +74,7 @@ export const accounts: typeof english = {
     expiresIn: 'Kod tamat tempoh dalam {{time}}',
     expired: 'Kod telah tamat tempoh.',
     resend: 'Hantar kod baharu',
-    resendIn: 'Hantar kod baharu dalam {{time}}',
+    resendIn: 'Belum sampai? Anda boleh meminta semula dalam {{time}}',
     choose: 'Pilih kata laluan baharu',
   },
   invitation: {

@@ -14,6 +14,9 @@ export const staff: typeof english = {
   noMatchHint: 'Semak ejaan, atau ubah penapis.',
   noFormer: 'Tiada bekas kakitangan',
   noFormerHint: 'Kakitangan yang dinyahaktifkan disenaraikan di sini.',
+  choose: 'Pilih kakitangan',
+  chooseHint: 'Butiran mereka dibuka di sini.',
+  leave: 'Cuti dan baki',
   name: 'Nama penuh',
   nameHint: 'Pembetulan turut dipaparkan pada rekod mereka yang terdahulu.',
   post: 'Di pusat ini',
@@ -32,7 +35,8 @@ export const staff: typeof english = {
     'Hanya pengurusan boleh memberi, mengubah atau menamatkan peranan ini.',
   worksElsewhere: 'Daripada pusat saya yang lain',
   person: 'Kakitangan',
-  personHint: 'Kata laluan mereka tidak berubah.',
+  personHint:
+    'Sahkan dengan mereka bahawa mereka log masuk dengan e-mel ini. Kata laluan mereka tidak berubah.',
   shared: 'Ditambah. Kata laluan mereka tidak berubah.',
   standings: {
     invited: 'Dijemput',

@@ -75,18 +75,19 @@ export function ResetCodeCard({
           : t('accounts.reset.expired')}
       </Typography>
       <SubmitButton form={form} submitLabel={t('accounts.continue')} />
-      <Button
-        compact
-        variant="secondary"
-        label={
-          untilResend > 0
-            ? t('accounts.reset.resendIn', { time: asCountdown(untilResend) })
-            : t('accounts.reset.resend')
-        }
-        disabled={untilResend > 0}
-        busy={resend.isBusy}
-        onPress={() => resend.run()}
-      />
+      {untilResend > 0 ? (
+        <Typography variant="caption" ink="muted" centred>
+          {t('accounts.reset.resendIn', { time: asCountdown(untilResend) })}
+        </Typography>
+      ) : (
+        <Button
+          compact
+          variant="secondary"
+          label={t('accounts.reset.resend')}
+          busy={resend.isBusy}
+          onPress={() => resend.run()}
+        />
+      )}
     </Card>
   );
 }

@@ -54,7 +54,7 @@ export const accounts: Area = {
     ...(fixedServerUrl === null && {
       ChangeServer: {
         component: ServerScreen,
-        path: 'server',
+        path: 'change-server',
         access: 'signedOut',
       },
     }),

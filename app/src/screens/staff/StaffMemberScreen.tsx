@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { permissionOver, type StaffMember } from '@santun/domain/staff';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditStaffMutation, useStaffMember } from '../../api/staff.ts';
@@ -8,9 +10,12 @@ import {
   ConfirmSheet,
   Divider,
   Fact,
+  IconDisc,
+  ListRow,
   Loaded,
   Notice,
   Row,
+  RowGroup,
   Screen,
   ScrollBody,
 } from '../../components/index.ts';
@@ -20,13 +25,16 @@ import { useCan } from '../../redux/hooks.ts';
 import { FirstSignInCard } from './FirstSignInCard.tsx';
 import { PersonRow } from './PersonRow.tsx';
 
+const wordsFor = ({
+  active,
+}: StaffMember): 'staff.deactivate' | 'staff.reactivate' =>
+  active ? 'staff.deactivate' : 'staff.reactivate';
+
 function AccessButton({ member }: { member: StaffMember }): ReactElement {
   const { t } = useTranslation();
   const [edit] = useEditStaffMutation();
   // Held as it was when asked, so that a live change cannot turn the question round.
   const [asked, setAsked] = useState<StaffMember>();
-  const wordsFor = ({ active }: StaffMember) =>
-    active ? 'staff.deactivate' : 'staff.reactivate';
 
   if (!useCan(permissionOver(member.role)))
     return <Notice tone="neutral" text={t('staff.seniorOnly')} />;
@@ -57,22 +65,30 @@ function AccessButton({ member }: { member: StaffMember }): ReactElement {
   );
 }
 
-export function StaffMemberScreen({
-  route,
-  navigation,
-}: RouteProps<'StaffMember'>): ReactElement {
+export function StaffDetail({
+  id,
+  isPane,
+}: {
+  id: string;
+  isPane?: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const format = useFormat();
   const title = t('staff.member');
   return (
-    <Loaded reading={useStaffMember(route.params.id)} screenTitle={title}>
+    <Loaded
+      reading={useStaffMember(id)}
+      screenTitle={isPane ? undefined : title}
+    >
       {member => (
         <Screen
           title={title}
+          isPane={isPane}
           footer={
             <Button
               label={t('common.edit')}
-              onPress={() => navigation.navigate('EditStaff', route.params)}
+              onPress={() => navigation.navigate('EditStaff', { id })}
             />
           }
         >
@@ -93,10 +109,25 @@ export function StaffMemberScreen({
             {member.active && member.temporary_until ? (
               <FirstSignInCard member={member} until={member.temporary_until} />
             ) : null}
+            <RowGroup>
+              <ListRow
+                leading={<IconDisc glyph={CalendarOff} />}
+                title={t('staff.leave')}
+                onPress={() =>
+                  navigation.navigate('PersonLeave', { userId: id })
+                }
+              />
+            </RowGroup>
             <AccessButton member={member} />
           </ScrollBody>
         </Screen>
       )}
     </Loaded>
   );
+}
+
+export function StaffMemberScreen({
+  route,
+}: RouteProps<'StaffMember'>): ReactElement {
+  return <StaffDetail id={route.params.id} />;
 }

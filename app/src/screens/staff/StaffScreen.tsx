@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { ROLES } from '@santun/domain/access';
 import { matchesPerson } from '@santun/domain/staff';
+import IdCard from 'lucide-react-native/icons/id-card';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,24 +13,34 @@ import {
   EmptyState,
   FilterPills,
   optionsOf,
+  Panes,
   Screen,
   SearchField,
   SelectPill,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
+import { useIsWide } from '../../theme/index.ts';
 import { InvitationSheet } from './InvitationSheet.tsx';
 import { PersonRow } from './PersonRow.tsx';
+import { StaffDetail } from './StaffMemberScreen.tsx';
 
 const GROUPS = ['current', 'former'] as const;
 
-export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactElement {
+function StaffList({
+  shownId,
+  onOpen,
+}: {
+  shownId?: string;
+  onOpen: (id: string) => void;
+}): ReactElement {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const staff = useStaffQuery();
   const invitations = useInvitationsQuery().currentData ?? [];
   const [search, setSearch] = useState('');
   const [group, setGroup] = useState<(typeof GROUPS)[number]>('current');
   const [role, setRole] = useState('');
-  const [openId, setOpenId] = useState<string>();
+  const [invitationId, setInvitationId] = useState<string>();
 
   const isCurrent = group === 'current';
   const members = (staff.currentData ?? [])
@@ -37,7 +49,7 @@ export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactElement {
   const people = [...(isCurrent ? invitations : []), ...members].filter(
     person => (!role || person.role === role) && matchesPerson(person, search),
   );
-  const openInvitation = invitations.find(({ id }) => id === openId);
+  const openInvitation = invitations.find(({ id }) => id === invitationId);
   const emptiness = search || role ? 'noMatch' : 'noFormer';
 
   return (
@@ -79,10 +91,11 @@ export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactElement {
         items={people}
         renderItem={person => (
           <Card
+            selected={person.id === shownId}
             onPress={() =>
               'user_id' in person
-                ? navigation.navigate('StaffMember', { id: person.id })
-                : setOpenId(person.id)
+                ? onOpen(person.id)
+                : setInvitationId(person.id)
             }
           >
             <PersonRow person={person} />
@@ -99,9 +112,41 @@ export function StaffScreen({ navigation }: RouteProps<'Staff'>): ReactElement {
       {openInvitation && (
         <InvitationSheet
           invitation={openInvitation}
-          onClose={() => setOpenId(undefined)}
+          onClose={() => setInvitationId(undefined)}
         />
       )}
     </Screen>
+  );
+}
+
+export function StaffScreen({
+  route,
+  navigation,
+}: RouteProps<'Staff'>): ReactElement {
+  const { t } = useTranslation();
+  const shownId = route.params?.id;
+  if (!useIsWide())
+    return (
+      <StaffList onOpen={id => navigation.navigate('StaffMember', { id })} />
+    );
+  return (
+    <Panes
+      list={
+        <StaffList
+          shownId={shownId}
+          onOpen={id => navigation.setParams({ id })}
+        />
+      }
+    >
+      {shownId ? (
+        <StaffDetail isPane key={shownId} id={shownId} />
+      ) : (
+        <EmptyState
+          glyph={IdCard}
+          title={t('staff.choose')}
+          hint={t('staff.chooseHint')}
+        />
+      )}
+    </Panes>
   );
 }

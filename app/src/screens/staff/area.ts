@@ -7,7 +7,8 @@ import { StaffScreen } from './StaffScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface StackParams {
-    Staff: undefined;
+    /** `id` is the person open beside the list, on a wide screen. */
+    Staff: { id?: string } | undefined;
     AddStaff: undefined;
     StaffMember: { id: string };
     EditStaff: { id: string };
