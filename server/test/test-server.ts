@@ -44,7 +44,7 @@ export async function emptyDatabase() {
 }
 
 /** The real server on its own database, for one test file. Await it at the top of the file. */
-export async function startServer(environment = {}) {
+export async function startServer(environment = {}, browserBuild?: string) {
   const variables = {
     ...(await emptyDatabase()),
     LOG_LEVEL: 'debug',
@@ -65,7 +65,7 @@ export async function startServer(environment = {}) {
     pushSender: { send: async push => void pushes.push(push) },
   };
   async function listen(port: number) {
-    const started = await createServer(surroundings);
+    const started = await createServer(surroundings, browserBuild);
     await started.listen(port, '127.0.0.1');
     return started;
   }

@@ -43,7 +43,7 @@ export const {
     }),
     alertResponse: build.query<AlertResponse, string>({
       query: readingId => ({ url: `/alerts/readings/${readingId}` }),
-      providesTags: follows('alerts', PRESENCE),
+      providesTags: [...follows('alerts', PRESENCE), ...follows('vitals')],
     }),
     alertPreferences: build.query<AlertPreference[], void>({
       query: () => ({ url: '/alerts/preferences', allPages: true }),

@@ -1,22 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { AlertNotice } from '@santun/domain/alerts';
-import type { Change } from '@santun/domain/core';
 import { message, translate, type Message } from '@santun/domain/text';
 import { and, eq, inArray } from 'drizzle-orm';
 import { sessions } from '../accounts/accounts.tables.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
-import { sendFrame } from '../platform/live-events.ts';
+import { announceTo, sendFrame } from '../platform/live-events.ts';
 import { Outbox } from '../platform/outbox/outbox.ts';
 import { alertRecipients, type StoredAlert } from './alerts.tables.ts';
 import type { Recipient } from './audience.ts';
 
 const idsOf = (people: Recipient[]): string[] => people.map(({ id }) => id);
-
-/** Has these people's open screens read their inboxes again. */
-export function inboxesChanged(scope: CentreScope, userIds: string[]): void {
-  const data: Change = { centre_id: scope.centreId, topic: 'alerts' };
-  sendFrame(scope, { event: 'changed', data }, userIds);
-}
 
 @Injectable()
 export class DeliveryService {
@@ -46,7 +39,7 @@ export class DeliveryService {
         target: [centre_id, alert_id, user_id],
         set: { read_at: null },
       });
-    inboxesChanged(scope, idsOf(people));
+    announceTo(scope, idsOf(people), 'alerts');
   }
 
   /** Interrupts people: over the socket if the app is open, and by push. */

@@ -5,8 +5,8 @@ import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { found, toPage } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
+import { announceTo } from '../platform/live-events.ts';
 import { alertRecipients as inbox, alerts } from './alerts.tables.ts';
-import { inboxesChanged } from './delivery.service.ts';
 
 const PAGE_SIZE = 50;
 const MOST_COUNTED = 100;
@@ -57,7 +57,7 @@ export class InboxService {
       .update(inbox)
       .set({ read_at: now })
       .where(and(unreadBy(userId), id ? eq(inbox.alert_id, id) : undefined));
-    inboxesChanged(scope, [userId]);
+    announceTo(scope, [userId], 'alerts');
   }
 
   private newest(

@@ -8,7 +8,7 @@ import { auditEdit, claimWrite } from '../audit/audit.ts';
 import { found, takeTurn, violates } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict } from '../platform/http/problem.ts';
-import { announce } from '../platform/live-events.ts';
+import { announce, announceTo } from '../platform/live-events.ts';
 import {
   lastSeqIn,
   messageColumns,
@@ -123,7 +123,7 @@ export class ChannelsService {
         target: [centre_id, user_id, channel_id],
         set: { seq: sql`greatest(${channelReads.seq}, excluded.seq)` },
       });
-    announce(scope, 'channels');
+    announceTo(scope, [userId], 'channels');
   }
 
   private async get(scope: MemberScope, id: string): Promise<Channel> {

@@ -6,14 +6,15 @@ import {
   type FrameError,
   type Joined,
 } from '@santun/domain/messages';
-import { DEFAULT_LANGUAGE, message, translate } from '@santun/domain/text';
+import { DEFAULT_LANGUAGE } from '@santun/domain/text';
 import { sql } from 'drizzle-orm';
 import type { WebSocket } from 'ws';
 import { Gate } from '../access/gate.ts';
 import { SOCKET_OPTIONS, Sockets } from '../access/sockets.gateway.ts';
 import { found, rowsOf } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
-import { parse, Problem } from '../platform/http/problem.ts';
+import { asProblem, errorBodyOf } from '../platform/http/problem.filter.ts';
+import { parse } from '../platform/http/problem.ts';
 import { Log } from '../platform/log.ts';
 import { MessagesService } from './messages.service.ts';
 
@@ -80,18 +81,11 @@ export class MessagesGateway {
   }
 
   private refusal(error: unknown, id?: string): Frame<FrameError> {
-    const problem =
-      error instanceof Problem
-        ? error
-        : new Problem(500, 'server_fault', message('core.serverFault'));
+    const problem = asProblem(error);
     if (problem.status >= 500) this.log.error('frame failed', error);
     return {
       event: 'error',
-      data: {
-        id,
-        code: problem.code,
-        message: translate(problem.reason, DEFAULT_LANGUAGE),
-      },
+      data: { id, ...errorBodyOf(problem, DEFAULT_LANGUAGE) },
     };
   }
 }

@@ -24,6 +24,16 @@ export function announce(scope: CentreScope, topic: Topic, id?: string): void {
   sendFrame(scope, { event: 'changed', data });
 }
 
+/** As `announce`, for what only some members see, such as their unread counts. */
+export function announceTo(
+  scope: CentreScope,
+  userIds: string[],
+  topic: Topic,
+): void {
+  const data: Change = { centre_id: scope.centreId, topic };
+  sendFrame(scope, { event: 'changed', data }, userIds);
+}
+
 /** Closes a person's sockets, so that each must prove its access afresh. */
 export function accessChanged({ signals }: Transaction, userId: string): void {
   signals.push({ kind: 'accessChanged', userId });

@@ -4,7 +4,7 @@ export const alerts = {
   none: 'No alerts',
   noneHint: 'Anything that needs your attention will appear here.',
   unread: 'New',
-  urgent: 'Waiting for acknowledgement',
+  urgent: 'Urgent',
   urgentCount: '{{count}} clinical alerts are waiting',
   acknowledge: 'Acknowledge',
   acknowledgedBy: 'Acknowledged by {{name}}, {{time}}',

@@ -6,7 +6,7 @@ export const alerts: typeof english = {
   none: 'Tiada makluman',
   noneHint: 'Perkara yang memerlukan perhatian anda akan dipaparkan di sini.',
   unread: 'Baharu',
-  urgent: 'Menunggu akuan terima',
+  urgent: 'Segera',
   urgentCount: '{{count}} amaran klinikal sedang menunggu',
   acknowledge: 'Akui terima',
   acknowledgedBy: 'Diakui terima oleh {{name}}, {{time}}',

@@ -33,6 +33,7 @@ export function UrgentStrip(): ReactElement | null {
   if (!newest || isInInbox || !canAcknowledge) return null;
 
   const isAlone = urgent.length === 1;
+  const { text, facts } = linesOf(newest.wording, format);
   return (
     <View role="alert" style={styles.strip}>
       <Row style={columnStyle}>
@@ -49,8 +50,13 @@ export function UrgentStrip(): ReactElement | null {
                 : t('alerts.urgentCount', { count: urgent.length })}
             </Typography>
             <Typography variant="caption" ink="onPrimary" numberOfLines={2}>
-              {linesOf(newest.wording, format).text}
+              {text}
             </Typography>
+            {isAlone && facts ? (
+              <Typography variant="label" ink="onPrimary" numberOfLines={3}>
+                {facts}
+              </Typography>
+            ) : null}
           </Column>
           {!isAlone && <Icon glyph={ChevronRight} ink="onPrimary" />}
         </Tappable>

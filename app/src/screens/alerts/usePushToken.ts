@@ -5,7 +5,7 @@ import { reportCrash } from '../../device/crashReports.ts';
 import { PushContext } from '../../device/push.ts';
 import { permissionAnswered, usePushPermission } from './usePushPermission.ts';
 
-/** Gives the server this device's token on each connection, since a vendor may replace it. */
+/** Gives the server this device's token, and again on each connection: it may have changed. */
 export function usePushToken(): void {
   const push = use(PushContext);
   const permission = usePushPermission();
@@ -18,7 +18,7 @@ export function usePushToken(): void {
         permissionAnswered.emit();
         return saveToken(token);
       }, reportCrash);
-    if (live.isReady) register();
+    register();
     return live.frames.listen(({ event }) => event === 'ready' && register());
   }, [push, mayAsk, saveToken]);
 }

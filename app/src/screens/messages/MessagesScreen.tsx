@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useChannelsQuery } from '../../api/messages.ts';
 import {
   Button,
   Column,
   Loaded,
+  Panes,
   ReadingAge,
   Screen,
   ScrollBody,
-  StatusStripContext,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useCan } from '../../redux/hooks.ts';
-import { themedStyles, useIsWide } from '../../theme/index.ts';
+import { useIsWide } from '../../theme/index.ts';
 import { ChannelCard } from './ChannelCard.tsx';
 import { Conversation } from './ChannelScreen.tsx';
 import { ChannelSheet } from './ChannelSheet.tsx';
@@ -67,7 +66,6 @@ export function MessagesScreen({
   route,
   navigation,
 }: RouteProps<'Messages'>): ReactElement {
-  const styles = useStyles();
   const channels = useChannelsQuery().currentData ?? [];
   const open =
     channels.find(({ id }) => id === route.params?.id) ?? channels[0];
@@ -76,21 +74,15 @@ export function MessagesScreen({
       <ChannelList onOpen={id => navigation.navigate('Channel', { id })} />
     );
   return (
-    <View style={styles.panes}>
-      <View style={styles.list}>
+    <Panes
+      list={
         <ChannelList
           openId={open?.id}
           onOpen={id => navigation.setParams({ id })}
         />
-      </View>
-      <StatusStripContext value={null}>
-        {open && <Conversation isPane key={open.id} channel={open} />}
-      </StatusStripContext>
-    </View>
+      }
+    >
+      {open && <Conversation isPane key={open.id} channel={open} />}
+    </Panes>
   );
 }
-
-const useStyles = themedStyles(({ colours }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  list: { width: 400, borderRightWidth: 1, borderColor: colours.hairline },
-}));

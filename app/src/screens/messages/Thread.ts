@@ -5,7 +5,6 @@ import {
   type Joined,
   type MessageFrame,
 } from '@santun/domain/messages';
-import { throttle } from 'es-toolkit';
 import type { Caller } from '../../api/ApiClient.ts';
 import { Backoff } from '../../api/Backoff.ts';
 import { client, clock, live } from '../../api/client.ts';
@@ -14,7 +13,6 @@ import { reportCrash } from '../../device/crashReports.ts';
 import { readCached, writeCached } from '../../offline/cache.ts';
 
 const KEPT_OFFLINE = 200;
-const STORE_EVERY_MS = 1000;
 // Further behind than this, a phone starts again from the newest page.
 const LONGEST_CATCH_UP = 1000;
 
@@ -35,6 +33,7 @@ export class Thread {
   private serverSeq = 0;
   private isCatchingUp = false;
   private isFollowing = false;
+  private storing = Promise.resolve();
 
   constructor(
     private readonly caller: Caller,
@@ -53,7 +52,6 @@ export class Thread {
       stopListening();
       this.isFollowing = false;
       this.state = {};
-      this.store.cancel();
       this.backoff.reset();
     };
   }
@@ -137,14 +135,15 @@ export class Thread {
     if (!this.isFollowing) return;
     this.state = state;
     this.changes.emit(state);
-    this.store();
+    this.storing = this.storing
+      .then(() => this.store(state))
+      .catch(reportCrash);
   }
 
-  private readonly store = throttle(() => {
-    const value = this.state.messages?.slice(-KEPT_OFFLINE);
-    if (value)
-      writeCached(this.cacheKey, { value, fetchedAt: clock.now() }).catch(
-        reportCrash,
-      );
-  }, STORE_EVERY_MS);
+  /** Of a burst, only the last state is stored. */
+  private async store(state: ThreadState): Promise<void> {
+    if (state !== this.state || !state.messages) return;
+    const value = state.messages.slice(-KEPT_OFFLINE);
+    await writeCached(this.cacheKey, { value, fetchedAt: clock.now() });
+  }
 }

@@ -5,7 +5,12 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { ErrorBody } from '@santun/domain/core';
-import { languageOf, message, translate } from '@santun/domain/text';
+import {
+  languageOf,
+  message,
+  translate,
+  type Language,
+} from '@santun/domain/text';
 import { mapValues } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Log } from '../log.ts';
@@ -15,7 +20,7 @@ const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const EXCLUSION_VIOLATION = '23P01';
 
-function asProblem(error: unknown): Problem {
+export function asProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   // The database holds the invariants, so a lost race surfaces as one of its refusals.
   const sqlState = (error as { cause?: { code?: string } }).cause?.code;
@@ -34,6 +39,20 @@ function asProblem(error: unknown): Problem {
   return new Problem(500, 'server_fault', message('core.serverFault'));
 }
 
+export function errorBodyOf(
+  { code, reason, extras }: Problem,
+  language: Language,
+): ErrorBody {
+  return {
+    code,
+    message: translate(reason, language),
+    ...extras,
+    fields:
+      extras.fields &&
+      mapValues(extras.fields, problem => translate(problem, language)),
+  };
+}
+
 /** Gives every failure the one error shape. */
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
@@ -49,21 +68,16 @@ export class ProblemFilter implements ExceptionFilter {
     request: FastifyRequest,
     reply: FastifyReply,
   ): void => {
-    const { status, code, reason, extras } = asProblem(error);
-    if (status >= 500)
+    const problem = asProblem(error);
+    if (problem.status >= 500)
       this.log.error('request failed', error, {
         method: request.method,
         route: request.routeOptions.url,
       });
     const language = languageOf(request.headers['accept-language']);
-    const body: ErrorBody = {
-      code,
-      message: translate(reason, language),
-      ...extras,
-      fields:
-        extras.fields &&
-        mapValues(extras.fields, problem => translate(problem, language)),
-    };
-    reply.status(status).type('application/json').send(body);
+    reply
+      .status(problem.status)
+      .type('application/json')
+      .send(errorBodyOf(problem, language));
   };
 }
