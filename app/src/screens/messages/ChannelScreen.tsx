@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { itemOf } from '../../api/itemOf.ts';
 import {
   useChannelsQuery,
   useMarkChannelReadMutation,
@@ -89,15 +90,9 @@ export function Conversation({
 
 export function ChannelScreen({ route }: RouteProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
-  const list = useChannelsQuery();
-  const currentData =
-    list.currentData &&
-    (list.currentData.find(({ id }) => id === route.params.id) ?? null);
+  const reading = itemOf(useChannelsQuery(), route.params.id);
   return (
-    <Loaded<Channel>
-      reading={{ ...list, currentData }}
-      screenTitle={t('messages.title')}
-    >
+    <Loaded reading={reading} screenTitle={t('messages.title')}>
       {channel => <Conversation key={channel.id} channel={channel} />}
     </Loaded>
   );
