@@ -2,7 +2,6 @@
 
 // Sharp enough to zoom into, within the canvas memory that a phone allows.
 const PAGE_PIXELS = 4_000_000;
-const DOCUMENT_PIXELS = 40_000_000;
 const STATES = ['loading', 'failed', 'damaged', 'locked', 'pages'];
 
 const element = id => document.getElementById(id);
@@ -23,19 +22,31 @@ function askPassword(tryPassword, wasWrong) {
   };
 }
 
-async function drawPage(page, pixels) {
+async function addPicture(picture, alt) {
+  const image = Object.assign(new Image(), {
+    src: URL.createObjectURL(picture),
+    alt,
+  });
+  await image.decode();
+  element('pages').append(image);
+  show('pages');
+}
+
+// A page is shown as an image, because a browser drops thin strokes when it shrinks a canvas.
+async function addPage(page) {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({
-    scale: Math.sqrt(pixels / (width * height)),
+    scale: Math.sqrt(PAGE_PIXELS / (width * height)),
   });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
   await page.render({ canvas, viewport }).promise;
-  // Screen readers read a canvas's fallback content.
+  const picture = await new Promise(resolve => canvas.toBlob(resolve));
+  // Safari frees a canvas's memory only when it has no size.
+  canvas.width = 0;
   const { items } = await page.getTextContent();
-  canvas.textContent = items.map(({ str }) => str).join(' ');
-  return canvas;
+  await addPicture(picture, items.map(({ str }) => str).join(' '));
 }
 
 async function showPdf(file) {
@@ -56,28 +67,17 @@ async function showPdf(file) {
       reason === pdfjs.PasswordResponses.INCORRECT_PASSWORD,
     );
   const pdf = await opening.promise;
-  const pixels = Math.min(PAGE_PIXELS, DOCUMENT_PIXELS / pdf.numPages);
-  for (let number = 1; number <= pdf.numPages; number++) {
-    element('pages').append(await drawPage(await pdf.getPage(number), pixels));
-    show('pages');
-  }
-}
-
-async function showPhoto(file) {
-  const photo = Object.assign(new Image(), {
-    src: URL.createObjectURL(file),
-    alt: document.title,
-  });
-  await photo.decode();
-  element('pages').append(photo);
-  show('pages');
+  for (let number = 1; number <= pdf.numPages; number++)
+    await addPage(await pdf.getPage(number));
 }
 
 async function openLink() {
   const response = await fetch(location.hash.slice(1), { mode: 'same-origin' });
   if (!response.ok) return show('failed');
   const file = await response.blob();
-  await (file.type === 'application/pdf' ? showPdf(file) : showPhoto(file));
+  await (file.type === 'application/pdf'
+    ? showPdf(file)
+    : addPicture(file, document.title));
 }
 
 openLink().catch(({ name }) =>

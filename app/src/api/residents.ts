@@ -9,6 +9,7 @@ import type {
 } from '@santun/domain/residents';
 import type { store } from '../redux/store.ts';
 import { api, byCursor, follows, refreshes } from './api.ts';
+import { itemOf } from './itemOf.ts';
 import type { Reading } from './reading.ts';
 
 type About<Body> = Body & { residentId: string };
@@ -111,11 +112,5 @@ export const {
 
 /** Taken from the centre's list, so that every profile opens offline. Null: there is no such resident. */
 export function useResident(id: string | undefined): Reading<Resident | null> {
-  const list = useResidentsQuery();
-  const resident = list.currentData?.find(candidate => candidate.id === id);
-  return {
-    ...list,
-    currentData:
-      resident ?? (list.currentData && !list.isFetching ? null : undefined),
-  };
+  return itemOf(useResidentsQuery(), id);
 }

@@ -2,8 +2,12 @@ import type { Day } from '../time/index.ts';
 
 // The extension, a download's "(1)", and words that get run into the number.
 const NOISE = /\.pdf$|\(\d\)(?=\.pdf$|$)|(pay)?slip|gaji|salary/gi;
-const MONTH_NAME =
-  '(jan|feb|ma[rcy]|apr|mei|ju[nl]|aug|ogo|sep|o[ck]t|nov|dec|dis)[a-z]*';
+// How each month's name begins, in English and in Malay.
+const MONTHS =
+  'jan feb ma[rc] apr may|mei jun jul aug|ogo sep o[ck]t nov dec|dis'.split(
+    ' ',
+  );
+const MONTH_NAME = `(${MONTHS.join('|')})[a-z]*`;
 const GAP = '[-_. ]?';
 
 /** The month as people write it, so that "02" or "2027" is not taken for a staff number. */
@@ -12,6 +16,22 @@ function datePattern(month: Day): RegExp {
   return new RegExp(
     `${MONTH_NAME}${GAP}(${year}|${year.slice(2)})(?!\\d)|${year}${GAP}${number}(?!\\d)|(^|\\D)${number}${GAP}${year}(?!\\d|${GAP}${number}(?!\\d))`,
     'i',
+  );
+}
+
+const MONTH_NUMBER = '(0[1-9]|1[0-2])';
+
+/** True when a file's name gives a month, and it is not the one that the file was put under. */
+export function namesAnotherMonth(fileName: string, month: Day): boolean {
+  const names = (name: string, number: string, year: string): boolean =>
+    new RegExp(
+      `(${name}|(^|\\D)${number})${GAP}${year}(?!\\d)|${year}${GAP}${number}(?!\\d)`,
+      'i',
+    ).test(fileName);
+  const [year, number] = [month.slice(0, 4), month.slice(5, 7)];
+  return (
+    names(MONTH_NAME, MONTH_NUMBER, '20[2-4]\\d') &&
+    !names(`(${MONTHS[Number(number) - 1]})[a-z]*`, number, year)
   );
 }
 

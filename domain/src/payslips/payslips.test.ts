@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { payrollMonth, staffNamedIn } from './index.ts';
+import { namesAnotherMonth, payrollMonth, staffNamedIn } from './index.ts';
 
 const STAFF = [
   'SGR001',
@@ -45,6 +45,19 @@ test.each([
   expect(
     staffNamedIn(fileName, '2027-02-01', STAFF).map(({ staff_no }) => staff_no),
   ).toEqual(numbers);
+});
+
+test.each([
+  ['SGR007 Jan2027.pdf', true],
+  ['SGR007 Mac 2027.pdf', true],
+  ['SGR007_2026-02.pdf', true],
+  ['032027 SGR007.pdf', true],
+  ['SGR007 Februari 2027.pdf', false],
+  ['12_2027-02.pdf', false],
+  ['SGR010_2027.pdf', false],
+  ['Mariam SGR007.pdf', false],
+])('under February 2027, %s is for another month: %s', (fileName, isOther) => {
+  expect(namesAnotherMonth(fileName, '2027-02-01')).toBe(isOther);
 });
 
 test("an office works on last month's payslips until the 20th", () => {

@@ -60,10 +60,10 @@ export class FilesController {
   async download(
     @Query({ schema: downloadQuerySchema }) { token }: DownloadQuery,
   ): Promise<StreamableFile> {
-    const { content, media_type } = await this.files.open(token);
+    const { content, media_type, saveAs } = await this.files.open(token);
     return new StreamableFile(content, {
       type: media_type,
-      disposition: 'attachment',
+      disposition: saveAs ? `attachment; filename="${saveAs}"` : 'attachment',
     });
   }
 

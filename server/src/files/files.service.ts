@@ -26,6 +26,7 @@ const summary = { id: files.id, kind: files.kind, size: files.size };
 interface LinkClaims {
   fileId: string;
   centreId: string;
+  saveAs?: string;
 }
 
 interface FileContent {
@@ -108,12 +109,19 @@ export class FilesService {
     return file;
   }
 
-  /** Call this only for someone who may see the record that the file belongs to. */
-  async link({ db, centreId }: CentreScope, fileId: string): Promise<FileLink> {
+  /**
+   * Call this only for someone who may see the record that the file belongs to.
+   * `saveAs` names the download. It is readable in the link, so it names nobody.
+   */
+  async link(
+    { db, centreId }: CentreScope,
+    fileId: string,
+    saveAs?: string,
+  ): Promise<FileLink> {
     const { kind } = found(
       await db.select(summary).from(files).where(eq(files.id, fileId)),
     );
-    const claims: LinkClaims = { fileId, centreId };
+    const claims: LinkClaims = { fileId, centreId, saveAs };
     const token = await this.signer.sign('file', claims, LINK_MINUTES);
     return { kind, url: `/files/content?token=${token}` };
   }
@@ -132,11 +140,12 @@ export class FilesService {
     );
   }
 
-  async open(token: string): Promise<FileContent> {
+  async open(token: string): Promise<FileContent & LinkClaims> {
     const claims = await this.signer.verify<LinkClaims>(token, ['file']);
     if (!claims) throw notFound();
-    return this.database.asSystem(claims.centreId, scope =>
+    const file = await this.database.asSystem(claims.centreId, scope =>
       this.read(scope, claims.fileId),
     );
+    return { ...claims, ...file };
   }
 }

@@ -74,6 +74,7 @@ export class PayslipsService {
         .from(payslips)
         .where(and(eq(payslips.id, id), visible)),
     );
-    return { ...payslip, ...(await this.files.link(scope, file_path)) };
+    const saveAs = `payslip-${payslip.month.slice(0, 7)}.pdf`;
+    return { ...payslip, ...(await this.files.link(scope, file_path, saveAs)) };
   }
 }

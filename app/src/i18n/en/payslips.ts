@@ -20,7 +20,7 @@ export const payslips = {
   checkHint:
     'Check that each file is with the right person. Staff see nothing until you publish.',
   standings: {
-    unmatched: 'No staff number found',
+    unmatched: 'Matches nobody',
     ambiguous: 'Matches several people',
     doubled: 'Two files for this person',
     replacing: 'Replaces the published one',
@@ -28,6 +28,7 @@ export const payslips = {
     missing: 'No payslip yet',
     published: 'Published',
   },
+  anotherMonth: 'Named for another month',
   whose: 'Whose payslip is this?',
   owner: 'Staff member',
   open: 'Open PDF',
@@ -37,6 +38,10 @@ export const payslips = {
   publishQuestion_one: 'Publish one payslip for {{month}}?',
   publishQuestion_other: 'Publish {{count}} payslips for {{month}}?',
   publishHint: 'Each person is told, and can open only their own.',
+  replaceHint_one:
+    'This replaces one payslip that is already published, and deletes its file. Each person is told.',
+  replaceHint_other:
+    'This replaces {{count}} payslips that are already published, and deletes their files. Each person is told.',
   removal: {
     action: 'Remove',
     question: 'Remove this file?',

@@ -10,5 +10,6 @@ export const files: typeof english = {
     'Santun tidak dapat menggunakan kamera atau galeri telefon ini. Sila pilih fail.',
   uploading: 'Memuat naik',
   attached: { photo: 'Gambar dilampirkan', pdf: 'PDF dilampirkan' },
+  download: 'Simpan salinan',
   remove: 'Buang fail',
 };

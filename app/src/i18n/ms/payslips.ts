@@ -22,7 +22,7 @@ export const payslips: typeof english = {
   checkHint:
     'Pastikan setiap fail dipadankan dengan orang yang betul. Kakitangan tidak melihatnya sehingga anda menerbitkannya.',
   standings: {
-    unmatched: 'Tiada nombor kakitangan',
+    unmatched: 'Tiada padanan',
     ambiguous: 'Sepadan dengan beberapa orang',
     doubled: 'Dua fail untuk orang ini',
     replacing: 'Menggantikan yang diterbitkan',
@@ -30,6 +30,7 @@ export const payslips: typeof english = {
     missing: 'Belum ada slip gaji',
     published: 'Diterbitkan',
   },
+  anotherMonth: 'Nama fail menyebut bulan lain',
   whose: 'Slip gaji siapa ini?',
   owner: 'Kakitangan',
   open: 'Buka PDF',
@@ -40,6 +41,10 @@ export const payslips: typeof english = {
   publishQuestion_other: 'Terbitkan {{count}} slip gaji untuk {{month}}?',
   publishHint:
     'Setiap orang akan dimaklumkan, dan hanya boleh membuka slip gajinya sendiri.',
+  replaceHint_one:
+    'Satu slip gaji yang sudah diterbitkan akan diganti, dan failnya dipadamkan. Setiap orang akan dimaklumkan.',
+  replaceHint_other:
+    '{{count}} slip gaji yang sudah diterbitkan akan diganti, dan failnya dipadamkan. Setiap orang akan dimaklumkan.',
   removal: {
     action: 'Buang',
     question: 'Buang fail ini?',

@@ -1,8 +1,16 @@
 import type { FileLink } from '@santun/domain/files';
+import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import type { Reading } from '../../api/reading.ts';
-import { ListRow, Loaded, Spinner } from '../../components/index.ts';
+import {
+  IconButton,
+  ListRow,
+  Loaded,
+  Spinner,
+  useAction,
+} from '../../components/index.ts';
 import { ServerPage } from '../../device/ServerPage';
 import { useStoreValue } from '../../redux/hooks.ts';
 import { Thumbnail } from './Thumbnail.tsx';
@@ -29,6 +37,27 @@ export function FileView({ reading, title }: Props): ReactElement {
     <ServerPage
       title={title}
       url={`${serverUrl}/files/viewer?language=${i18n.language}#${serverUrl}${link.url}`}
+    />
+  );
+}
+
+/** Has the device's browser download the file, by a fresh link. */
+export function DownloadButton({
+  freshLink,
+}: {
+  freshLink: () => Promise<FileLink>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const serverUrl = useServerUrl();
+  const { run, isBusy } = useAction(async () =>
+    Linking.openURL(serverUrl + (await freshLink()).url),
+  );
+  return (
+    <IconButton
+      glyph={Download}
+      label={t('files.download')}
+      disabled={isBusy}
+      onPress={() => run()}
     />
   );
 }

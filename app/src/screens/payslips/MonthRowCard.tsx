@@ -1,3 +1,4 @@
+import { namesAnotherMonth } from '@santun/domain/payslips';
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
@@ -67,6 +68,9 @@ export function MonthRowCard({
           tone={TONES[standing]}
           label={t(`payslips.standings.${standing}`)}
         />
+        {payslip && namesAnotherMonth(payslip.file_name, payslip.month) && (
+          <StatusPill tone="warning" label={t('payslips.anotherMonth')} />
+        )}
       </ListRow>
     </Card>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePayslipFileQuery } from '../../api/payslips.ts';
 import { Screen } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
-import { FileView } from '../files/FileView.tsx';
+import { DownloadButton, FileView } from '../files/FileView.tsx';
 import { useMonthName } from './useMonthName.ts';
 
 export function PayslipScreen({ route }: RouteProps<'Payslip'>): ReactElement {
@@ -16,6 +16,11 @@ export function PayslipScreen({ route }: RouteProps<'Payslip'>): ReactElement {
     <Screen
       title={payslip ? monthName(payslip.month) : t('payslips.payslip')}
       subtitle={payslip?.full_name ?? undefined}
+      actions={
+        payslip && (
+          <DownloadButton freshLink={() => reading.refetch().unwrap()} />
+        )
+      }
     >
       <FileView key={id} reading={reading} title={t('payslips.payslip')} />
     </Screen>

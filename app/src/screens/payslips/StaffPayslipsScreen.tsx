@@ -31,13 +31,17 @@ import { PayslipSheet } from './PayslipSheet.tsx';
 import { useMonthName } from './useMonthName.ts';
 import { usePayslipUpload } from './usePayslipUpload.ts';
 
+interface PublishProps {
+  ready: Payslip[];
+  month: Day;
+  replacements: number;
+}
+
 function PublishButton({
   ready,
   month,
-}: {
-  ready: Payslip[];
-  month: Day;
-}): ReactElement {
+  replacements,
+}: PublishProps): ReactElement {
   const { t } = useTranslation();
   const monthName = useMonthName();
   const [publish] = usePublishPayslipsMutation();
@@ -56,7 +60,11 @@ function PublishButton({
             count: checked.length,
             month: monthName(month),
           })}
-          text={t('payslips.publishHint')}
+          text={
+            replacements > 0
+              ? t('payslips.replaceHint', { count: replacements })
+              : t('payslips.publishHint')
+          }
           confirmLabel={t('payslips.publish')}
           onConfirm={async () => {
             await publish({
@@ -113,7 +121,13 @@ function MonthPayslips({
         label={t('payslips.uploadMore')}
         onPress={() => choose()}
       />
-      <PublishButton ready={ready} month={month} />
+      <PublishButton
+        ready={ready}
+        month={month}
+        replacements={
+          rows.filter(({ standing }) => standing === 'replacing').length
+        }
+      />
     </Row>
   ) : (
     <Button label={t('payslips.upload')} onPress={() => choose()} />
