@@ -12,6 +12,7 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useCan } from '../../redux/hooks.ts';
+import { AllergyClashes } from '../medication/AllergyClashes.tsx';
 import { AbsenceHistory } from './AbsenceHistory.tsx';
 import { DepartureSheet } from './AwaySheets.tsx';
 import { AllergiesSheet, MedicalDetailsSheet } from './ClinicalSheets.tsx';
@@ -104,6 +105,7 @@ export function ProfileTab({ resident }: Props): ReactElement {
         }
       >
         <AllergyNotice untitled resident={resident} />
+        <AllergyClashes resident={resident} />
       </Section>
       <Section
         title={t('residents.medical.title')}
