@@ -20,9 +20,14 @@ import { size, space, useIsWide } from '../theme/index.ts';
 /** A tab's own screen. Its header holds the centre switcher, messages and alerts. */
 export function TabScreen({
   title,
+  overline,
   leading,
   ...frame
-}: FrameProps & { title: string; leading?: ReactNode }): ReactElement {
+}: FrameProps & {
+  title: string;
+  overline?: string;
+  leading?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const centre = useMember().centre.centre_name;
@@ -30,7 +35,16 @@ export function TabScreen({
     <Row gap={10} style={styles.header}>
       {leading}
       <Column grow gap={0}>
-        <Typography variant="title" role="heading" numberOfLines={1}>
+        {overline ? (
+          <Typography variant="small" ink="muted">
+            {overline}
+          </Typography>
+        ) : null}
+        <Typography
+          variant={overline ? 'heading' : 'title'}
+          role="heading"
+          numberOfLines={1}
+        >
           {title}
         </Typography>
         <Tappable

@@ -103,6 +103,10 @@ export class HeldWritesService {
     return toPage(rows, PAGE_SIZE);
   }
 
+  async count({ db }: MemberScope): Promise<number> {
+    return db.$count(heldWrites, isUndecided);
+  }
+
   /** The record is made in its author's name, with the role that they had. */
   accept(
     scope: MemberScope,

@@ -14,6 +14,9 @@ export const sync = {
     'This device also holds {{count}} unsent records of other centres.',
   sendNow: 'Send now',
   fix: 'Fix',
+  keptBeside:
+    "This report is kept in the dose's history. Do not record it again.",
+  understood: 'Got it',
   allSent: 'Everything has been sent',
   allSentHint: 'Records made offline wait here until the server has them.',
   discardTitle: 'Discard this record?',

@@ -58,7 +58,7 @@ export const common: typeof english = {
   tabs: {
     Home: 'Utama',
     Residents: 'Penghuni',
-    Round: 'Edaran',
+    Round: 'Pusingan',
     Approvals: 'Kelulusan',
     More: 'Lagi',
   },

@@ -17,6 +17,9 @@ export const sync: typeof english = {
     'Peranti ini juga menyimpan {{count}} rekod pusat lain yang belum dihantar.',
   sendNow: 'Hantar sekarang',
   fix: 'Betulkan',
+  keptBeside:
+    'Laporan ini disimpan dalam sejarah dos itu. Jangan rekodkannya semula.',
+  understood: 'Faham',
   allSent: 'Semuanya telah dihantar',
   allSentHint:
     'Rekod yang dibuat di luar talian menunggu di sini sehingga diterima pelayan.',

@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
   SyncMark,
+  Typography,
   useAction,
 } from '../../components/index.ts';
 import { describeFailure } from '../../i18n/i18n.ts';
@@ -42,6 +43,20 @@ function Remedies({
   const isOwn = useMember().user.id === write.author.id;
   const mayCorrect = useCan('records.correct');
   if (!isOwn && !mayCorrect) return null;
+  // The server has kept a dose report that lost, so there is nothing to fix or to lose.
+  if (write.failure?.code === 'dose_conflict') {
+    return (
+      <>
+        <Typography ink="muted">{t('sync.keptBeside')}</Typography>
+        <Button
+          compact
+          variant="secondary"
+          label={t('sync.understood')}
+          onPress={() => void queue.remove(({ id }) => id === write.id)}
+        />
+      </>
+    );
+  }
   return (
     <Row gap={space.sm} align="stretch">
       <Button

@@ -1,0 +1,20 @@
+import type { ClockStatus } from '../attendance/index.ts';
+import type { EnquiryCounts } from '../enquiries/index.ts';
+import type { LowStock } from '../inventory/index.ts';
+import type { PendingApprovals } from '../requests/index.ts';
+import type { AbnormalVitals } from '../vitals/index.ts';
+
+/**
+ * Home in one reply. An optional part is absent for a role that may not see it.
+ * Residents and rounds are not here: the phone already holds them, for use offline.
+ */
+export interface Home {
+  clock: ClockStatus;
+  abnormal_vitals: AbnormalVitals[];
+  unread_messages: number;
+  low_stock: LowStock;
+  held_writes?: number;
+  approvals?: PendingApprovals;
+  enquiries?: EnquiryCounts;
+  team?: { present: number; awaited: number; to_fix: number };
+}

@@ -1,0 +1,52 @@
+import { Injectable } from '@nestjs/common';
+import { can, type Permission } from '@santun/domain/access';
+import type { Home } from '@santun/domain/home';
+import { mapValues } from 'es-toolkit';
+import { AttendanceService } from '../attendance/attendance.service.ts';
+import { EnquiryBoardService } from '../enquiries/enquiry-board.service.ts';
+import { LowStockService } from '../inventory/low-stock.service.ts';
+import { ChannelsService } from '../messages/channels.service.ts';
+import type { MemberScope } from '../platform/database/scope.ts';
+import { RequestsService } from '../requests/requests.service.ts';
+import { HeldWritesService } from '../sync/held-writes.service.ts';
+import { ReadingsService } from '../vitals/readings.service.ts';
+
+@Injectable()
+export class HomeService {
+  constructor(
+    private readonly attendance: AttendanceService,
+    private readonly readings: ReadingsService,
+    private readonly channels: ChannelsService,
+    private readonly lowStock: LowStockService,
+    private readonly heldWrites: HeldWritesService,
+    private readonly requests: RequestsService,
+    private readonly enquiries: EnquiryBoardService,
+  ) {}
+
+  async read(scope: MemberScope): Promise<Home> {
+    const ifAllowed = <Part>(
+      permission: Permission,
+      read: () => Promise<Part>,
+    ): Promise<Part> | undefined =>
+      can(scope.role, permission) ? read() : undefined;
+    const team = await ifAllowed('attendance.manage', () =>
+      this.attendance.overview(scope),
+    );
+    return {
+      clock: await this.attendance.status(scope),
+      abnormal_vitals: await this.readings.abnormal(scope),
+      unread_messages: await this.channels.unreadCount(scope),
+      low_stock: await this.lowStock.summary(scope),
+      held_writes: await ifAllowed('records.correct', () =>
+        this.heldWrites.count(scope),
+      ),
+      approvals: await ifAllowed('requests.decide', () =>
+        this.requests.pendingApprovals(scope),
+      ),
+      enquiries: await ifAllowed('enquiries.manage', () =>
+        this.enquiries.counts(scope),
+      ),
+      team: team && mapValues(team, people => people.length),
+    };
+  }
+}

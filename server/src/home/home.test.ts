@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { addCentre, addResident, ok, startServer } from '../../test/index.ts';
+
+const server = await startServer();
+const centre = await addCentre(server);
+const { caregiver, nurse, admin, management } = centre;
+
+const resident = await addResident(centre);
+await ok(caregiver.post('/attendance/clock-in', {}));
+await ok(caregiver.post(`/residents/${resident.id}/vitals`, { spo2: 89 }));
+await ok(
+  admin.post('/products', {
+    sku: 'GLV',
+    name: 'Gloves',
+    category: 'consumable',
+    unit: 'box',
+    qty: 2,
+    reorder_level: 10,
+    unit_cost: 17.35,
+    unit_price: 25,
+  }),
+);
+await ok(
+  admin.post('/enquiries', {
+    contact_name: 'Puan Rohani',
+    phone: '012-555 0101',
+    source: 'phone',
+  }),
+);
+for (const amount_myr of [40, 650]) {
+  await ok(
+    caregiver.post('/requests', {
+      kind: 'claim',
+      payload: { amount_myr, category: 'transport', date: '2027-02-26' },
+    }),
+  );
+}
+
+const homeOf = person => ok(person.get('/home'));
+
+test('everyone sees abnormal vitals and low stock', async () => {
+  for (const person of [caregiver, nurse, admin, management]) {
+    expect(await homeOf(person)).toMatchObject({
+      abnormal_vitals: [{ resident: { id: resident.id } }],
+      low_stock: { count: 1 },
+    });
+  }
+});
+
+test("a caregiver's holds no office part and no cost", async () => {
+  const home = await homeOf(caregiver);
+  expect(Object.keys(home)).toEqual([
+    'clock',
+    'abnormal_vitals',
+    'unread_messages',
+    'low_stock',
+  ]);
+  expect(JSON.stringify(home)).not.toMatch(/cost|margin|17\.35/);
+});
+
+test('the office sees who is in, enquiries, and the approvals that each may decide', async () => {
+  expect(await homeOf(admin)).toMatchObject({
+    team: { present: 1 },
+    enquiries: { new: 1 },
+    approvals: { count: 1 },
+  });
+  expect((await homeOf(management)).approvals.count).toBe(2);
+});
