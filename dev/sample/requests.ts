@@ -6,13 +6,15 @@ import {
   type Verdict,
 } from '@santun/domain/requests';
 import { addDays, typedDay } from '@santun/domain/time';
+import { attendance } from '@santun/server/attendance/attendance.tables';
 import { FilesService } from '@santun/server/files/files.service';
 import { products } from '@santun/server/inventory/inventory.tables';
+import { leaveBetween } from '@santun/server/leave/leave-between';
 import { found } from '@santun/server/platform/database/queries';
 import type { MemberScope } from '@santun/server/platform/database/scope';
 import { DecisionsService } from '@santun/server/requests/decisions.service';
 import { SubmissionsService } from '@santun/server/requests/submissions.service';
-import { eq } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import { HISTORY_DAYS, type SampleHome, type SamplePerson } from './home.ts';
 import { textPdf } from './text-pdf.ts';
 
@@ -27,9 +29,6 @@ type Story = [
   verdict?: Verdict,
   comment?: string,
 ];
-
-// Leave that is over lies before the sample's attendance, which has nobody away.
-const BEFORE_ATTENDANCE = 2 * HISTORY_DAYS + 10;
 
 function leave(
   type: LeaveType,
@@ -94,12 +93,7 @@ function storiesOf(home: SampleHome): Story[] {
   // The manager works at both homes, and leave cannot overlap.
   const managersLeave = home.centre.state === 'SGR' ? 45 : 80;
   return [
-    [
-      carer,
-      BEFORE_ATTENDANCE + 20,
-      leave('annual', -BEFORE_ATTENDANCE - 8, 4, 'School holidays'),
-      'approved',
-    ],
+    [carer, 30, leave('annual', -20, 4, 'School holidays'), 'approved'],
     [
       carer,
       24,
@@ -112,7 +106,7 @@ function storiesOf(home: SampleHome): Story[] {
       claim('supplies', 86.9, 'Printer toner', 'Kedai Alat Tulis Bestari'),
       'approved',
     ],
-    [otherNurse, 16, leave('annual', 22, 5, 'Balik kampung'), 'approved'],
+    [otherNurse, 16, leave('annual', 5, 4, 'Balik kampung'), 'approved'],
     [manager, 15, leave('annual', managersLeave, 5, 'Family trip'), 'approved'],
     [
       carer,
@@ -162,12 +156,9 @@ function storiesOf(home: SampleHome): Story[] {
 
 async function addAbsence(home: SampleHome): Promise<void> {
   const { id: user_id, full_name } = home.first('caregiver');
-  const scope = await home.as(
-    home.first('admin'),
-    home.at(BEFORE_ATTENDANCE - 1, '09:20'),
-  );
-  const to = addDays(home.today, -BEFORE_ATTENDANCE);
-  const from = addDays(to, -2);
+  const scope = await home.as(home.first('admin'), home.at(4, '09:20'));
+  const to = addDays(home.today, -5);
+  const from = addDays(to, -1);
   const certificate = await home.app
     .get(FilesService)
     .store(
@@ -190,6 +181,21 @@ async function addAbsence(home: SampleHome): Promise<void> {
       certificate_path: certificate.id,
     },
   });
+}
+
+/** The sample roster clocks everyone in for every shift, leave or no leave. */
+async function voidAttendanceOnLeave({
+  scope,
+  today,
+}: SampleHome): Promise<void> {
+  const past = await leaveBetween(scope, addDays(today, -HISTORY_DAYS), today);
+  for (const { user_id, from, to } of past)
+    await scope.db
+      .update(attendance)
+      .set({ voided: true })
+      .where(
+        and(eq(attendance.user_id, user_id), between(attendance.day, from, to)),
+      );
 }
 
 export async function addRequests(home: SampleHome): Promise<void> {
@@ -215,4 +221,5 @@ export async function addRequests(home: SampleHome): Promise<void> {
       .get(DecisionsService)
       .decide(approver, request.id, verdict, { comment });
   }
+  await voidAttendanceOnLeave(home);
 }

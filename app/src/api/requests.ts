@@ -29,11 +29,7 @@ export const {
         url: '/requests',
         params: { ...queryArg, cursor },
       }),
-      providesTags: [
-        ...follows('requests'),
-        ...follows('products'),
-        ...follows('staff'),
-      ],
+      providesTags: [...follows('requests'), ...follows('staff')],
     }),
     request: build.query<RequestDetail, string>({
       query: id => ({ url: `/requests/${id}` }),

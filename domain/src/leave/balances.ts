@@ -11,6 +11,7 @@ import {
   type ServiceType,
 } from './leave-types.ts';
 import type { Adjustment, PersonalEntitlement } from './schemas.ts';
+import type { TimeAway } from './time-away.ts';
 
 export const SERVICE_BANDS = ['under_2', 'under_5', 'from_5'] as const;
 export type ServiceBand = (typeof SERVICE_BANDS)[number];
@@ -60,6 +61,8 @@ export interface LeaveAccount {
 
 /** What some leave would take, and each year's balance once it has been asked for. */
 export interface LeavePreview extends DayCount {
+  /** Leave that the person already holds on these days. */
+  overlap: TimeAway | null;
   balances: Balance[];
 }
 

@@ -4,3 +4,4 @@ export * from './day-count.ts';
 export * from './leave-types.ts';
 export * from './published-holidays.ts';
 export * from './schemas.ts';
+export * from './time-away.ts';

@@ -1,5 +1,5 @@
 import type { Product } from '../inventory/index.ts';
-import type { Balance, LeaveType } from '../leave/index.ts';
+import type { Balance, LeaveType, TimeAway } from '../leave/index.ts';
 import type { Day, Instant } from '../time/index.ts';
 
 export const REQUEST_KINDS = ['leave', 'claim', 'stock'] as const;
@@ -80,21 +80,10 @@ export type StaffRequest = RequestContent & {
   product: Pick<Product, 'name' | 'unit' | 'qty'> | null;
 };
 
-export interface TimeAway {
-  id: string;
-  user_id: string;
-  full_name: string;
-  status: 'pending' | 'approved';
-  from: Day;
-  to: Day;
-  /** Applied for at another centre. */
-  elsewhere: boolean;
-}
-
 /** What a decision on leave needs in view. */
 export interface LeaveOutlook {
   balances: Balance[];
-  /** The requester's published shifts that the leave would leave open. */
+  /** The requester's published shifts, from today on, that would need cover. */
   rostered_days: Day[];
   /** Only for those who decide requests. */
   also_away?: TimeAway[];

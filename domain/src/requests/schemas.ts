@@ -1,4 +1,4 @@
-import { mixed, type InferType } from 'yup';
+import { mixed, type InferType, type Schema, type StringSchema } from 'yup';
 import {
   choice,
   day,
@@ -11,6 +11,8 @@ import {
 import { fileId } from '../files/index.ts';
 import { someQuantity } from '../inventory/index.ts';
 import { leaveSpanSchema } from '../leave/index.ts';
+import { message, type MessageKey } from '../text/index.ts';
+import { isDay, type Day } from '../time/index.ts';
 import {
   CLAIM_CATEGORIES,
   REQUEST_KINDS,
@@ -19,13 +21,8 @@ import {
 
 const remark = text(500).default('');
 
-const leavePayload = leaveSpanSchema.shape({
-  reason: remark,
-  certificate_path: fileId(),
-});
-
-export const PAYLOAD_SCHEMAS = {
-  leave: leavePayload,
+const PAYLOAD_SCHEMAS = {
+  leave: leaveSpanSchema.shape({ reason: remark, certificate_path: fileId() }),
   claim: record({
     amount_myr: decimal(0.01, 100_000, 2).required(),
     category: choice(CLAIM_CATEGORIES).required(),
@@ -70,9 +67,48 @@ export type NewRequest = {
 export const newAbsenceSchema = record({
   id: uuid(),
   user_id: uuid().required(),
-  payload: leavePayload,
+  payload: PAYLOAD_SCHEMAS.leave,
 });
 export type NewAbsence = InferType<typeof newAbsenceSchema>;
+
+type FormSchemas = {
+  [Kind in keyof Payloads]: Schema<{ payload: InferType<Payloads[Kind]> }>;
+} & { absence: Schema<NewAbsence> };
+
+function dayUnless(
+  isRefused: (day: Day) => boolean,
+  refusal: MessageKey,
+): StringSchema<string> {
+  return day()
+    .required()
+    .test(
+      'timely',
+      message(refusal),
+      value => !(isDay(value) && isRefused(value)),
+    );
+}
+
+/** Each form's rules, with those that depend on the centre's date. */
+export function formSchemas(today: Day): FormSchemas {
+  const isToCome = (value: Day): boolean => value > today;
+  const { leave, claim, stock } = PAYLOAD_SCHEMAS;
+  return {
+    leave: record({
+      payload: leave.shape({
+        from: dayUnless(from => from < today, 'leave.inPast'),
+      }),
+    }),
+    claim: record({
+      payload: claim.shape({ date: dayUnless(isToCome, 'core.inFuture') }),
+    }),
+    stock: record({ payload: stock }),
+    absence: newAbsenceSchema.shape({
+      payload: leave.shape({
+        from: dayUnless(isToCome, 'leave.absenceNotBegun'),
+      }),
+    }),
+  };
+}
 
 export const decisionSchema = record({ comment: remark });
 export type Decision = InferType<typeof decisionSchema>;

@@ -21,6 +21,7 @@ import { found, rowsOf } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
 import { CalendarService } from './calendar.service.ts';
+import { awayBetween } from './leave-between.ts';
 import { leaveAdjustments } from './leave.tables.ts';
 import { beginEdit } from './settings-edit.ts';
 
@@ -116,8 +117,10 @@ export class BalancesService {
   ): Promise<LeavePreview> {
     const balances = await this.drawnOn(scope, userId, span);
     const count = await this.calendar.count(scope, userId, span);
+    const away = await awayBetween(scope, span.from, span.to);
     return {
       ...count,
+      overlap: away.find(({ user_id }) => user_id === userId) ?? null,
       balances: balances.map(balance =>
         withDaysPending(balance, count.counted_days),
       ),

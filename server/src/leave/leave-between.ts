@@ -1,5 +1,4 @@
-import type { LeaveType } from '@santun/domain/leave';
-import type { TimeAway } from '@santun/domain/requests';
+import type { LeaveType, TimeAway } from '@santun/domain/leave';
 import type { Day } from '@santun/domain/time';
 import { and, gte, inArray, lte, sql } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
@@ -7,15 +6,9 @@ import { rowsOf } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { requests } from '../requests/requests.tables.ts';
 
-export interface HeldLeave {
-  id: string;
-  user_id: string;
-  full_name: string;
-  status: 'pending' | 'approved';
+export interface HeldLeave extends Omit<TimeAway, 'elsewhere'> {
   /** For the person and their approvers only: it can tell of an illness. */
   type: LeaveType;
-  from: Day;
-  to: Day;
   /** The days that count against a balance, within the range asked for. */
   counted_days: Day[];
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { PDF, upload } from '../../test/files.ts';
@@ -104,8 +105,17 @@ describe('the day count', () => {
 });
 
 describe('an application is refused', () => {
-  test('for yesterday at 00:30 centre time, though UTC is still on that day', async () => {
+  test('for yesterday at 00:30 centre time, unless it repeats one sent before midnight', async () => {
+    const sentBefore = {
+      id: randomUUID(),
+      kind: 'leave',
+      payload: { type: 'annual', from: '2027-03-01', to: '2027-03-01' },
+    };
+    const stored = await ok(centre.nurse.post('/requests', sentBefore));
     server.clock.set('2027-03-02 00:30');
+    expect(await ok(centre.nurse.post('/requests', sentBefore))).toEqual(
+      stored,
+    );
     const { status, body } = await apply(caregiver, '2027-03-01');
     expect([status, Object.keys(body.fields)]).toEqual([400, ['payload.from']]);
     expect(await daysFor(caregiver, '2027-03-02')).toBe(1);

@@ -12,6 +12,7 @@ import {
   type RequestQuery,
   type StaffRequest,
 } from '@santun/domain/requests';
+import { dayOf } from '@santun/domain/time';
 import {
   and,
   asc,
@@ -173,7 +174,8 @@ export class RequestsService {
   ): Promise<LeaveOutlook | null> {
     if (kind !== 'leave' || status === 'rejected' || status === 'cancelled')
       return null;
-    const [rostered_days, away] = await Promise.all([
+    const today = dayOf(scope.now, scope.timezone);
+    const [rostered, away] = await Promise.all([
       publishedShiftDays(scope, requester, payload.from, payload.to),
       can(scope.role, 'requests.decide')
         ? awayBetween(scope, payload.from, payload.to)
@@ -181,7 +183,7 @@ export class RequestsService {
     ]);
     return {
       balances: await this.balances.drawnOn(scope, requester, payload),
-      rostered_days,
+      rostered_days: rostered.filter(day => day >= today),
       also_away: away?.filter(({ user_id }) => user_id !== requester),
     };
   }

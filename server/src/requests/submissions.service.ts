@@ -1,23 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type {
-  NewAbsence,
-  NewRequest,
-  StaffRequest,
+import { overlapMessage } from '@santun/domain/leave';
+import {
+  formSchemas,
+  type NewAbsence,
+  type NewRequest,
+  type StaffRequest,
 } from '@santun/domain/requests';
 import { message } from '@santun/domain/text';
-import { dayOf, typedDay } from '@santun/domain/time';
+import { dayOf } from '@santun/domain/time';
 import { claimWrite } from '../audit/audit.ts';
 import { FilesService } from '../files/files.service.ts';
 import { BalancesService } from '../leave/balances.service.ts';
-import { awayBetween } from '../leave/leave-between.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
-import {
-  conflict,
-  forbidden,
-  invalid,
-  type Problem,
-} from '../platform/http/problem.ts';
+import { conflict, forbidden, parse } from '../platform/http/problem.ts';
 import { RequestNews } from './request-news.ts';
 import { RequestsService } from './requests.service.ts';
 import { requests } from './requests.tables.ts';
@@ -27,23 +23,13 @@ type Row = typeof requests.$inferInsert;
 type Heading = Omit<Row, 'kind' | 'payload'> & { id: string };
 type PayloadOf<Kind> = Extract<NewRequest, { kind: Kind }>['payload'];
 
-async function overlapRefusal(
-  scope: MemberScope,
-  userId: string,
-  { from, to }: PayloadOf<'leave'>,
-): Promise<Problem> {
-  const held = (await awayBetween(scope, from, to)).find(
-    ({ user_id }) => user_id === userId,
-  );
-  return conflict(
-    'leave_overlap',
-    held
-      ? message(held.elsewhere ? 'leave.overlapsElsewhere' : 'leave.overlaps', {
-          from: typedDay(held.from),
-          to: typedDay(held.to),
-        })
-      : message('core.clash'),
-  );
+/** Only for a new request: one that is sent again after midnight is still answered. */
+function checkDates(
+  { now, timezone }: MemberScope,
+  form: NewRequest['kind'] | 'absence',
+  body: object,
+): void {
+  parse<unknown>(formSchemas(dayOf(now, timezone))[form], body);
 }
 
 @Injectable()
@@ -66,7 +52,7 @@ export class SubmissionsService {
     });
     if (!isNew) return this.requests.get(scope, id);
 
-    const today = dayOf(scope.now, scope.timezone);
+    checkDates(scope, request.kind, request);
     const heading = {
       id,
       centre_id: scope.centreId,
@@ -75,13 +61,9 @@ export class SubmissionsService {
     };
     switch (request.kind) {
       case 'leave':
-        if (request.payload.from < today)
-          throw invalid({ 'payload.from': message('leave.inPast') });
         await this.addLeave(scope, heading, request.payload);
         break;
       case 'claim':
-        if (request.payload.date > today)
-          throw invalid({ 'payload.date': message('core.inFuture') });
         await this.addClaim(scope, heading, request.payload);
         break;
       case 'stock':
@@ -108,8 +90,7 @@ export class SubmissionsService {
     });
     if (!isNew) return this.requests.get(scope, id);
 
-    if (absence.payload.from > dayOf(scope.now, scope.timezone))
-      throw invalid({ 'payload.from': message('leave.absenceNotBegun') });
+    checkDates(scope, 'absence', absence);
     const heading: Heading = {
       id,
       centre_id: scope.centreId,
@@ -136,7 +117,7 @@ export class SubmissionsService {
         recordId: heading.id,
         field: 'payload.certificate_path',
       });
-    const { counted_days } = await this.balances.preview(
+    const { counted_days, overlap } = await this.balances.preview(
       scope,
       heading.requester,
       leave,
@@ -156,7 +137,10 @@ export class SubmissionsService {
       .onConflictDoNothing()
       .returning({ id: requests.id });
     if (inserted.length === 0)
-      throw await overlapRefusal(scope, heading.requester, leave);
+      throw conflict(
+        'leave_overlap',
+        overlap ? overlapMessage(overlap) : message('core.clash'),
+      );
   }
 
   private async addClaim(

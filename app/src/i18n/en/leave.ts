@@ -20,6 +20,8 @@ export const leave = {
     roster: 'In a week with published shifts, only the rostered days count.',
     week: "Counted by the centre's working week.",
   },
+  nothingCounted:
+    'No working day falls on these dates, so none is taken from the balance.',
   holidaysLeftOut: 'Not counted: {{names}}.',
   countedWithoutHolidays:
     'No holidays have been entered for {{year}} yet, so none is left out of this count.',
@@ -30,7 +32,7 @@ export const leave = {
   used: '{{taken}} of {{entitled}} taken',
   usedAndPending: '{{taken}} of {{entitled}} taken, {{pending}} pending',
   balanceAfter: '{{year}}, with this leave',
-  goesOver: 'This goes over the balance. The approver may still allow it.',
+  goesOver: 'This goes over the balance, which an approver can allow.',
   shiftsToCover: 'Rostered shifts that need cover',
   alsoAway: 'Also away',
   nobodyAway: 'Nobody else has leave on these days.',

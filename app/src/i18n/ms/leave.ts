@@ -23,6 +23,8 @@ export const leave: typeof english = {
       'Dalam minggu yang jadualnya telah diterbitkan, hanya hari bertugas dikira.',
     week: 'Dikira mengikut minggu bekerja pusat ini.',
   },
+  nothingCounted:
+    'Tiada hari bekerja pada tarikh ini, jadi baki cuti tidak ditolak.',
   holidaysLeftOut: 'Tidak dikira: {{names}}.',
   countedWithoutHolidays:
     'Cuti umum {{year}} belum dimasukkan, jadi tiada yang ditolak daripada kiraan ini.',
@@ -34,7 +36,7 @@ export const leave: typeof english = {
   usedAndPending:
     '{{taken}} daripada {{entitled}} diambil, {{pending}} menunggu',
   balanceAfter: '{{year}}, termasuk cuti ini',
-  goesOver: 'Cuti ini melebihi baki. Pelulus masih boleh membenarkannya.',
+  goesOver: 'Cuti ini melebihi baki, dan tertakluk pada budi bicara pelulus.',
   shiftsToCover: 'Syif yang memerlukan pengganti',
   alsoAway: 'Turut bercuti',
   nobodyAway: 'Tiada orang lain bercuti pada hari-hari ini.',

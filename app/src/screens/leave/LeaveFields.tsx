@@ -44,15 +44,17 @@ export function LeaveFields({
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
-  const { getValues, setValue, watch } = form;
+  const { getValues, setValue, trigger, watch } = form;
   const { user_id, payload } = watch();
   const query = validate(previewQuerySchema, { ...payload, user_id });
 
-  // One day then needs one date, and the second calendar opens in the right month.
   useEffect(() => {
-    if (isDay(payload.from) && getValues('payload.to') < payload.from)
-      setValue('payload.to', payload.from, { shouldValidate: true });
-  }, [payload.from, getValues, setValue]);
+    if (!isDay(payload.from)) return;
+    // One day then needs one date, and the second calendar opens in the right month.
+    if (getValues('payload.to') < payload.from)
+      setValue('payload.to', payload.from);
+    void trigger(['payload.from', 'payload.to']);
+  }, [payload.from, getValues, setValue, trigger]);
 
   return (
     <>
@@ -78,7 +80,9 @@ export function LeaveFields({
           label={t('leave.to')}
         />
       </Card>
-      {query.ok && user_id !== '' && <LeavePreviewCard query={query.value} />}
+      {query.ok && user_id !== '' && !form.formState.errors.payload?.from && (
+        <LeavePreviewCard query={query.value} />
+      )}
       <Card>
         <TextField
           multiline

@@ -1,5 +1,4 @@
-import { record } from '@santun/domain/core';
-import { newAbsenceSchema, PAYLOAD_SCHEMAS } from '@santun/domain/requests';
+import { formSchemas } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordAbsenceMutation } from '../../api/requests.ts';
@@ -12,17 +11,16 @@ import {
   useForm,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
+import { useToday } from '../../offline/useNow.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { useSendRequest } from '../requests/useSendRequest.ts';
 import { leaveDraft, LeaveFields } from './LeaveFields.tsx';
-
-const applicationSchema = record({ payload: PAYLOAD_SCHEMAS.leave });
 
 export function ApplyForLeaveScreen(): ReactElement {
   const { t } = useTranslation();
   const send = useSendRequest();
   const form = useForm({
-    schema: applicationSchema,
+    schema: formSchemas(useToday()).leave,
     draft: leaveDraft(useMember().user.id, 'annual'),
     onSubmit: ({ payload }, id) => send({ id, kind: 'leave', payload }),
   });
@@ -45,7 +43,7 @@ export function RecordAbsenceScreen({
   const { user } = useMember();
   const [recordAbsence] = useRecordAbsenceMutation();
   const form = useForm({
-    schema: newAbsenceSchema,
+    schema: formSchemas(useToday()).absence,
     draft: leaveDraft(route.params?.userId ?? '', 'sick'),
     async onSubmit(absence, id) {
       await recordAbsence({ ...absence, id }).unwrap();

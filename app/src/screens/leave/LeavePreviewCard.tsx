@@ -1,5 +1,6 @@
 import {
   countsCalendarDays,
+  overlapMessage,
   type LeavePreview,
   type LeaveType,
   type PreviewQuery,
@@ -14,49 +15,59 @@ import {
   Notice,
   Typography,
 } from '../../components/index.ts';
+import { say } from '../../i18n/i18n.ts';
 import { BalancesAfter } from './BalanceMeter.tsx';
 
-function basisOf(
-  type: LeaveType,
-  { follows_roster }: LeavePreview,
-): 'calendar' | 'roster' | 'week' {
-  if (countsCalendarDays(type)) return 'calendar';
-  return follows_roster ? 'roster' : 'week';
+function CountCard({
+  type,
+  preview,
+}: {
+  type: LeaveType;
+  preview: LeavePreview;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { counted_days, follows_roster, holidays } = preview;
+  const workingDays = follows_roster ? 'roster' : 'week';
+  const explanation = [
+    t(`leave.basis.${countsCalendarDays(type) ? 'calendar' : workingDays}`),
+    holidays.length > 0 &&
+      t('leave.holidaysLeftOut', { names: holidays.join(', ') }),
+    counted_days.length === 0 && t('leave.nothingCounted'),
+  ];
+  return (
+    <Card>
+      <Column gap={2} aria-live="polite">
+        <Typography variant="figure">
+          {t('leave.days', { count: counted_days.length })}
+        </Typography>
+        <Typography variant="caption" ink="muted">
+          {explanation.filter(Boolean).join(' ')}
+        </Typography>
+      </Column>
+      {preview.years_without_holidays.map(year => (
+        <Notice key={year} text={t('leave.countedWithoutHolidays', { year })} />
+      ))}
+      <BalancesAfter balances={preview.balances} />
+    </Card>
+  );
 }
 
-/** The day count and the balance, before anything is sent. */
+/** The day count and the balance, or the leave in the way, before anything is sent. */
 export function LeavePreviewCard({
   query,
 }: {
   query: PreviewQuery;
 }): ReactElement {
-  const { t } = useTranslation();
   const reading = useLeavePreviewQuery(query);
   return (
-    <Card>
-      <Loaded reading={reading}>
-        {preview => (
-          <>
-            <Column gap={2} aria-live="polite">
-              <Typography variant="figure">
-                {t('leave.days', { count: preview.counted_days.length })}
-              </Typography>
-              <Typography variant="caption" ink="muted">
-                {t(`leave.basis.${basisOf(query.type, preview)}`)}
-                {preview.holidays.length > 0 &&
-                  ` ${t('leave.holidaysLeftOut', { names: preview.holidays.join(', ') })}`}
-              </Typography>
-            </Column>
-            {preview.years_without_holidays.map(year => (
-              <Notice
-                key={year}
-                text={t('leave.countedWithoutHolidays', { year })}
-              />
-            ))}
-            <BalancesAfter balances={preview.balances} />
-          </>
-        )}
-      </Loaded>
-    </Card>
+    <Loaded reading={reading}>
+      {preview =>
+        preview.overlap ? (
+          <Notice tone="warning" text={say(overlapMessage(preview.overlap))} />
+        ) : (
+          <CountCard type={query.type} preview={preview} />
+        )
+      }
+    </Loaded>
   );
 }

@@ -6,9 +6,9 @@ import {
   EmptyState,
   FilterPills,
   optionsOf,
+  Panes,
   TabStrip,
 } from '../../components/index.ts';
-import { Panes } from '../../components/Panes.tsx';
 import { TabScreen } from '../../navigation/TabScreen.tsx';
 import { useIsWide } from '../../theme/index.ts';
 import { RequestList } from './RequestList.tsx';

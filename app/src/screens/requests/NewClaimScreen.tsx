@@ -1,8 +1,7 @@
-import { record } from '@santun/domain/core';
 import {
   ADMIN_CLAIM_LIMIT,
   CLAIM_CATEGORIES,
-  PAYLOAD_SCHEMAS,
+  formSchemas,
 } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,19 +20,18 @@ import { useToday } from '../../offline/useNow.ts';
 import { AttachmentField } from '../files/AttachmentField.tsx';
 import { useSendRequest } from './useSendRequest.ts';
 
-const schema = record({ payload: PAYLOAD_SCHEMAS.claim });
-
 export function NewClaimScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const send = useSendRequest();
   const form = useForm({
-    schema,
+    schema: formSchemas(today).claim,
     draft: {
       payload: {
         amount_myr: '',
         category: '',
-        date: useToday(),
+        date: today,
         note: '',
         receipt_path: '',
       },

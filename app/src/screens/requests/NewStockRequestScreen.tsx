@@ -1,6 +1,6 @@
-import { record, validate } from '@santun/domain/core';
+import { validate } from '@santun/domain/core';
 import { someQuantity, type Product } from '@santun/domain/inventory';
-import { PAYLOAD_SCHEMAS } from '@santun/domain/requests';
+import { formSchemas } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../api/inventory.ts';
@@ -15,11 +15,10 @@ import {
   useForm,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
+import { useToday } from '../../offline/useNow.ts';
 import { KIND_GLYPHS } from './kinds.ts';
 import { StockOutlook } from './StockOutlook.tsx';
 import { useSendRequest } from './useSendRequest.ts';
-
-const schema = record({ payload: PAYLOAD_SCHEMAS.stock });
 
 function StockRequestForm({
   products,
@@ -29,9 +28,10 @@ function StockRequestForm({
   productId?: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const send = useSendRequest();
   const form = useForm({
-    schema,
+    schema: formSchemas(today).stock,
     draft: { payload: { product_id: productId, qty: '', note: '' } },
     onSubmit: ({ payload }, id) => send({ id, kind: 'stock', payload }),
   });
