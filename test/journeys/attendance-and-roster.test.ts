@@ -110,7 +110,7 @@ test('an admin fixes a forgotten clock-out and downloads the month for payroll',
   server.clock.set('2027-03-02 09:00');
 
   const admin = await browser.signedInAs(centre.admin, 'timesheet');
-  await admin.tap('Fix now');
+  await admin.tap(/^Fix before payroll/);
   await admin.tap(/^陈美玲 Clocked in/);
   await admin.tap('Use the end of the shift, 14:00');
   await admin.type('Reason', 'Left with the others');

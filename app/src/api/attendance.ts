@@ -3,17 +3,23 @@ import type {
   AttendanceOverview,
   AttendanceRecord,
   ClockStatus,
-  HistoryQuery,
   HistoryRecord,
   NewAttendance,
+  PersonMonth,
 } from '@santun/domain/attendance';
+import type { Shift } from '@santun/domain/roster';
 import { api, follows, refreshes } from './api.ts';
 
-const followsWork = [...follows('attendance'), ...follows('shifts')];
+const followsWork = [
+  ...follows('attendance'),
+  ...follows('shifts'),
+  ...follows('requests'),
+];
 
 export const {
   useClockStatusQuery,
   useAttendanceHistoryQuery,
+  useMissedShiftsQuery,
   useAttendanceOverviewQuery,
   useAddAttendanceMutation,
   useCorrectAttendanceMutation,
@@ -23,8 +29,12 @@ export const {
       query: () => ({ url: '/attendance/status' }),
       providesTags: followsWork,
     }),
-    attendanceHistory: build.query<HistoryRecord[], HistoryQuery>({
+    attendanceHistory: build.query<HistoryRecord[], PersonMonth>({
       query: params => ({ url: '/attendance', params, allPages: true }),
+      providesTags: followsWork,
+    }),
+    missedShifts: build.query<Shift[], PersonMonth>({
+      query: params => ({ url: '/attendance/missed', params, allPages: true }),
       providesTags: followsWork,
     }),
     attendanceOverview: build.query<AttendanceOverview, void>({

@@ -1,7 +1,9 @@
 import { sortBy, sumBy } from 'es-toolkit';
 import {
+  isOnLeave,
   LONGEST_SHIFT_HOURS,
   overlaps,
+  type RosterLeave,
   type Shift,
   type Span,
 } from '../roster/index.ts';
@@ -95,6 +97,21 @@ export function arrivalFor(
       overlaps(shift, presenceOf(record)),
   );
   return sortBy(during, ['clock_in'])[0];
+}
+
+/** The shifts that ended with neither an arrival nor approved leave. */
+export function missedShifts(
+  shifts: readonly Shift[],
+  records: readonly AttendanceRecord[],
+  leave: readonly RosterLeave[],
+  now: Instant,
+): Shift[] {
+  return shifts.filter(
+    shift =>
+      shift.end <= now &&
+      !arrivalFor(shift, records) &&
+      !isOnLeave(leave, shift),
+  );
 }
 
 /** Minutes late, by the id of each record that was. */

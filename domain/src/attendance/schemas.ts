@@ -8,6 +8,7 @@ import {
   text,
   uuid,
   version,
+  type PageQuery,
 } from '../core/index.ts';
 import { message } from '../text/index.ts';
 import { minutesBetween, type Instant } from '../time/index.ts';
@@ -62,9 +63,11 @@ export const attendanceEditSchema = correctionSchema.shape({
 });
 export type AttendanceEdit = Partial<Correction> & { version: number };
 
-/** Any day of the month names it. */
-export const historyQuerySchema = pageQuerySchema.shape({
-  month: day(),
-  user_id: uuid(),
-});
-export type HistoryQuery = InferType<typeof historyQuerySchema>;
+/** Any day of the month names it. It is the caller's present month unless given. */
+export const personMonthSchema = record({ month: day(), user_id: uuid() });
+export type PersonMonth = InferType<typeof personMonthSchema>;
+
+export const historyQuerySchema = personMonthSchema.shape(
+  pageQuerySchema.fields,
+);
+export type HistoryQuery = PersonMonth & PageQuery;

@@ -13,7 +13,7 @@ export interface ClockStatus {
   recent: AttendanceRecord[];
   /** Their open record at another centre. */
   elsewhere: { centre_name: string; clock_in: Instant } | null;
-  /** Their published shifts from yesterday on, in order. */
+  /** Their published shifts from yesterday on, in order, less any on leave. */
   shifts: Shift[];
 }
 

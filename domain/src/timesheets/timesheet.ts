@@ -1,8 +1,8 @@
 import { sum } from 'es-toolkit';
 import type { InferType } from 'yup';
 import {
-  arrivalFor,
   lateArrivals,
+  missedShifts,
   needsFixing,
   workedDays,
   workedMinutes,
@@ -11,7 +11,6 @@ import {
 import { day, record } from '../core/index.ts';
 import type { LeaveType } from '../leave/index.ts';
 import {
-  isOnLeave,
   totalMinutes,
   type RosterHoliday,
   type RosterLeave,
@@ -55,7 +54,10 @@ export interface MonthOfWork {
   shifts: Shift[];
   /** With those of the day before and the day after. */
   records: AttendanceRecord[];
+  /** Taken at this centre. */
   leave: (Required<RosterLeave> & { counted_days: Day[] })[];
+  /** Leave at any centre, which excuses a shift here. */
+  away: RosterLeave[];
   holidays: RosterHoliday[];
   claims: Map<string, number>;
 }
@@ -75,12 +77,6 @@ function rowFor(
 
   const inMonth = records.filter(({ day }) => monthStart(day) === work.month);
   const late = [...lateArrivals(shifts, records).values()];
-  const missed = shifts.filter(
-    shift =>
-      shift.end <= now &&
-      !arrivalFor(shift, records) &&
-      !isOnLeave(leave, shift),
-  );
   const leave_days: TimesheetRow['leave_days'] = {};
   for (const { type, counted_days } of leave)
     leave_days[type] = (leave_days[type] ?? 0) + counted_days.length;
@@ -100,7 +96,7 @@ function rowFor(
     ),
     late_count: late.length,
     late_minutes: sum(late),
-    missed_shifts: missed.length,
+    missed_shifts: missedShifts(shifts, records, work.away, now).length,
     to_fix: inMonth.filter(record => needsFixing(record, now)).length,
     leave_days,
     claims_myr: work.claims.get(user_id) ?? 0,

@@ -12,6 +12,7 @@ import {
   clockingSchema,
   historyQuerySchema,
   newAttendanceSchema,
+  personMonthSchema,
   type AttendanceEdit,
   type AttendanceOverview,
   type AttendanceRecord,
@@ -20,19 +21,23 @@ import {
   type HistoryQuery,
   type HistoryRecord,
   type NewAttendance,
+  type PersonMonth,
 } from '@santun/domain/attendance';
 import type { Page } from '@santun/domain/core';
+import type { Shift } from '@santun/domain/roster';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
 import { AttendanceService } from './attendance.service.ts';
 import { ClockingService } from './clocking.service.ts';
 import { CorrectionsService } from './corrections.service.ts';
+import { HistoryService } from './history.service.ts';
 
 @Controller('attendance')
 export class AttendanceController {
   constructor(
     private readonly attendance: AttendanceService,
+    private readonly history: HistoryService,
     private readonly clocking: ClockingService,
     private readonly corrections: CorrectionsService,
   ) {}
@@ -64,11 +69,20 @@ export class AttendanceController {
 
   @Get()
   @Allow('own.work')
-  history(
+  records(
     @Scope() scope: MemberScope,
     @Query({ schema: historyQuerySchema }) query: HistoryQuery,
   ): Promise<Page<HistoryRecord>> {
-    return this.attendance.history(scope, query);
+    return this.history.records(scope, query);
+  }
+
+  @Get('missed')
+  @Allow('own.work')
+  missed(
+    @Scope() scope: MemberScope,
+    @Query({ schema: personMonthSchema }) query: PersonMonth,
+  ): Promise<Page<Shift>> {
+    return this.history.missed(scope, query);
   }
 
   @Get('overview')

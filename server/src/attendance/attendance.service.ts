@@ -1,52 +1,25 @@
 import { Injectable } from '@nestjs/common';
 import {
   arrivalFor,
-  lateArrivals,
   needsFixing,
   type AttendanceOverview,
   type ClockStatus,
-  type HistoryQuery,
-  type HistoryRecord,
 } from '@santun/domain/attendance';
-import type { Page } from '@santun/domain/core';
-import {
-  addDays,
-  dayOf,
-  monthEnd,
-  monthStart,
-  type Day,
-} from '@santun/domain/time';
-import {
-  and,
-  between,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  isNull,
-  sql,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNull, sql } from 'drizzle-orm';
 import { partition, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { memberships } from '../centres/centres.tables.ts';
-import { afterCursor, prepared, toPage } from '../platform/database/queries.ts';
+import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
-import { demand } from '../platform/http/problem.ts';
 import { shifts } from '../roster/roster.tables.ts';
 import {
-  isPublished,
+  isToBeWorked,
   isUnderWay,
-  shiftsBetween,
+  yesterdayAt,
 } from '../roster/shift-queries.ts';
 import { attendance } from './attendance.tables.ts';
-import {
-  isAround,
-  recordColumns,
-  recordsWhere,
-  selectOwnOpen,
-} from './records.ts';
+import { recordColumns, recordsWhere, selectOwnOpen } from './records.ts';
 
-const PAGE_SIZE = 200;
 const OVERVIEW_LIMIT = 500;
 const STATUS_RECORDS = 5;
 const STATUS_SHIFTS = 7;
@@ -74,16 +47,14 @@ const selectComingShifts = prepared(db =>
       and(
         eq(shifts.user_id, sql.placeholder('userId')),
         gte(shifts.day, sql.placeholder('yesterday')),
-        isPublished,
+        isToBeWorked(sql.placeholder('yesterday')),
       ),
     )
     .orderBy(shifts.day, shifts.start)
     .limit(STATUS_SHIFTS),
 );
 
-const yesterdayAt = ({ now, timezone }: CentreScope): Day =>
-  addDays(dayOf(now, timezone), -1);
-
+/** How things stand now, for one person or for the centre. */
 @Injectable()
 export class AttendanceService {
   async status(scope: MemberScope): Promise<ClockStatus> {
@@ -104,46 +75,6 @@ export class AttendanceService {
           : null,
       shifts: coming,
     };
-  }
-
-  /** One person's month, newest first. */
-  async history(
-    scope: MemberScope,
-    { month, user_id = scope.userId, cursor }: HistoryQuery,
-  ): Promise<Page<HistoryRecord>> {
-    if (user_id !== scope.userId) demand(scope, 'attendance.manage');
-    const first = monthStart(month ?? dayOf(scope.now, scope.timezone));
-    const last = monthEnd(first);
-    const isTheirs = eq(attendance.user_id, user_id);
-    const [records, around, rostered] = await Promise.all([
-      scope.db
-        .select(recordColumns)
-        .from(attendance)
-        .where(
-          and(
-            isTheirs,
-            between(attendance.day, first, last),
-            afterCursor(attendance, attendance.clock_in, 'desc', cursor),
-          ),
-        )
-        .orderBy(desc(attendance.clock_in), desc(attendance.id))
-        .limit(PAGE_SIZE + 1),
-      recordsWhere(scope, and(isTheirs, isAround([first, last]))),
-      shiftsBetween(
-        scope,
-        [addDays(first, -1), last],
-        isPublished,
-        eq(shifts.user_id, user_id),
-      ),
-    ]);
-    const late = lateArrivals(rostered, around);
-    return toPage(
-      records.map(record => ({
-        ...record,
-        late_minutes: late.get(record.id) ?? 0,
-      })),
-      PAGE_SIZE,
-    );
   }
 
   async overview(scope: CentreScope): Promise<AttendanceOverview> {

@@ -281,11 +281,12 @@ describe('the office', () => {
     const { id, version } = await ok(clockIn(caregiver));
     const replies = [
       await nurse.get(`/attendance?user_id=${caregiver.id}`),
+      await nurse.get(`/attendance/missed?user_id=${caregiver.id}`),
       await nurse.get('/attendance/overview'),
       await nurse.get('/timesheet/csv?month=2027-03-01'),
       await caregiver.patch(`/attendance/${id}`, { version, reason: 'Mine' }),
     ];
-    expect(replies.map(({ status }) => status)).toEqual([403, 403, 403, 403]);
+    expect(replies.map(({ status }) => status)).toEqual(Array(5).fill(403));
     expect(
       (await ok(admin.get(`/attendance?user_id=${caregiver.id}`))).items,
     ).toMatchObject([{ id }]);

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { CalendarService } from '../leave/calendar.service.ts';
+import { LeaveModule } from '../leave/leave.module.ts';
 import { StaffModule } from '../staff/staff.module.ts';
 import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
@@ -9,10 +9,9 @@ import { ShiftsController } from './shifts.controller.ts';
 import { ShiftsService } from './shifts.service.ts';
 
 @Module({
-  imports: [StaffModule],
+  imports: [LeaveModule, StaffModule],
   controllers: [RosterController, ShiftsController],
   providers: [
-    CalendarService,
     PresetsService,
     RosterAlertsService,
     RosterService,

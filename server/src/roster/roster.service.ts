@@ -14,7 +14,7 @@ import { addDays, mondayOf, type Day } from '@santun/domain/time';
 import { and, between, not, sql, type SQL } from 'drizzle-orm';
 import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
-import { leaveBetween, type HeldLeave } from '../leave/leave-between.ts';
+import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
 import { rowsOf } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
@@ -28,15 +28,25 @@ import { isPublished, lockRoster, shiftsBetween } from './shift-queries.ts';
 const isDraftOf = (week: Day): SQL | undefined =>
   and(between(shifts.day, ...weekAround(week)), not(isPublished));
 
+const workloadsBetween = (
+  scope: MemberScope,
+  [from, to]: [Day, Day],
+): Promise<Workload[]> =>
+  rowsOf(scope, sql`select * from rostered_workloads(${from}, ${to})`);
+
 /** Colleagues learn that someone is away, but not why, nor what is only asked for. */
-function leaveSeenBy(
-  { role, userId }: MemberScope,
-  leave: HeldLeave[],
-): RosterLeave[] {
-  return leave.flatMap(({ user_id, status, from, to, type }): RosterLeave[] => {
-    const away = { user_id, status, from, to };
-    if (user_id === userId || can(role, 'leave.manage'))
-      return [{ ...away, type }];
+async function leaveSeenBy(
+  scope: MemberScope,
+  days: [Day, Day],
+): Promise<RosterLeave[]> {
+  const [everywhere, here] = await Promise.all([
+    awayBetween(scope, ...days),
+    leaveBetween(scope, ...days),
+  ]);
+  return everywhere.flatMap(({ id, user_id, status, from, to }) => {
+    const away: RosterLeave = { user_id, status, from, to };
+    if (user_id === scope.userId || can(scope.role, 'leave.manage'))
+      return [{ ...away, type: here.find(held => held.id === id)?.type }];
     return status === 'approved' ? [away] : [];
   });
 }
@@ -51,29 +61,20 @@ export class RosterService {
   ) {}
 
   async week(scope: MemberScope, week: Day): Promise<RosterWeek> {
-    const [monday, sunday] = weekAround(week);
+    const days = weekAround(week);
     const isPlanner = can(scope.role, 'roster.write');
     const [presets, placed, leave, holidays, workloads] = await Promise.all([
       this.presets.get(scope),
-      shiftsBetween(
-        scope,
-        [monday, sunday],
-        isPlanner ? undefined : isPublished,
-      ),
-      leaveBetween(scope, monday, sunday),
-      holidaysBetween(this.calendar, scope, [monday, sunday]),
-      isPlanner
-        ? rowsOf<Workload>(
-            scope,
-            sql`select * from rostered_workloads(${monday}, ${sunday})`,
-          )
-        : undefined,
+      shiftsBetween(scope, days, isPlanner ? undefined : isPublished),
+      leaveSeenBy(scope, days),
+      holidaysBetween(this.calendar, scope, days),
+      isPlanner ? workloadsBetween(scope, days) : undefined,
     ]);
     return {
-      monday,
+      monday: mondayOf(week),
       presets,
       shifts: placed,
-      leave: leaveSeenBy(scope, leave),
+      leave,
       holidays,
       workloads,
     };
@@ -85,7 +86,7 @@ export class RosterService {
     const [lastWeek, placed, leave, staff] = await Promise.all([
       shiftsBetween(scope, weekAround(addDays(week, -7))),
       shiftsBetween(scope, weekAround(week)),
-      leaveBetween(scope, ...weekAround(week)),
+      awayBetween(scope, ...weekAround(week)),
       this.staff.list(scope),
     ]);
     const drafts = repeatWeek(

@@ -235,6 +235,21 @@ test('colleagues see approved leave but not why, and nothing that is only asked 
     ]);
 });
 
+test('leave approved at another centre excuses a shift here, without saying why', async () => {
+  const there = await addMember(server, other.id, 'nurse', nurse);
+  await ok(place(nurse, WEEK, 'morning'));
+  await publish();
+  const { id } = await askLeave(there, 'sick', WEEK);
+  await ok(other.admin.post(`/requests/${id}/approve`, {}));
+
+  expect((await weekOf(admin)).leave).toEqual([
+    { user_id: nurse.id, status: 'approved', from: WEEK, to: WEEK },
+  ]);
+  expect((await ok(nurse.get('/attendance/status'))).shifts).toEqual([]);
+  server.clock.set('2027-03-02 07:00');
+  expect((await ok(nurse.get('/attendance/missed'))).items).toEqual([]);
+});
+
 describe('the timesheet', () => {
   const work = (person, start, end) =>
     ok(
@@ -287,6 +302,11 @@ describe('the timesheet', () => {
       caregiver.post('/attendance/clock-in', { at: at('2027-03-03 07:00') }),
     );
 
+    const missed = await ok(caregiver.get(`/attendance/missed?month=${WEEK}`));
+    expect(missed.items.map(({ day }) => day)).toEqual([
+      '2027-03-04',
+      '2027-03-05',
+    ]);
     const rows = (await download()).lines.map(line => line.split(','));
     const hers = rows.find(row => row.includes(caregiver.full_name));
     expect(zipObject(rows[0], hers)).toMatchObject({

@@ -1,9 +1,17 @@
 import type { Shift } from '@santun/domain/roster';
 import { addDays, dayOf, type Day } from '@santun/domain/time';
-import { and, between, eq, gt, lte, notExists, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  gt,
+  lte,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
-import { requests } from '../requests/requests.tables.ts';
 import { shifts } from './roster.tables.ts';
 
 export const isPublished = eq(shifts.published, true);
@@ -20,29 +28,26 @@ export function shiftsBetween(
     .orderBy(shifts.start, shifts.id);
 }
 
-/** Published, running now, and not given up for approved leave. */
-export function isUnderWay({
-  db,
-  now,
-  timezone,
-}: CentreScope): SQL | undefined {
-  const today = dayOf(now, timezone);
-  const leaveThatDay = db
-    .select({ id: requests.id })
-    .from(requests)
-    .where(
-      and(
-        eq(requests.requester, shifts.user_id),
-        eq(requests.status, 'approved'),
-        between(shifts.day, requests.leave_from, requests.leave_to),
-      ),
-    );
+/** For shifts from a day on: published, and not given up for approved leave. */
+export function isToBeWorked(from: Day | Placeholder): SQL {
+  return sql`${isPublished} and not exists (
+    select from members_away(${from}, null) away
+    where away.user_id = ${shifts.user_id} and away.status = 'approved'
+      and ${shifts.day} between away."from"::date and away."to"::date
+  )`;
+}
+
+export function yesterdayAt({ now, timezone }: CentreScope): Day {
+  return addDays(dayOf(now, timezone), -1);
+}
+
+export function isUnderWay(scope: CentreScope): SQL | undefined {
+  const yesterday = yesterdayAt(scope);
   return and(
-    between(shifts.day, addDays(today, -1), today),
-    isPublished,
-    lte(shifts.start, now),
-    gt(shifts.end, now),
-    notExists(leaveThatDay),
+    between(shifts.day, yesterday, addDays(yesterday, 1)),
+    lte(shifts.start, scope.now),
+    gt(shifts.end, scope.now),
+    isToBeWorked(yesterday),
   );
 }
 

@@ -1,12 +1,12 @@
 import { Module } from '@nestjs/common';
-import { CalendarService } from '../leave/calendar.service.ts';
+import { LeaveModule } from '../leave/leave.module.ts';
 import { StaffModule } from '../staff/staff.module.ts';
 import { TimesheetsController } from './timesheets.controller.ts';
 import { TimesheetsService } from './timesheets.service.ts';
 
 @Module({
-  imports: [StaffModule],
+  imports: [LeaveModule, StaffModule],
   controllers: [TimesheetsController],
-  providers: [CalendarService, TimesheetsService],
+  providers: [TimesheetsService],
 })
 export class TimesheetsModule {}

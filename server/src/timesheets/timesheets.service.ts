@@ -5,7 +5,7 @@ import { timesheetOf, type Timesheet } from '@santun/domain/timesheets';
 import { isAround, recordsWhere } from '../attendance/records.ts';
 import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
-import { leaveBetween } from '../leave/leave-between.ts';
+import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { approvedClaimTotals } from '../requests/claim-totals.ts';
 import { holidaysBetween } from '../roster/holidays-between.ts';
@@ -23,18 +23,18 @@ export class TimesheetsService {
   async get(scope: CentreScope, day: Day): Promise<Timesheet> {
     const month = monthStart(day);
     const days: [Day, Day] = [month, monthEnd(month)];
-    const [staff, shifts, records, leave, claims, holidays] = await Promise.all(
-      [
+    const [staff, shifts, records, leave, away, claims, holidays] =
+      await Promise.all([
         this.staff.list(scope),
         shiftsBetween(scope, days, isPublished),
         recordsWhere(scope, isAround(days)),
         leaveBetween(scope, ...days),
+        awayBetween(scope, ...days),
         approvedClaimTotals(scope, month),
         holidaysBetween(this.calendar, scope, days),
-      ],
-    );
+      ]);
     return timesheetOf(
-      { month, staff, shifts, records, leave, claims, holidays },
+      { month, staff, shifts, records, leave, away, claims, holidays },
       scope.now,
     );
   }

@@ -18,6 +18,7 @@ export const attendance = {
   elsewhereHint: '{{when}}. Switch to that centre to clock out.',
   since: 'Since {{when}}',
   clockedIn: 'Clocked in: {{when}}',
+  missed: 'No clock-in',
   stillIn: 'Still in',
   offline: 'Recorded offline',
   late: '{{time}} late',
@@ -57,7 +58,7 @@ export const attendance = {
       'One record has a forgotten clock-out, so its hours are left out.',
     incomplete_other:
       '{{count}} records have a forgotten clock-out, so their hours are left out.',
-    fix: 'Fix now',
+    fix: 'Fix before payroll',
     export: 'Download CSV',
     exported: 'Saved {{name}}',
     none: 'Nobody worked here this month',

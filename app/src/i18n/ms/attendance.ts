@@ -20,6 +20,7 @@ export const attendance: typeof english = {
   elsewhereHint: '{{when}}. Tukar ke pusat itu untuk daftar keluar.',
   since: 'Sejak {{when}}',
   clockedIn: 'Masuk: {{when}}',
+  missed: 'Tiada rekod',
   stillIn: 'Masih bertugas',
   offline: 'Direkod luar talian',
   late: 'Lewat {{time}}',
@@ -60,7 +61,7 @@ export const attendance: typeof english = {
       'Satu rekod terlupa didaftar keluar, jadi jamnya tidak dikira.',
     incomplete_other:
       '{{count}} rekod terlupa didaftar keluar, jadi jamnya tidak dikira.',
-    fix: 'Betulkan sekarang',
+    fix: 'Betulkan sebelum kira gaji',
     export: 'Muat turun CSV',
     exported: '{{name}} disimpan',
     none: 'Tiada sesiapa bekerja di sini pada bulan ini',

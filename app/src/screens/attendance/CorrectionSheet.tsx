@@ -4,6 +4,7 @@ import {
   newAttendanceSchema,
   type AttendanceRecord,
 } from '@santun/domain/attendance';
+import type { Shift } from '@santun/domain/roster';
 import { mondayOf, type Instant } from '@santun/domain/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,12 +58,15 @@ function RosteredEnd({
 interface Props {
   /** Absent when adding one. */
   record?: AttendanceRecord;
+  /** A shift whose times a new record starts from. */
+  missed?: Shift;
   userId?: string;
   onClose: () => void;
 }
 
 export function CorrectionSheet({
   record,
+  missed,
   userId = record?.user_id,
   onClose,
 }: Props): ReactElement {
@@ -76,8 +80,8 @@ export function CorrectionSheet({
     record,
     draftOf: stored => ({
       user_id: userId ?? '',
-      clock_in: stored?.clock_in ?? '',
-      clock_out: stored?.clock_out ?? '',
+      clock_in: stored?.clock_in ?? missed?.start ?? '',
+      clock_out: stored?.clock_out ?? missed?.end ?? '',
       voided: stored?.voided ?? false,
       reason: '',
     }),

@@ -1,13 +1,19 @@
 import {
+  arrivalFor,
   workedDays,
   workedMinutes,
   type ShownRecord,
 } from '@santun/domain/attendance';
+import type { Shift } from '@santun/domain/roster';
 import { isDay, monthStart, type Day } from '@santun/domain/time';
+import { orderBy } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttendanceHistoryQuery } from '../../api/attendance.ts';
+import {
+  useAttendanceHistoryQuery,
+  useMissedShiftsQuery,
+} from '../../api/attendance.ts';
 import {
   Card,
   CardList,
@@ -15,10 +21,12 @@ import {
   Fact,
   ListRow,
   Row,
+  StatusPill,
   Typography,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
+import { useShiftWords } from '../roster/shiftWords.ts';
 import { useShownRecords } from './clocking.ts';
 import { MonthStepper } from './MonthStepper.tsx';
 import { RecordMarks } from './RecordMarks.tsx';
@@ -64,6 +72,27 @@ function RecordCard({
   );
 }
 
+function MissedCard({
+  shift,
+  onPress,
+}: {
+  shift: Shift;
+  onPress?: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useShiftWords();
+  return (
+    <Card onPress={onPress}>
+      <ListRow
+        title={format.nearDay(shift.day)}
+        detail={words.hoursAndWard(shift)}
+        trailing={<StatusPill tone="danger" label={t('attendance.missed')} />}
+      />
+    </Card>
+  );
+}
+
 function Totals({ records }: { records: ShownRecord[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -85,12 +114,14 @@ function Totals({ records }: { records: ShownRecord[] }): ReactElement {
   );
 }
 
+export type HistoryEntry = { record: ShownRecord } | { missed: Shift };
+
 interface Props {
   userId: string;
   /** Any day of the month to open on. It may come from an address, so it is checked. */
   opensOn?: string;
   header?: ReactNode;
-  onOpen?: (record: ShownRecord) => void;
+  onOpen?: (entry: HistoryEntry) => void;
 }
 
 /** One person's records and hours, a month at a time. */
@@ -109,10 +140,18 @@ export function History({
   const records = useShownRecords(userId, reading.currentData).filter(
     ({ day }) => monthStart(day) === month,
   );
+  const missed =
+    useMissedShiftsQuery({ month, user_id: userId }).currentData ?? [];
+  const entries = orderBy<ShownRecord | Shift>(
+    [...records, ...missed.filter(shift => !arrivalFor(shift, records))],
+    ['day'],
+    ['desc'],
+  );
   return (
     <CardList
       reading={reading}
-      items={records}
+      items={entries}
+      kindOf={entry => ('clock_in' in entry ? 'record' : 'missed')}
       header={
         <>
           {header}
@@ -120,14 +159,23 @@ export function History({
           {records.length > 0 && <Totals records={records} />}
         </>
       }
-      renderItem={record => (
-        <RecordCard
-          record={record}
-          onPress={
-            onOpen && !record.isPending ? () => onOpen(record) : undefined
-          }
-        />
-      )}
+      renderItem={entry =>
+        'clock_in' in entry ? (
+          <RecordCard
+            record={entry}
+            onPress={
+              onOpen && !entry.isPending
+                ? () => onOpen({ record: entry })
+                : undefined
+            }
+          />
+        ) : (
+          <MissedCard
+            shift={entry}
+            onPress={onOpen && (() => onOpen({ missed: entry }))}
+          />
+        )
+      }
       empty={
         <EmptyState
           glyph={Clock}

@@ -3,6 +3,7 @@ import type { Day } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Column,
   Icon,
   Notice,
   Row,
@@ -14,6 +15,30 @@ import { useTimezone } from '../../redux/hooks.ts';
 import { space, themedStyles, useIsWide } from '../../theme/index.ts';
 import type { WeekProps } from './GridRow.tsx';
 import { joinFacts, SHIFT_GLYPHS } from './shiftWords.ts';
+
+/** Names the cover cells and, where there is room, each of their lines. */
+export function CoverLabel(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row spread>
+      <Typography variant="label" ink="muted">
+        {t('roster.cover')}
+      </Typography>
+      {useIsWide() && (
+        <Column align="flex-end" style={styles.cell}>
+          {CARE_SHIFT_KINDS.map(kind => (
+            <Row key={kind} style={styles.line}>
+              <Typography variant="small" ink="muted">
+                {t(`roster.kinds.${kind}`)}
+              </Typography>
+            </Row>
+          ))}
+        </Column>
+      )}
+    </Row>
+  );
+}
 
 /** How many work each of a day's care shifts. One with no nurse is marked. */
 export function CoverCell({
@@ -47,17 +72,22 @@ export function CoverCell({
             gap={space.xs}
             style={[styles.line, isMarked && styles.marked]}
           >
-            <Icon glyph={SHIFT_GLYPHS[kind]} ink={ink} size={13} />
-            <Typography variant="small" ink={ink}>
-              {isWide
-                ? joinFacts(
-                    String(people),
-                    nurses > 0
-                      ? t('roster.nurses', { count: nurses })
-                      : isMarked && t('roster.noNurse'),
-                  )
-                : `${people}${isMarked ? '!' : ''}`}
+            {!isWide && <Icon glyph={SHIFT_GLYPHS[kind]} ink={ink} size={13} />}
+            <Typography
+              variant="label"
+              ink={isMarked ? 'danger' : 'ink'}
+              style={styles.count}
+            >
+              {people}
+              {isMarked && !isWide && '!'}
             </Typography>
+            {isWide && (isMarked || nurses > 0) && (
+              <Typography variant="small" ink={ink} numberOfLines={1}>
+                {isMarked
+                  ? t('roster.noNurse')
+                  : t('roster.nurses', { count: nurses })}
+              </Typography>
+            )}
           </Row>
         );
       })}
@@ -91,5 +121,6 @@ export function NoNurseNotice({ week, staff }: WeekProps): ReactElement | null {
 const useStyles = themedStyles(({ tones }) => ({
   cell: { gap: 1 },
   line: { minHeight: 20, justifyContent: 'center', borderRadius: space.xs },
+  count: { flexShrink: 0 },
   marked: { backgroundColor: tones.danger.fill },
 }));

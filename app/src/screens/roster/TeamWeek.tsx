@@ -11,11 +11,10 @@ import {
   EmptyState,
   Notice,
   SearchField,
-  Typography,
 } from '../../components/index.ts';
 import { useCan } from '../../redux/hooks.ts';
 import { space, themedStyles, useIsWide } from '../../theme/index.ts';
-import { CoverCell, NoNurseNotice } from './Cover.tsx';
+import { CoverCell, CoverLabel, NoNurseNotice } from './Cover.tsx';
 import { DayCell } from './DayCell.tsx';
 import { DayHeading } from './DayHeading.tsx';
 import { DaySheet } from './DaySheet.tsx';
@@ -109,14 +108,7 @@ export function TeamWeek({
     />
   );
   const cover = (
-    <GridRow
-      monday={week.monday}
-      label={
-        <Typography variant="label" ink="muted">
-          {t('roster.cover')}
-        </Typography>
-      }
-    >
+    <GridRow monday={week.monday} label={<CoverLabel />}>
       {day => (
         <CoverCell
           {...{ week, staff, day }}

@@ -6,6 +6,7 @@ import {
 import { sumBy } from 'es-toolkit';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,9 +18,11 @@ import {
   Button,
   CardList,
   EmptyState,
-  Notice,
+  IconDisc,
+  ListRow,
   ReadingAge,
   Row,
+  RowGroup,
   Screen,
   ScrollBody,
   toast,
@@ -67,19 +70,14 @@ export function TimesheetScreen({
   const stepper = <MonthStepper month={month} onChange={setMonth} />;
   const exportButton = <ExportButton month={month} />;
   const warning = toFix > 0 && (
-    <Notice
-      tone="warning"
-      text={t('attendance.timesheet.incomplete', { count: toFix })}
-    >
-      <Row>
-        <Button
-          compact
-          variant="plain"
-          label={t('attendance.timesheet.fix')}
-          onPress={() => navigation.navigate('Attendance', { tab: 'team' })}
-        />
-      </Row>
-    </Notice>
+    <RowGroup>
+      <ListRow
+        leading={<IconDisc glyph={TriangleAlert} tone="warning" />}
+        title={t('attendance.timesheet.fix')}
+        detail={t('attendance.timesheet.incomplete', { count: toFix })}
+        onPress={() => navigation.navigate('Attendance', { tab: 'team' })}
+      />
+    </RowGroup>
   );
   return (
     <Screen
