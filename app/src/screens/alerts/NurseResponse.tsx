@@ -2,14 +2,34 @@ import { responseStateOf } from '@santun/domain/alerts';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAlertResponseQuery } from '../../api/alerts.ts';
+import {
+  useAlertResponseQuery,
+  useAlertSummaryQuery,
+} from '../../api/alerts.ts';
 import { Notice } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useNow } from '../../offline/useNow.ts';
-import { useIsOnline } from '../../redux/hooks.ts';
+import { useCan, useIsOnline } from '../../redux/hooks.ts';
+import { AcknowledgeButton } from './AcknowledgeButton.tsx';
 
 // No frame tells of a replica that has died with a nurse's socket on it.
 const RECHECK_MS = 30_000;
+
+function AskToAcknowledge({
+  alertId,
+}: {
+  alertId: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const urgent = useAlertSummaryQuery().currentData?.urgent ?? [];
+  const isOfferedByStrip = urgent.length === 1 && urgent[0]?.id === alertId;
+  if (isOfferedByStrip) return null;
+  return (
+    <Notice tone="danger" title={t('alerts.response.unanswered')}>
+      <AcknowledgeButton alertId={alertId} />
+    </Notice>
+  );
+}
 
 interface Props {
   readingId: string;
@@ -28,12 +48,17 @@ export function NurseResponse({
     skip: queued,
     pollingInterval: RECHECK_MS,
   });
+  const canAcknowledge = useCan('alerts.acknowledge');
+  const isOnline = useIsOnline() && !isError;
   const state = responseStateOf(currentData, {
-    isOnline: useIsOnline() && !isError,
+    isOnline,
     isQueued: queued,
     now: useNow(),
   });
-  const { acknowledged_at, acknowledged_by_name } = currentData?.alert ?? {};
+  const { id, acknowledged_at, acknowledged_by_name } =
+    currentData?.alert ?? {};
+  if (canAcknowledge && isOnline && id && !acknowledged_at)
+    return <AskToAcknowledge alertId={id} />;
 
   switch (state) {
     case undefined:
