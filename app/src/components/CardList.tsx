@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Reading } from '../api/reading.ts';
 import { space } from '../theme/index.ts';
 import { Column } from './Layout.tsx';
@@ -15,7 +14,6 @@ interface Props<Item> {
   };
   /** Shown even when the read has failed, as they may be writes that wait in the queue. */
   items: readonly Item[];
-  /** Rows are recycled, so they keep no state of their own. */
   renderItem: (item: Item) => ReactNode;
   /** Tells rows of different shapes apart, such as headings from cards. */
   kindOf?: (item: Item) => string;
@@ -28,15 +26,15 @@ export function CardList<Item extends { id: string }>({
   reading,
   items,
   renderItem,
-  kindOf,
   header,
   empty,
 }: Props<Item>): ReactElement {
   return (
-    <FlashList
+    <FlatList
       data={items}
       keyExtractor={({ id }) => id}
-      getItemType={kindOf}
+      initialNumToRender={8}
+      windowSize={5}
       renderItem={({ item }) => (
         <View style={styles.row}>{renderItem(item)}</View>
       )}
@@ -49,8 +47,6 @@ export function CardList<Item extends { id: string }>({
       }
       ListEmptyComponent={<Loaded reading={reading}>{() => empty}</Loaded>}
       onEndReached={() => reading.hasNextPage && reading.fetchNextPage?.()}
-      // Otherwise a new first row would arrive above the top of the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
     />
   );
