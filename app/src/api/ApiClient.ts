@@ -36,7 +36,7 @@ export class ApiClient {
   /** Carries the id of a user whose sign-in is over. */
   readonly signInEnded = new Emitter<string>();
   readonly http = axios.create({ timeout: TIMEOUT_MS, validateStatus: null });
-  private renewal?: Promise<void>;
+  private readonly renewals = new Map<string, Promise<void>>();
 
   constructor(
     private readonly credentials: Credentials,
@@ -53,11 +53,8 @@ export class ApiClient {
   /** Resolves to the reply's body, or throws an `ApiError`. */
   async request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
     let response = await this.exchange(config);
-    if (
-      response.status === 401 &&
-      config.caller &&
-      (await this.renew(config.caller.userId, response))
-    ) {
+    if (response.status === 401 && config.caller) {
+      await this.renew(config.caller.userId, response);
       response = await this.exchange(config);
     }
     if (response.status >= 300)
@@ -104,21 +101,21 @@ export class ApiClient {
     return response;
   }
 
-  /** However many requests meet an expired token, they share one refresh. True: try again. */
-  private async renew(
-    userId: string,
-    refused: AxiosResponse,
-  ): Promise<boolean> {
+  /** However many requests meet an expired token, they share one refresh. */
+  private async renew(userId: string, refused: AxiosResponse): Promise<void> {
     const signIn = await this.credentials.signInOf(userId);
-    if (!signIn) return false;
+    // A refresh or a sign-out since then has already put another token in its place.
     if (
-      refused.config.headers.Authorization === `Bearer ${signIn.access_token}`
-    ) {
-      await (this.renewal ??= this.refresh(signIn).finally(
-        () => (this.renewal = undefined),
-      ));
-    }
-    return true;
+      !signIn ||
+      refused.config.headers.Authorization !== `Bearer ${signIn.access_token}`
+    )
+      return;
+    const { refresh_token } = signIn;
+    const renewal =
+      this.renewals.get(refresh_token) ??
+      this.refresh(signIn).finally(() => this.renewals.delete(refresh_token));
+    this.renewals.set(refresh_token, renewal);
+    await renewal;
   }
 
   private async refresh(spent: SignIn): Promise<void> {
