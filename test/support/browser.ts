@@ -83,7 +83,8 @@ export async function startBrowser(serverUrl: string) {
     async signedInAs({ email }, path = '', options = {}) {
       const person = await open('', options);
       await person.signIn(email);
-      await person.control('link', 'Home').waitFor();
+      // By the time that Home has loaded, the sign-in has reached storage.
+      await person.sees(/Unread messages/);
       if (path) await person.page.goto(`${serverUrl}/app/${path}`);
       return person;
     },

@@ -77,7 +77,7 @@ export class HeldWritesService {
     announce(scope, 'heldWrites');
     await this.alerts.raise(scope, {
       kind: 'write_held',
-      to: 'nursesOnShift',
+      to: { permission: 'records.correct' },
       text: message('sync.held', { name: member.name }),
       link: 'records-to-review',
       // One phone's queue arrives in a burst, which is one alert for the hour.

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -40,7 +41,8 @@ export function SyncStrip(): ReactElement | null {
   const waiting = writes.filter(({ state }) => state === 'waiting').length;
   const rejected = writes.filter(({ state }) => state === 'rejected').length;
   const isSlow = useHasLasted(waiting > 0);
-  if (isOnline && !isSlow && rejected === 0) return null;
+  const isOnOwnList = useRoute().name === 'Unsent';
+  if (isOnOwnList || (isOnline && !isSlow && rejected === 0)) return null;
 
   const tone = rejected > 0 ? 'danger' : 'warning';
   const parts = [

@@ -122,7 +122,9 @@ export function UnsentScreen(): ReactElement {
         items={unsent}
         header={
           <>
-            {!isOnline && <Notice text={t('sync.offlineHint')} />}
+            {!isOnline && (
+              <Notice title={t('sync.offline')} text={t('sync.offlineHint')} />
+            )}
             {isOnline && waiting.length > 0 && (
               <Notice text={t('sync.waitingHint')} />
             )}
