@@ -389,7 +389,7 @@ CREATE TABLE "medications" (
 	"version" integer NOT NULL,
 	"dose_prefix" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
-	"changed_at" timestamp with time zone NOT NULL,
+	"changed_in" bigint NOT NULL,
 	"last_day" date,
 	"stopped_at" timestamp with time zone,
 	"stopped_by" uuid,
@@ -768,7 +768,7 @@ CREATE INDEX "stock_movements_centre_id_product_id_sequence_id_index" ON "stock_
 CREATE INDEX "dose_records_centre_id_medication_id_day_index" ON "dose_records" USING btree ("centre_id","medication_id","day");--> statement-breakpoint
 CREATE INDEX "dose_records_centre_id_day_index" ON "dose_records" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "medications_centre_id_resident_id_created_at_id_index" ON "medications" USING btree ("centre_id","resident_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "medications_centre_id_changed_at_index" ON "medications" USING btree ("centre_id","changed_at");--> statement-breakpoint
+CREATE INDEX "medications_centre_id_changed_in_index" ON "medications" USING btree ("centre_id","changed_in");--> statement-breakpoint
 CREATE INDEX "medications_centre_id_last_day_index" ON "medications" USING btree ("centre_id","last_day");--> statement-breakpoint
 CREATE INDEX "missed_doses_centre_id_day_index" ON "missed_doses" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE UNIQUE INDEX "channels_name" ON "channels" USING btree ("centre_id",lower("name"));--> statement-breakpoint

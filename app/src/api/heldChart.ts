@@ -1,5 +1,5 @@
 import type { QueryReturnValue } from '@reduxjs/toolkit/query';
-import { mergeChart, type Chart } from '@santun/domain/medication';
+import { mergeChart, type HeldChart } from '@santun/domain/medication';
 import { isEqual } from 'es-toolkit';
 import { reportCrash } from '../device/crashReports.ts';
 import { forgetCached, readCached, writeCached } from '../offline/cache.ts';
@@ -12,30 +12,30 @@ const URL = '/mar/chart';
 // Storing a chart of this many orders takes long enough to be felt.
 const LARGE_CHART = 1000;
 
-const minuteOf = ({ as_of }: Chart): string => as_of.slice(0, 16);
+const minuteOf = ({ as_of }: HeldChart): string => as_of.slice(0, 16);
 
 /**
  * Like any stored read, except that it asks only for what has changed: every
  * dose given in the centre refreshes it on every phone.
  */
 export async function readHeldChart(
-  held: Chart | undefined,
+  held: HeldChart | undefined,
   session: () => SessionState,
-): Promise<QueryReturnValue<Chart, Failure, ReadMeta>> {
+): Promise<QueryReturnValue<HeldChart, Failure, ReadMeta>> {
   const caller = callerOf(session());
   const key = JSON.stringify([caller, URL]);
   const stored = held ? undefined : await readCached(key).catch(reportCrash);
   if (stored)
     return {
-      data: stored.value as Chart,
+      data: stored.value as HeldChart,
       meta: { fetchedAt: stored.fetchedAt, isFromStorage: true },
     };
   try {
     const chart = mergeChart(
       held,
-      await client.request<Chart>({
+      await client.request<HeldChart>({
         url: URL,
-        params: { since: held?.as_of },
+        params: { since: held?.as_of, mark: held?.mark },
         caller,
       }),
     );

@@ -1,5 +1,6 @@
 import type {
   Chart,
+  HeldChart,
   LatestGlucose,
   Medication,
   NewOrder,
@@ -14,7 +15,7 @@ import { readHeldChart } from './heldChart.ts';
 
 interface State {
   session: SessionState;
-  api: { queries: Record<string, { data?: Chart } | undefined> };
+  api: { queries: Record<string, { data?: HeldChart } | undefined> };
 }
 
 const ORDERS_CHANGED = [...refreshes('medications'), ...refreshes('mar')];
@@ -30,7 +31,7 @@ export const {
   useDecideOrderMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    heldChart: build.query<Chart, void>({
+    heldChart: build.query<HeldChart, void>({
       queryFn(_args, { getState, queryCacheKey = '' }) {
         const state = getState as () => State;
         return readHeldChart(

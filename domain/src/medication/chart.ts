@@ -1,5 +1,5 @@
 import { groupBy, unionBy } from 'es-toolkit';
-import type { Chart, MarEntry } from './dose.ts';
+import type { Chart, HeldChart, MarEntry } from './dose.ts';
 import { entriesOf, type DoseSource, type Period } from './entries.ts';
 import type { Moment } from './schedule.ts';
 
@@ -20,7 +20,10 @@ export function chartEntries(
 }
 
 /** Brings a held chart up to date. An order that did not change stays the same object. */
-export function mergeChart(held: Chart | undefined, reply: Chart): Chart {
+export function mergeChart(
+  held: HeldChart | undefined,
+  reply: HeldChart,
+): HeldChart {
   if (!held || !reply.is_partial) return reply;
   return {
     ...reply,

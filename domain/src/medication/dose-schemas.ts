@@ -5,6 +5,7 @@ import {
   day,
   decimal,
   instant,
+  integer,
   record,
   text,
   uuid,
@@ -25,7 +26,7 @@ export const asNeededDoseSchema = record({
   reason: text(500),
   units: decimal(0.5, 300, 1),
   site: choice(INJECTION_SITES),
-  /** The version of the order that the person was shown. */
+  /** The version of the order that the person went by. */
   order_version: version().notRequired(),
   override_reason: text(300),
   /** The allergy text that `override_reason` answers. */
@@ -55,5 +56,8 @@ export type EffectReport = InferType<typeof effectReportSchema>;
 export const marQuerySchema = record({ date: day() });
 export type MarQuery = InferType<typeof marQuerySchema>;
 
-export const chartQuerySchema = record({ since: instant() });
+export const chartQuerySchema = record({
+  since: instant(),
+  mark: integer(0, Number.MAX_SAFE_INTEGER),
+});
 export type ChartQuery = InferType<typeof chartQuerySchema>;

@@ -64,12 +64,17 @@ export interface ChartedOrder extends Order {
 
 /** All that the entries from `from` onwards are derived from. */
 export interface Chart {
-  as_of: Instant;
   from: Instant;
-  /** Set when `orders` holds only those that changed since the time asked for. */
-  is_partial: boolean;
   orders: ChartedOrder[];
   absences: ResidentAbsence[];
+}
+
+/** A whole centre's chart. Sent back as `since` and `mark`, its first two fields ask for changes only. */
+export interface HeldChart extends Chart {
+  as_of: Instant;
+  mark: number;
+  /** Set when `orders` holds only those that have changed. */
+  is_partial: boolean;
 }
 
 export interface MarEntry extends Pick<

@@ -11,7 +11,7 @@ import {
 } from '../time/index.ts';
 import { doseId, readDoseId, type DoseKey } from './dose-id.ts';
 import type { ChartedOrder, DoseStatus, MarEntry } from './dose.ts';
-import { versionOf } from './order.ts';
+import { currentVersion, versionOf } from './order.ts';
 import { recordsInTurn, standingRecord } from './records.ts';
 import {
   planDose,
@@ -202,9 +202,9 @@ export function asNeededEntry(
   ) as MarEntry;
 }
 
-/** The entry with the time and version that it had on a phone which knew only this much of the order. */
+/** The entry as it is for someone who goes by this version of the order, and knows of no later one. */
 export function entryAsSeen(
-  { order }: DoseSource,
+  order: ChartedOrder,
   entry: MarEntry,
   orderVersion: number | null | undefined,
   timezone: string,
@@ -214,7 +214,12 @@ export function entryAsSeen(
   const known = order.versions.filter(({ version }) => version <= orderVersion);
   const plan = planDose(known, key, timezone);
   if (!plan) return entry;
-  const { version, drug, dose, route } = plan.version;
+  const latest = currentVersion({ versions: known });
+  // A dose that was already due at a change keeps its time, but may be given as now ordered.
+  const { version, drug, dose, route } =
+    !plan.isWithdrawn && latest.slots.includes(key.slot)
+      ? latest
+      : plan.version;
   return {
     ...entry,
     drug,

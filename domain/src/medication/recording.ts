@@ -73,8 +73,12 @@ export function isOvertaken(
 }
 
 /** Whole minutes late, or negative when early. Zero within the hour allowed either way. */
-export function minutesOffTime(scheduledAt: Instant, givenAt: Instant): number {
-  const minutes = Math.floor(minutesBetween(scheduledAt, givenAt));
+export function minutesOffTime(
+  { as_needed, scheduled_at }: MarEntry,
+  givenAt: Instant,
+): number {
+  if (as_needed) return 0;
+  const minutes = Math.floor(minutesBetween(scheduled_at, givenAt));
   return Math.abs(minutes) > ON_TIME_MINUTES ? minutes : 0;
 }
 
@@ -179,9 +183,7 @@ export function reportProblems(
   if (status !== 'given') return problems;
   if (given_at < addHours(order.created_at, -24))
     problems.given_at = message('medication.givenBeforeOrder');
-  const offTime = entry.as_needed
-    ? 0
-    : minutesOffTime(entry.scheduled_at, given_at);
+  const offTime = minutesOffTime(entry, given_at);
   if (offTime && !reason)
     problems.reason ??= message(
       offTime > 0

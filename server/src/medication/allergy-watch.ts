@@ -89,7 +89,7 @@ export class AllergyWatch {
     );
     await scope.db
       .update(medications)
-      .set({ override: null, changed_at: scope.now })
+      .set({ override: null })
       .where(and(isActiveOrder, isNotNull(medications.override)));
     announce(scope, 'medications', id);
     const orders = await scope.db

@@ -13,6 +13,7 @@ import {
   versionOf,
   type Chart,
   type ChartQuery,
+  type HeldChart,
   type CheckedEntry,
   type LatestGlucose,
   type MarQuery,
@@ -20,7 +21,18 @@ import {
   type RoundSummary,
 } from '@santun/domain/medication';
 import { addMinutes, dayOf, type Instant } from '@santun/domain/time';
-import { and, desc, eq, gte, inArray, isNotNull, not } from 'drizzle-orm';
+import {
+  and,
+  between,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  not,
+  sql,
+} from 'drizzle-orm';
+import { found, rowsOf } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residentAbsences, residents } from '../residents/residents.tables.ts';
@@ -28,7 +40,7 @@ import { vitalReadings } from '../vitals/vitals.tables.ts';
 import { medications, medicationVersions } from './medication.tables.ts';
 import { lastsUntil, readChart } from './read-chart.ts';
 
-// A write is stamped as it begins, and may commit after a read that began later.
+// A readmission is stamped as it begins, and may commit after a read that began later.
 const OVERLAP_MINUTES = 2;
 
 const periodAsked = (
@@ -40,16 +52,32 @@ const periodAsked = (
 export class ChartsService {
   constructor(private readonly residents: ResidentsService) {}
 
-  /** What a phone holds. With `since`, only the orders that have changed, where that is enough. */
-  async ofCentre(scope: CentreScope, { since }: ChartQuery): Promise<Chart> {
-    const changedSince =
-      since && (await this.canCatchUp(scope, since))
-        ? addMinutes(since, -OVERLAP_MINUTES)
-        : undefined;
-    return readChart(scope, roundsPeriod(scope), {
-      changedSince,
+  /** What a phone holds or, where that is enough, only the orders that changed since its last reply. */
+  async ofCentre(
+    scope: CentreScope,
+    { since, mark }: ChartQuery,
+  ): Promise<HeldChart> {
+    // Unlike a time, the oldest open transaction cannot be passed by a slow commit.
+    const { oldest, next } = found(
+      await rowsOf<{ oldest: number; next: number }>(
+        scope,
+        sql`select pg_snapshot_xmin(open)::text::float8 as oldest, pg_snapshot_xmax(open)::text::float8 as next
+          from pg_current_snapshot() open`,
+      ),
+    );
+    const is_partial =
+      since != null &&
+      mark != null &&
+      mark <= oldest &&
+      (await this.canCatchUp(scope, since));
+    const only = is_partial
+      ? between(medications.changed_in, mark, next)
+      : undefined;
+    const chart = await readChart(scope, roundsPeriod(scope), {
+      only,
       withLastGiven: true,
     });
+    return { ...chart, as_of: scope.now, mark: oldest, is_partial };
   }
 
   async ofResident(

@@ -108,7 +108,7 @@ export class DosesService {
     );
     if (isNew) {
       const entry = entryAsSeen(
-        open,
+        open.order,
         entryOf(scope, open, doseId),
         report.order_version,
         scope.timezone,

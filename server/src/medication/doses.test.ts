@@ -318,6 +318,15 @@ describe('a dose given while the order moved on', () => {
     },
   );
 
+  test('a dose that was due at a change can be given as now ordered', async () => {
+    await change({ dose: '10 mg' });
+    await ok(record(caregiver, { order_version: 2 }));
+    expect(await mar()).toMatchObject([
+      { status: 'given', dose: '10 mg', scheduled_at: monday('08:00') },
+    ]);
+    expect(await concernsAlerted()).toEqual([]);
+  });
+
   test('a dose recorded ahead of its day stays on the MAR when the order is stopped', async () => {
     await ok(
       record(

@@ -6,7 +6,9 @@ import type {
   InjectionSite,
   Pattern,
 } from '@santun/domain/medication';
+import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   date,
   foreignKey,
@@ -30,6 +32,8 @@ import {
 import { instant } from '../platform/database/columns.ts';
 import { residents } from '../residents/residents.tables.ts';
 
+export const THIS_TRANSACTION = sql`pg_current_xact_id()::text::bigint`;
+
 export const medications = pgTable(
   'medications',
   {
@@ -38,8 +42,10 @@ export const medications = pgTable(
     version: integer().notNull(),
     dose_prefix: text().notNull(),
     created_at: instant().notNull(),
-    /** Moved by every write to the order or to one of its doses. */
-    changed_at: instant().notNull(),
+    /** The last transaction that wrote to the order or to one of its doses. */
+    changed_in: bigint({ mode: 'number' })
+      .notNull()
+      .$onUpdate(() => THIS_TRANSACTION),
     /** The last day that has or had doses, so that old orders are passed over by index. */
     last_day: date(),
     stopped_at: instant(),
@@ -53,7 +59,7 @@ export const medications = pgTable(
     refersToMember(table, table.stopped_by),
     unique().on(table.centre_id, table.dose_prefix),
     index().on(table.centre_id, table.resident_id, table.created_at, table.id),
-    index().on(table.centre_id, table.changed_at),
+    index().on(table.centre_id, table.changed_in),
     index().on(table.centre_id, table.last_day),
   ],
 );

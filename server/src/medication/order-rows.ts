@@ -13,6 +13,7 @@ import {
   doseRecords,
   medications,
   medicationVersions,
+  THIS_TRANSACTION,
 } from './medication.tables.ts';
 
 const ORDER_FIELDS = [
@@ -87,13 +88,13 @@ export type LockedOrder = typeof medications.$inferSelect & {
 
 /** Every write to an order or its doses starts here, so they take turns and phones hear of each. */
 export async function lockOrder(
-  { db, now, userId }: MemberScope,
+  { db, userId }: MemberScope,
   which: SQL | undefined,
 ): Promise<LockedOrder> {
   return found(
     await db
       .update(medications)
-      .set({ changed_at: now })
+      .set({ changed_in: THIS_TRANSACTION })
       .where(which)
       .returning({
         ...getTableColumns(medications),

@@ -108,7 +108,6 @@ export class OrdersService {
         version: 1,
         dose_prefix: dosePrefixOf(id),
         created_at: scope.now,
-        changed_at: scope.now,
       });
       await this.addVersion(
         scope,

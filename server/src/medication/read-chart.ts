@@ -1,5 +1,5 @@
 import type { Chart, Period } from '@santun/domain/medication';
-import { dayOf, startOfDay, type Day, type Instant } from '@santun/domain/time';
+import { dayOf, startOfDay, type Day } from '@santun/domain/time';
 import {
   and,
   between,
@@ -14,6 +14,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { uniqBy } from 'es-toolkit';
 import type { CentreScope } from '../platform/database/scope.ts';
 import {
@@ -36,7 +37,8 @@ import {
 interface Selection {
   /** Without it, every current resident. */
   residentId?: string;
-  changedSince?: Instant;
+  /** In place of the orders that last into the period. */
+  only?: SQL;
   /** Adds the latest doses of each as-needed order, however long ago they were. */
   withLastGiven?: boolean;
 }
@@ -50,36 +52,31 @@ export function lastsUntil(day: Day): SQL | undefined {
 
 /** Reads no more history than the period needs, in a fixed number of queries. */
 export async function readChart(
-  { db, now, timezone }: CentreScope,
+  { db, timezone }: CentreScope,
   { from, until }: Period,
-  { residentId, changedSince, withLastGiven }: Selection = {},
+  { residentId, only, withLastGiven }: Selection = {},
 ): Promise<Chart> {
   const firstDay = dayOf(from, timezone);
   const currentResidents = db
     .select({ id: residents.id })
     .from(residents)
     .where(ne(residents.status, 'inactive'));
+  const isChosen = (resident: PgColumn): SQL =>
+    residentId ? eq(resident, residentId) : inArray(resident, currentResidents);
   const [orders, absent] = await Promise.all([
     db
       .select(orderColumns)
       .from(medications)
       .where(
-        and(
-          residentId
-            ? eq(medications.resident_id, residentId)
-            : inArray(medications.resident_id, currentResidents),
-          changedSince
-            ? gte(medications.changed_at, changedSince)
-            : lastsUntil(firstDay),
-        ),
+        and(isChosen(medications.resident_id), only ?? lastsUntil(firstDay)),
       ),
     db
       .select(absenceColumns)
       .from(absences)
       .where(
         and(
+          isChosen(absences.resident_id),
           or(isNull(absences.ends_at), gt(absences.ends_at, from)),
-          residentId ? eq(absences.resident_id, residentId) : undefined,
         ),
       ),
   ]);
@@ -142,9 +139,7 @@ export async function readChart(
       : [],
   ]);
   return {
-    as_of: now,
     from,
-    is_partial: changedSince !== undefined,
     orders: assembleOrders(
       orders,
       versionRows,

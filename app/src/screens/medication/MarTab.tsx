@@ -111,7 +111,7 @@ export function MarTab({
           }
         </Loaded>
         {mayGive && available.length > 0 && (
-          <Section title={t('medication.patterns.as_needed')}>
+          <Section title={t('medication.asNeeded.available')}>
             <AsNeededOrders resident={resident} sources={available} />
           </Section>
         )}

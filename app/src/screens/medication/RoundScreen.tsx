@@ -47,13 +47,13 @@ const STOPS_WORTH_SEARCHING = 15;
 function RoundProgress({ round }: { round: RoundSummary }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { recorded, total, first_at, last_at } = round;
+  const { recorded, total, missed, first_at, last_at } = round;
   const label = t('medication.round.progress', { recorded, total });
   return (
     <Column gap={6} style={{ paddingBottom: space.xs }}>
-      <Row spread>
+      <Row spread wrap gap={space.xs}>
         <Typography variant="caption" ink="muted">
-          {format.moment(first_at) +
+          {format.time(first_at) +
             (last_at === first_at ? '' : `–${format.time(last_at)}`)}
         </Typography>
         <Typography
@@ -61,6 +61,12 @@ function RoundProgress({ round }: { round: RoundSummary }): ReactElement {
           ink={recorded === total ? 'success' : 'ink'}
         >
           {label}
+          {missed > 0 && (
+            <Typography
+              variant="label"
+              ink="danger"
+            >{` · ${t('medication.round.overdue', { doses: missed })}`}</Typography>
+          )}
         </Typography>
       </Row>
       <ProgressBar done={recorded} total={total} label={label} />

@@ -1,11 +1,13 @@
 import type {
   AsNeededUse,
+  Concern,
   DoseRecord,
   Prescription,
   Round,
 } from '@santun/domain/medication';
+import { message } from '@santun/domain/text';
 import { addDays } from '@santun/domain/time';
-import { i18n } from '../../i18n/i18n.ts';
+import { i18n, say } from '../../i18n/i18n.ts';
 import type { Format } from '../../i18n/useFormat.ts';
 
 /** The routes that the form offers. The API takes any text. */
@@ -99,4 +101,18 @@ export function recentUse(
         doses: countIn24Hours,
       })
     : i18n.t('medication.asNeeded.neverGiven');
+}
+
+export function concernName(concern: Concern): string {
+  return say(message(`medication.concerns.${concern}`));
+}
+
+export function rivalReport(
+  { by_name, given_at, acted_at }: DoseRecord,
+  format: Format,
+): string {
+  return i18n.t('medication.rivalReport', {
+    name: by_name,
+    time: format.time(given_at ?? acted_at),
+  });
 }

@@ -65,7 +65,7 @@ export function DoseForm({
   const now = useNow();
   const recordDose = useRecordDose(resident);
   // What the carer checked must not change under their thumb. Later news shows as warnings.
-  const [entry] = useState(live);
+  const [entry, setEntry] = useState(live);
   const amended = standingRecord(entry.records);
   const [isTimeShown, setIsTimeShown] = useState(Boolean(amended));
   const dose: DoseAtHand = {
@@ -158,7 +158,11 @@ export function DoseForm({
     >
       <DoseHeader resident={resident} order={source.order} entry={entry} />
       {isGiving && amended?.status !== 'given' && (
-        <GivingCautions dose={dose} givenAt={givenAt} />
+        <GivingCautions
+          dose={dose}
+          givenAt={givenAt}
+          onFollowChange={setEntry}
+        />
       )}
       {!isNewAsNeeded && (
         <ChoiceField

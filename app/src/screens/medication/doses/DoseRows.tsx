@@ -13,7 +13,6 @@ import {
   type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
-import { message } from '@santun/domain/text';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
@@ -24,11 +23,11 @@ import {
   StatusPill,
   SyncMark,
 } from '../../../components/index.ts';
-import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
+import { useNow } from '../../../offline/useNow.ts';
 import { useIsOnline } from '../../../redux/hooks.ts';
 import type { Tone } from '../../../theme/index.ts';
-import { doseAndRoute, dotted } from '../wording.ts';
+import { concernName, doseAndRoute, dotted, rivalReport } from '../wording.ts';
 import { useDoseWrites } from './doseWrites.ts';
 
 const TONES: Record<DoseStatus, Tone> = {
@@ -43,6 +42,7 @@ const TONES: Record<DoseStatus, Tone> = {
 function DoseStatusPill({ entry }: { entry: MarEntry }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow();
   const isOnline = useIsOnline();
   const { status, given_at, administered_by: giver } = entry;
   if (given_at)
@@ -60,6 +60,8 @@ function DoseStatusPill({ entry }: { entry: MarEntry }): ReactElement {
     );
   if (status === 'due' && giver !== 'staff')
     return <StatusPill label={t(`medication.givenBy.${giver}`)} />;
+  if (status === 'due' && minutesOffTime(entry, now) < 0)
+    return <StatusPill label={t('medication.notDueYet')} />;
   if (status === 'held' && !entry.by)
     return <StatusPill label={t('medication.heldAway')} />;
   if (status === 'cancelled' && entry.version > 0)
@@ -80,10 +82,7 @@ export function DosePills({ entry }: { entry: MarEntry }): ReactElement {
   const unsynced = useDoseWrites().filter(({ id }) =>
     records.some(record => record.id === id && !record.synced_at),
   );
-  const offTime =
-    given_at && !entry.as_needed
-      ? minutesOffTime(entry.scheduled_at, given_at)
-      : 0;
+  const offTime = given_at ? minutesOffTime(entry, given_at) : 0;
   return (
     <>
       <DoseStatusPill entry={entry} />
@@ -97,10 +96,7 @@ export function DosePills({ entry }: { entry: MarEntry }): ReactElement {
         <StatusPill
           key={report.id}
           tone="danger"
-          label={t('medication.rivalReport', {
-            name: report.by_name,
-            time: format.time(report.given_at ?? report.acted_at),
-          })}
+          label={rivalReport(report, format)}
         />
       ))}
       {concernsOf(records).map(concern => (
@@ -108,7 +104,7 @@ export function DosePills({ entry }: { entry: MarEntry }): ReactElement {
           key={concern}
           tone="danger"
           glyph={TriangleAlert}
-          label={say(message(`medication.concerns.${concern}`))}
+          label={concernName(concern)}
         />
       ))}
       {awaitsFollowUp(entry) && (
@@ -148,12 +144,7 @@ function DoseRow({
             label={t('medication.allergy.warning')}
           />
         )}
-      {change && (
-        <StatusPill
-          tone="warning"
-          label={say(message(`medication.concerns.${change}`))}
-        />
-      )}
+      {change && <StatusPill tone="warning" label={concernName(change)} />}
     </ListRow>
   );
 }

@@ -3,37 +3,78 @@ import {
   concernsAbout,
   currentVersion,
   duplicatesOf,
+  entryAsSeen,
+  minutesOffTime,
   rivalReports,
   type DoseAtHand,
+  type MarEntry,
 } from '@santun/domain/medication';
-import { message } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/index.ts';
-import { say } from '../../../i18n/i18n.ts';
+import { Button, Notice, Typography } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow, useToday } from '../../../offline/useNow.ts';
-import { useIsOnline } from '../../../redux/hooks.ts';
+import { useIsOnline, useTimezone } from '../../../redux/hooks.ts';
 import { DuplicateNotice } from '../AllergyResult.tsx';
 import { useActiveOrders } from '../useDoses.ts';
-import { orderInFull, recentUse } from '../wording.ts';
+import {
+  concernName,
+  orderInFull,
+  recentUse,
+  rivalReport,
+} from '../wording.ts';
 
-/** All that a carer should know before giving a dose, apart from allergies, which head the sheet. */
-export function GivingCautions({
-  dose,
-  givenAt,
-}: {
+interface Props {
   dose: DoseAtHand;
   givenAt: Instant;
-}): ReactElement {
+  /** The carer will go by the changed order instead. */
+  onFollowChange: (entry: MarEntry) => void;
+}
+
+function OrderChange({
+  dose: { order, entry },
+  onFollowChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [now, today, isOnline] = [useNow(), useToday(), useIsOnline()];
-  const { order, entry } = dose;
   const current = currentVersion(order);
+  const asNowOrdered = entryAsSeen(
+    order,
+    entry,
+    current.version,
+    useTimezone(),
+  );
+  return (
+    <>
+      <Typography ink="danger">
+        {t('medication.dose.nowOrdered', {
+          order: orderInFull(current, format),
+        })}
+      </Typography>
+      {asNowOrdered.order_version === current.version && (
+        <Button
+          compact
+          label={t('medication.dose.followChange')}
+          onPress={() => onFollowChange(asNowOrdered)}
+        />
+      )}
+    </>
+  );
+}
+
+/** All that a carer should know before giving a dose, apart from allergies, which head the sheet. */
+export function GivingCautions(props: Props): ReactElement {
+  const { dose, givenAt } = props;
+  const { order, entry } = dose;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const today = useToday();
+  const isOnline = useIsOnline();
   const active = useActiveOrders(order.resident_id);
+  const offTime = minutesOffTime(entry, givenAt);
   return (
     <>
       {entry.as_needed && (
@@ -53,36 +94,41 @@ export function GivingCautions({
           )}
         />
       )}
-      {rivalReports(entry.records).map(
-        ({ id, by_name, given_at, acted_at }) => (
-          <Notice
-            key={id}
-            tone="danger"
-            title={t('medication.rivalReport', {
-              name: by_name,
-              time: format.time(given_at ?? acted_at),
-            })}
-          />
-        ),
+      {offTime !== 0 && (
+        <Notice
+          tone="warning"
+          title={t(
+            offTime > 0 ? 'medication.dose.lateBy' : 'medication.dose.earlyBy',
+            { by: format.duration(Math.abs(offTime)) },
+          )}
+        />
       )}
+      {rivalReports(entry.records).map(report => (
+        <Notice
+          key={report.id}
+          tone="danger"
+          title={rivalReport(report, format)}
+        />
+      ))}
       {concernsAbout(dose, givenAt)
         .filter(concern => concern !== 'allergy')
         .map(concern => (
           <Notice
             key={concern}
             tone="danger"
-            title={say(message(`medication.concerns.${concern}`))}
-            text={
-              concern === 'order_changed'
-                ? t('medication.dose.nowOrdered', {
-                    order: orderInFull(current, format),
-                  })
-                : t('medication.dose.askNurse')
-            }
-          />
+            title={concernName(concern)}
+            text={t('medication.dose.askNurse')}
+          >
+            {concern === 'order_changed' && <OrderChange {...props} />}
+          </Notice>
         ))}
       <DuplicateNotice
-        duplicates={duplicatesOf(current, order.id, active, today)}
+        duplicates={duplicatesOf(
+          currentVersion(order),
+          order.id,
+          active,
+          today,
+        )}
       />
     </>
   );

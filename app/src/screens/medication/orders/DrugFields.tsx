@@ -1,14 +1,15 @@
 import { suggestDrugs, suggestIngredients } from '@santun/domain/drugs';
 import { uniq, without } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Column,
   FieldFrame,
   IconButton,
+  ListRow,
   Pill,
   Row,
+  RowGroup,
   TextBox,
   TextField,
   useField,
@@ -23,46 +24,49 @@ export interface OrderFieldProps {
   form: Form<OrderDraft>;
 }
 
-export function DrugField({ form }: OrderFieldProps): ReactElement {
+/** The children, which comment on the drug, wait until its name is settled. */
+export function DrugField({
+  form,
+  children,
+}: OrderFieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [typing, setTyping] = useState<{ text: string; context: string }>();
+  // Moving on to the dose, or trying to save, settles it.
+  const context = `${form.watch('dose')} ${form.formState.submitCount}`;
+  const typed = typing?.context === context ? typing.text.trim() : '';
   const suggestions = suggestDrugs(typed, SUGGESTIONS);
-  const isComplete =
-    suggestions[0]?.name.toLowerCase() === typed.trim().toLowerCase();
+  const isSettled =
+    suggestions.length === 0 ||
+    suggestions[0]?.name.toLowerCase() === typed.toLowerCase();
   function choose(name: string): void {
     form.setValue('drug', name, { shouldDirty: true, shouldValidate: true });
-    setTyped('');
+    setTyping(undefined);
   }
   return (
-    <Column gap={space.xs}>
+    <>
       <TextField
         form={form}
         name="drug"
         label={t('medication.order.drug')}
         required
         autoCorrect={false}
-        onChangeText={setTyped}
+        onChangeText={text => setTyping({ text, context })}
       />
-      {suggestions.length > 0 && !isComplete && (
-        <Row
-          wrap
-          gap={space.xs}
-          role="group"
-          aria-label={t('medication.order.suggestions')}
-        >
+      {isSettled ? (
+        children
+      ) : (
+        <RowGroup>
           {suggestions.map(({ name, kind, ingredients }) => (
-            <Pill
+            <ListRow
               key={name}
-              role="button"
-              label={
-                kind === 'brand' ? `${name} (${ingredients.join(' + ')})` : name
-              }
+              title={name}
+              detail={kind === 'brand' ? ingredients.join(' + ') : undefined}
               onPress={() => choose(name)}
             />
           ))}
-        </Row>
+        </RowGroup>
       )}
-    </Column>
+    </>
   );
 }
 

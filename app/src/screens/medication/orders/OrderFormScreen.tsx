@@ -93,22 +93,23 @@ function OrderForm({
       {order && <Notice text={t('medication.order.editHint')} />}
       <Section title={t('medication.order.medicine')}>
         <Card>
-          <DrugField form={form} />
-          {hasDrug && <AllergyResult check={check} />}
-          {(check.outcome === 'warning' ||
-            form.failure?.code === 'allergy_warning') && (
-            <TextField
-              form={form}
-              name="override_reason"
-              label={t('medication.allergy.overrideReason')}
-              required
+          <DrugField form={form}>
+            {hasDrug && <AllergyResult check={check} />}
+            {(check.outcome === 'warning' ||
+              form.failure?.code === 'allergy_warning') && (
+              <TextField
+                form={form}
+                name="override_reason"
+                label={t('medication.allergy.overrideReason')}
+                required
+              />
+            )}
+            {((hasDrug && check.drugRecognition !== 'known') ||
+              draft.ingredients.length > 0) && <IngredientsField form={form} />}
+            <DuplicateNotice
+              duplicates={duplicatesOf(draft, order?.id, active, today)}
             />
-          )}
-          {((hasDrug && check.drugRecognition !== 'known') ||
-            draft.ingredients.length > 0) && <IngredientsField form={form} />}
-          <DuplicateNotice
-            duplicates={duplicatesOf(draft, order?.id, active, today)}
-          />
+          </DrugField>
           <TextField
             form={form}
             name="dose"
