@@ -4,7 +4,7 @@ import { instantAt, monthEnd, monthStart, type Day } from '@santun/domain/time';
 import { FilesService } from '@santun/server/files/files.service';
 import { PublishingService } from '@santun/server/payslips/publishing.service';
 import type { SampleHome, SamplePerson } from './home.ts';
-import { onePagePdf } from './pdf.ts';
+import { textPdf } from './text-pdf.ts';
 
 const BASIC_PAY: Record<Role, number> = {
   caregiver: 2000,
@@ -14,11 +14,8 @@ const BASIC_PAY: Record<Role, number> = {
 };
 const ALLOWANCE = 200;
 
-const ringgit = (amount: number): string =>
-  amount.toLocaleString('en-MY', {
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
-  });
+const line = (label: string, amount: number): string =>
+  label.padEnd(24) + amount.toFixed(2).padStart(12);
 
 function payslipPdf(
   centreName: string,
@@ -32,23 +29,19 @@ function payslipPdf(
     year: 'numeric',
     timeZone: 'UTC',
   });
-  return onePagePdf([
-    { text: centreName, bold: true },
-    { text: `Sample payslip for ${monthName}` },
-    { text: `${full_name} (${staff_no})` },
-    { text: '' },
-    { text: 'Basic pay', amount: ringgit(BASIC_PAY[role]) },
-    { text: 'Allowance', amount: ringgit(ALLOWANCE) },
-    { text: 'Gross pay (RM)', amount: ringgit(gross), bold: true },
-    { text: '' },
-    { text: 'EPF', amount: ringgit(epf) },
-    { text: 'SOCSO', amount: ringgit(socso) },
-    { text: 'EIS', amount: ringgit(eis) },
-    {
-      text: 'Net pay (RM)',
-      amount: ringgit(gross - epf - socso - eis),
-      bold: true,
-    },
+  return textPdf([
+    centreName.toUpperCase(),
+    `Sample payslip, ${monthName}`,
+    `${full_name} (${staff_no})`,
+    '',
+    line('Basic pay', BASIC_PAY[role]),
+    line('Allowance', ALLOWANCE),
+    line('GROSS PAY (RM)', gross),
+    '',
+    line('EPF', epf),
+    line('SOCSO', socso),
+    line('EIS', eis),
+    line('NET PAY (RM)', gross - epf - socso - eis),
   ]);
 }
 

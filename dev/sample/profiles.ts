@@ -6,16 +6,20 @@ import { ResidentsService } from '@santun/server/residents/residents.service';
 import { HISTORY_DAYS, type SampleHome } from './home.ts';
 import { portraitOf } from './portraits.ts';
 
+/** In step with the orders in prescriptions.ts. */
 const DIAGNOSES = [
-  'Type 2 diabetes, hypertension',
-  'Stroke with left-sided weakness, atrial fibrillation',
-  'Type 2 diabetes, ischaemic heart disease',
-  'Heart failure, osteoarthritis',
-  'Hypertension, gout',
-  'Osteoporosis, hypothyroidism',
-  'COPD, hypertension',
-  "Alzheimer's disease",
+  'Type 2 diabetes, hypertension, high cholesterol',
+  'Type 2 diabetes on insulin, hypertension',
+  "Parkinson's disease, ischaemic heart disease, type 2 diabetes",
+  'Breast cancer with bone metastases',
+  'Enlarged prostate, asthma',
+  'Osteoporosis',
+  'Atrial fibrillation, heart failure',
+  "Stroke with left-sided weakness, Alzheimer's disease",
+  'Hypertension, glaucoma',
+  'Rheumatoid arthritis',
 ];
+const HOMECARE_DIAGNOSES = 'Hypertension, high cholesterol';
 
 function wishesOf({ care_status }: Resident): Partial<ResidentEdit> {
   if (care_status === 'independent') return {};
@@ -45,7 +49,8 @@ export async function completeProfile(
   return home.app.get(ResidentsService).edit(nurse, resident.id, {
     ...wishesOf(resident),
     version: resident.version,
-    diagnoses: DIAGNOSES[index % DIAGNOSES.length],
+    diagnoses:
+      resident.status === 'active' ? DIAGNOSES[index] : HOMECARE_DIAGNOSES,
     photo_id: photo?.id,
   });
 }

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { onePagePdf } from '../../dev/sample/pdf.ts';
+import { textPdf } from '../../dev/sample/text-pdf.ts';
 import {
   addCentre,
   addMember,
@@ -42,8 +42,8 @@ test("a month's payslips are matched, confirmed, opened, replaced and withdrawn"
   const admin = await browser.signedInAs(centre.admin, 'more');
   await admin.tap('Staff payslips');
   await chooseFiles(admin, 'Upload payslips', {
-    'Slip Gaji sgr-008 Feb2027.PDF': onePagePdf([{ text: 'Net 1,900.00' }]),
-    'Scan0001.pdf': onePagePdf([{ text: 'For Kavitha' }]),
+    'Slip Gaji sgr-008 Feb2027.PDF': textPdf(['Net 1,900.00']),
+    'Scan0001.pdf': textPdf(['For Kavitha']),
     'SGR009.pdf': Buffer.from('Not a PDF'),
   });
   await admin.sees('SGR009.pdf: This must be a PDF.');
@@ -63,7 +63,7 @@ test("a month's payslips are matched, confirmed, opened, replaced and withdrawn"
 
   await admin.tap(/Devi Nair/);
   await chooseFiles(admin, 'Replace with another file', {
-    'corrected.pdf': onePagePdf([{ text: 'Net 2,100.00' }]),
+    'corrected.pdf': textPdf(['Net 2,100.00']),
   });
   await admin.tap('Publish 1');
   await admin.sees('This replaces one payslip that is already published');

@@ -4,7 +4,9 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PickedFile, Pickers } from './pickedFile.ts';
 
 const DOCUMENT_TYPES = { photo: types.images, pdf: types.pdf };
@@ -24,11 +26,22 @@ function pickedFile(
   };
 }
 
+/**
+ * On iOS the image picker answers a refusal with a black viewfinder, so we ask first.
+ * Android's camera app needs no permission of ours, as long as the manifest declares none.
+ */
+async function mayUseCamera(): Promise<boolean> {
+  return (
+    Platform.OS !== 'ios' ||
+    (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.GRANTED
+  );
+}
+
 export const pickers: Pickers = {
   hasCamera: true,
 
-  // Android's camera app needs no permission of ours, as long as the manifest declares none.
   async photo(source, maxSide) {
+    if (source === 'camera' && !(await mayUseCamera())) return 'refused';
     const launch = source === 'camera' ? launchCamera : launchImageLibrary;
     const { errorCode, assets = [] } = await launch({
       mediaType: 'photo',

@@ -62,6 +62,29 @@ describe('a create', () => {
     );
   });
 
+  test('from an enquiry that is already admitted points to that resident', async () => {
+    const enquiry = await ok(
+      admin.post('/enquiries', {
+        contact_name: 'Tan Li Hua',
+        phone: '016-555 0178',
+        source: 'phone',
+      }),
+    );
+    const admitted = await addResident(centre, { enquiry_id: enquiry.id });
+    expect(
+      (
+        await admin.post(
+          '/residents',
+          residentFields({ enquiry_id: enquiry.id }),
+        )
+      ).body,
+    ).toEqual({
+      code: 'already_admitted',
+      message: 'Tan Ah Kow has already been admitted from this enquiry.',
+      detail: { resident_id: admitted.id },
+    });
+  });
+
   test('needs a room in the house, and none for homecare', async () => {
     const unhoused = { ward: '', floor: '', room: '' };
     expect(

@@ -107,6 +107,8 @@ export function ResidentList({
       }
     >
       <CardList
+        // Another filter starts again from the top. Further letters of a search do not.
+        key={JSON.stringify({ ...applied, search: applied.search !== '' })}
         reading={reading}
         items={currentFirst}
         header={
