@@ -3,7 +3,6 @@ import { Injectable } from '@nestjs/common';
 import {
   MAX_UNCONFIRMED_PAYSLIPS,
   obstacleTo,
-  staffNamedIn,
   type NewPayslip,
   type Payslip,
   type PayslipAssignment,
@@ -15,12 +14,12 @@ import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import { compact, groupBy, partition, pick } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { audit, auditEdit, claimWrite } from '../audit/audit.ts';
-import { memberships } from '../centres/centres.tables.ts';
 import { FilesService } from '../files/files.service.ts';
 import { found, takeTurn } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { ownerOf } from './owner.ts';
 import { payslips } from './payslips.tables.ts';
 
 const nextVersion = sql`${payslips.version} + 1`;
@@ -37,27 +36,6 @@ async function beginChange(scope: MemberScope): Promise<void> {
 
 function read({ db }: MemberScope, ids: string[]): Promise<Payslip[]> {
   return db.select().from(payslips).where(inArray(payslips.id, ids));
-}
-
-/** Who was chosen or, failing that, the one person whom the file's name points to. */
-async function ownerOf(
-  { db }: MemberScope,
-  {
-    user_id,
-    file_name,
-    month,
-  }: Pick<Payslip, 'user_id' | 'file_name' | 'month'>,
-): Promise<string | null> {
-  const staff = await db
-    .select()
-    .from(memberships)
-    .where(eq(memberships.active, true));
-  if (user_id) {
-    if (staff.some(person => person.user_id === user_id)) return user_id;
-    throw invalid({ user_id: message('payslips.notStaff') });
-  }
-  const [named, another] = staffNamedIn(file_name, month, staff);
-  return named && !another ? named.user_id : null;
 }
 
 @Injectable()

@@ -51,14 +51,12 @@ export async function beginAbsence(
     startDay < dayOf(scope.now, scope.timezone)
   )
     throw invalid({ [start.field]: message('residents.beforeAdmission') });
-  await scope.db
-    .insert(absences)
-    .values({
-      ...absence,
-      starts_at,
-      resident_id: id,
-      centre_id: scope.centreId,
-    });
+  await scope.db.insert(absences).values({
+    ...absence,
+    starts_at,
+    resident_id: id,
+    centre_id: scope.centreId,
+  });
   announce(scope, 'mar', id);
   return starts_at;
 }
