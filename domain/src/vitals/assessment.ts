@@ -10,6 +10,7 @@ import {
 import {
   OBSERVATIONS,
   SIGNS,
+  type Sign,
   type VitalReading,
   type VitalsContent,
 } from './reading.ts';
@@ -17,6 +18,10 @@ import {
 /** What a reading reports, with blood pressure as one. */
 export const FINDINGS = [...SIGNS, 'on_oxygen', 'consciousness'] as const;
 export type Finding = (typeof FINDINGS)[number];
+
+export function isSign(finding: Finding): finding is Sign {
+  return SIGNS.includes(finding as Sign);
+}
 
 export function assess(
   reading: Scorable,
@@ -28,9 +33,10 @@ export function assess(
 export function concernsOf(reading: Scorable): Finding[] {
   const { points, total } = scoreNews2(reading);
   const enough = total >= URGENT_TOTAL ? 1 : URGENT_POINTS;
-  const flagged: Finding[] = SIGNS.filter(sign => flagOf(sign, reading[sign]));
   return FINDINGS.filter(
-    finding => flagged.includes(finding) || (points[finding] ?? 0) >= enough,
+    finding =>
+      (isSign(finding) && flagOf(finding, reading[finding])) ||
+      (points[finding] ?? 0) >= enough,
   );
 }
 

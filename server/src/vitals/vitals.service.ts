@@ -14,16 +14,31 @@ import {
   type VitalReading,
   type VitalsContent,
 } from '@santun/domain/vitals';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { mapValues, omit } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { amend } from '../amendments/amendments.ts';
 import { claimWrite } from '../audit/audit.ts';
-import { found } from '../platform/database/queries.ts';
+import { found, prepared } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { notInFuture } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { readingColumns, ReadingsService } from './readings.service.ts';
 import { vitalReadings } from './vitals.tables.ts';
+
+const insertReading = prepared(db =>
+  db
+    .insert(vitalReadings)
+    .values(
+      mapValues(
+        omit(getTableColumns(vitalReadings), ['sequence', 'version', 'struck']),
+        // Wrapped, or Drizzle would send a missing decimal as the text "null".
+        (_column, name) => sql`${sql.placeholder(name)}`,
+      ),
+    )
+    .returning(readingColumns),
+);
 
 /** Records and amends readings, and tells the nurses of abnormal ones. */
 @Injectable()
@@ -49,23 +64,20 @@ export class VitalsService {
     if (!isNew) return this.readings.get(scope, id);
 
     const times = bedsideTimes(input, scope.now);
-    const inserted = await scope.db
-      .insert(vitalReadings)
-      .values({
-        ...detail,
-        ...times,
-        ...assess({ ...input, spo2_scale }),
-        id,
-        centre_id: scope.centreId,
-        taken_at: notInFuture(
-          scope,
-          'taken_at',
-          input.taken_at ?? times.acted_at,
-        ),
-        spo2_scale,
-        recorded_by: scope.userId,
-      })
-      .returning(readingColumns);
+    const inserted = await insertReading(scope).execute({
+      ...detail,
+      ...times,
+      ...assess({ ...input, spo2_scale }),
+      id,
+      centre_id: scope.centreId,
+      taken_at: notInFuture(
+        scope,
+        'taken_at',
+        input.taken_at ?? times.acted_at,
+      ),
+      spo2_scale,
+      recorded_by: scope.userId,
+    } satisfies typeof vitalReadings.$inferInsert);
     const reading = { ...found(inserted), amendments: [] };
     if (needsNurse(reading)) await this.alertNurses(scope, reading);
     announce(scope, 'vitals', residentId);

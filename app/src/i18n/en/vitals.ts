@@ -3,7 +3,8 @@ export const vitals = {
   recordVitals: 'Record vitals',
   amend: 'Amend reading',
   saved: 'Reading saved',
-  latest: 'Latest values. Choose one to see its chart.',
+  latest: 'Latest: {{when}}',
+  chartOf: 'Chart to show',
   readings: 'Readings',
   none: 'No vitals yet',
   noneHint: 'Record the first reading, and its charts start here.',
@@ -13,7 +14,7 @@ export const vitals = {
   taken: 'Taken: {{when}}',
   flagged: 'Flagged',
   flags: { low: 'Low', high: 'High' },
-  points: 'NEWS2 +{{points}}',
+  points: 'Score +{{points}}',
   scored: 'Points: {{scored}}.',
   missing: 'Not recorded, so the score may be higher: {{missing}}.',
   advice:
@@ -28,7 +29,7 @@ export const vitals = {
     glucose_mmol: 'Blood glucose',
   },
   findings: {
-    systolic: 'Blood pressure',
+    systolic: 'BP',
     pulse: 'Pulse',
     spo2: 'SpO2',
     resp_rate: 'Respiration',
@@ -37,6 +38,7 @@ export const vitals = {
     on_oxygen: 'Oxygen',
     consciousness: 'Consciousness',
   },
+  bloodPressure: 'Blood pressure',
   period: 'Period',
   periods: {
     day: '24 hours',

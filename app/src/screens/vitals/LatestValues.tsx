@@ -1,3 +1,4 @@
+import { dayOf, type Instant } from '@santun/domain/time';
 import {
   figureOf,
   hasSign,
@@ -7,11 +8,23 @@ import {
 } from '@santun/domain/vitals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, SyncMark, Tappable, Typography } from '../../components/index.ts';
+import { useWindowDimensions } from 'react-native';
+import {
+  Column,
+  Row,
+  SyncMark,
+  Tappable,
+  Typography,
+} from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
+import { useToday } from '../../offline/useNow.ts';
+import { useTimezone } from '../../redux/hooks.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 import { ConcernPill } from './AssessmentPills.tsx';
 import { isUnsent, type LocalReading } from './useVitals.ts';
+
+/** Three fit across a small phone, and fewer once its text is enlarged. */
+const TILE_WIDTH = 96;
 
 interface Props {
   /** Newest first. */
@@ -29,68 +42,77 @@ function Tile({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const timezone = useTimezone();
+  const today = useToday();
+  const briefly = (at: Instant): string =>
+    dayOf(at, timezone) === today
+      ? format.time(at)
+      : format.nearDay(dayOf(at, timezone));
   const reading = readings.find(candidate => hasSign(candidate, sign));
   return (
     <Tappable
       role="radio"
       aria-checked={sign === chosen}
       onPress={() => onChoose(sign)}
-      style={[styles.tile, sign === chosen && styles.chosen]}
+      style={[
+        styles.tile,
+        { minWidth: TILE_WIDTH * fontScale },
+        sign === chosen && styles.chosen,
+      ]}
     >
       <Typography variant="small" ink="muted">
         {t(`vitals.findings.${sign}`)}
       </Typography>
       <Typography variant="title" ink={reading ? 'ink' : 'muted'}>
         {reading ? figureOf(reading, sign) : '–'}
-        {reading && (
-          <Typography variant="small" ink="muted">
-            {` ${UNITS[sign]}`}
-          </Typography>
-        )}
       </Typography>
-      {reading && (
-        <>
-          <Typography variant="small" ink="muted">
-            {format.moment(reading.taken_at)}
-          </Typography>
-          <ConcernPill reading={reading} sign={sign} />
-          {isUnsent(reading) && (
-            <Row>
-              <SyncMark write={reading.write} />
-            </Row>
-          )}
-        </>
+      <Typography variant="small" ink="muted">
+        {UNITS[sign]}
+      </Typography>
+      {reading && reading.taken_at !== readings[0]?.taken_at && (
+        <Typography variant="small">{briefly(reading.taken_at)}</Typography>
       )}
+      {reading && <ConcernPill reading={reading} sign={sign} />}
     </Tappable>
   );
 }
 
-/** The last value of each sign. Choosing one charts it. */
-export function LatestValues(props: Props): ReactElement {
+/** The last value of each sign, dated where it is older than the rest. Choosing one charts it. */
+export function LatestValues(props: Props): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
+  const [newest] = props.readings;
+  if (!newest) return null;
   return (
-    <Row
-      wrap
-      align="stretch"
-      gap={space.sm}
-      role="radiogroup"
-      aria-label={t('vitals.latest')}
-    >
-      {SIGNS.map(sign => (
-        <Tile key={sign} sign={sign} {...props} />
-      ))}
-    </Row>
+    <Column gap={space.sm}>
+      <Row wrap spread gap={space.xs}>
+        <Typography variant="strong">
+          {t('vitals.latest', { when: format.moment(newest.taken_at) })}
+        </Typography>
+        <SyncMark write={props.readings.find(isUnsent)?.write} />
+      </Row>
+      <Row
+        wrap
+        align="stretch"
+        gap={space.sm}
+        role="radiogroup"
+        aria-label={t('vitals.chartOf')}
+      >
+        {SIGNS.map(sign => (
+          <Tile key={sign} sign={sign} {...props} />
+        ))}
+      </Row>
+    </Column>
   );
 }
 
 const useStyles = themedStyles(({ colours, shadows }) => ({
-  // Two to a row on a phone, and three where there is room.
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    minWidth: 136,
     gap: 2,
-    paddingHorizontal: space.gap,
+    paddingHorizontal: 10,
     paddingVertical: space.sm,
     borderRadius: radius.button,
     borderWidth: 1,

@@ -1,6 +1,15 @@
-import { concernsOf, describeFinding, findingsOf } from '@santun/domain/vitals';
+import {
+  concernsOf,
+  describeFinding,
+  figureOf,
+  findingsOf,
+  isSign,
+  UNITS,
+  type Finding,
+} from '@santun/domain/vitals';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card, Column, Row, Typography } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
@@ -9,31 +18,54 @@ import { RecordMarks, struckStyle } from '../amendments/RecordMarks.tsx';
 import { AssessmentPills } from './AssessmentPills.tsx';
 import type { LocalReading } from './useVitals.ts';
 
+const VALUE_WIDTH = 92;
+
+function Value({
+  reading,
+  finding,
+}: {
+  reading: LocalReading;
+  finding: Finding;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const ink = concernsOf(reading).includes(finding) ? 'danger' : 'ink';
+  return (
+    <Column
+      gap={0}
+      style={{ width: VALUE_WIDTH * fontScale, paddingBottom: space.xs }}
+    >
+      <Typography variant="small" ink="muted">
+        {t(`vitals.findings.${finding}`)}
+      </Typography>
+      <Typography
+        variant="label"
+        ink={reading.struck ? 'muted' : ink}
+        style={reading.struck && struckStyle}
+      >
+        {isSign(finding)
+          ? `${figureOf(reading, finding)} ${UNITS[finding]}`
+          : say(describeFinding(reading, finding))}
+      </Typography>
+    </Column>
+  );
+}
+
 /** A reading's values, with the abnormal ones marked, over its flag and score. */
 export function ReadingValues({
   reading,
 }: {
   reading: LocalReading;
 }): ReactElement {
-  const { struck } = reading;
-  const concerns = struck ? [] : concernsOf(reading);
-  const plainInk = struck ? 'muted' : 'ink';
   return (
-    <Column>
-      <Row wrap align="flex-start" style={styles.values}>
+    <Column gap={space.sm}>
+      <Row wrap align="flex-start" gap={space.xs}>
         {findingsOf(reading).map(finding => (
-          <Typography
-            key={finding}
-            variant={concerns.includes(finding) ? 'label' : 'caption'}
-            ink={concerns.includes(finding) ? 'danger' : plainInk}
-            style={[styles.value, struck && struckStyle]}
-          >
-            {say(describeFinding(reading, finding))}
-          </Typography>
+          <Value key={finding} reading={reading} finding={finding} />
         ))}
       </Row>
       <Row wrap gap={6}>
-        {!struck && <AssessmentPills reading={reading} />}
+        {!reading.struck && <AssessmentPills reading={reading} />}
         <RecordMarks record={reading} />
       </Row>
     </Column>
@@ -50,7 +82,7 @@ export function ReadingCard({
   const format = useFormat();
   return (
     <Card onPress={onPress}>
-      <Row spread wrap style={styles.heading}>
+      <Row spread wrap gap={space.xs}>
         <Typography variant="strong">
           {format.moment(reading.taken_at)}
         </Typography>
@@ -62,9 +94,3 @@ export function ReadingCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { rowGap: 0 },
-  values: { rowGap: space.xs, columnGap: space.xs },
-  value: { width: 140 },
-});

@@ -31,9 +31,13 @@ function RecordVitals({
   const describe = useDescribeReading();
   const [abnormalId, setAbnormalId] = useState<string>();
   const { spo2_scale } = resident;
+  const rejected = rejectedWrite<ReadingFields>(fix);
   const form = useForm({
     schema: takenBy(() => clock.now(), readingSchema),
-    draft: draftOf(rejectedWrite<ReadingFields>(fix)?.body),
+    draft: draftOf({
+      ...rejected?.body,
+      taken_at: rejected?.body.taken_at ?? rejected?.acted_at,
+    }),
     onSubmit: async (reading, id) => {
       await queueWrite({
         id,

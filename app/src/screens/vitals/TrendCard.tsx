@@ -54,7 +54,11 @@ export function TrendCard({ residentId, sign, known }: Props): ReactElement {
     <Card>
       <Row spread style={styles.heading}>
         <Typography variant="heading" role="heading" aria-level={2}>
-          {t(`vitals.findings.${sign}`)}
+          {t(
+            sign === 'systolic'
+              ? 'vitals.bloodPressure'
+              : `vitals.measures.${sign}`,
+          )}
         </Typography>
         <SelectPill
           label={t('vitals.period')}

@@ -83,6 +83,8 @@ export function TrendChart({ sign, points, from, to }: Props): ReactElement {
     .flatMap(point => measures.map(measure => point[measure]))
     .filter(isNotNil);
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  const [bottom, top] = [Math.min(low, lowest), Math.max(high, highest)];
+  const margin = (top - bottom) / 10;
   // The two empty rows stretch the axis over the whole period.
   const rows: Record<string, unknown>[] = [
     { at: new Date(from) },
@@ -127,9 +129,8 @@ export function TrendChart({ sign, points, from, to }: Props): ReactElement {
             height={CHART_HEIGHT}
             theme={theme}
             yDomain={{
-              min: Math.min(low, lowest),
-              max: Math.max(high, highest),
-              nice: true,
+              min: bottom - margin,
+              max: sign === 'spo2' ? top : top + margin,
             }}
             referenceBands={[
               { y1: low, y2: high, color: tones.success.text, opacity: 0.1 },

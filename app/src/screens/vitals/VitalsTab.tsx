@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Resident } from '@santun/domain/residents';
 import {
-  concernsOf,
+  flagOf,
   hasSign,
   recentSince,
   SIGNS,
@@ -30,7 +30,7 @@ import { ReadingSheet } from './ReadingSheet.tsx';
 import { TrendCard } from './TrendCard.tsx';
 import { counts, isUnsent, useVitals, type LocalReading } from './useVitals.ts';
 
-/** How the resident is now. The chart opens on whatever is abnormal. */
+/** How the resident is now. The chart opens on whatever is flagged. */
 function Overview({
   residentId,
   known,
@@ -46,7 +46,7 @@ function Overview({
   );
   const sign =
     chosen ??
-    SIGNS.find(name => abnormal && concernsOf(abnormal).includes(name)) ??
+    SIGNS.find(name => abnormal && flagOf(name, abnormal[name])) ??
     SIGNS.find(name => readings.some(reading => hasSign(reading, name))) ??
     'systolic';
   return (
