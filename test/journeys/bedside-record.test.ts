@@ -122,7 +122,7 @@ test('an amended note shows its history, and after two hours needs a nurse', asy
   await carer.sees('Ask a nurse to correct this one.');
 });
 
-test("an offline amendment gives way to a nurse's, and its author is told", async () => {
+test("an offline amendment gives way to a nurse's, and its author is told and can redo it", async () => {
   const { id } = await writeNote();
   const carer = await openTab('caregiver', 'notes');
   await carer.sees('Bruise on left arm');
@@ -142,6 +142,14 @@ test("an offline amendment gives way to a nurse's, and its author is told", asyn
   await carer.tap(/Skin tear/);
   await carer.sees('Someone else changed this first.');
   expect(await stored('notes')).toMatchObject([{ body: 'Skin tear' }]);
+
+  await carer.page.goto(`${server.url}/app/unsent`);
+  await carer.tap('Fix');
+  await carer.sees('Clinical note: Skin tear');
+  await carer.tap('Save');
+  await expect
+    .poll(() => stored('notes'))
+    .toMatchObject([{ body: 'Bruise on right arm', version: 3 }]);
 });
 
 test('a nurse sets a goal, a caregiver ticks a task offline, and the nurse reviews and closes it', async () => {

@@ -17,6 +17,7 @@ export const amendments = {
   strikeReason: 'What was wrong',
   askNurse:
     'You can change your own record for two hours. Ask a nurse to correct this one.',
+  standing: 'Saving will replace what it says now',
   refused: 'A change made on this device was not accepted',
   partialList:
     'The full history could not be loaded. This is only what is on this device.',

@@ -19,6 +19,7 @@ export const amendments: typeof english = {
   strikeReason: 'Apa yang silap',
   askNurse:
     'Anda boleh meminda rekod sendiri dalam tempoh dua jam. Minta jururawat membetulkan rekod ini.',
+  standing: 'Jika disimpan, kandungan semasa ini akan diganti',
   refused: 'Pindaan yang dibuat pada peranti ini tidak diterima',
   partialList:
     'Sejarah penuh tidak dapat dimuatkan. Ini hanya rekod yang ada pada peranti ini.',

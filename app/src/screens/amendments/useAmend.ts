@@ -42,7 +42,8 @@ export function useAmend<Content, Stored extends Amendable<Content>>({
     const verb = content ? 'amend' : 'strike';
     const body: QueuedAmendment = {
       ...content,
-      ...basis,
+      // A redone amendment is made under a `StandingVersion`, which stays current.
+      ...(replaces ? basisOf(record) : basis),
       reason,
       record_id: record.id,
     };

@@ -30,6 +30,7 @@ import { rejectedWrite, useQueueWrite } from '../../offline/queue.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { ReasonCard } from '../amendments/ReasonCard.tsx';
 import { recordIn } from '../amendments/recordIn.ts';
+import { StandingVersion } from '../amendments/StandingVersion.tsx';
 import { useAmend } from '../amendments/useAmend.ts';
 import { ForResident } from '../residents/ForResident.tsx';
 import { ResidentIdentity } from '../residents/ResidentIdentity.tsx';
@@ -55,11 +56,13 @@ function NoteForm({
   form,
   title,
   resident,
+  notice,
   children,
 }: {
   form: Form<Draft>;
   title: string;
   resident: Resident;
+  notice?: ReactNode;
   children?: ReactNode;
 }): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +71,7 @@ function NoteForm({
     <FormScreen form={form} title={title}>
       <Card>
         <ResidentIdentity resident={resident} />
+        {notice}
       </Card>
       <Card>
         {types.length > 1 && (
@@ -155,7 +159,12 @@ function AmendNote({
     },
   });
   return (
-    <NoteForm form={form} title={t('notes.amend')} resident={resident}>
+    <NoteForm
+      form={form}
+      title={t('notes.amend')}
+      resident={resident}
+      notice={fix ? <StandingVersion text={describeNote(record)} /> : null}
+    >
       <ReasonCard form={form} />
     </NoteForm>
   );

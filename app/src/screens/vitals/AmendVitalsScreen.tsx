@@ -17,6 +17,7 @@ import type { RouteProps } from '../../navigation/routes.ts';
 import { rejectedWrite } from '../../offline/queue.ts';
 import { ReasonCard } from '../amendments/ReasonCard.tsx';
 import { recordIn } from '../amendments/recordIn.ts';
+import { StandingVersion } from '../amendments/StandingVersion.tsx';
 import { useAmend } from '../amendments/useAmend.ts';
 import { ForResident } from '../residents/ForResident.tsx';
 import { draftOf } from './draft.ts';
@@ -38,11 +39,12 @@ function AmendVitals({
 }: Props & { record: VitalReading }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const describe = useDescribeReading();
   const amend = useAmend({
     kind: VITALS,
     resident,
     record,
-    describe: useDescribeReading(),
+    describe,
   });
   const [isAbnormal, setIsAbnormal] = useState(false);
   const form = useForm({
@@ -65,6 +67,7 @@ function AmendVitals({
       title={t('vitals.amend')}
       resident={resident}
       spo2Scale={record.spo2_scale}
+      notice={fix ? <StandingVersion text={describe(record)} /> : null}
     >
       <Card>
         <InstantField

@@ -64,6 +64,7 @@ interface Props {
   title: string;
   resident: Resident;
   spo2Scale: number;
+  notice?: ReactNode;
   /** The time and, for a correction, the reason. */
   children: ReactNode;
 }
@@ -74,6 +75,7 @@ export function VitalsForm({
   title,
   resident,
   spo2Scale,
+  notice,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -121,6 +123,7 @@ export function VitalsForm({
             />
           )}
         </ResidentIdentity>
+        {notice}
       </Card>
       <Card>
         {ROWS.map(measures => (
