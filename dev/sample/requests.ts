@@ -106,7 +106,7 @@ function storiesOf(home: SampleHome): Story[] {
       claim('supplies', 86.9, 'Printer toner', 'Kedai Alat Tulis Bestari'),
       'approved',
     ],
-    [otherNurse, 16, leave('annual', 5, 4, 'Balik kampung'), 'approved'],
+    [otherNurse, 16, leave('annual', 5, 1, 'Moving house'), 'approved'],
     [manager, 15, leave('annual', managersLeave, 5, 'Family trip'), 'approved'],
     [
       carer,

@@ -16,8 +16,11 @@ test('an admin approves three days of leave, and the caregiver sees it and is to
   const centre = await addCentre(server);
   const caregiver = await browser.signedInAs(centre.caregiver, 'leave');
   await caregiver.tap('Apply for leave');
+  await caregiver.setOffline(true);
   await caregiver.type('First day', '08032027');
   await caregiver.type('Last day', '12032027');
+  await caregiver.sees('counted when the connection is back');
+  await caregiver.setOffline(false);
   await caregiver.sees(/^3 days$/);
   await caregiver.sees('Not counted: Hari Raya Puasa');
   await caregiver.sees('5 days left');

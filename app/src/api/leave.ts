@@ -29,7 +29,9 @@ export const {
   endpoints: build => ({
     leavePreview: build.query<LeavePreview, PreviewQuery>({
       query: params => ({ url: '/leave/preview', params }),
-      providesTags: [...balanceSources, ...follows('shifts')],
+      // Not `requests`: leave that has just been sent would be found to overlap itself.
+      providesTags: [...follows('workCalendar'), ...follows('shifts')],
+      keepUnusedDataFor: 0,
       extraOptions: { isFleeting: true },
     }),
     leaveAccount: build.query<LeaveAccount, { userId: string; year: number }>({

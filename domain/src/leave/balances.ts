@@ -14,7 +14,7 @@ import type { Adjustment, PersonalEntitlement } from './schemas.ts';
 import type { TimeAway } from './time-away.ts';
 
 export const SERVICE_BANDS = ['under_2', 'under_5', 'from_5'] as const;
-export type ServiceBand = (typeof SERVICE_BANDS)[number];
+type ServiceBand = (typeof SERVICE_BANDS)[number];
 
 /** Days a year. */
 export type Entitlements = Record<ServiceType, Record<ServiceBand, number>> &

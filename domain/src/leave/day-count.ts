@@ -9,7 +9,7 @@ export interface LeaveSpan {
   to: Day;
 }
 
-export interface WorkPattern {
+interface WorkPattern {
   workingWeek: number[];
   holidays: ObservedHoliday[];
   /** The person's published shift days, over every week that the leave touches. */

@@ -25,7 +25,7 @@ export const CLAIM_CATEGORIES = [
 ] as const;
 export type ClaimCategory = (typeof CLAIM_CATEGORIES)[number];
 
-export interface LeavePayload {
+interface LeavePayload {
   type: LeaveType;
   from: Day;
   to: Day;
@@ -36,7 +36,7 @@ export interface LeavePayload {
   certificate_path?: string;
 }
 
-export interface ClaimPayload {
+interface ClaimPayload {
   amount_myr: number;
   category: ClaimCategory;
   date: Day;
@@ -45,7 +45,7 @@ export interface ClaimPayload {
   receipt_path?: string;
 }
 
-export interface StockPayload {
+interface StockPayload {
   product_id: string;
   qty: number;
   note: string;

@@ -6,7 +6,7 @@ import { rowsOf } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { requests } from '../requests/requests.tables.ts';
 
-export interface HeldLeave extends Omit<TimeAway, 'elsewhere'> {
+interface HeldLeave extends Omit<TimeAway, 'elsewhere'> {
   /** For the person and their approvers only: it can tell of an illness. */
   type: LeaveType;
   /** The days that count against a balance, within the range asked for. */

@@ -22,6 +22,7 @@ export const leave = {
   },
   nothingCounted:
     'No working day falls on these dates, so none is taken from the balance.',
+  countNeedsConnection: 'The days will be counted when the connection is back.',
   holidaysLeftOut: 'Not counted: {{names}}.',
   countedWithoutHolidays:
     'No holidays have been entered for {{year}} yet, so none is left out of this count.',
@@ -34,6 +35,7 @@ export const leave = {
   balanceAfter: '{{year}}, with this leave',
   goesOver: 'This goes over the balance, which an approver can allow.',
   shiftsToCover: 'Rostered shifts that need cover',
+  openRoster: 'Open the roster',
   alsoAway: 'Also away',
   nobodyAway: 'Nobody else has leave on these days.',
   staffLeave: 'Staff leave',

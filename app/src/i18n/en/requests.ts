@@ -27,6 +27,7 @@ export const requests = {
       noneHint: 'Approved, rejected and cancelled requests are kept here.',
     },
   },
+  noneOfKind: 'None of this kind',
   choose: 'Choose a request',
   chooseHint: 'It opens here, with what you need to decide it.',
   review: 'Review',

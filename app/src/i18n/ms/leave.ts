@@ -25,6 +25,7 @@ export const leave: typeof english = {
   },
   nothingCounted:
     'Tiada hari bekerja pada tarikh ini, jadi baki cuti tidak ditolak.',
+  countNeedsConnection: 'Bilangan hari akan dikira apabila sambungan pulih.',
   holidaysLeftOut: 'Tidak dikira: {{names}}.',
   countedWithoutHolidays:
     'Cuti umum {{year}} belum dimasukkan, jadi tiada yang ditolak daripada kiraan ini.',
@@ -38,6 +39,7 @@ export const leave: typeof english = {
   balanceAfter: '{{year}}, termasuk cuti ini',
   goesOver: 'Cuti ini melebihi baki, dan tertakluk pada budi bicara pelulus.',
   shiftsToCover: 'Syif yang memerlukan pengganti',
+  openRoster: 'Buka jadual tugas',
   alsoAway: 'Turut bercuti',
   nobodyAway: 'Tiada orang lain bercuti pada hari-hari ini.',
   staffLeave: 'Cuti kakitangan',

@@ -30,6 +30,7 @@ export const requests: typeof english = {
         'Permohonan yang diluluskan, ditolak dan dibatalkan disimpan di sini.',
     },
   },
+  noneOfKind: 'Tiada permohonan jenis ini',
   choose: 'Pilih permohonan',
   chooseHint: 'Butiran untuk membuat keputusan akan dipaparkan di sini.',
   review: 'Semak',

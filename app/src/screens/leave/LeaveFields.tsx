@@ -52,8 +52,8 @@ export function LeaveFields({
     if (!isDay(payload.from)) return;
     // One day then needs one date, and the second calendar opens in the right month.
     if (getValues('payload.to') < payload.from)
-      setValue('payload.to', payload.from);
-    void trigger(['payload.from', 'payload.to']);
+      setValue('payload.to', payload.from, { shouldValidate: true });
+    void trigger('payload.from');
   }, [payload.from, getValues, setValue, trigger]);
 
   return (

@@ -2,6 +2,7 @@ import type { LeaveOutlook } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Card,
   Column,
   Fact,
@@ -10,6 +11,7 @@ import {
   Typography,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
+import { rootNavigation } from '../../navigation/routes.ts';
 import { RequestStatusPill } from '../requests/RequestCard.tsx';
 import { BalancesAfter } from './BalanceMeter.tsx';
 import { useDayRange } from './wording.ts';
@@ -28,10 +30,23 @@ export function LeaveOutlookCards({
         <Card>
           <BalancesAfter balances={balances} />
           {rostered_days.length > 0 && (
-            <Fact
-              label={t('leave.shiftsToCover')}
-              value={rostered_days.map(format.nearDay).join(', ')}
-            />
+            <>
+              <Fact
+                label={t('leave.shiftsToCover')}
+                value={rostered_days.map(format.nearDay).join(', ')}
+              />
+              <Button
+                compact
+                variant="secondary"
+                label={t('leave.openRoster')}
+                onPress={() =>
+                  rootNavigation.navigate('Roster', {
+                    tab: 'team',
+                    week: rostered_days[0],
+                  })
+                }
+              />
+            </>
           )}
         </Card>
       )}

@@ -16,6 +16,7 @@ import {
   Typography,
 } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
+import { useIsOnline } from '../../redux/hooks.ts';
 import { BalancesAfter } from './BalanceMeter.tsx';
 
 function CountCard({
@@ -58,7 +59,10 @@ export function LeavePreviewCard({
 }: {
   query: PreviewQuery;
 }): ReactElement {
-  const reading = useLeavePreviewQuery(query);
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const reading = useLeavePreviewQuery(query, { skip: !isOnline });
+  if (!isOnline) return <Notice text={t('leave.countNeedsConnection')} />;
   return (
     <Loaded reading={reading}>
       {preview =>

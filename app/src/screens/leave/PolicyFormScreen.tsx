@@ -84,7 +84,7 @@ function PolicyForm({ policy }: { policy: LeavePolicy }): ReactElement {
           title={t('leave.byService', { type: leaveTypeName(type) })}
         >
           <Card>
-            <Row align="flex-end">
+            <Row align="flex-start">
               {SERVICE_BANDS.map(band => (
                 <TextField
                   grow

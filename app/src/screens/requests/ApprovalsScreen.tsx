@@ -52,7 +52,9 @@ export function ApprovalsScreen(): ReactElement {
         empty={
           <EmptyState
             glyph={ClipboardCheck}
-            title={t(`requests.queues.${status}.none`)}
+            title={t(
+              kind ? 'requests.noneOfKind' : `requests.queues.${status}.none`,
+            )}
             hint={t(`requests.queues.${status}.noneHint`)}
           />
         }
