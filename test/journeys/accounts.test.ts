@@ -21,7 +21,7 @@ const [kenanga, damai] = [
   await addCentre(server),
   await addCentre(server, 'Pusat Jagaan Damai', 'KDH'),
 ];
-await addResident(kenanga, { name: 'Tan Ah Kow' });
+const resident = await addResident(kenanga, { name: 'Tan Ah Kow' });
 await addResident(damai, { name: 'Zaiton Omar' });
 const NEW_PASSWORD = 'roti canai banjir';
 
@@ -187,4 +187,27 @@ test('Settings changes the password and the language, and signs out offline', as
   await person.setOffline(false);
   await person.signIn(member.email, NEW_PASSWORD);
   await seesCentre(person, kenanga.name);
+});
+
+test('sign-out counts the unsent records, which are then delivered', async () => {
+  const carer = await browser.signedInAs(
+    kenanga.caregiver,
+    `vitals/new?resident=${resident.id}`,
+  );
+  await carer.page.getByLabel(/^Pulse/).fill('72');
+  await carer.setOffline(true);
+  await carer.tap('Save');
+  await carer.openTab('More');
+  await carer.tap('Settings');
+  await carer.tap('Sign out');
+  await carer.sees('1 record has not been sent yet');
+  await carer.tap('Sign out');
+  await carer.sees('Welcome to Santun');
+  await carer.setOffline(false);
+  await expect
+    .poll(
+      async () =>
+        (await ok(kenanga.nurse.get(`/residents/${resident.id}/vitals`))).items,
+    )
+    .toMatchObject([{ pulse: 72, recorded_by: kenanga.caregiver.id }]);
 });

@@ -29,7 +29,7 @@ export const accounts = {
     question: 'Sign out?',
     hint: 'The lists saved on this device will be cleared.',
     unsentHint:
-      'Unsent records are kept, and still delivered in your name once Santun is open and connected. After three days you must sign in here to send them.',
+      'Unsent records are kept, and still delivered in your name once Santun is open and connected. After three days offline, you must sign in here to send them.',
     offline:
       'You are offline. Nobody can sign in on this device until it has a connection.',
     stay: 'Stay signed in',
@@ -43,7 +43,7 @@ export const accounts = {
     notSantun:
       'Something answers at this address, but it is not Santun. Check the spelling.',
     unsentHint:
-      'They are never sent to another server. If you change the address, they wait here until their authors sign in again.',
+      'Unsent records never go to another server. If you change the address, they wait here until their authors sign in again.',
   },
   setup: {
     title: 'Set up Santun',

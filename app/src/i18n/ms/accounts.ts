@@ -32,7 +32,7 @@ export const accounts: typeof english = {
     question: 'Log keluar?',
     hint: 'Senarai yang disimpan pada peranti ini akan dipadamkan.',
     unsentHint:
-      'Rekod itu disimpan, dan tetap dihantar atas nama anda apabila Santun dibuka dan bersambung. Selepas tiga hari, anda perlu log masuk di sini untuk menghantarnya.',
+      'Rekod itu disimpan, dan tetap dihantar atas nama anda apabila Santun dibuka dan bersambung. Selepas tiga hari di luar talian, anda perlu log masuk di sini untuk menghantarnya.',
     offline:
       'Anda di luar talian. Tiada sesiapa boleh log masuk pada peranti ini sehingga ada sambungan.',
     stay: 'Kekal log masuk',
