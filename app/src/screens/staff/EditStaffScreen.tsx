@@ -31,7 +31,11 @@ function StaffForm({ member }: { member: StaffMember }): ReactElement {
     record: member,
     draftOf: (record: StaffMember = member) =>
       pick(record, ['full_name', 'role', 'staff_no', 'joined_on']),
-    async onSubmit(fields, _id, { user_id: id, version } = member) {
+    async onSubmit(
+      fields,
+      _id,
+      { user_id: id, version }: StaffMember = member,
+    ) {
       await edit({ ...fields, id, version }).unwrap();
       toast(t('common.saved'));
       navigation.goBack();
