@@ -52,6 +52,11 @@ function useWritableTypes(): NoteType[] {
   return NOTE_TYPES.filter(type => can(role, permissionToWrite(type)));
 }
 
+/** The type that a form opens with: the one wanted, if this role may write it. */
+function useFirstType(wanted: NoteType | undefined): NoteType {
+  return useWritableTypes().find(type => type === wanted) ?? 'clinical';
+}
+
 function NoteForm({
   form,
   title,
@@ -105,11 +110,11 @@ function AddNote({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queueWrite = useQueueWrite();
+  const rejected = rejectedWrite<NoteContent>(fix)?.body;
   const draft: Draft = {
-    type: useWritableTypes().find(writable => writable === type) ?? 'clinical',
-    body: '',
+    type: useFirstType(rejected?.type ?? type),
+    body: rejected?.body ?? '',
     reason: '',
-    ...rejectedWrite<NoteContent>(fix)?.body,
   };
   const form = useForm({
     schema: noteSchema,
@@ -152,7 +157,11 @@ function AmendNote({
   const start = rejectedWrite<Draft>(fix)?.body ?? { ...record, reason: '' };
   const form = useForm({
     schema: differingFrom(NOTES.contentOf(record), correctedNoteSchema),
-    draft: { ...NOTES.contentOf(start), reason: start.reason },
+    draft: {
+      type: useFirstType(start.type),
+      body: start.body,
+      reason: start.reason,
+    },
     onSubmit: async ({ reason, ...content }, id) => {
       await amend({ id, reason, content, replaces: fix });
       navigation.goBack();
