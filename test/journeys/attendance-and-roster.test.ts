@@ -21,20 +21,28 @@ beforeEach(async () => {
 
 const recordsOf = async person => (await ok(person.get('/attendance'))).items;
 
+async function rosterMorning({ id }) {
+  const day = '2027-03-01';
+  await ok(centre.admin.post('/shifts', { user_id: id, day, kind: 'morning' }));
+  await ok(centre.admin.post('/roster/publish', { week: day }));
+}
+
 test('someone who is clocked in is offered only Clock out', async () => {
   await ok(centre.caregiver.post('/attendance/clock-in', {}));
   server.clock.set('2027-03-01 14:05');
-  const carer = await browser.signedInAs(centre.caregiver, 'attendance');
+  const carer = await browser.signedInAs(centre.caregiver);
   await carer.sees('Clocked in at 07:00');
   expect(await carer.control('button', 'Clock in').count()).toBe(0);
 
   await carer.tap('Clock out');
-  await carer.sees('7 h 5 min');
   await carer.control('button', 'Clock in').waitFor();
+  await carer.openTab('More');
+  await carer.tap('Attendance');
+  await carer.sees('7 h 5 min');
 });
 
 test('a double tap clocks in, and not straight out', async () => {
-  const carer = await browser.signedInAs(centre.caregiver, 'attendance');
+  const carer = await browser.signedInAs(centre.caregiver);
   await carer.tap('Clock in');
   await carer.tap('Clock out');
   await carer.sees('Clock out already?');
@@ -45,7 +53,7 @@ test('a double tap clocks in, and not straight out', async () => {
 });
 
 test('a clock-in made offline keeps its time, and is marked', async () => {
-  const carer = await browser.signedInAs(centre.caregiver, 'attendance');
+  const carer = await browser.signedInAs(centre.caregiver);
   await carer.sees('No shift today');
   await carer.setOffline(true);
   await carer.tap('Clock in');
@@ -88,24 +96,48 @@ test('an admin places, copies and publishes a week, which the nurse then sees', 
   await nurse.sees('No shifts this week');
   await admin.tap('Publish');
   await admin.sees('Publish 5 shifts?');
+  await admin.sees('1 person is over 45 hours');
   await admin.tap('Publish');
 
   await nurse.sees('5 shifts · 47 h');
   await nurse.sees('Morning · 07:00–14:00 · Ward A');
+
+  await admin.tap(/^Kavitha Raman · Monday 8 March/);
+  await admin.tap('Afternoon', 'radio');
+  await admin.tap('Save');
+  await nurse.sees('Afternoon · 14:00–21:00 · Ward A');
+  await admin.tap(/^Kavitha Raman · Friday 12 March/);
+  await admin.tap('Remove');
+  await admin.sees('Remove this shift?');
+  await admin.tap('Remove');
+  await nurse.sees('4 shifts · 37 h');
+});
+
+test('an admin voids a wrong record and adds the one for the missed shift', async () => {
+  await rosterMorning(centre.nurse);
+  await ok(centre.nurse.post('/attendance/clock-in', {}));
+  server.clock.set('2027-03-02 09:00');
+  const admin = await browser.signedInAs(
+    centre.admin,
+    `attendance/${centre.nurse.id}`,
+  );
+  await admin.tap(/Needs fixing/);
+  await admin.tap(/^Entered in error/, 'switch');
+  await admin.type('Reason', 'Wrong phone');
+  await admin.tap('Save');
+
+  await admin.tap(/No clock-in/);
+  await admin.type('Reason', 'Signed the book');
+  await admin.tap('Save');
+  await admin.sees('Set by Lim Mei Ling: Signed the book');
+  await admin.seesNo('No clock-in');
 });
 
 test('an admin fixes a forgotten clock-out and downloads the month for payroll', async () => {
   const carer = await addMember(server, centre.id, 'caregiver', '陈美玲', {
     staff_no: 'C12',
   });
-  await ok(
-    centre.admin.post('/shifts', {
-      user_id: carer.id,
-      day: '2027-03-01',
-      kind: 'morning',
-    }),
-  );
-  await ok(centre.admin.post('/roster/publish', { week: '2027-03-01' }));
+  await rosterMorning(carer);
   await ok(carer.post('/attendance/clock-in', {}));
   server.clock.set('2027-03-02 09:00');
 

@@ -2,7 +2,6 @@ import type {
   AttendanceEdit,
   AttendanceOverview,
   AttendanceRecord,
-  ClockStatus,
   HistoryRecord,
   NewAttendance,
   PersonMonth,
@@ -17,7 +16,6 @@ const followsWork = [
 ];
 
 export const {
-  useClockStatusQuery,
   useAttendanceHistoryQuery,
   useMissedShiftsQuery,
   useAttendanceOverviewQuery,
@@ -25,10 +23,6 @@ export const {
   useCorrectAttendanceMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    clockStatus: build.query<ClockStatus, void>({
-      query: () => ({ url: '/attendance/status' }),
-      providesTags: followsWork,
-    }),
     attendanceHistory: build.query<HistoryRecord[], PersonMonth>({
       query: params => ({ url: '/attendance', params, allPages: true }),
       providesTags: followsWork,

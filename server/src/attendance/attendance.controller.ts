@@ -17,7 +17,6 @@ import {
   type AttendanceOverview,
   type AttendanceRecord,
   type ClockingInput,
-  type ClockStatus,
   type HistoryQuery,
   type HistoryRecord,
   type NewAttendance,
@@ -59,12 +58,6 @@ export class AttendanceController {
     @Body({ schema: clockingSchema }) body: ClockingInput,
   ): Promise<AttendanceRecord> {
     return this.clocking.clockOut(scope, body);
-  }
-
-  @Get('status')
-  @Allow('own.work')
-  status(@Scope() scope: MemberScope): Promise<ClockStatus> {
-    return this.attendance.status(scope);
   }
 
   @Get()

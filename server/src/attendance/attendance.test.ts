@@ -79,7 +79,7 @@ describe('clocking', () => {
   test('in elsewhere shows in the status, and is closed only there', async () => {
     const there = await addMember(server, other.id, 'caregiver', caregiver);
     await ok(clockIn(there));
-    expect(await ok(caregiver.get('/attendance/status'))).toEqual({
+    expect((await ok(caregiver.get('/home'))).clock).toEqual({
       recent: [],
       shifts: [],
       elsewhere: { centre_name: other.name, clock_in: server.clock.now() },

@@ -146,7 +146,7 @@ describe('publishing', () => {
     expect(await weekOf(nurse)).not.toHaveProperty('workloads');
     expect([
       (await weekOf(nurse)).shifts,
-      (await ok(nurse.get('/attendance/status'))).shifts,
+      (await ok(nurse.get('/home'))).clock.shifts,
       await onShift(),
     ]).toEqual([[], [], []]);
 
@@ -245,7 +245,7 @@ test('leave approved at another centre excuses a shift here, without saying why'
   expect((await weekOf(admin)).leave).toEqual([
     { user_id: nurse.id, status: 'approved', from: WEEK, to: WEEK },
   ]);
-  expect((await ok(nurse.get('/attendance/status'))).shifts).toEqual([]);
+  expect((await ok(nurse.get('/home'))).clock.shifts).toEqual([]);
   server.clock.set('2027-03-02 07:00');
   expect((await ok(nurse.get('/attendance/missed'))).items).toEqual([]);
 });

@@ -44,6 +44,9 @@ export const roster = {
   former: 'No longer works here',
   allCentres: '{{hours}} at all centres',
   warnings: { overHours: 'Over {{hours}} h', noRestDay: 'No rest day' },
+  overworked_one: '1 person is over {{hours}} hours or has no rest day.',
+  overworked_other:
+    '{{count}} people are over {{hours}} hours or have no rest day.',
   person: 'Staff member',
   ward: 'Ward',
   allWards: 'All wards',

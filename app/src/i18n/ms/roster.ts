@@ -46,6 +46,9 @@ export const roster: typeof english = {
   former: 'Tidak lagi bekerja di sini',
   allCentres: '{{hours}} di semua pusat',
   warnings: { overHours: 'Lebih {{hours}} j', noRestDay: 'Tiada hari rehat' },
+  overworked_one: '1 orang melebihi {{hours}} jam atau tiada hari rehat.',
+  overworked_other:
+    '{{count}} orang melebihi {{hours}} jam atau tiada hari rehat.',
   person: 'Kakitangan',
   ward: 'Wad',
   allWards: 'Semua wad',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClockStatusQuery } from '../../api/attendance.ts';
+import { useHomeQuery } from '../../api/home.ts';
 import { Loaded, optionsOf, Screen, TabStrip } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useCan, useMember } from '../../redux/hooks.ts';
@@ -17,7 +17,8 @@ export function AttendanceScreen({
   const { t } = useTranslation();
   const { user } = useMember();
   const canManage = useCan('attendance.manage');
-  const reading = useClockStatusQuery();
+  // Home's read is always on the phone, so clocking works offline here too.
+  const reading = useHomeQuery();
   const tab = canManage && route.params?.tab === 'team' ? 'team' : 'mine';
   return (
     <Screen
@@ -39,7 +40,7 @@ export function AttendanceScreen({
           userId={user.id}
           header={
             <Loaded reading={reading}>
-              {status => <ClockCard status={status} />}
+              {({ clock }) => <ClockCard status={clock} />}
             </Loaded>
           }
         />

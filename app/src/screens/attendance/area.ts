@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useClockStatusQuery } from '../../api/attendance.ts';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
 import { TimesheetScreen } from '../timesheets/TimesheetScreen.tsx';
 import { AttendanceScreen } from './AttendanceScreen.tsx';
@@ -12,12 +11,6 @@ declare module '../../navigation/routes.ts' {
     StaffAttendance: { userId: string; month?: string };
     Timesheet: undefined;
   }
-}
-
-/** Lets the Attendance screen clock in offline, even if it was never opened. */
-function KeepClockStatus(): null {
-  useClockStatusQuery();
-  return null;
 }
 
 export const attendance: Area = {
@@ -54,5 +47,4 @@ export const attendance: Area = {
       open: () => rootNavigation.navigate('Timesheet'),
     },
   ],
-  Background: KeepClockStatus,
 };

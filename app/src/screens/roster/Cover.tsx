@@ -2,6 +2,7 @@ import { CARE_SHIFT_KINDS, coverOn, daysOfWeek } from '@santun/domain/roster';
 import type { Day } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   Column,
   Icon,
@@ -12,9 +13,15 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
-import { space, themedStyles, useIsWide } from '../../theme/index.ts';
+import { space, themedStyles } from '../../theme/index.ts';
 import type { WeekProps } from './GridRow.tsx';
 import { joinFacts, SHIFT_GLYPHS } from './shiftWords.ts';
+
+// Below this window width a day's column is too narrow for words.
+const WORDS_FROM_WIDTH = 1200;
+
+const useHasRoomForWords = (): boolean =>
+  useWindowDimensions().width >= WORDS_FROM_WIDTH;
 
 /** Names the cover cells and, where there is room, each of their lines. */
 export function CoverLabel(): ReactElement {
@@ -25,7 +32,7 @@ export function CoverLabel(): ReactElement {
       <Typography variant="label" ink="muted">
         {t('roster.cover')}
       </Typography>
-      {useIsWide() && (
+      {useHasRoomForWords() && (
         <Column align="flex-end" style={styles.cell}>
           {CARE_SHIFT_KINDS.map(kind => (
             <Row key={kind} style={styles.line}>
@@ -49,7 +56,7 @@ export function CoverCell({
 }: WeekProps & { day: Day; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isWide = useIsWide();
+  const hasWords = useHasRoomForWords();
   const covers = coverOn(day, week, staff, useTimezone());
   const label = covers.map(({ kind, people, nurses }) =>
     joinFacts(
@@ -72,16 +79,18 @@ export function CoverCell({
             gap={space.xs}
             style={[styles.line, isMarked && styles.marked]}
           >
-            {!isWide && <Icon glyph={SHIFT_GLYPHS[kind]} ink={ink} size={13} />}
+            {!hasWords && (
+              <Icon glyph={SHIFT_GLYPHS[kind]} ink={ink} size={13} />
+            )}
             <Typography
               variant="label"
               ink={isMarked ? 'danger' : 'ink'}
               style={styles.count}
             >
               {people}
-              {isMarked && !isWide && '!'}
+              {isMarked && !hasWords && '!'}
             </Typography>
-            {isWide && (isMarked || nurses > 0) && (
+            {hasWords && (isMarked || nurses > 0) && (
               <Typography variant="small" ink={ink} numberOfLines={1}>
                 {isMarked
                   ? t('roster.noNurse')
@@ -95,17 +104,19 @@ export function CoverCell({
   );
 }
 
-/** Says in words what a phone's cover cells have no room to. */
+/** Says in words what narrow cover cells have no room to. */
 export function NoNurseNotice({ week, staff }: WeekProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const timezone = useTimezone();
+  const hasWords = useHasRoomForWords();
+  if (hasWords || week.shifts.length === 0) return null;
   const gaps = daysOfWeek(week.monday).flatMap(day =>
     coverOn(day, week, staff, timezone)
       .filter(({ nurses }) => nurses === 0)
       .map(({ kind }) => ({ kind, day })),
   );
-  if (gaps.length === 0 || week.shifts.length === 0) return null;
+  if (gaps.length === 0) return null;
   const lines = CARE_SHIFT_KINDS.flatMap(kind => {
     const days = gaps
       .filter(gap => gap.kind === kind)

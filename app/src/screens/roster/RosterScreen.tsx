@@ -51,8 +51,15 @@ export function RosterScreen({
       }
     />
   );
+  const tabs = (
+    <TabStrip
+      options={optionsOf(TABS, name => t(`roster.tabs.${name}`))}
+      value={tab}
+      onChange={next => navigation.setParams({ tab: next })}
+    />
+  );
   const weekActions = isPlanning && (
-    <WeekActions monday={monday} shifts={reading.currentData?.shifts} />
+    <WeekActions monday={monday} {...reading.currentData} />
   );
   return (
     <Screen
@@ -64,20 +71,20 @@ export function RosterScreen({
             <PresetsButton presets={reading.currentData?.presets} />
           )}
           {isWide && weekActions}
-          {isWide && <View style={styles.stepper}>{stepper}</View>}
         </Row>
       }
       toolbar={
-        <>
-          {!isWide && stepper}
-          <View style={isWide && styles.tabs}>
-            <TabStrip
-              options={optionsOf(TABS, name => t(`roster.tabs.${name}`))}
-              value={tab}
-              onChange={next => navigation.setParams({ tab: next })}
-            />
-          </View>
-        </>
+        isWide ? (
+          <Row spread align="flex-end">
+            <View style={styles.control}>{tabs}</View>
+            <View style={styles.control}>{stepper}</View>
+          </Row>
+        ) : (
+          <>
+            {stepper}
+            {tabs}
+          </>
+        )
       }
       footer={!isWide && weekActions}
     >
@@ -99,6 +106,5 @@ export function RosterScreen({
 }
 
 const styles = StyleSheet.create({
-  stepper: { minWidth: 300 },
-  tabs: { maxWidth: 280 },
+  control: { minWidth: 300 },
 });

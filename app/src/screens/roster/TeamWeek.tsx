@@ -138,7 +138,7 @@ export function TeamWeek({
           <PersonRow week={week} person={item} onOpen={setOpened} />
         )}
         ListHeaderComponent={
-          <Column style={!isWide && styles.roomy}>
+          <Column style={isWide ? styles.tight : styles.roomy}>
             {!isWide && cover}
             <Column
               gap={space.sm}
@@ -153,7 +153,7 @@ export function TeamWeek({
                   )}
                 />
               )}
-              {!isWide && <NoNurseNotice week={week} staff={staff} />}
+              <NoNurseNotice week={week} staff={staff} />
               <DraftsNote monday={week.monday} shifts={week.shifts} />
               {!isWide && searchField}
             </Column>

@@ -1,5 +1,9 @@
-import type { Shift } from '@santun/domain/roster';
-import type { Day } from '@santun/domain/time';
+import {
+  warningsFor,
+  WEEKLY_HOURS_LIMIT,
+  type RosterWeek,
+  type Shift,
+} from '@santun/domain/roster';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,24 +21,25 @@ import {
 } from '../../components/index.ts';
 import { space, useIsWide } from '../../theme/index.ts';
 
-interface Props {
-  monday: Day;
-  /** Absent while the week loads. */
-  shifts?: Shift[];
-}
+/** While a week loads, only its Monday is known. */
+type Props = Partial<RosterWeek> & Pick<RosterWeek, 'monday'>;
 
 const countDrafts = (shifts: Shift[] = []): number =>
   shifts.filter(({ published }) => !published).length;
 
+interface DraftsButtonProps extends Pick<ButtonProps, 'variant' | 'grow'> {
+  verb: 'publish' | 'discard';
+  week: Props;
+  /** Said before asking. */
+  caution?: string;
+}
+
 function DraftsButton({
   verb,
-  monday,
-  shifts,
+  week: { monday, shifts },
+  caution = '',
   ...button
-}: Props &
-  Pick<ButtonProps, 'variant' | 'grow'> & {
-    verb: 'publish' | 'discard';
-  }): ReactElement {
+}: DraftsButtonProps): ReactElement {
   const { t } = useTranslation();
   const [settleDrafts] = useSettleDraftsMutation();
   const [isAsking, setIsAsking] = useState(false);
@@ -56,7 +61,7 @@ function DraftsButton({
         <ConfirmSheet
           destructive={verb === 'discard'}
           title={t(`roster.${verb}.question`, { count })}
-          text={t(`roster.${verb}.hint`)}
+          text={[caution, t(`roster.${verb}.hint`)].join(' ').trim()}
           confirmLabel={t(`roster.${verb}.action`)}
           onConfirm={settle}
           onClose={() => setIsAsking(false)}
@@ -78,6 +83,12 @@ export function WeekActions(props: Props): ReactElement {
     else if (copied > 0) toast(done);
     else toast(t('roster.nothingToCopy'), 'info');
   });
+  const count = props.workloads?.filter(
+    workload => warningsFor(workload).length > 0,
+  ).length;
+  const caution = count
+    ? t('roster.overworked', { count, hours: WEEKLY_HOURS_LIMIT })
+    : '';
   return (
     <Row gap={space.sm} align="stretch">
       <Button
@@ -88,7 +99,12 @@ export function WeekActions(props: Props): ReactElement {
         busy={isBusy}
         onPress={() => run()}
       />
-      <DraftsButton {...props} verb="publish" grow={!isWide} />
+      <DraftsButton
+        week={props}
+        caution={caution}
+        verb="publish"
+        grow={!isWide}
+      />
     </Row>
   );
 }
@@ -102,7 +118,7 @@ export function DraftsNote(props: Props): ReactElement | null {
       <Typography variant="caption" ink="muted">
         {t('roster.drafts', { count })}
       </Typography>
-      <DraftsButton {...props} verb="discard" variant="plain" />
+      <DraftsButton week={props} verb="discard" variant="plain" />
     </Row>
   );
 }

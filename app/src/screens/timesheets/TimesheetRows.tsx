@@ -118,6 +118,6 @@ export function TimesheetTable({
 const styles = StyleSheet.create({
   headings: { minHeight: 32 },
   row: { minHeight: size.touch },
-  person: { flex: 2.2 },
+  person: { flex: 1.8 },
   figure: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
