@@ -32,7 +32,7 @@ async function addFormerCarer(
   });
 }
 
-/** The mail catcher prints the invitation, so its code can be tried. */
+/** To try accepting it, tap "Send again" and take the code that the mail catcher prints. */
 async function inviteNurse(
   home: SampleHome,
   [login, full_name]: Person,
