@@ -81,6 +81,8 @@ test('an admin places, copies and publishes a week, which the nurse then sees', 
   const admin = await browser.signedInAs(centre.admin, 'roster', {
     viewport: DESKTOP,
   });
+  await admin.type('Name or ward', 'kavi');
+  await admin.seesNo('Siti Aminah');
   await admin.tap('Kavitha Raman · Tuesday 2 March · No shift');
   await admin.tap('Ward A', 'radio');
   for (const day of ['Wed', 'Thu', 'Fri']) await admin.tap(day, 'checkbox');

@@ -151,7 +151,6 @@ export function History({
     <CardList
       reading={reading}
       items={entries}
-      kindOf={entry => ('clock_in' in entry ? 'record' : 'missed')}
       header={
         <>
           {header}

@@ -1,11 +1,10 @@
 import { peopleOf, type RosterWeek, type Shift } from '@santun/domain/roster';
 import type { StaffMember } from '@santun/domain/staff';
 import type { Day } from '@santun/domain/time';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import {
   Column,
   EmptyState,
@@ -131,7 +130,7 @@ export function TeamWeek({
         </GridRow>
         {isWide && cover}
       </Column>
-      <FlashList
+      <FlatList
         data={peopleOf(week, staff, search)}
         keyExtractor={({ user_id }) => user_id}
         renderItem={({ item }) => (
@@ -166,7 +165,7 @@ export function TeamWeek({
             hint={t('roster.noMatchHint')}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
       {opened && (
