@@ -4,16 +4,13 @@ import type { Channel, ChannelEdit, NewChannel } from '@santun/domain/messages';
 import { message } from '@santun/domain/text';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
+import { nameOf } from '../accounts/names.ts';
 import { auditEdit, claimWrite } from '../audit/audit.ts';
 import { found, takeTurn, violates } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict } from '../platform/http/problem.ts';
 import { announce, announceTo } from '../platform/live-events.ts';
-import {
-  lastSeqIn,
-  messageColumns,
-  MessagesService,
-} from './messages.service.ts';
+import { MessagesService } from './messages.service.ts';
 import { channelReads, channels, messages } from './messages.tables.ts';
 
 const MOST_CHANNELS = 50;
@@ -31,15 +28,30 @@ export class ChannelsService {
 
   list({ db, userId }: MemberScope, which?: SQL): Promise<Channel[]> {
     const readSeq = sql<number>`coalesce(${channelReads.seq}, 0)`;
+    const last = db
+      .select()
+      .from(messages)
+      .where(eq(messages.channel_id, channels.id))
+      .orderBy(desc(messages.seq))
+      .limit(1)
+      .as('last');
     return db
       .select({
         ...getTableColumns(channels),
-        last_message: messageColumns,
+        last_message: {
+          id: last.id,
+          channel_id: last.channel_id,
+          seq: last.seq,
+          sender: last.sender,
+          body: last.body,
+          sent_at: last.sent_at,
+          sender_name: nameOf(last.sender),
+        },
         read_seq: readSeq,
         unread: sql<number>`(select count(*)::int from (
           select from ${messages} later
           where later.channel_id = ${channels.id} and later.seq > ${readSeq} and later.sender <> ${userId}
-          limit ${MOST_COUNTED}) counted)`,
+          order by later.seq limit ${MOST_COUNTED}) counted)`,
       })
       .from(channels)
       .leftJoin(
@@ -49,13 +61,7 @@ export class ChannelsService {
           eq(channelReads.user_id, userId),
         ),
       )
-      .leftJoin(
-        messages,
-        and(
-          eq(messages.channel_id, channels.id),
-          eq(messages.seq, lastSeqIn(channels.id)),
-        ),
-      )
+      .leftJoinLateral(last, sql`true`)
       .where(which)
       .orderBy(desc(channels.is_general), sql`lower(${channels.name})`);
   }

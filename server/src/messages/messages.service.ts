@@ -10,16 +10,7 @@ import {
 } from '@santun/domain/messages';
 import { message } from '@santun/domain/text';
 import { addMinutes, toInstant } from '@santun/domain/time';
-import {
-  and,
-  desc,
-  eq,
-  gt,
-  lt,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { found, takeTurn } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -31,7 +22,7 @@ const PAGE_SIZE = 50;
 const CATCH_UP_PAGE_SIZE = 200;
 const MOST_A_MINUTE = 300;
 
-export const messageColumns = {
+const messageColumns = {
   id: messages.id,
   channel_id: messages.channel_id,
   seq: messages.seq,
@@ -41,9 +32,6 @@ export const messageColumns = {
   sent_at: messages.sent_at,
 };
 
-export const lastSeqIn = (channelId: SQLWrapper | string): SQL<number> =>
-  sql<number>`(select coalesce(max(sent.seq), 0) from ${messages} sent where sent.channel_id = ${channelId})`;
-
 function pageOf(rows: ChatMessage[], size: number): Page<ChatMessage> {
   const items = rows.slice(0, size);
   return { items, next: rows.length > size ? `${items.at(-1)?.seq}` : null };
@@ -52,11 +40,9 @@ function pageOf(rows: ChatMessage[], size: number): Page<ChatMessage> {
 @Injectable()
 export class MessagesService {
   async lastSeq({ db }: MemberScope, channelId: string): Promise<number> {
+    const seq = sql<number>`(select coalesce(max(sent.seq), 0) from ${messages} sent where sent.channel_id = ${channelId})`;
     return found(
-      await db
-        .select({ seq: lastSeqIn(channelId) })
-        .from(channels)
-        .where(eq(channels.id, channelId)),
+      await db.select({ seq }).from(channels).where(eq(channels.id, channelId)),
     ).seq;
   }
 
