@@ -1,7 +1,6 @@
 import { addHours, addMinutes } from '@santun/domain/time';
 import { alertRecipients, alerts } from '@santun/server/alerts/alerts.tables';
-import { outbox } from '@santun/server/platform/platform.tables';
-import { and, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, inArray, isNotNull, lt, or, sql } from 'drizzle-orm';
 import type { SampleHome } from './home.ts';
 
 const STILL_WAITING_MINUTES = 9;
@@ -15,7 +14,7 @@ export async function addAlerts(home: SampleHome): Promise<void> {
     select ${alertRecipients.user_id} from ${alertRecipients}
     where ${alertRecipients.alert_id} = ${alerts.id} and ${inArray(alertRecipients.user_id, nurseIds)}
     limit 1)`;
-  await db
+  const acknowledged = await db
     .update(alerts)
     .set({
       answer_due_at: null,
@@ -27,10 +26,18 @@ export async function addAlerts(home: SampleHome): Promise<void> {
         isNotNull(alerts.answer_due_at),
         lt(alerts.created_at, addMinutes(now, -STILL_WAITING_MINUTES)),
       ),
-    );
+    )
+    .returning({ id: alerts.id });
   await db
     .update(alertRecipients)
     .set({ read_at: alertRecipients.raised_at })
-    .where(lt(alertRecipients.raised_at, addHours(now, -STILL_UNREAD_HOURS)));
-  await db.delete(outbox);
+    .where(
+      or(
+        lt(alertRecipients.raised_at, addHours(now, -STILL_UNREAD_HOURS)),
+        inArray(
+          alertRecipients.alert_id,
+          acknowledged.map(({ id }) => id),
+        ),
+      ),
+    );
 }

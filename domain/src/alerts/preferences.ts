@@ -5,7 +5,7 @@ import { ALERT_GROUPS, type AlertGroup } from './kinds.ts';
 
 const RECEIVED_WITH: Record<AlertGroup, Permission> = {
   clinical: 'alerts.acknowledge',
-  reviews: 'records.correct',
+  reviews: 'alerts.acknowledge',
   requests: 'own.work',
   stock: 'stock.write',
   roster: 'roster.read',

@@ -24,7 +24,7 @@ export const alerts = {
   settings: {
     title: 'Notifications',
     hint: 'These apply at this centre. What you turn off is still listed under Alerts.',
-    locked: 'Always on while you are on shift.',
+    locked: 'Clinical alerts stay on while you are on shift.',
   },
   groups: {
     clinical: 'Clinical alerts',

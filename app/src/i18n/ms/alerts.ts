@@ -27,7 +27,7 @@ export const alerts: typeof english = {
   settings: {
     title: 'Pemberitahuan',
     hint: 'Tetapan ini untuk pusat ini. Yang dimatikan tetap disenaraikan dalam Makluman.',
-    locked: 'Sentiasa hidup semasa anda bertugas.',
+    locked: 'Amaran klinikal kekal hidup semasa anda bertugas.',
   },
   groups: {
     clinical: 'Amaran klinikal',

@@ -7,6 +7,7 @@ import {
 } from '../../api/alerts.ts';
 import {
   Loaded,
+  Notice,
   RowGroup,
   Section,
   SwitchRow,
@@ -28,9 +29,7 @@ function PreferenceSwitch({
   return (
     <SwitchRow
       label={t(`alerts.groups.${group}`)}
-      hint={t(
-        can_mute ? `alerts.groupHints.${group}` : 'alerts.settings.locked',
-      )}
+      hint={t(`alerts.groupHints.${group}`)}
       value={!muted}
       disabled={isBusy || !can_mute}
       onChange={run}
@@ -44,6 +43,9 @@ export function NotificationSettings(): ReactElement {
   return (
     <Section title={t('alerts.settings.title')}>
       <PushRefusedBanner />
+      {reading.currentData?.some(({ can_mute }) => !can_mute) && (
+        <Notice tone="neutral" text={t('alerts.settings.locked')} />
+      )}
       <Loaded reading={reading}>
         {preferences => (
           <RowGroup>

@@ -38,7 +38,11 @@ function Bubble({ body, note, isOwn, author }: BubbleProps): ReactElement {
         </Typography>
       ) : null}
       <View style={styles.words}>
-        <Typography selectable ink={isOwn ? 'onPrimary' : 'ink'}>
+        <Typography
+          selectable
+          ink={isOwn ? 'onPrimary' : 'ink'}
+          style={styles.body}
+        >
           {body}
         </Typography>
         {note ? (
@@ -169,6 +173,8 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'flex-end',
     columnGap: space.sm,
   },
+  // Lets a long link break.
+  body: { minWidth: 0 },
   note: { marginLeft: 'auto' },
   actions: { justifyContent: 'flex-end', rowGap: 0 },
 }));

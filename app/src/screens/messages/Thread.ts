@@ -91,6 +91,11 @@ export class Thread {
     const { channelId, seq } = data as Joined | MessageFrame;
     if (channelId !== this.channelId) return;
     if (event === 'message') this.add([data as MessageFrame]);
+    else if (seq < this.lastSeq()) {
+      // A server restored from a backup will use these numbers again.
+      this.serverSeq = seq;
+      this.show({});
+    }
     // Two senders' frames can overtake each other, which also leaves a hole to fill.
     this.serverSeq = Math.max(this.serverSeq, seq);
     void this.catchUp();
