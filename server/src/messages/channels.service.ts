@@ -27,7 +27,19 @@ export class ChannelsService {
   constructor(private readonly messages: MessagesService) {}
 
   list({ db, userId }: MemberScope, which?: SQL): Promise<Channel[]> {
-    const readSeq = sql<number>`coalesce(${channelReads.seq}, 0)`;
+    // Its own subquery: under row security, a comparison with coalesce() uses no index.
+    const mark = db
+      .select({
+        seq: sql<number>`coalesce(max(${channelReads.seq}), 0)`.as('read_seq'),
+      })
+      .from(channelReads)
+      .where(
+        and(
+          eq(channelReads.channel_id, channels.id),
+          eq(channelReads.user_id, userId),
+        ),
+      )
+      .as('mark');
     const last = db
       .select()
       .from(messages)
@@ -45,22 +57,16 @@ export class ChannelsService {
           sender: last.sender,
           body: last.body,
           sent_at: last.sent_at,
-          sender_name: nameOf(last.sender),
+          sender_name: nameOf<string>(last.sender),
         },
-        read_seq: readSeq,
+        read_seq: mark.seq,
         unread: sql<number>`(select count(*)::int from (
           select from ${messages} later
-          where later.channel_id = ${channels.id} and later.seq > ${readSeq} and later.sender <> ${userId}
+          where later.channel_id = ${channels.id} and later.seq > ${mark.seq} and later.sender <> ${userId}
           order by later.seq limit ${MOST_COUNTED}) counted)`,
       })
       .from(channels)
-      .leftJoin(
-        channelReads,
-        and(
-          eq(channelReads.channel_id, channels.id),
-          eq(channelReads.user_id, userId),
-        ),
-      )
+      .crossJoinLateral(mark)
       .leftJoinLateral(last, sql`true`)
       .where(which)
       .orderBy(desc(channels.is_general), sql`lower(${channels.name})`);

@@ -88,9 +88,7 @@ export function AlertCard({ alert }: { alert: Alert }): ReactElement {
           )}
         </Column>
       </Tappable>
-      {isWaiting && canAcknowledge && (
-        <AcknowledgeButton key={alert.id} alertId={alert.id} />
-      )}
+      {isWaiting && canAcknowledge && <AcknowledgeButton alertId={alert.id} />}
     </Card>
   );
 }

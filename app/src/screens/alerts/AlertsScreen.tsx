@@ -81,7 +81,6 @@ export function AlertsScreen(): ReactElement {
       <CardList
         reading={reading}
         items={rows}
-        kindOf={row => ('heading' in row ? 'heading' : 'alert')}
         renderItem={row =>
           'heading' in row ? (
             <Typography
