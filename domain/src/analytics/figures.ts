@@ -11,6 +11,7 @@ import {
   stockValue,
   type CostedProduct,
 } from '../inventory/index.ts';
+import type { Period } from './periods.ts';
 import type {
   Conversion,
   DoseCounts,
@@ -98,7 +99,10 @@ export function stockFigures(
 }
 
 /** A refused or held dose was rightly not given, so the rate leaves it out. */
-export function doseFigures(days: readonly DoseCounts[]): DoseFigures {
+export function doseFigures(
+  period: Period,
+  days: readonly DoseCounts[],
+): DoseFigures {
   const sum = (outcome: keyof DoseCounts): number =>
     sumBy(days, day => day[outcome]);
   const [on_time, off_time, missed] = [
@@ -107,6 +111,7 @@ export function doseFigures(days: readonly DoseCounts[]): DoseFigures {
     sum('missed'),
   ];
   return {
+    ...period,
     on_time,
     off_time,
     missed,

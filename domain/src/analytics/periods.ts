@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 import { day, record } from '../core/index.ts';
 import { message } from '../text/index.ts';
-import { monthEnd, monthStart, type Day } from '../time/index.ts';
+import { addDays, monthEnd, monthStart, type Day } from '../time/index.ts';
 
 /** In the centre's days, both included. */
 export interface Period {
@@ -39,6 +39,14 @@ export function presetPeriod(preset: PeriodPreset, today: Day): Period {
     six_months: { from: monthStart(today, -5), to: today },
     this_year: { from: `${today.slice(0, 4)}-01-01`, to: today },
   }[preset];
+}
+
+const MOST_DOSE_DAYS = 366;
+
+/** The period's last year so far, since doses run to hundreds a day. */
+export function dosePeriod({ from, to }: Period, today: Day): Period {
+  const earliest = addDays(to < today ? to : today, 1 - MOST_DOSE_DAYS);
+  return { from: from > earliest ? from : earliest, to };
 }
 
 const FEWEST_TREND_MONTHS = 6;

@@ -38,12 +38,11 @@ export type DoseCounts = Record<
   number
 >;
 
-export interface DoseFigures extends DoseCounts {
+export interface DoseFigures extends Period, DoseCounts {
   on_time_rate: number | null;
 }
 
 /** Enquiries count in the period in which they were created. Stock is as it stands now. */
 export interface Analytics extends Period, EnquiryFigures, StockFigures {
   by_month: MonthFigures[];
-  doses: DoseFigures;
 }

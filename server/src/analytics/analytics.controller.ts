@@ -2,6 +2,7 @@ import { Controller, Get, Query } from '@nestjs/common';
 import {
   periodQuerySchema,
   type Analytics,
+  type DoseFigures,
   type PeriodQuery,
 } from '@santun/domain/analytics';
 import { Allow, Scope } from '../access/policy.ts';
@@ -19,5 +20,14 @@ export class AnalyticsController {
     @Query({ schema: periodQuerySchema }) query: PeriodQuery,
   ): Promise<Analytics> {
     return this.analytics.report(scope, query);
+  }
+
+  @Get('doses')
+  @Allow('analytics.read')
+  doses(
+    @Scope() scope: MemberScope,
+    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+  ): Promise<DoseFigures> {
+    return this.analytics.doses(scope, query);
   }
 }

@@ -2,11 +2,13 @@ import { Injectable } from '@nestjs/common';
 import {
   conversionOf,
   doseFigures,
+  dosePeriod,
   enquiryFigures,
   periodSchema,
   stockFigures,
   trendMonths,
   type Analytics,
+  type DoseFigures,
   type EnquiryFigures,
   type MonthFigures,
   type Period,
@@ -38,29 +40,33 @@ function createdIn(
   );
 }
 
+/** With no dates, this month so far. */
+function periodOf(query: PeriodQuery, today: Day): Period {
+  const to = query.to ?? today;
+  return parse(periodSchema, { from: query.from ?? monthStart(to), to });
+}
+
 @Injectable()
 export class AnalyticsService {
-  /** With no dates, the period is this month so far. */
   async report(scope: CentreScope, query: PeriodQuery): Promise<Analytics> {
     const today = dayOf(scope.now, scope.timezone);
-    const to = query.to ?? today;
-    const period = parse(periodSchema, {
-      from: query.from ?? monthStart(to),
-      to,
-    });
-    const [ofEnquiries, by_month, ofStock, doseDays] = await Promise.all([
+    const period = periodOf(query, today);
+    const [ofEnquiries, by_month, ofStock] = await Promise.all([
       this.ofEnquiries(scope, period),
       this.byMonth(scope, period, today),
       this.ofStock(scope),
-      doseOutcomes(scope, period.from, period.to),
     ]);
-    return {
-      ...period,
-      ...ofEnquiries,
-      by_month,
-      ...ofStock,
-      doses: doseFigures(doseDays),
-    };
+    return { ...period, ...ofEnquiries, by_month, ...ofStock };
+  }
+
+  /** Apart from the report, which should not wait for so many rows. */
+  async doses(scope: CentreScope, query: PeriodQuery): Promise<DoseFigures> {
+    const today = dayOf(scope.now, scope.timezone);
+    const period = dosePeriod(periodOf(query, today), today);
+    return doseFigures(
+      period,
+      await doseOutcomes(scope, period.from, period.to),
+    );
   }
 
   private async ofEnquiries(

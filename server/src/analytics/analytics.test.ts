@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { addCentre, addResident, ok, startServer } from '../../test/index.ts';
+import { addOrder, marOf } from '../../test/medication.ts';
 import { addEnquiry, addProduct, addTenEnquiries } from '../../test/office.ts';
 
 const server = await startServer();
@@ -14,21 +15,11 @@ const report = (query = '?from=2027-03-01&to=2027-03-31') =>
   ok(centre.management.get(`/analytics${query}`));
 
 test('a dose counts as on time, late or missed, and a refusal does not count', async () => {
-  const { id } = await addResident(centre);
+  const resident = await addResident(centre);
   const { nurse } = centre;
   const times = ['08:00', '08:30', '09:00', '09:30', '10:00', '20:00'];
-  await ok(
-    nurse.post(`/residents/${id}/medications`, {
-      drug: 'Hypromellose',
-      dose: '1 drop',
-      route: 'eye',
-      times,
-      start: '2027-03-01',
-    }),
-  );
-  const { items: doses } = await ok(
-    nurse.get(`/residents/${id}/mar?date=2027-03-01`),
-  );
+  await addOrder(nurse, resident, { times });
+  const doses = await marOf(nurse, resident);
   const record = (time, status, reason?) =>
     ok(
       nurse.post(`/mar/${doses[times.indexOf(time)].id}/records`, {
@@ -44,13 +35,22 @@ test('a dose counts as on time, late or missed, and a refusal does not count', a
   await record('09:00', 'refused', 'Sore eye');
   await record('09:30', 'given');
   await record('10:00', 'given');
-  expect((await report()).doses).toEqual({
+  expect(await report('/doses')).toEqual({
+    from: '2027-03-01',
+    to: '2027-03-01',
     on_time: 2,
     off_time: 1,
     missed: 1,
     refused: 1,
     held: 0,
     on_time_rate: 50,
+  });
+});
+
+test('doses are counted for the last year of a longer period', async () => {
+  expect(await report('/doses?from=2020-01-01&to=2030-12-31')).toMatchObject({
+    from: '2026-03-01',
+    on_time_rate: null,
   });
 });
 
@@ -84,7 +84,6 @@ test('with nothing at this centre there are no rates, and with no dates the peri
     to: '2027-03-09',
     conversion_rate: null,
     inventory_value: 0,
-    doses: { on_time_rate: null },
   });
 });
 
@@ -136,7 +135,7 @@ test('inventory value is quantity times cost, in all and by category', async () 
 
 test('only management may ask, and only for a real period', async () => {
   const replies = [
-    await centre.caregiver.get('/analytics'),
+    await centre.admin.get('/analytics/doses'),
     await centre.admin.get('/analytics'),
     await centre.management.get('/analytics?from=2027-03-02&to=2027-03-01'),
     await centre.management.get('/analytics?to=March'),

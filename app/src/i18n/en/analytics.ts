@@ -29,6 +29,7 @@ export const analytics = {
   stockCaption: 'What is in stock today, at cost',
   doses: 'Doses given on time',
   dosesCaption: 'Within an hour of the scheduled time',
+  dosesSince: 'Within an hour of the scheduled time, in the year from {{day}}',
   noDoses: 'No scheduled dose was given or missed in this period.',
   onTime: 'On time',
   offTime: 'Early or late',

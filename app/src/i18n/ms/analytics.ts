@@ -33,6 +33,8 @@ export const analytics: typeof english = {
   stockCaption: 'Stok hari ini, pada harga kos',
   doses: 'Dos diberi tepat pada masanya',
   dosesCaption: 'Dalam masa sejam dari waktu yang dijadualkan',
+  dosesSince:
+    'Dalam masa sejam dari waktu yang dijadualkan, bagi setahun mulai {{day}}',
   noDoses: 'Tiada dos berjadual yang diberi atau terlepas dalam tempoh ini.',
   onTime: 'Tepat masa',
   offTime: 'Awal atau lewat',

@@ -22,7 +22,7 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
-import { DoseChart, StockChart } from './CareCharts.tsx';
+import { DoseChart } from './DoseChart.tsx';
 import {
   ConversionChart,
   FunnelChart,
@@ -30,6 +30,7 @@ import {
   TrendChart,
 } from './EnquiryCharts.tsx';
 import { PeriodSheet } from './PeriodSheet.tsx';
+import { StockChart } from './StockChart.tsx';
 
 function Charts({ report }: { report: Analytics }): ReactElement {
   return (
@@ -39,7 +40,7 @@ function Charts({ report }: { report: Analytics }): ReactElement {
       {report.enquiries > 0 && <FunnelChart report={report} />}
       <TrendChart report={report} />
       <StockChart stock={report} />
-      <DoseChart doses={report.doses} />
+      <DoseChart from={report.from} to={report.to} />
     </Row>
   );
 }
