@@ -110,7 +110,7 @@ describe('enquiries', () => {
 
     for (const stage of ['Follow-up', 'Visit']) {
       await moveTo(admin, stage);
-      await admin.tap(`${stage} 1`, 'tab');
+      await admin.tap(`1 ${stage}`, 'tab');
     }
     await admin.tap(/^Tan Li Wen/);
     await moveTo(admin, 'Admitted');

@@ -43,6 +43,7 @@ export const enquiries = {
   notKnown: 'Not known yet',
   nextSteps: 'Follow-up and notes',
   nextFollowUp: 'Next follow-up',
+  datePassed: 'This date has passed. Choose the next one.',
   inDays: '{{days}} days',
   notes: 'Notes',
   notesHint: 'Care needs, budget, and when they want to start.',

@@ -45,6 +45,7 @@ export const enquiries: typeof english = {
   notKnown: 'Belum diketahui',
   nextSteps: 'Susulan dan catatan',
   nextFollowUp: 'Susulan seterusnya',
+  datePassed: 'Tarikh ini sudah berlalu. Pilih yang baharu.',
   inDays: '{{days}} hari',
   notes: 'Catatan',
   notesHint: 'Keperluan jagaan, bajet, dan bila mereka mahu bermula.',

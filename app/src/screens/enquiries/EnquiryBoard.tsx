@@ -10,24 +10,14 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useEnquiriesInfiniteQuery } from '../../api/enquiries.ts';
-import {
-  EmptyState,
-  optionsOf,
-  TabStrip,
-  Typography,
-} from '../../components/index.ts';
-import { i18n } from '../../i18n/i18n.ts';
+import { EmptyState, Row, Typography } from '../../components/index.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 import { EnquiryList } from './EnquiryList.tsx';
+import { StageTabs } from './StageTabs.tsx';
 
 interface Props {
   source?: EnquirySource;
   counts?: EnquiryCounts;
-}
-
-function headingOf(stage: EnquiryStage, counts?: EnquiryCounts): string {
-  const name = i18n.t(`enquiries.stages.${stage}`);
-  return counts && isOpenStage(stage) ? `${name} ${counts[stage]}` : name;
 }
 
 function StageList({
@@ -57,6 +47,7 @@ function StageList({
 
 /** The five stages side by side. */
 export function WideBoard({ source, counts }: Props): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <ScrollView
@@ -68,17 +59,19 @@ export function WideBoard({ source, counts }: Props): ReactElement {
         <View
           key={stage}
           role="group"
-          aria-label={headingOf(stage)}
-          style={styles.lane}
+          aria-label={t(`enquiries.stages.${stage}`)}
+          style={[styles.lane, isOpenStage(stage) && styles.openLane]}
         >
-          <Typography
-            variant="heading"
-            role="heading"
-            aria-level={2}
-            style={styles.laneHeading}
-          >
-            {headingOf(stage, counts)}
-          </Typography>
+          <Row spread style={styles.laneHeading}>
+            <Typography variant="heading" role="heading" aria-level={2}>
+              {t(`enquiries.stages.${stage}`)}
+            </Typography>
+            {isOpenStage(stage) && (
+              <Typography variant="strong" ink="muted">
+                {counts?.[stage]}
+              </Typography>
+            )}
+          </Row>
           <View style={styles.laneList}>
             <StageList stage={stage} source={source} />
           </View>
@@ -90,24 +83,21 @@ export function WideBoard({ source, counts }: Props): ReactElement {
 
 /** One stage at a time, changed by a swipe or by its tab. */
 export function PagedBoard({ source, counts }: Props): ReactElement {
-  const styles = useStyles();
   const pager = useRef<ScrollView>(null);
   const [page, setPage] = useState({ width: 0, height: 0 });
   const [shown, setShown] = useState<EnquiryStage>('new');
   return (
     <>
-      <View style={styles.tabs}>
-        <TabStrip
-          options={optionsOf(ENQUIRY_STAGES, stage => headingOf(stage, counts))}
-          value={shown}
-          onChange={stage =>
-            pager.current?.scrollTo({
-              x: ENQUIRY_STAGES.indexOf(stage) * page.width,
-              animated: false,
-            })
-          }
-        />
-      </View>
+      <StageTabs
+        counts={counts}
+        shown={shown}
+        onShow={stage =>
+          pager.current?.scrollTo({
+            x: ENQUIRY_STAGES.indexOf(stage) * page.width,
+            animated: false,
+          })
+        }
+      />
       <ScrollView
         ref={pager}
         horizontal
@@ -139,21 +129,13 @@ const useStyles = themedStyles(({ colours }) => ({
   lanes: { flexGrow: 1, gap: space.sm, padding: space.gap },
   lane: {
     flexGrow: 1,
-    width: 240,
+    width: 190,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     backgroundColor: colours.fill,
   },
+  openLane: { width: 240 },
   laneHeading: { paddingHorizontal: space.card, paddingTop: space.card },
   // A list brings a screen's gutters, which a lane has no room for.
   laneList: { flex: 1, marginHorizontal: space.sm - space.gutter },
-  // Covers the header's hairline, so that the tabs read as part of it.
-  tabs: {
-    marginTop: -1,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colours.hairline,
-    backgroundColor: colours.surface,
-  },
 }));

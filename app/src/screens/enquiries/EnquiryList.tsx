@@ -13,6 +13,7 @@ import {
   Tappable,
   Typography,
 } from '../../components/index.ts';
+import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { space } from '../../theme/index.ts';
 import { contactLinks } from './contact.ts';
@@ -32,6 +33,7 @@ function EnquiryCard({
   onUpdate,
 }: CardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { id, stage, source, lost_reason, prospect_name, prospect_age } =
     enquiry;
   return (
@@ -48,10 +50,13 @@ function EnquiryCard({
               })
             : enquiry.phone}
         </Typography>
-        <Row wrap gap={6} style={styles.pills}>
+        <Row wrap gap={6} style={styles.spaced}>
           {showsStage && <StagePill stage={stage} />}
           <StatusPill label={t(`enquiries.sources.${source}`)} />
           <FollowUpPill enquiry={enquiry} />
+          {enquiry.resident_id !== null && (
+            <StatusPill tone="success" label={t('residents.resident')} />
+          )}
           {lost_reason && (
             <StatusPill
               tone="warning"
@@ -59,6 +64,11 @@ function EnquiryCard({
             />
           )}
         </Row>
+        {!isOpenStage(stage) && (
+          <Typography variant="small" ink="muted" style={styles.spaced}>
+            {format.moment(enquiry.stage_changed_at)}
+          </Typography>
+        )}
       </Tappable>
       {isOpenStage(stage) && (
         <Row gap={space.xs}>
@@ -109,6 +119,6 @@ export function EnquiryList({ showsStage, ...list }: Props): ReactElement {
 const styles = StyleSheet.create({
   // Reaches the card's edges, so that a thumb cannot fall between them.
   summary: { gap: 2, margin: -space.card, padding: space.card },
-  pills: { marginTop: 6 },
-  update: { paddingHorizontal: space.xs },
+  spaced: { marginTop: 6 },
+  update: { maxWidth: 200, marginLeft: 'auto', paddingHorizontal: space.xs },
 });

@@ -1,4 +1,4 @@
-import { addDays } from '@santun/domain/time';
+import { addDays, isDay } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,9 +22,13 @@ export function FollowUpField<Draft extends FieldValues>(
   const { t } = useTranslation();
   const today = useToday();
   const { value, onChange } = useField(props);
+  const hasPassed = isDay(value) && value < today;
   return (
     <Column gap={space.xs}>
-      <DayField {...props} />
+      <DayField
+        {...props}
+        hint={hasPassed ? t('enquiries.datePassed') : undefined}
+      />
       <Row wrap gap={space.sm}>
         {DAYS_AHEAD.map(days => (
           <Pill
