@@ -1,68 +1,27 @@
 import type {
-  EnquirySource,
+  Enquiry,
   EnquiryStage,
   LostReason,
   NewEnquiry,
 } from '@santun/domain/enquiries';
-import { CARE_STATUSES, GENDERS, type Gender } from '@santun/domain/residents';
-import { addDays } from '@santun/domain/time';
+import type { Resident } from '@santun/domain/residents';
+import { addDays, daysBetween } from '@santun/domain/time';
 import { EnquiriesService } from '@santun/server/enquiries/enquiries.service';
 import type { MemberScope } from '@santun/server/platform/database/scope';
-import type { Chance } from './chance.ts';
+import { residents } from '@santun/server/residents/residents.tables';
+import { eq } from 'drizzle-orm';
 import type { SampleHome } from './home.ts';
+import { inventLeads } from './leads.ts';
 
 const HALF_YEAR_DAYS = 182;
+const STEP_DAYS = 6;
 
-interface Community {
-  children: Record<Gender, string[]>;
-  parents: Record<Gender, string[]>;
-  /** Each stands in for the `*` of a name. */
-  families: string[];
-}
-
-const COMMUNITIES: Community[] = [
-  {
-    children: {
-      female: ['Aida binti *', 'Suraya binti *', 'Noraini binti *'],
-      male: ['Khairul bin *', 'Azman bin *', 'Rizal bin *'],
-    },
-    parents: {
-      female: ['Rokiah binti Daud', 'Maimunah binti Ali', 'Esah binti Long'],
-      male: ['* bin Taib', '* bin Mahmud', '* bin Sidek'],
-    },
-    families: ['Othman', 'Kassim', 'Jaafar', 'Zakaria', 'Harun', 'Baharom'],
-  },
-  {
-    children: {
-      female: ['* Li Wen', '* Pei Shan', '* Hui Min'],
-      male: ['* Kok Wai', '* Chee Keong', '* Jun Hao'],
-    },
-    parents: {
-      female: ['Yap Siew Eng', 'Koh Ah Lan', 'Loh Kim Hua'],
-      male: ['* Teck Seng', '* Ah Chye', '* Boon Huat'],
-    },
-    families: ['Chong', 'Teoh', 'Liew', 'Foo', 'Khoo', 'Gan'],
-  },
-  {
-    children: {
-      female: ['Anitha a/p *', 'Shanti a/p *', 'Priya a/p *'],
-      male: ['Vijay a/l *', 'Ganesh a/l *', 'Mohan a/l *'],
-    },
-    parents: {
-      female: ['Kamala a/p Velu', 'Saroja a/p Muthu', 'Rukmani a/p Arasu'],
-      male: ['* a/l Perumal', '* a/l Karuppiah', '* a/l Sinniah'],
-    },
-    families: ['Rajan', 'Selvam', 'Nadarajah', 'Balan'],
-  },
-];
-
-// A value that is listed twice comes up twice as often.
-const SOURCES: EnquirySource[] = [
-  'whatsapp',
-  'whatsapp',
-  'phone',
-  'referral',
-  'social_media',
+const ADMISSION: EnquiryStage[] = ['follow_up', 'visit', 'admitted'];
+const COURSES: EnquiryStage[][] = [
+  ADMISSION,
+  ['follow_up', 'visit', 'lost'],
+  ['follow_up', 'follow_up', 'lost'],
+  ['lost'],
 ];
 const LOSSES: LostReason[] = [
   'cost',
@@ -70,22 +29,6 @@ const LOSSES: LostReason[] = [
   'went_elsewhere',
   'family_care',
   'no_reply',
-];
-const COURSES: EnquiryStage[][] = [
-  ['follow_up', 'visit', 'admitted'],
-  ['follow_up', 'visit', 'admitted'],
-  ['follow_up', 'visit', 'lost'],
-  ['follow_up', 'follow_up', 'lost'],
-  ['follow_up', 'follow_up', 'lost'],
-  ['lost'],
-];
-
-const NEEDS = [
-  'Leaving hospital next week after a hip operation. Needs help with transfers.',
-  'Early dementia and has started to wander. The family works full time.',
-  'Asked for the monthly fee for a twin room, and what it includes.',
-  'Bedbound since a stroke, with a feeding tube.',
-  'Needs a month of respite while the helper is back in Indonesia.',
 ];
 const COMMENTS: Partial<Record<EnquiryStage, string[]>> = {
   follow_up: [
@@ -96,29 +39,13 @@ const COMMENTS: Partial<Record<EnquiryStage, string[]>> = {
   admitted: ['Deposit paid and agreement signed.'],
 };
 
-function inventLead(chance: Chance): NewEnquiry {
-  const { children, parents, families } = chance.pick(COMMUNITIES);
-  const family = chance.pick(families);
-  const [child, parent] = [chance.pick(GENDERS), chance.pick(GENDERS)];
-  return {
-    contact_name: chance.pick(children[child]).replace('*', family),
-    relationship: child === 'male' ? 'Son' : 'Daughter',
-    phone: `012-555 0${chance.between(100, 999)}`,
-    source: chance.pick(SOURCES),
-    prospect_name: chance.pick(parents[parent]).replace('*', family),
-    prospect_age: chance.between(68, 93),
-    prospect_gender: parent,
-    prospect_status: chance.happens(0.2) ? 'homecare' : 'active',
-    prospect_care_status: chance.pick(CARE_STATUSES),
-    notes: chance.pick(NEEDS),
-  };
-}
-
 /** Takes one enquiry along its course, as far as it would have come by yesterday. */
 async function addEnquiry(
   home: SampleHome,
+  lead: NewEnquiry,
   firstDaysAgo: number,
-): Promise<void> {
+  course: EnquiryStage[],
+): Promise<Enquiry> {
   const { chance } = home;
   const service = home.app.get(EnquiriesService);
   const inOfficeHours = (daysAgo: number): Promise<MemberScope> =>
@@ -129,27 +56,62 @@ async function addEnquiry(
 
   let daysAgo = firstDaysAgo;
   let enquiry = await service.create(await inOfficeHours(daysAgo), {
-    ...inventLead(chance),
-    next_follow_up: addDays(home.today, 2 - daysAgo),
+    ...lead,
+    next_follow_up: addDays(home.today, 4 - daysAgo),
   });
-  for (const stage of chance.pick(COURSES)) {
-    daysAgo -= chance.between(4, 8);
-    if (daysAgo < 1) return;
+  for (const stage of course) {
+    daysAgo -= STEP_DAYS;
+    if (daysAgo < 1) break;
     enquiry = await service.edit(await inOfficeHours(daysAgo), enquiry.id, {
       version: enquiry.version,
       stage,
       lost_reason: chance.pick(LOSSES),
-      next_follow_up: addDays(home.today, 4 - daysAgo),
+      next_follow_up: addDays(home.today, 5 - daysAgo),
       comment: chance.pick(COMMENTS[stage] ?? ['']),
     });
   }
+  return enquiry;
+}
+
+/** The enquiry that brought a resident who came in the last half year. */
+async function addOrigin(home: SampleHome, resident: Resident): Promise<void> {
+  const [, contact_name, relationship, phone] =
+    /^(.+) \((.+)\),? (.+)$/.exec(resident.emergency_contact) ?? [];
+  const daysAgo =
+    daysBetween(resident.admitted_on ?? home.today, home.today) +
+    ADMISSION.length * STEP_DAYS;
+  if (!contact_name || !phone || daysAgo > HALF_YEAR_DAYS) return;
+  const lead: NewEnquiry = {
+    contact_name,
+    relationship,
+    phone,
+    source: 'referral',
+    prospect_name: resident.name,
+    prospect_gender: resident.gender,
+    prospect_care_status: resident.care_status,
+  };
+  const { id } = await addEnquiry(home, lead, daysAgo, ADMISSION);
+  await home.scope.db
+    .update(residents)
+    .set({ enquiry_id: id })
+    .where(eq(residents.id, resident.id));
 }
 
 /** Half a year of enquiries, which come more often as the home becomes known. */
 export async function addEnquiries(home: SampleHome): Promise<void> {
-  let daysAgo = HALF_YEAR_DAYS;
-  while (daysAgo > 0) {
-    await addEnquiry(home, daysAgo);
-    daysAgo -= home.chance.between(1, 2 + Math.floor(daysAgo / 30));
+  const { chance } = home;
+  let daysAgo = 1;
+  for (const [index, lead] of inventLeads(chance).entries()) {
+    if (daysAgo > HALF_YEAR_DAYS) break;
+    await addEnquiry(
+      home,
+      lead,
+      daysAgo,
+      COURSES[index % COURSES.length] ?? [],
+    );
+    // The newest caller has asked once before.
+    if (index === 0) await addEnquiry(home, lead, 120, ['follow_up', 'lost']);
+    daysAgo += chance.between(1, 2 + Math.floor(daysAgo / 30));
   }
+  for (const resident of home.residents) await addOrigin(home, resident);
 }
