@@ -17,25 +17,22 @@ interface Props {
 
 type Bar = { label: string; enquiries: number };
 
-// Each bar carries its number, so there is no scale, only room for the longest bar's.
-const NUMBERED_BARS = {
-  xKey: 'label',
-  showValuesOnTopOfBars: true,
-  showHorizontalGridLines: false,
-} as const;
-const roomFor = (bars: Bar[]): [number, number] => [
-  0,
-  1.1 * Math.max(...bars.map(bar => bar.enquiries)),
-];
+const MOST_NUMBERED_MONTHS = 6;
+
+function withRoomForNumbers(bars: Bar[]): [number, number] {
+  return [0, 1.15 * Math.max(...bars.map(bar => bar.enquiries))];
+}
 
 function Bars({ width, bars }: { width: number; bars: Bar[] }): ReactElement {
   return (
     <BarChart
-      {...NUMBERED_BARS}
       data={bars}
+      xKey="label"
       yKey="enquiries"
-      yDomain={roomFor(bars)}
+      yDomain={withRoomForNumbers(bars)}
       orientation="horizontal"
+      showValuesOnTopOfBars
+      showHorizontalGridLines={false}
       showXAxisLabels={false}
       width={width}
       height={180}
@@ -170,6 +167,7 @@ export function TrendChart({ report }: Props): ReactElement {
   }));
   const total = sumBy(bars, bar => bar.enquiries);
   const months = bars.map(({ month }) => format.day(month, 'MMM yyyy'));
+  const isNumbered = bars.length <= MOST_NUMBERED_MONTHS;
   const inWords = bars.map(
     ({ label, admitted, enquiries }) =>
       `${label}: ${t('analytics.conversionCaption', { admitted, count: enquiries })}`,
@@ -183,8 +181,8 @@ export function TrendChart({ report }: Props): ReactElement {
     >
       {width => (
         <BarChart
-          {...NUMBERED_BARS}
           data={bars}
+          xKey="label"
           series={[
             { yKey: 'enquiries', label: t('enquiries.title') },
             {
@@ -193,8 +191,11 @@ export function TrendChart({ report }: Props): ReactElement {
               color: tones.success.text,
             },
           ]}
-          yDomain={roomFor(bars)}
-          showYAxisLabels={false}
+          yDomain={isNumbered ? withRoomForNumbers(bars) : undefined}
+          showValuesOnTopOfBars={isNumbered}
+          showHorizontalGridLines={!isNumbered}
+          showYAxisLabels={!isNumbered}
+          formatYLabel={count => (Number.isInteger(count) ? String(count) : '')}
           width={width}
           height={260}
           theme={theme}

@@ -40,18 +40,19 @@ export function Ring({
   slices,
   format = formatNumber,
 }: Props): ReactElement {
+  const drawn = slices.filter(({ value }) => value > 0);
   return (
     <>
       <View aria-hidden>
         <DonutChart
-          data={slices.filter(({ value }) => value > 0)}
+          data={drawn}
           labelKey="label"
           valueKey="value"
           colorKey="colour"
           width={width}
           height={160}
           innerRadiusRatio={0.66}
-          sliceSeparator
+          sliceSeparator={drawn.length > 1}
           legend={false}
           theme={useChartTheme()}
         />

@@ -14,7 +14,7 @@ export function StockChart({ stock }: { stock: StockFigures }): ReactElement {
   const shades: Record<ProductCategory, string> = {
     consumable: colours.primary,
     drug: tones.info.text,
-    equipment: colours.ink,
+    equipment: tones.success.text,
     food_beverage: colours.outline,
   };
   const slices = stock.by_category.map(({ category, value }) => ({
