@@ -59,17 +59,6 @@ export function UpdateSheet({
   });
   const stage = form.watch('stage');
 
-  if (isOffering)
-    return (
-      <ConfirmSheet
-        title={t('enquiries.offerTitle')}
-        text={t('enquiries.offerHint')}
-        confirmLabel={t('enquiries.createResident')}
-        cancelLabel={t('enquiries.later')}
-        onConfirm={() => rootNavigation.navigate('Admission', { id })}
-        onClose={onClose}
-      />
-    );
   return (
     <FormSheet form={form} title={enquiry.contact_name} onClose={onClose}>
       {!isFinal(enquiry) && (
@@ -106,6 +95,16 @@ export function UpdateSheet({
         label={t('enquiries.comment')}
         multiline
       />
+      {isOffering && (
+        <ConfirmSheet
+          title={t('enquiries.offerTitle')}
+          text={t('enquiries.offerHint')}
+          confirmLabel={t('enquiries.createResident')}
+          cancelLabel={t('enquiries.later')}
+          onConfirm={() => rootNavigation.navigate('Admission', { id })}
+          onClose={onClose}
+        />
+      )}
     </FormSheet>
   );
 }
