@@ -1,6 +1,6 @@
 import type { EnquirySource, NewEnquiry } from '@santun/domain/enquiries';
 import { CARE_STATUSES, GENDERS, type Gender } from '@santun/domain/residents';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy, without } from 'es-toolkit';
 import type { Chance } from './chance.ts';
 
 interface Community {
@@ -17,7 +17,7 @@ const COMMUNITIES: Community[] = [
       male: ['Khairul bin *', 'Azman bin *', 'Rizal bin *'],
     },
     parents: {
-      female: ['Rokiah binti Daud', 'Maimunah binti Ali', 'Esah binti Long'],
+      female: ['Rokiah binti *', 'Maimunah binti *', 'Esah binti *'],
       male: ['* bin Taib', '* bin Mahmud', '* bin Sidek'],
     },
     families: ['Othman', 'Kassim', 'Jaafar', 'Zakaria', 'Harun', 'Baharom'],
@@ -28,7 +28,7 @@ const COMMUNITIES: Community[] = [
       male: ['* Kok Wai', '* Chee Keong', '* Jun Hao'],
     },
     parents: {
-      female: ['Yap Siew Eng', 'Koh Ah Lan', 'Loh Kim Hua'],
+      female: ['* Siew Eng', '* Ah Lan', '* Kim Hua'],
       male: ['* Teck Seng', '* Ah Chye', '* Boon Huat'],
     },
     families: ['Chong', 'Teoh', 'Liew', 'Foo', 'Khoo', 'Gan'],
@@ -39,7 +39,7 @@ const COMMUNITIES: Community[] = [
       male: ['Vijay a/l *', 'Ganesh a/l *', 'Mohan a/l *'],
     },
     parents: {
-      female: ['Kamala a/p Velu', 'Saroja a/p Muthu', 'Rukmani a/p Arasu'],
+      female: ['Kamala a/p *', 'Saroja a/p *', 'Rukmani a/p *'],
       male: ['* a/l Perumal', '* a/l Karuppiah', '* a/l Sinniah'],
     },
     families: ['Rajan', 'Selvam', 'Nadarajah', 'Balan'],
@@ -72,7 +72,12 @@ function inventLead(chance: Chance): NewEnquiry {
     relationship: child === 'male' ? 'Son' : 'Daughter',
     phone: `012-555 0${chance.between(100, 999)}`,
     source: chance.pick(SOURCES),
-    prospect_name: chance.pick(parents[parent]).replace('*', family),
+    prospect_name: chance
+      .pick(parents[parent])
+      .replace(
+        '*',
+        parent === 'male' ? family : chance.pick(without(families, family)),
+      ),
     prospect_age: chance.between(68, 93),
     prospect_gender: parent,
     prospect_status: chance.happens(0.2) ? 'homecare' : 'active',
