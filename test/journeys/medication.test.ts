@@ -138,6 +138,14 @@ test('offline, insulin shows the latest glucose, and a second as-needed dose is 
   await carer.sees('Glucose 7.8 mmol/L');
   await carer.setOffline(true);
   await carer.sees('Taken 45 min ago');
+  await carer.tap('Close');
+  await carer.tap('Vitals', 'tab');
+  await carer.tap('Record');
+  await carer.type('Blood glucose', '9.6');
+  await carer.tap('Save');
+  await carer.tap('MAR', 'tab');
+  await carer.tap(/Mixtard/);
+  await carer.sees('Glucose 9.6 mmol/L');
   await carer.type('Units', '12');
   await carer.select('Injection site', 'Left thigh');
   await carer.tap('Record as given');

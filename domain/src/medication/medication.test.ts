@@ -22,6 +22,7 @@ import {
   orderSchema,
   periodOfDay,
   prescriptionOf,
+  pressingRounds,
   roundOf,
   roundsPeriod,
   summariseRounds,
@@ -234,6 +235,19 @@ describe('rounds', () => {
       name,
     }),
   );
+
+  test('an overdue, a due and the next round are pressing', () => {
+    const order = orderOf({ times: ['08:00', '12:00', '18:00', '22:00'] });
+    const rounds = summariseRounds(entriesOn(order, { now: '11:30' }), {
+      now: at('11:30'),
+      timezone,
+    });
+    expect(pressingRounds(rounds)).toMatchObject([
+      { name: 'morning', state: 'overdue', missed: 1, recorded: 0 },
+      { name: 'midday', state: 'due' },
+      { name: 'evening', state: 'next' },
+    ]);
+  });
 
   test('Monday’s 23:30 dose is on the round at 00:10, and recording it leaves Tuesday’s due', () => {
     const order = orderOf({ times: ['23:30'] });

@@ -2,14 +2,11 @@ import { Injectable } from '@nestjs/common';
 import type { Page } from '@santun/domain/core';
 import {
   allergyStanding,
-  chartEntries,
   entriesOf,
   inMarOrder,
   periodOfDay,
-  pressingRounds,
   roundsPeriod,
   sourcesOf,
-  summariseRounds,
   versionOf,
   type Chart,
   type ChartQuery,
@@ -18,7 +15,6 @@ import {
   type LatestGlucose,
   type MarQuery,
   type Period,
-  type RoundSummary,
 } from '@santun/domain/medication';
 import { addMinutes, dayOf, type Instant } from '@santun/domain/time';
 import {
@@ -109,15 +105,6 @@ export class ChartsService {
       }),
     );
     return { items: inMarOrder(entries), next: null };
-  }
-
-  /** The rounds that are overdue, due and next. */
-  async rounds(scope: CentreScope): Promise<RoundSummary[]> {
-    const period = roundsPeriod(scope);
-    const chart = await readChart(scope, period);
-    return pressingRounds(
-      summariseRounds(chartEntries(chart, period, scope), scope),
-    );
   }
 
   /** For each resident on insulin. */

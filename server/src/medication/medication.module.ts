@@ -18,6 +18,5 @@ import { OrdersService } from './orders.service.ts';
     MissedDosesJob,
     OrdersService,
   ],
-  exports: [ChartsService],
 })
 export class MedicationModule {}

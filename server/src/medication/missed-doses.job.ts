@@ -8,33 +8,53 @@ import {
   periodOf,
   roundOf,
   type MarEntry,
+  type Period,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
 import {
   addHours,
   addMinutes,
+  dayOf,
+  minutesBetween,
+  timeOf,
   toInstant,
   type Instant,
 } from '@santun/domain/time';
-import { min } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { and, arrayOverlaps, inArray, min, type SQL } from 'drizzle-orm';
+import { chunk, range, uniq } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { Jobs } from '../platform/jobs.ts';
-import { announce } from '../platform/live-events.ts';
 import { residents } from '../residents/residents.tables.ts';
 import {
   medications,
+  medicationVersions,
   missedDoses,
   missedDoseSweeps,
 } from './medication.tables.ts';
-import { readChart } from './read-chart.ts';
+import { lastsUntil, readChart } from './read-chart.ts';
 
 const HOURS_PER_STEP = 48;
 /** After a longer outage, older rounds would only bury the ones that can still be put right. */
 const ALERTED_HOURS = 72;
 const ROWS_PER_INSERT = 1000;
+
+/** Most minutes have no dose, and then the sweep reads no order. */
+function ordersTimedIn(
+  { db, timezone }: CentreScope,
+  { from, until }: Period,
+): SQL | undefined {
+  const minutes = range(Math.ceil(minutesBetween(from, until)) + 1);
+  const times = uniq(
+    minutes.map(minute => timeOf(addMinutes(from, minute), timezone)),
+  );
+  const timed = db
+    .select({ id: medicationVersions.medication_id })
+    .from(medicationVersions)
+    .where(arrayOverlaps(medicationVersions.times, times));
+  return and(lastsUntil(dayOf(from, timezone)), inArray(medications.id, timed));
+}
 
 @Injectable()
 export class MissedDosesJob {
@@ -60,7 +80,7 @@ export class MissedDosesJob {
         scope.timezone,
       );
       const missed = chartEntries(
-        await readChart(scope, period),
+        await readChart(scope, period, { only: ordersTimedIn(scope, period) }),
         period,
         scope,
       ).filter(isMissedByClock);
@@ -142,6 +162,5 @@ export class MissedDosesJob {
         });
       }
     }
-    announce(scope, 'mar');
   }
 }

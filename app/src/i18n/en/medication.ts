@@ -13,7 +13,7 @@ export const medication = {
   nothingRecordedHere: 'Nothing recorded here, check before giving',
   rivalReport: '{{name}} reports giving it at {{time}}',
   duplicate: 'Same ingredient in another order',
-  duplicateOf: '{{drug}} also contains {{ingredients}}.',
+  duplicateOf: 'Already ordered: {{drug}}, which contains {{ingredients}}.',
   statuses: {
     due: 'Due',
     given: 'Given',

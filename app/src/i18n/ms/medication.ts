@@ -15,7 +15,8 @@ export const medication: typeof english = {
   nothingRecordedHere: 'Tiada rekod di sini, semak sebelum memberi',
   rivalReport: '{{name}} melaporkan telah memberinya pada {{time}}',
   duplicate: 'Bahan sama dalam ubat lain',
-  duplicateOf: '{{drug}} juga mengandungi {{ingredients}}.',
+  duplicateOf:
+    'Sudah ada dalam jadual: {{drug}}, yang mengandungi {{ingredients}}.',
   statuses: {
     due: 'Perlu diberi',
     given: 'Diberi',

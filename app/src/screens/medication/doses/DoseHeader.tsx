@@ -16,23 +16,19 @@ import {
 import { AllergyResult } from '../AllergyResult.tsx';
 import { doseAndRoute, scheduleOf } from '../wording.ts';
 
-export interface DoseProps {
+interface Props {
   resident: Resident;
   order: Order;
   entry: MarEntry;
 }
 
 /** The right resident, their allergies, and then the right drug, dose, route and time. */
-export function DoseHeader({
-  resident,
-  order,
-  entry,
-}: DoseProps): ReactElement {
+export function DoseHeader({ resident, order, entry }: Props): ReactElement {
   const format = useFormat();
   const version = versionOf(order, entry.order_version);
   return (
     <Column gap={space.sm}>
-      <ResidentIdentity resident={resident} />
+      <ResidentIdentity resident={resident} photoSize={72} />
       <AllergyNotice resident={resident} />
       <AllergyResult
         check={allergyStanding(order, resident.allergies, version)}

@@ -131,7 +131,10 @@ function DoseRow({
   return (
     <ListRow
       title={entry.drug}
-      detail={dotted(format.time(entry.scheduled_at), doseAndRoute(entry))}
+      detail={dotted(
+        format[entry.as_needed ? 'moment' : 'time'](entry.scheduled_at),
+        doseAndRoute(entry),
+      )}
       onPress={onPress}
     >
       <DosePills entry={entry} />

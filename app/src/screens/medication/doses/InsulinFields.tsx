@@ -30,7 +30,9 @@ function useLatestGlucose(residentId: string): LatestGlucose | undefined {
   const heardAt = useStoreValue(
     ({ status }) => status.fetchedAt[readKey(reading)] ?? '',
   );
-  const writes = useQueuedWrites<Partial<ReadingFields>>().filter(
+  const writes = useQueuedWrites<
+    Partial<ReadingFields> & { record_id?: string }
+  >().filter(
     ({ topic, subject, state, sent_at }) =>
       topic === 'vitals' &&
       subject === residentId &&
@@ -41,8 +43,10 @@ function useLatestGlucose(residentId: string): LatestGlucose | undefined {
     reading.currentData?.filter(
       ({ resident_id }) => resident_id === residentId,
     ) ?? [];
-  for (const { id, url, body, acted_at } of writes) {
-    const amended = known.find(({ reading_id }) => url.includes(reading_id));
+  for (const { id, body, acted_at } of writes) {
+    const amended = known.find(
+      ({ reading_id }) => reading_id === body.record_id,
+    );
     known = known.filter(other => other !== amended);
     if (body.glucose_mmol)
       known.push({

@@ -92,8 +92,7 @@ export function withWrites(
       continue;
     const earlier = records.filter(({ dose_id }) => dose_id === body.dose_id);
     const lost =
-      isRejected ||
-      (state === 'waiting' && !isFollowUp(body) && isOvertaken(earlier, body));
+      isRejected || (!isFollowUp(body) && isOvertaken(earlier, body));
     records.push({
       ...body,
       id,

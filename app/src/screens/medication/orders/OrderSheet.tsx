@@ -9,7 +9,7 @@ import {
   type Order,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
-import type { Instant } from '@santun/domain/time';
+import { dayOf, type Instant } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ import {
 } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useToday } from '../../../offline/useNow.ts';
-import { useCan } from '../../../redux/hooks.ts';
+import { useCan, useTimezone } from '../../../redux/hooks.ts';
 import {
   RecordHistory,
   type HistoryStep,
@@ -144,6 +144,7 @@ export function OrderSheet(props: Props): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
+  const timezone = useTimezone();
   const others = useActiveOrders(resident.id);
   const [decision, setDecision] = useState<Decision>();
   const isInForce = isActive(order, today);
@@ -152,6 +153,9 @@ export function OrderSheet(props: Props): ReactElement {
 
   const version = currentVersion(order);
   const check = allergyStanding(order, resident.allergies);
+  const lastDay = order.stopped_at
+    ? dayOf(order.stopped_at, timezone)
+    : version.end;
   function edit(): void {
     onClose();
     navigation.navigate('EditOrder', { id: resident.id, order: order.id });
@@ -181,9 +185,7 @@ export function OrderSheet(props: Props): ReactElement {
         <Fact
           grow
           label={t('medication.order.end')}
-          value={
-            version.end ? format.day(version.end) : t('medication.order.noEnd')
-          }
+          value={lastDay ? format.day(lastDay) : t('medication.order.noEnd')}
         />
       </Row>
       {version.instructions ? (
