@@ -43,17 +43,17 @@ const paracetamol = asNeeded('Paracetamol', '1 g', 'Pain or fever', 6, 4);
 export const IN_HOUSE: SampleOrder[][] = [
   [amlodipine, metformin, simvastatin, paracetamol],
   [
+    order('Clopidogrel', '75 mg', '08:00'),
+    order('Madopar', '125 mg', '08:00 12:00 16:00 20:00'),
+    paracetamol,
+  ],
+  [
     order('Mixtard', '12 units', '07:30 17:30', {
       route: 'subcutaneous',
       instructions: '30 minutes before the meal',
     }),
     order('Perindopril', '4 mg', '08:00'),
     asNeeded('Lactulose', '15 ml', 'Constipation', 12, 2),
-  ],
-  [
-    order('Clopidogrel', '75 mg', '08:00'),
-    order('Madopar', '125 mg', '08:00 12:00 16:00 20:00'),
-    paracetamol,
   ],
   [
     order('Fentanyl', '12 mcg/h', '09:00', {

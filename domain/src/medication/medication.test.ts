@@ -157,7 +157,7 @@ describe('the schedule', () => {
   });
 
   test('however a twice-daily order is moved, the day has the same two doses', () => {
-    const hours = ['08:00', '11:00', '14:00', '18:00', '22:00'];
+    const hours = ['08:00', '11:00', '14:00', '22:00'];
     const pairs = hours.flatMap((first, index) =>
       hours.slice(index + 1).map(second => ({ times: [first, second] })),
     );

@@ -5,12 +5,9 @@ import { bedsideTimes } from '@santun/domain/core';
 import {
   asNeededEntry,
   entryAsSeen,
-  entryById,
   judgeReport,
-  recordsInTurn,
   reportProblems,
   type AsNeededDose,
-  type DoseOutcome,
   type DoseRecord,
   type DoseReport,
   type EffectReport,
@@ -18,9 +15,9 @@ import {
   type TimedReport,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
-import { dayOf, timeOf } from '@santun/domain/time';
+import { dayOf } from '@santun/domain/time';
 import { eq } from 'drizzle-orm';
-import { pick, takeWhile } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { claimWrite } from '../audit/audit.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -28,11 +25,11 @@ import {
   conflict,
   forbidden,
   invalid,
-  notFound,
   notInFuture,
   type Problem,
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { entryOf, replyTo } from './dose-replies.ts';
 import { doseRecords, medications } from './medication.tables.ts';
 import { openOrder, orderOfDose, type OpenOrder } from './open-order.ts';
 import { withoutBlanks } from './order-rows.ts';
@@ -54,34 +51,6 @@ function timed(
     id,
     given_at: notInFuture(scope, 'given_at', report.given_at ?? times.acted_at),
   };
-}
-
-function entryOf(
-  scope: MemberScope,
-  open: OpenOrder,
-  doseId: string,
-): MarEntry {
-  const entry = entryById(open, doseId, scope);
-  if (!entry) throw notFound();
-  return entry;
-}
-
-/** Made from the stored records alone, so that a repeat of a write is answered as the write was. */
-function replyTo(
-  scope: MemberScope,
-  entry: MarEntry,
-  recordId: string,
-): MarEntry | Problem {
-  const earlier = takeWhile(entry.records, ({ id }) => id !== recordId);
-  if (!entry.records[earlier.length]?.lost) return entry;
-  const winner = recordsInTurn(earlier).at(-1) as DoseRecord & {
-    status: DoseOutcome | 'entered_in_error';
-  };
-  const reason = message(`medication.alreadyRecorded.${winner.status}`, {
-    name: winner.by_name,
-    time: timeOf(winner.given_at ?? winner.acted_at, scope.timezone),
-  });
-  return conflict('dose_conflict', reason, { current: entry });
 }
 
 @Injectable()

@@ -3,7 +3,6 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@santun/domain/core';
 import {
   dosePrefixOf,
-  isActive,
   nextDoses,
   nextVersion,
   prescriptionOf,
@@ -18,7 +17,6 @@ import { message } from '@santun/domain/text';
 import { dayOf, type Day } from '@santun/domain/time';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { nameOf } from '../accounts/names.ts';
 import { audit, auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
@@ -31,14 +29,9 @@ import {
   medications,
   medicationVersions as versions,
 } from './medication.tables.ts';
-import {
-  lockOrder,
-  orderColumns,
-  versionColumns,
-  type LockedOrder,
-} from './order-rows.ts';
+import { lockOrder, versionColumns, type LockedOrder } from './order-rows.ts';
+import { ORDERS_PER_PAGE, readOrders } from './read-orders.ts';
 
-const PAGE_SIZE = 100;
 const VERSIONS_SHOWN = 100;
 
 /** Never before today, nor before a dose that was recorded ahead of its day. */
@@ -65,11 +58,11 @@ export class OrdersService {
       eq(medications.resident_id, residentId),
       afterCursor(medications, medications.created_at, 'desc', cursor),
     );
-    return toPage(await this.select(scope, which), PAGE_SIZE);
+    return toPage(await readOrders(scope, which), ORDERS_PER_PAGE);
   }
 
   async get(scope: CentreScope, id: string): Promise<Medication> {
-    return found(await this.select(scope, eq(medications.id, id)));
+    return found(await readOrders(scope, eq(medications.id, id)));
   }
 
   async versions({ db }: CentreScope, id: string): Promise<Page<OrderVersion>> {
@@ -244,33 +237,5 @@ export class OrdersService {
       .where(eq(medications.id, order.id));
     announce(scope, 'medications', order.resident_id);
     announce(scope, 'mar', order.resident_id);
-  }
-
-  private async select(
-    { db, now, timezone }: CentreScope,
-    which: SQL | undefined,
-  ): Promise<Medication[]> {
-    const rows = await db
-      .select({
-        ...orderColumns,
-        ...versionColumns,
-        stop_reason: medications.stop_reason,
-        stopped_by_name: nameOf<string | null>(medications.stopped_by),
-      })
-      .from(medications)
-      .innerJoin(
-        versions,
-        and(
-          eq(versions.medication_id, medications.id),
-          eq(versions.version, medications.version),
-        ),
-      )
-      .where(which)
-      .orderBy(desc(medications.created_at), desc(medications.id))
-      .limit(PAGE_SIZE + 1);
-    return rows.map(row => ({
-      ...row,
-      active: isActive({ ...row, versions: [row] }, dayOf(now, timezone)),
-    }));
   }
 }

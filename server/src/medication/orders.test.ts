@@ -86,6 +86,19 @@ describe('an order', () => {
     expect(days.map(({ length }) => length)).toEqual([0, 1, 0, 1]);
   });
 
+  test('has a MAR for any real day, and holds its doses while the resident is away', async () => {
+    await addOrder(nurse, resident);
+    expect(await marOf(nurse, resident, '1900-01-01')).toEqual([]);
+    expect(await marOf(nurse, resident, '2199-12-31')).toHaveLength(1);
+    await ok(
+      nurse.post(`/residents/${resident.id}/away`, { reason: 'hospital' }),
+    );
+    server.clock.set('2027-03-01 12:00');
+    expect(await marOf(nurse, resident)).toMatchObject([
+      { status: 'held', by: null },
+    ]);
+  });
+
   test('keeps its versions, refuses a stale edit, and cannot be edited once stopped', async () => {
     const order = await addOrder(nurse, resident);
     const edit = fields =>
