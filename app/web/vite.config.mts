@@ -1,4 +1,5 @@
 import { defaultClientConditions, defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = [
@@ -39,7 +40,7 @@ const worksOffline = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [worksOffline],
+  plugins: [worksOffline, compression({ algorithms: ['gzip'] })],
   logLevel: 'warn',
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {

@@ -1,4 +1,5 @@
 import 'reflect-metadata';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import {
@@ -22,6 +23,13 @@ import {
 
 const MAX_BODY_BYTES = 256 * 1024;
 const MAX_FRAME_BYTES = 16 * 1024;
+// The quickest level already shrinks a list several times over, which weak Wi-Fi needs.
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  threshold: 8 * 1024,
+  zlibOptions: { level: 1 },
+  globalDecompression: false,
+};
 
 /** Nest's own messages may quote what a user sent, so they pass through our log. */
 function nestLogger(log: Log): LoggerService {
@@ -75,6 +83,7 @@ export async function createServer(
 
   const fastify = app.getHttpAdapter().getInstance();
   logRequests(fastify, log);
+  await fastify.register(compress, COMPRESSION);
   await addHeaders(fastify, settings, clock);
   await serveBrowserApp(fastify, browserBuild);
   serveOpenApi(app);
