@@ -128,3 +128,10 @@ test.each([
     await refusal(asOurNurse(({ db }) => db.execute(sql.raw(statement)))),
   ).toMatch(/permission denied/);
 });
+
+test('a transaction whose error was swallowed is never reported as committed', async () => {
+  const swallowing = asOurNurse(({ db }) =>
+    db.execute(sql`select 1 / 0`).catch(() => 'ignored'),
+  );
+  await expect(swallowing).rejects.toThrow('aborted');
+});

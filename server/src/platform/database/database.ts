@@ -21,6 +21,8 @@ function commitAndNotify(signals: Signal[]): string {
     signals.map(signal => pg.escapeLiteral(JSON.stringify(signal))),
   );
   return [
+    // After a swallowed error a bare COMMIT would roll back and report success.
+    'SELECT',
     'COMMIT',
     ...[...payloads].map(payload => `NOTIFY ${SIGNAL_CHANNEL}, ${payload}`),
   ].join(';');
