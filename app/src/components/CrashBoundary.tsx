@@ -6,6 +6,27 @@ import { Button } from './Button.tsx';
 import { EmptyState } from './EmptyState.tsx';
 import { Column } from './Layout.tsx';
 
+export function Breakdown({
+  hint,
+  children,
+}: {
+  hint: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <Column grow style={{ justifyContent: 'center' }}>
+      <EmptyState
+        glyph={TriangleAlert}
+        tone="warning"
+        title={i18n.t('common.crashed')}
+        hint={hint}
+      >
+        {children}
+      </EmptyState>
+    </Column>
+  );
+}
+
 interface State {
   hasCrashed: boolean;
 }
@@ -24,19 +45,12 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
   override render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <Column grow style={{ justifyContent: 'center' }}>
-        <EmptyState
-          glyph={TriangleAlert}
-          tone="warning"
-          title={i18n.t('common.crashed')}
-          hint={i18n.t('common.crashedHint')}
-        >
-          <Button
-            label={i18n.t('common.retry')}
-            onPress={() => this.setState({ hasCrashed: false })}
-          />
-        </EmptyState>
-      </Column>
+      <Breakdown hint={i18n.t('common.crashedHint')}>
+        <Button
+          label={i18n.t('common.retry')}
+          onPress={() => this.setState({ hasCrashed: false })}
+        />
+      </Breakdown>
     );
   }
 }

@@ -7,7 +7,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Breakdown } from '../components/CrashBoundary.tsx';
 import { StatusStripContext } from '../components/index.ts';
+import { i18n } from '../i18n/i18n.ts';
 import { MemberContext, useStoreValue, type Member } from '../redux/hooks.ts';
 import { membershipOf } from '../redux/session.ts';
 import { UrgentStrip } from '../screens/alerts/UrgentStrip.tsx';
@@ -88,7 +90,7 @@ function Screens({
 }
 
 export function RootNavigator(): ReactElement | null {
-  const hasStarted = useStoreValue(({ status }) => status.hasStarted);
+  const start = useStoreValue(({ status }) => status.start);
   const hasServer = useStoreValue(({ device }) => device.serverUrl !== null);
   const user = useStoreValue(({ session }) => session.me);
   const centre = useStoreValue(({ session }) => membershipOf(session));
@@ -96,7 +98,9 @@ export function RootNavigator(): ReactElement | null {
     () => (user && centre ? { user, centre } : undefined),
     [user, centre],
   );
-  if (!hasStarted) return null;
+  if (start === 'pending') return null;
+  if (start === 'failed')
+    return <Breakdown hint={i18n.t('common.noStorage')} />;
 
   const stage: Stage = user ? 'noCentre' : hasServer ? 'signedOut' : 'noServer';
   return (

@@ -26,13 +26,16 @@ async function start(): Promise<(() => void)[]> {
     ...keepReadsFresh(),
     ...stayConnected(),
   ];
-  store.dispatch(started());
+  store.dispatch(started('done'));
   forgetOldCached(clock.now()).catch(reportCrash);
   return stops;
 }
 
 /** Starts everything that runs behind the screens, and returns a function that stops it. */
 export function startApp(): () => void {
-  const starting = start();
+  const starting = start().catch(() => {
+    store.dispatch(started('failed'));
+    return [];
+  });
   return () => void starting.then(stops => stops.forEach(stop => stop()));
 }

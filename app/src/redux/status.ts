@@ -2,14 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Instant } from '@santun/domain/time';
 
 interface StatusState {
-  hasStarted: boolean;
+  /** `failed`: the device's storage could not be read. */
+  start: 'pending' | 'done' | 'failed';
   isOnline: boolean;
   /** When each read last came from the server, by `readKey`. */
   fetchedAt: Record<string, Instant>;
 }
 
 const initialState: StatusState = {
-  hasStarted: false,
+  start: 'pending',
   isOnline: true,
   fetchedAt: {},
 };
@@ -28,8 +29,8 @@ export const statusSlice = createSlice({
   name: 'status',
   initialState,
   reducers: {
-    started(state) {
-      state.hasStarted = true;
+    started(state, { payload }: PayloadAction<StatusState['start']>) {
+      state.start = payload;
     },
     reachabilityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isOnline = payload;

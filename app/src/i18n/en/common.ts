@@ -45,6 +45,8 @@ export const common = {
   keepEditing: 'Keep editing',
   crashed: 'Santun met a problem',
   crashedHint: 'Everything that you saved is safe.',
+  noStorage:
+    "This device's storage cannot be read. Free some space, or allow the browser to store site data, and open Santun again.",
   switchCentre: 'Switch centre. Now at {{centre}}',
   quickActions: 'Quick actions',
   roles: {

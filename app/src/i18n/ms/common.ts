@@ -47,6 +47,8 @@ export const common: typeof english = {
   keepEditing: 'Teruskan menyunting',
   crashed: 'Santun menghadapi masalah',
   crashedHint: 'Semua yang telah anda simpan selamat.',
+  noStorage:
+    'Storan peranti ini tidak dapat dibaca. Kosongkan sedikit ruang, atau benarkan pelayar menyimpan data laman, dan buka Santun semula.',
   switchCentre: 'Tukar pusat. Kini di {{centre}}',
   quickActions: 'Tindakan pantas',
   roles: {

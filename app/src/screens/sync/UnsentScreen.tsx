@@ -75,12 +75,14 @@ function Remedies({
           onPress={() => linkTo(`/app/${write.fixLink}`)}
         />
       ) : (
-        <Button
-          grow
-          compact
-          label={t('common.retry')}
-          onPress={() => void queue.retry(write)}
-        />
+        isOwn && (
+          <Button
+            grow
+            compact
+            label={t('common.retry')}
+            onPress={() => void queue.retry(write)}
+          />
+        )
       )}
     </Row>
   );
