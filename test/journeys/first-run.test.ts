@@ -1,17 +1,17 @@
 import { test } from 'vitest';
 import { SetupService } from '../../server/src/accounts/setup.service.ts';
 import { PASSWORD, startServer } from '../../server/test/index.ts';
-import { choosePassword, seesCentre } from '../support/accounts.ts';
+import {
+  addNurse,
+  choosePassword,
+  seesCentre,
+  setUpCentre,
+  takeTemporaryPassword,
+} from '../support/accounts.ts';
 import { startBrowser } from '../support/browser.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
-
-async function takeTemporaryPassword(manager) {
-  const password = await manager.text(/^\w{4}-\w{4}-\w{4}$/).textContent();
-  await manager.tap('Done');
-  return password;
-}
 
 test(
   'with no mail server, a manager sets up two centres and a nurse who works at both',
@@ -23,23 +23,9 @@ test(
     const manager = await browser.open(
       `setup?token=${await server.get(SetupService).issueLink()}`,
     );
-    await manager.type('Centre name', 'Rumah Seri Kenanga');
-    await manager.select('State', 'Selangor');
-    await manager.type('Full name', 'Farid Hassan');
-    await manager.type('E-mail', 'farid@example.com');
-    await choosePassword(manager, PASSWORD, 'Create centre');
-    await manager.sees('Welcome to Santun');
-    await manager.seesNo('This server is not set up yet');
-    await manager.signIn('farid@example.com');
+    await setUpCentre(manager);
 
-    await manager.openTab('More');
-    await manager.tap('Staff');
-    await manager.tap('Add staff');
-    await manager.type('Full name', 'Kavitha Raman');
-    await manager.type('E-mail', 'kavitha@example.com');
-    await manager.tap('Nurse', 'radio');
-    await manager.tap('Save');
-    const lapsed = await takeTemporaryPassword(manager);
+    const lapsed = await addNurse(manager);
     await manager.sees('Not signed in yet');
 
     server.clock.advance(73 * 60);
