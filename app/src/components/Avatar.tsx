@@ -37,7 +37,7 @@ export function Avatar({
         {initialsOf(name)}
       </Typography>
       {photoUri ? (
-        // The key stops a recycled row from showing the last person's face.
+        // The key stops one person's face from lingering under the next one's name.
         <Image
           key={name}
           source={{ uri: photoUri }}

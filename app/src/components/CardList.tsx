@@ -15,8 +15,6 @@ interface Props<Item> {
   /** Shown even when the read has failed, as they may be writes that wait in the queue. */
   items: readonly Item[];
   renderItem: (item: Item) => ReactNode;
-  /** Tells rows of different shapes apart, such as headings from cards. */
-  kindOf?: (item: Item) => string;
   header?: ReactNode;
   empty: ReactNode;
 }

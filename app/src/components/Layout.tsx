@@ -19,7 +19,11 @@ export function Column({
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align }, grow && { flex: 1 }, style]}
+      style={[
+        { rowGap: gap, columnGap: gap, alignItems: align },
+        grow && { flex: 1 },
+        style,
+      ]}
     />
   );
 }

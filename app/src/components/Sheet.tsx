@@ -1,6 +1,16 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,12 +23,17 @@ import { Typography } from './Typography.tsx';
 /** Text inputs have to tell a sheet about the keyboard. */
 export const InSheetContext = createContext(false);
 
+// The library takes a component for its footer, and would remount a new one at each render.
+const FooterContext = createContext<ReactNode>(null);
+
 export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
   /** Stops a swipe from closing it, for when `onClose` asks a question first. */
   holdsTyping?: boolean;
+  /** Pinned under the content, however long that is. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -28,6 +43,7 @@ export function Sheet({
   subtitle,
   onClose,
   holdsTyping,
+  footer,
   children,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +53,18 @@ export function Sheet({
     0,
     (useWindowDimensions().width - size.sheet) / 2,
   );
+  const [footerHeight, setFooterHeight] = useState<number>(
+    size.control + 2 * space.gap,
+  );
+  const pinned = footer ? (
+    <Column
+      gap={space.sm}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: bottom + space.gap }]}
+    >
+      {footer}
+    </Column>
+  ) : null;
   return (
     <Modal
       transparent
@@ -52,46 +80,60 @@ export function Sheet({
           onPress={onClose}
           style={styles.scrim}
         />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose={!holdsTyping}
-          enableContentPanningGesture={false}
-          keyboardBlurBehavior="restore"
-          topInset={top + space.section}
-          onClose={onClose}
-          handleComponent={GrabBar}
-          backgroundComponent={null}
-          style={[styles.sheet, { marginHorizontal: sideMargin }]}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column
-              gap={space.card}
-              style={[styles.content, { paddingBottom: bottom + space.gutter }]}
-            >
-              <Row style={styles.titleRow}>
-                <Column grow gap={0}>
-                  <Typography variant="title" role="heading">
-                    {title}
-                  </Typography>
-                  {subtitle ? (
-                    <Typography ink="muted">{subtitle}</Typography>
-                  ) : null}
-                </Column>
-                <IconButton
-                  glyph={X}
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              <InSheetContext value>{children}</InSheetContext>
-            </Column>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <FooterContext value={pinned}>
+          <BottomSheet
+            footerComponent={PinnedFooter}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose={!holdsTyping}
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            topInset={top + space.section}
+            onClose={onClose}
+            handleComponent={GrabBar}
+            backgroundComponent={null}
+            style={[styles.sheet, { marginHorizontal: sideMargin }]}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Column
+                gap={space.card}
+                style={[
+                  styles.content,
+                  {
+                    paddingBottom: pinned
+                      ? footerHeight + space.xs
+                      : bottom + space.gutter,
+                  },
+                ]}
+              >
+                <Row style={styles.titleRow}>
+                  <Column grow gap={0}>
+                    <Typography variant="title" role="heading">
+                      {title}
+                    </Typography>
+                    {subtitle ? (
+                      <Typography ink="muted">{subtitle}</Typography>
+                    ) : null}
+                  </Column>
+                  <IconButton
+                    glyph={X}
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </Row>
+                <InSheetContext value>{children}</InSheetContext>
+              </Column>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+function PinnedFooter(props: BottomSheetFooterProps): ReactElement {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 function GrabBar(): ReactElement {
@@ -114,5 +156,10 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.outline,
   },
   content: { paddingHorizontal: space.gutter },
+  footer: {
+    paddingHorizontal: space.gutter,
+    paddingTop: space.gap,
+    backgroundColor: colours.surface,
+  },
   titleRow: { marginRight: -space.gap, marginBottom: -space.xs },
 }));

@@ -119,13 +119,15 @@ export function FormSheet<Draft extends FieldValues>({
       {...sheet}
       holdsTyping={form.holdsTyping}
       onClose={form.holdsTyping ? () => setIsAsking(true) : onClose}
+      footer={
+        <SubmitButton
+          form={form}
+          submitLabel={submitLabel}
+          submitVariant={submitVariant}
+        />
+      }
     >
       {children}
-      <SubmitButton
-        form={form}
-        submitLabel={submitLabel}
-        submitVariant={submitVariant}
-      />
       {isAsking && (
         <DiscardQuestion
           onDiscard={onClose}
