@@ -1,3 +1,5 @@
+import type { Page } from '@santun/domain/core';
+
 /** The part of a query hook's result that the kit's views need. */
 export interface Reading<Data> {
   /** Never `data`, which keeps showing the last resident's records while the next one's load. */
@@ -7,4 +9,13 @@ export interface Reading<Data> {
   refetch: () => unknown;
   endpointName?: string;
   originalArgs?: unknown;
+}
+
+/** The items loaded so far of a list that grows as it is scrolled. */
+export function loadedItems<Item>({
+  currentData,
+}: {
+  currentData?: { pages: Page<Item>[] };
+}): Item[] {
+  return currentData?.pages.flatMap(({ items }) => items) ?? [];
 }

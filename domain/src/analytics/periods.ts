@@ -18,7 +18,7 @@ export const periodSchema = record({
     .required()
     .test(
       'order',
-      message('enquiries.endsBeforeStart'),
+      message('core.endsBeforeStart'),
       (to, { parent }) => !(to < (parent as Period).from),
     ),
 });

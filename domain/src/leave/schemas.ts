@@ -34,7 +34,7 @@ export const leaveSpanSchema = record({
       const { from } = parent as { from?: string };
       if (!from || !isDay(from) || !isDay(to)) return true;
       if (to < from)
-        return createError({ message: message('leave.endsBeforeStart') });
+        return createError({ message: message('core.endsBeforeStart') });
       return (
         daysBetween(from, to) < MAX_LEAVE_DAYS ||
         createError({

@@ -62,7 +62,7 @@ export const orderSchema = record({
     .when('pattern', { is: 'once', then: end => end.strip() })
     .test(
       'order',
-      message('medication.endsBeforeStart'),
+      message('core.endsBeforeStart'),
       (end, { parent }) =>
         !end || end >= ((parent as { start?: string }).start ?? ''),
     ),

@@ -11,6 +11,7 @@ import {
   useEnquiriesInfiniteQuery,
   useEnquiryCountsQuery,
 } from '../../api/enquiries.ts';
+import { loadedItems } from '../../api/reading.ts';
 import {
   Button,
   EmptyState,
@@ -32,7 +33,7 @@ function OverdueList({ source }: SourceFilter): ReactElement {
     <EnquiryList
       showsStage
       reading={reading}
-      items={reading.currentData?.pages.flatMap(page => page.items) ?? []}
+      items={loadedItems(reading)}
       empty={
         <EmptyState
           glyph={CircleCheck}

@@ -10,6 +10,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useEnquiriesInfiniteQuery } from '../../api/enquiries.ts';
+import { loadedItems } from '../../api/reading.ts';
 import { EmptyState, Row, Typography } from '../../components/index.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 import { EnquiryList } from './EnquiryList.tsx';
@@ -29,7 +30,7 @@ function StageList({
   return (
     <EnquiryList
       reading={reading}
-      items={reading.currentData?.pages.flatMap(page => page.items) ?? []}
+      items={loadedItems(reading)}
       empty={
         <EmptyState
           glyph={Inbox}

@@ -6,6 +6,7 @@ import {
   useEnquiryHistoryInfiniteQuery,
   useEnquiryQuery,
 } from '../../api/enquiries.ts';
+import { loadedItems } from '../../api/reading.ts';
 import {
   Button,
   Card,
@@ -109,7 +110,7 @@ export function EnquiryScreen({
         >
           <CardList
             reading={history}
-            items={history.currentData?.pages.flatMap(page => page.items) ?? []}
+            items={loadedItems(history)}
             header={
               <>
                 <EnquiryDetails enquiry={enquiry} />

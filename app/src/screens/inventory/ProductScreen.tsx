@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMovementsInfiniteQuery, useProduct } from '../../api/inventory.ts';
+import { loadedItems } from '../../api/reading.ts';
 import {
   Button,
   Card,
@@ -126,9 +127,7 @@ export function ProductDetail({
         >
           <CardList
             reading={movements}
-            items={
-              movements.currentData?.pages.flatMap(page => page.items) ?? []
-            }
+            items={loadedItems(movements)}
             header={
               <>
                 <ProductCard product={product} />

@@ -4,6 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnPayslipsInfiniteQuery } from '../../api/payslips.ts';
+import { loadedItems } from '../../api/reading.ts';
 import {
   Button,
   Card,
@@ -31,7 +32,7 @@ export function PayslipsScreen({
     <Screen title={t('payslips.title')}>
       <CardList
         reading={reading}
-        items={reading.currentData?.pages.flatMap(({ items }) => items) ?? []}
+        items={loadedItems(reading)}
         renderItem={({ id, month, published_at }) => (
           <Card onPress={() => navigation.navigate('Payslip', { id })}>
             <ListRow

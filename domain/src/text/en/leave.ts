@@ -8,7 +8,6 @@ export const leave = {
     compassionate: 'Compassionate leave',
     unpaid: 'Unpaid leave',
   },
-  endsBeforeStart: 'The last day cannot be before the first.',
   tooLong: 'Ask for {{max}} days or fewer at a time.',
   inPast:
     'Leave cannot start in the past. Ask an administrator to record those days as an absence.',

@@ -1,6 +1,5 @@
 export const medication = {
   repeatedTime: 'List each time once.',
-  endsBeforeStart: 'The last day cannot be before the first.',
   timeHasPassed: 'This time has passed. Enter the present time or a later one.',
   allergyWarning:
     '{{drug}} matches a recorded allergy: {{allergens}}. Give a reason to go ahead.',

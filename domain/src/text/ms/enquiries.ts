@@ -4,5 +4,4 @@ export const enquiries: typeof english = {
   notPhone: 'Masukkan nombor telefon, seperti 012-345 6789.',
   hasResident:
     'Penghuni sudah didaftarkan daripada pertanyaan ini, jadi peringkatnya tidak boleh diubah.',
-  endsBeforeStart: 'Tempoh tidak boleh tamat sebelum ia bermula.',
 };

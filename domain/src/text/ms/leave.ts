@@ -10,7 +10,6 @@ export const leave: typeof english = {
     compassionate: 'Cuti ehsan',
     unpaid: 'Cuti tanpa gaji',
   },
-  endsBeforeStart: 'Hari terakhir tidak boleh sebelum hari pertama.',
   tooLong: 'Mohon {{max}} hari atau kurang pada satu masa.',
   inPast:
     'Cuti tidak boleh bermula pada tarikh yang sudah berlalu. Minta pentadbir merekodkannya sebagai ketidakhadiran.',

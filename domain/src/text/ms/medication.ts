@@ -2,7 +2,6 @@ import type { medication as english } from '../en/medication.ts';
 
 export const medication: typeof english = {
   repeatedTime: 'Senaraikan setiap waktu sekali sahaja.',
-  endsBeforeStart: 'Hari terakhir tidak boleh sebelum hari pertama.',
   timeHasPassed:
     'Waktu ini sudah berlalu. Masukkan waktu sekarang atau selepasnya.',
   allergyWarning:
