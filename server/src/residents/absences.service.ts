@@ -10,14 +10,17 @@ import type {
   Return,
 } from '@santun/domain/residents';
 import { message, type MessageKey } from '@santun/domain/text';
+import type { Instant } from '@santun/domain/time';
 import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { AlertsService } from '../alerts/alerts.service.ts';
+import { settleAlerts } from '../alerts/settle.ts';
 import { audit, claimWrite } from '../audit/audit.ts';
 import { afterCursor, toPage } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { conflict, type Problem } from '../platform/http/problem.ts';
 import { beginAbsence, endAbsence, notBefore } from './absence-rows.ts';
+import { Hook } from './hook.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';
 import { residentAbsences as absences } from './residents.tables.ts';
 
@@ -29,6 +32,13 @@ const refusal = (code: string, key: MessageKey, current: Resident): Problem =>
 
 @Injectable()
 export class AbsencesService {
+  private readonly shortened = new Hook<{
+    residentId: string;
+    from: Instant;
+  }>();
+  /** A resident turns out to have been in the centre's care from a time now past. */
+  readonly onShortened = this.shortened.listen;
+
   constructor(private readonly alerts: AlertsService) {}
 
   async history(
@@ -107,6 +117,7 @@ export class AbsencesService {
     );
     await endAbsence(scope, resident, 'away', backAt);
     await this.askForReview(scope, resident, resident.away_reason);
+    await this.shortened.run(scope, { residentId, from: backAt });
     return updateResident(scope, resident, {
       ...NOT_AWAY,
       review_due_since: backAt,
@@ -136,6 +147,7 @@ export class AbsencesService {
       subjectId: residentId,
       detail: { review_due_since },
     });
+    await settleAlerts(scope, 'medication_review', residentId);
     return updateResident(scope, resident, { review_due_since: null });
   }
 

@@ -10,6 +10,6 @@ import { ResidentsService } from './residents.service.ts';
   imports: [FilesModule],
   controllers: [AbsencesController, ResidentsController],
   providers: [AbsencesService, PhotosService, ResidentsService],
-  exports: [ResidentsService],
+  exports: [AbsencesService, ResidentsService],
 })
 export class ResidentsModule {}

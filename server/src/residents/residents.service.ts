@@ -19,6 +19,7 @@ import {
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { AbsencesService } from './absences.service.ts';
+import { Hook } from './hook.ts';
 import { PhotosService } from './photos.service.ts';
 import { fitToRegister } from './register.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';
@@ -26,24 +27,17 @@ import { residents } from './residents.tables.ts';
 
 const PAGE_SIZE = 500;
 
-type AllergyListener = (
-  scope: MemberScope,
-  resident: Resident,
-) => Promise<unknown>;
-
 @Injectable()
 export class ResidentsService {
-  private readonly allergyListeners: AllergyListener[] = [];
+  private readonly added = new Hook<Resident>();
+  private readonly allergiesChanged = new Hook<Resident>();
+  readonly onAdded = this.added.listen;
+  readonly onAllergiesChanged = this.allergiesChanged.listen;
 
   constructor(
     private readonly absences: AbsencesService,
     private readonly photos: PhotosService,
   ) {}
-
-  /** The listener gets the edited resident, inside the edit's transaction. */
-  onAllergiesChanged(listener: AllergyListener): void {
-    this.allergyListeners.push(listener);
-  }
 
   async list(
     { db }: CentreScope,
@@ -89,6 +83,7 @@ export class ResidentsService {
         .returning(),
     );
     if (leaving) await this.absences.deactivate(scope, resident, leaving);
+    await this.added.run(scope, resident);
     announce(scope, 'residents', id);
     return resident;
   }
@@ -122,9 +117,7 @@ export class ResidentsService {
     await auditEdit(scope, 'resident.edit', current, changes);
     const edited = await updateResident(scope, current, changes);
     if ('photo_id' in changes) await this.photos.discard(scope, current);
-    if ('allergies' in changes)
-      for (const listener of this.allergyListeners)
-        await listener(scope, edited);
+    if ('allergies' in changes) await this.allergiesChanged.run(scope, edited);
     return edited;
   }
 }

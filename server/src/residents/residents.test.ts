@@ -284,6 +284,9 @@ describe('time away', () => {
     expect(
       (await ok(post(nurse, resident, 'medication-review'))).review_due_since,
     ).toBeNull();
+    expect(await reviewAlerts(resident)).toMatchObject([
+      { read_at: server.clock.now() },
+    ]);
     expect(await historyOf(resident)).toMatchObject([
       {
         kind: 'away',
