@@ -4,6 +4,7 @@ import { PasswordsService } from '@santun/server/accounts/passwords.service';
 import { hashPassword } from '@santun/server/accounts/secrets';
 import { memberships } from '@santun/server/centres/centres.tables';
 import { found } from '@santun/server/platform/database/queries';
+import { Outbox } from '@santun/server/platform/outbox/outbox';
 import { EnrolmentService } from '@santun/server/staff/enrolment.service';
 import type { SampleHome } from './home.ts';
 import { emailOf, SAMPLE_PASSWORD } from './staff.ts';
@@ -47,5 +48,6 @@ export async function addAccounts(home: SampleHome): Promise<void> {
   if (home.centre.state === 'KDH')
     return addFormerCarer(home, ['salmah', 'Salmah binti Daud']);
   await addFormerCarer(home, ['peter', 'Peter Chin Kok Wai']);
-  await inviteNurse(home, ['aina', 'Aina Sofea binti Zulkifli']);
+  if (home.app.get(Outbox).sendsMail)
+    await inviteNurse(home, ['aina', 'Aina Sofea binti Zulkifli']);
 }
