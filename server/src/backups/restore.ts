@@ -133,20 +133,27 @@ async function load(
     throw new OperatorError('This backup is incomplete. Nothing was restored.');
 }
 
-/** Tables refer to each other in circles, so the keys are checked once all rows are in. */
-async function withKeysCheckedLast(
+/**
+ * Tables refer to each other in circles, so the keys are checked once all rows
+ * are in. What a trigger would add is already among those rows.
+ */
+async function withoutKeysOrTriggers(
   owner: Connection,
   work: () => Promise<void>,
 ): Promise<void> {
-  const keys = await rowsOf<{ drop: string; add: string }>(
+  const rules = await rowsOf<{ drop: string; add: string }>(
     owner,
     sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
         format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`,
+      from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+      union all
+      select format('alter table %s disable trigger %I', tgrelid::regclass, tgname),
+        format('alter table %s enable trigger %I', tgrelid::regclass, tgname)
+      from pg_trigger where not tgisinternal`,
   );
-  for (const { drop } of keys) await owner.run(drop);
+  for (const { drop } of rules) await owner.run(drop);
   await work();
-  for (const { add } of keys) await owner.run(add);
+  for (const { add } of rules) await owner.run(add);
 }
 
 /** Fills an unused database, of either kind, from a backup: all of it or nothing. */
@@ -175,7 +182,7 @@ export async function restoreBackup(
       await checkUnused(owner, header);
       // A server that has started once has left its own key and set-up link.
       await owner.run('TRUNCATE signing_keys, setup_links, attempts');
-      await withKeysCheckedLast(owner, () => load(owner, lines, onTable));
+      await withoutKeysOrTriggers(owner, () => load(owner, lines, onTable));
       await owner.run('COMMIT; ANALYZE');
     } catch (error) {
       await owner.run('ROLLBACK');
