@@ -113,6 +113,10 @@ test.each([
   ['Mei 0165550178 / 03-7955 1234', ['tel:+60165550178', 'tel:+60379551234']],
   ['012-555 0141, 011-2555 0142', ['tel:+60125550141', 'tel:+601125550142']],
   ['Anand in Singapore +65 9123 4567', ['tel:+6591234567']],
+  ['Anak-012 555 0141 082-555 014', ['tel:+60125550141', 'tel:+6082555014']],
+  ['+6012-555 0141 (WhatsApp 60125550141)', ['tel:+60125550141']],
+  ['Office (04) 733 1234', ['tel:+6047331234']],
+  ['Ravi, IC 600412-05-5123', []],
   ['Daughter, 14 Jalan SS 2/24, 47300 PJ', []],
 ])('the contact "%s" can be called on %j', (contact, uris) => {
   expect(numbersToCall(contact).map(({ uri }) => uri)).toEqual(uris);
