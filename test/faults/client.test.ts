@@ -102,6 +102,41 @@ describe('a queued write', () => {
     });
   });
 
+  test('that a firewall never lets through stops holding up the others', async () => {
+    const [phone, other] = [await caregiversPhone(), await addResident(centre)];
+    phone.fateOf = ({ data }) =>
+      data?.includes('select') ? 'portal' : 'delivered';
+    await phone.note('Could not select from the menu.');
+    await phone.queue.add({
+      ...phone.queue.writes[0],
+      id: randomUUID(),
+      subject: other.id,
+      url: `/residents/${other.id}/notes`,
+      body: { type: 'clinical', body: 'Ate well.' },
+    });
+    for (let pass = 0; pass < 10; pass++) await phone.queue.flush();
+    expect(phone.states()).toEqual(['waiting', 'sent']);
+  });
+
+  test('can be discarded only once nothing on the phone can send it', async () => {
+    const phone = await caregiversPhone();
+    phone.fateOf = () => 'request lost';
+    await phone.note('Ate well.');
+    await phone.note('Slept well.');
+    await phone.credentials.replaceSignIn(null);
+    await phone.queue.flush();
+    await phone.queue.remove(() => true);
+    expect(phone.states()).toEqual(['waiting', 'waiting']);
+
+    server.clock.advance(73 * 60);
+    phone.fateOf = () => 'delivered';
+    await phone.queue.flush();
+    await phone.queue.remove(({ body }) => body.body === 'Ate well.');
+    await phone.signIn(caregiver);
+    await phone.queue.flush();
+    expect(await phone.charted()).toEqual([['Slept well.', caregiver.id]]);
+  });
+
   test('is delivered as its author after someone else has signed in', async () => {
     const phone = await caregiversPhone();
     phone.fateOf = ({ url }) =>

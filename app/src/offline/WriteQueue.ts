@@ -1,6 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Topic } from '@santun/domain/core';
-import type { NewHeldWrite } from '@santun/domain/sync';
 import { addHours, type Instant } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
 import type { ApiClient } from '../api/ApiClient.ts';
@@ -8,9 +7,11 @@ import { Backoff } from '../api/Backoff.ts';
 import { Emitter } from '../api/Emitter.ts';
 import { failureOf, isRefusal, type Failure } from '../api/failure.ts';
 import type { CorrectedClock } from './CorrectedClock.ts';
+import { deliver } from './deliver.ts';
 
 // As long as the phone holds doses for: until then a cached list may predate the write.
 const SENT_KEPT_HOURS = 72;
+const LONE_LOSSES_BEFORE_PASSING = 10;
 
 export interface NewWrite<Body extends object = object> {
   /** Made when the form opened, and sent as the record's id. */
@@ -18,7 +19,7 @@ export interface NewWrite<Body extends object = object> {
   /** `noun.verb`, such as `vitals.record`. It tells the type of the body. */
   kind: string;
   topic: Topic;
-  /** The resident, or whatever else the write is about. One subject's writes keep their order. */
+  /** The resident, or whatever else the write is about. Its writes on one topic keep their order. */
   subject: string;
   /** What was recorded and for whom, in words, for when the cached lists are gone. */
   summary: { title: string; detail: string };
@@ -42,6 +43,8 @@ export interface QueuedWrite<
   acted_at: Instant;
   clock_offset_ms: number;
   state: 'waiting' | 'rejected' | 'sent';
+  /** It can go no further until its author signs in on this device again. */
+  needs_sign_in?: true;
   sent_at?: Instant;
   failure?: Failure;
   /** Empty when it was delivered after its author had signed out. */
@@ -52,6 +55,8 @@ export type QueueStorage = Pick<
   AsyncStorage,
   'getAllKeys' | 'getMany' | 'setItem' | 'removeMany'
 >;
+
+const isWaiting = ({ state }: QueuedWrite): boolean => state === 'waiting';
 
 /**
  * Bedside writes, stored before they are sent and until the server has them.
@@ -65,6 +70,7 @@ export class WriteQueue {
   readonly stored = new Emitter<void>();
   writes: QueuedWrite[] = [];
   private readonly backoff = new Backoff();
+  private readonly loneLosses = new Map<string, number>();
   private storing: Promise<unknown> = Promise.resolve();
   private sending: Promise<void> = Promise.resolve();
   private isPassWaiting = false;
@@ -116,9 +122,11 @@ export class WriteQueue {
 
   remove(matches: (write: QueuedWrite) => boolean): Promise<void> {
     return this.change(async () => {
-      // A waiting write is never removed, whoever asks.
+      // A write that can still be sent is never removed, whoever asks.
       const ids = this.writes
-        .filter(write => write.state !== 'waiting' && matches(write))
+        .filter(
+          write => (!isWaiting(write) || write.needs_sign_in) && matches(write),
+        )
         .map(({ id }) => id);
       if (ids.length === 0) return this.writes;
       await this.storage.removeMany(ids);
@@ -135,7 +143,7 @@ export class WriteQueue {
       this.isPassWaiting = false;
       // If storage fails, the write is still waiting, and is sent again harmlessly.
       await this.sendWaiting().catch(() => undefined);
-      if (this.writes.some(({ state }) => state === 'waiting'))
+      if (this.writes.some(isWaiting))
         this.backoff.schedule(() => void this.flush());
       else this.backoff.reset();
     }));
@@ -147,20 +155,23 @@ export class WriteQueue {
 
   private async sendWaiting(): Promise<void> {
     const heldUp = new Set<string>();
-    for (const write of this.writes.filter(
-      ({ state }) => state === 'waiting',
-    )) {
-      if (heldUp.has(write.subject) || heldUp.has(write.author.id)) continue;
+    const signedOut = new Set<string>();
+    for (const write of this.writes.filter(isWaiting)) {
+      const lane = `${write.topic} ${write.subject}`;
+      if (heldUp.has(lane) || signedOut.has(write.author.id)) continue;
       const outcome = await this.send(write);
-      if (outcome.failure && !isRefusal(outcome.failure)) {
-        if (outcome.failure.status === 0) return;
-        heldUp.add(
-          outcome.failure.status === 401 ? write.author.id : write.subject,
-        );
-        continue;
-      }
-      await this.change(() => this.store(outcome));
-      this.outcomes.emit(outcome);
+      const { failure } = outcome;
+      if (!failure || isRefusal(failure)) {
+        await this.change(() => this.store(outcome));
+        this.outcomes.emit(outcome);
+      } else if (failure.status === 401) signedOut.add(write.author.id);
+      else if (failure.status !== 0 || (await this.isSingledOut(write)))
+        heldUp.add(lane);
+      else return;
+    }
+    for (const write of this.writes.filter(isWaiting)) {
+      if (signedOut.has(write.author.id) && !write.needs_sign_in)
+        await this.change(() => this.store({ ...write, needs_sign_in: true }));
     }
     const cutoff = addHours(this.clock.now(), -SENT_KEPT_HOURS);
     await this.remove(
@@ -169,33 +180,25 @@ export class WriteQueue {
   }
 
   private async send(write: QueuedWrite): Promise<QueuedWrite> {
-    const { id, url, summary, acted_at, clock_offset_ms, author, centre_id } =
-      write;
-    const body = { ...write.body, id, acted_at, clock_offset_ms };
-    const post = (path: string, data: object): Promise<object> =>
-      this.client.request({
-        method: 'POST',
-        url: path,
-        data,
-        caller: { userId: author.id, centreId: centre_id, isQueued: true },
-      });
+    const tried = { ...write, needs_sign_in: undefined };
     try {
-      const reply = await post(url, body).catch((error: unknown) => {
-        if (failureOf(error).code !== 'not_a_member') throw error;
-        // The care was still given, so a deactivated author's record goes to a nurse.
-        return post('/held-writes', {
-          id,
-          acted_at,
-          centre_id,
-          url,
-          summary,
-          body,
-        } satisfies NewHeldWrite);
-      });
-      return { ...write, state: 'sent', sent_at: this.clock.now(), reply };
+      const reply = await deliver(this.client, write);
+      return { ...tried, state: 'sent', sent_at: this.clock.now(), reply };
     } catch (error) {
-      return { ...write, state: 'rejected', failure: failureOf(error) };
+      return { ...tried, state: 'rejected', failure: failureOf(error) };
     }
+  }
+
+  /** A firewall that dislikes one note's words looks like no network, yet lets all else through. */
+  private async isSingledOut({ id }: QueuedWrite): Promise<boolean> {
+    try {
+      await this.client.request({ url: '/health' });
+    } catch {
+      return false;
+    }
+    const losses = (this.loneLosses.get(id) ?? 0) + 1;
+    this.loneLosses.set(id, losses);
+    return losses >= LONE_LOSSES_BEFORE_PASSING;
   }
 
   private async store(write: QueuedWrite): Promise<QueuedWrite[]> {

@@ -40,7 +40,7 @@ function Remedies({
 }): ReactElement | null {
   const { t } = useTranslation();
   const linkTo = useLinkTo();
-  const isOwn = useMember().user.id === write.author.id;
+  const isOwn = useMember().user.id === write.author.id && !write.needs_sign_in;
   const mayCorrect = useCan('records.correct');
   if (!isOwn && !mayCorrect) return null;
   // The server has kept a dose report that lost, so there is nothing to fix or to lose.
@@ -146,7 +146,13 @@ export function UnsentScreen(): ReactElement {
             mark={<SyncMark write={write} />}
             refusal={write.failure && reasonOf(write.failure)}
           >
-            {write.state === 'rejected' && (
+            {write.needs_sign_in && (
+              <Notice
+                tone="warning"
+                text={t('sync.needsSignIn', { name: write.author.full_name })}
+              />
+            )}
+            {(write.state === 'rejected' || write.needs_sign_in) && (
               <Remedies
                 write={write}
                 onDiscard={() => setDiscarding(write.id)}
