@@ -3,6 +3,7 @@ import { Backoff } from './Backoff.ts';
 import { Emitter } from './Emitter.ts';
 
 const HEARTBEAT_MS = 20_000;
+const LONGEST_SILENCE_MS = 1.5 * HEARTBEAT_MS;
 
 /** The socket, kept open. Each connection begins with a `ready` frame and ends with `closed`. */
 export class LiveLink {
@@ -13,6 +14,7 @@ export class LiveLink {
   private socket?: WebSocket;
   private heartbeat?: ReturnType<typeof setInterval>;
   private isDialling = false;
+  private heardAt = 0;
 
   /** `address` is asked again for each connection, as the token in it expires. */
   open(address: () => Promise<string>): void {
@@ -27,8 +29,10 @@ export class LiveLink {
     this.backoff.reset();
   }
 
-  /** Connects now, if it is waiting to. */
+  /** Connects now, unless it is connected. A phone that slept wakes with a dead socket. */
   readonly dial = async (): Promise<void> => {
+    if (this.isReady && Date.now() - this.heardAt > LONGEST_SILENCE_MS)
+      this.drop();
     const { address } = this;
     if (!address || this.socket || this.isDialling) return;
     this.isDialling = true;
@@ -65,6 +69,7 @@ export class LiveLink {
     socket.onmessage = ({ data }) => {
       const frame = JSON.parse(data as string) as Frame;
       wasHeard = true;
+      this.heardAt = Date.now();
       if (frame.event === 'ready') {
         this.isReady = true;
         this.backoff.reset();

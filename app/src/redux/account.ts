@@ -6,6 +6,7 @@ import { failureOf } from '../api/failure.ts';
 import { toast } from '../components/Toasts.tsx';
 import { i18n } from '../i18n/i18n.ts';
 import { deviceChanged } from './device.ts';
+import { changeSession } from './persistence.ts';
 import {
   centreChosen,
   membershipOf,
@@ -30,7 +31,7 @@ export async function signIn(data: Login): Promise<SignIn> {
   await credentials.replaceSignIn(tokens);
   if (replaced) endOnServer(replaced);
   if (!tokens.must_change_password)
-    store.dispatch(signedIn(await readMe(tokens.user_id)));
+    await changeSession(signedIn(await readMe(tokens.user_id)));
   return tokens;
 }
 
@@ -95,7 +96,7 @@ export async function chooseCentre(
   centreId: string,
 ): Promise<void> {
   await refreshProfile(userId);
-  store.dispatch(centreChosen(centreId));
+  await changeSession(centreChosen(centreId));
 }
 
 /** Tokens go first. A queued write is sent only with one, so none can reach another operator. */

@@ -5,7 +5,7 @@ import { installationApi } from '../api/installation.ts';
 import { queue } from '../offline/queue.ts';
 import { refreshProfile } from './account.ts';
 import { deviceChanged } from './device.ts';
-import { reachabilityChanged } from './status.ts';
+import { livenessChanged, reachabilityChanged } from './status.ts';
 import { store, watch } from './store.ts';
 
 /** Reading the profile first renews an expired token, and picks up a changed role. */
@@ -58,6 +58,10 @@ export function stayConnected(): (() => void)[] {
     client.reachability.listen(isOnline => {
       if (isOnline !== store.getState().status.isOnline)
         store.dispatch(reachabilityChanged(isOnline));
+    }),
+    live.frames.listen(() => {
+      if (live.isReady !== store.getState().status.isLive)
+        store.dispatch(livenessChanged(live.isReady));
     }),
     watch(
       ({ device }) => device.serverUrl,

@@ -7,6 +7,7 @@ import { store } from './store.ts';
 
 // A busy round changes the same lists many times a second.
 const BATCH_MS = 750;
+const POLL_MS = 30_000;
 
 /** Has reads fetched again when the socket or the queue shows them to be out of date. */
 export function keepReadsFresh(): (() => void)[] {
@@ -19,7 +20,12 @@ export function keepReadsFresh(): (() => void)[] {
     stale.push(...topics.flatMap(topic => refreshes(topic, id)));
     refreshStale();
   };
+  // Some proxies pass requests and no sockets.
+  const poll = setInterval(() => {
+    if (!live.isReady && store.getState().status.isOnline) markStale(TOPICS);
+  }, POLL_MS);
   return [
+    () => clearInterval(poll),
     () => refreshStale.cancel(),
     queue.outcomes.listen(({ topic, subject }) => markStale([topic], subject)),
     live.frames.listen(({ event, data }) => {

@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { clock } from '../api/client.ts';
 import { reportCrash } from '../device/crashReports.ts';
 import { otherTabs } from '../device/otherTabs';
@@ -16,6 +17,13 @@ export async function restoreState(): Promise<void> {
     sessionSlice.actions.restored(JSON.parse(session ?? '{}') as object),
   );
   clock.offsetMs = store.getState().device.clockOffsetMs;
+}
+
+/** Stores the change before it shows, so that a restart straight afterwards keeps it. */
+export async function changeSession(action: UnknownAction): Promise<void> {
+  const session = sessionSlice.reducer(store.getState().session, action);
+  await settingsStorage.setItem('session', JSON.stringify(session));
+  store.dispatch(action);
 }
 
 /** Tabs share the queue and the sign-in. Each keeps its own centre. */

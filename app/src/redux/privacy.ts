@@ -3,7 +3,7 @@ import { client, credentials } from '../api/client.ts';
 import { reportCrash, reportCrashesAs } from '../device/crashReports.ts';
 import { clearCache } from '../offline/cache.ts';
 import { queue } from '../offline/queue.ts';
-import { callerOf, signedOut } from './session.ts';
+import { callerOf, membershipOf, signedOut } from './session.ts';
 import { store, watch } from './store.ts';
 
 async function forgetLists(centreId: string | undefined): Promise<void> {
@@ -35,6 +35,14 @@ export function guardPrivacy(): (() => void)[] {
       (_caller, previous) => {
         if (previous) forgetLists(previous.centreId).catch(reportCrash);
         forgetSpentDeliveryTokens();
+      },
+    ),
+    // A former role's lists may hold what the new one cannot see. With no role,
+    // this finishes a sign-out that the app did not live to complete.
+    watch(
+      ({ session }) => membershipOf(session)?.role,
+      (role, previous) => {
+        if (!role || previous) clearCache().catch(reportCrash);
       },
     ),
     watch(

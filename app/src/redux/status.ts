@@ -5,6 +5,8 @@ interface StatusState {
   /** `failed`: the device's storage could not be read. */
   start: 'pending' | 'done' | 'failed';
   isOnline: boolean;
+  /** True while the socket tells of changes as they happen. */
+  isLive: boolean;
   /** When each read last came from the server, by `readKey`. */
   fetchedAt: Record<string, Instant>;
 }
@@ -12,6 +14,7 @@ interface StatusState {
 const initialState: StatusState = {
   start: 'pending',
   isOnline: true,
+  isLive: false,
   fetchedAt: {},
 };
 
@@ -35,6 +38,9 @@ export const statusSlice = createSlice({
     reachabilityChanged(state, { payload }: PayloadAction<boolean>) {
       state.isOnline = payload;
     },
+    livenessChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isLive = payload;
+    },
     readDated(
       state,
       { payload }: PayloadAction<{ key: string; fetchedAt: Instant }>,
@@ -44,4 +50,5 @@ export const statusSlice = createSlice({
   },
 });
 
-export const { started, reachabilityChanged, readDated } = statusSlice.actions;
+export const { started, reachabilityChanged, livenessChanged, readDated } =
+  statusSlice.actions;

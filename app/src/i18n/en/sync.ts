@@ -1,5 +1,6 @@
 export const sync = {
   offline: 'Offline',
+  connecting: 'Connecting. Lists may be out of date',
   waiting_one: '1 record waiting',
   waiting_other: '{{count}} records waiting',
   rejected_one: '1 record needs your attention',
@@ -7,8 +8,9 @@ export const sync = {
   unsent: 'Unsent records',
   offlineHint:
     'Carry on recording. Everything stays on this device and is sent, in order, when the connection returns.',
-  waitingHint:
-    "These are tried again by themselves. A colleague's record that stays here is sent when they next sign in on this device.",
+  waitingHint: 'These are tried again by themselves.',
+  needsSignIn:
+    'This is sent when {{name}} signs in on this device. If they cannot, a nurse can discard it and record it afresh.',
   elsewhere_one: 'This device also holds 1 unsent record of another centre.',
   elsewhere_other:
     'This device also holds {{count}} unsent records of other centres.',

@@ -2,6 +2,7 @@ import type { sync as english } from '../en/sync.ts';
 
 export const sync: typeof english = {
   offline: 'Luar talian',
+  connecting: 'Sedang menyambung. Senarai mungkin tidak terkini',
   waiting_one: '1 rekod menunggu',
   waiting_other: '{{count}} rekod menunggu',
   rejected_one: '1 rekod perlukan perhatian anda',
@@ -9,8 +10,9 @@ export const sync: typeof english = {
   unsent: 'Rekod belum dihantar',
   offlineHint:
     'Teruskan merekod. Semuanya kekal dalam peranti ini dan dihantar mengikut turutan apabila sambungan pulih.',
-  waitingHint:
-    'Rekod ini dicuba semula secara automatik. Rekod rakan sekerja yang masih di sini akan dihantar apabila mereka log masuk semula pada peranti ini.',
+  waitingHint: 'Rekod ini dicuba semula secara automatik.',
+  needsSignIn:
+    'Rekod ini dihantar apabila {{name}} log masuk pada peranti ini. Jika tidak dapat, jururawat boleh membuangnya dan merekodkannya semula.',
   elsewhere_one:
     'Peranti ini juga menyimpan 1 rekod pusat lain yang belum dihantar.',
   elsewhere_other:

@@ -1,10 +1,12 @@
 import type { Resident } from '@santun/domain/residents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useResidentsQuery } from '../../api/residents.ts';
 import {
   Button,
   Card,
   Fact,
+  ReadingAge,
   Row,
   ScrollBody,
   Section,
@@ -92,6 +94,7 @@ export function ProfileTab({ resident }: Props): ReactElement {
   const hasLeft = resident.status === 'inactive';
   return (
     <ScrollBody>
+      <ReadingAge reading={useResidentsQuery()} />
       <PresenceNotice resident={resident} />
       <IdentityCard resident={resident} />
       <Section

@@ -14,10 +14,10 @@ import {
 } from '../../components/index.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { useQueuedWrites } from '../../offline/queue.ts';
-import { useIsOnline } from '../../redux/hooks.ts';
+import { useIsOnline, useStoreValue } from '../../redux/hooks.ts';
 import { size, space, useTheme } from '../../theme/index.ts';
 
-// Online, a write waits for a moment only, and a flashing strip would move the list under a thumb.
+// A write or a connection usually takes a moment only, and a flashing strip would move the list under a thumb.
 const USUAL_WAIT_MS = 5000;
 
 function useHasLasted(isSo: boolean): boolean {
@@ -32,7 +32,7 @@ function useHasLasted(isSo: boolean): boolean {
   return isSo && hasLasted;
 }
 
-/** Under every header while the phone is offline or holds records that the server does not. */
+/** Under every header while lists may be stale, or the phone holds records that the server does not. */
 export function SyncStrip(): ReactElement | null {
   const { t } = useTranslation();
   const { tones } = useTheme();
@@ -41,12 +41,14 @@ export function SyncStrip(): ReactElement | null {
   const waiting = writes.filter(({ state }) => state === 'waiting').length;
   const rejected = writes.filter(({ state }) => state === 'rejected').length;
   const isSlow = useHasLasted(waiting > 0);
+  const isBehind = useHasLasted(useStoreValue(({ status }) => !status.isLive));
   const isOnOwnList = useRoute().name === 'Unsent';
-  if (isOnOwnList || (isOnline && !isSlow && rejected === 0)) return null;
+  const isWell = isOnline && !isSlow && !isBehind && rejected === 0;
+  if (isOnOwnList || isWell) return null;
 
   const tone = rejected > 0 ? 'danger' : 'warning';
   const parts = [
-    !isOnline && t('sync.offline'),
+    isOnline ? isBehind && t('sync.connecting') : t('sync.offline'),
     waiting > 0 && t('sync.waiting', { count: waiting }),
     rejected > 0 && t('sync.rejected', { count: rejected }),
   ];
