@@ -18,9 +18,9 @@ import { settleAlerts } from '../alerts/settle.ts';
 import { audit, claimWrite } from '../audit/audit.ts';
 import { afterCursor, toPage } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
+import { Hook } from '../platform/hook.ts';
 import { conflict, type Problem } from '../platform/http/problem.ts';
 import { beginAbsence, endAbsence, notBefore } from './absence-rows.ts';
-import { Hook } from './hook.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';
 import { residentAbsences as absences } from './residents.tables.ts';
 

@@ -11,6 +11,7 @@ import {
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
+import { Hook } from '../platform/hook.ts';
 import {
   checkVersion,
   demand,
@@ -19,7 +20,6 @@ import {
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { AbsencesService } from './absences.service.ts';
-import { Hook } from './hook.ts';
 import { PhotosService } from './photos.service.ts';
 import { fitToRegister } from './register.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';

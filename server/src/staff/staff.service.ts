@@ -15,6 +15,7 @@ import { auditEdit, changesTo } from '../audit/audit.ts';
 import { memberships } from '../centres/centres.tables.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
+import { Hook } from '../platform/hook.ts';
 import { checkVersion, conflict, demand } from '../platform/http/problem.ts';
 import { accessChanged, announce } from '../platform/live-events.ts';
 import {
@@ -49,6 +50,10 @@ function selectStaff({ db }: CentreScope, which?: SQL): Promise<StaffMember[]> {
 
 @Injectable()
 export class StaffService {
+  private readonly deactivated = new Hook<string>();
+  /** Carries the person's id. */
+  readonly onDeactivated = this.deactivated.listen;
+
   /** Everyone who works or has worked at the centre, by name. */
   async list(scope: CentreScope): Promise<StaffMember[]> {
     const staff = await selectStaff(scope);
@@ -79,6 +84,7 @@ export class StaffService {
     if (changes.staff_no)
       await checkNumberIsFree(scope, changes.staff_no, userId);
     if (changes.full_name) await this.rename(scope, before, changes.full_name);
+    if (changes.active === false) await this.deactivated.run(scope, userId);
     await auditEdit(scope, 'staff.edit', { ...before, id: userId }, changes);
     announce(scope, 'staff');
     // Last, because someone who deactivates themselves sees nothing afterwards.

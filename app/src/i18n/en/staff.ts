@@ -68,7 +68,7 @@ export const staff = {
   deactivate: {
     action: 'Deactivate',
     question: 'Deactivate {{name}}?',
-    hint: 'Their access to this centre ends at once, on every device. Their name stays on their records, and they can be reactivated.',
+    hint: 'Their access to this centre ends at once, on every device. Their name stays on their records, and they can be reactivated. Their coming shifts, coming leave and stock requests here are cancelled. Their claims can still be decided.',
   },
   reactivate: {
     action: 'Reactivate',

@@ -71,7 +71,7 @@ export const staff: typeof english = {
   deactivate: {
     action: 'Nyahaktifkan',
     question: 'Nyahaktifkan {{name}}?',
-    hint: 'Akses mereka ke pusat ini tamat serta-merta pada semua peranti. Nama mereka kekal pada rekod, dan mereka boleh diaktifkan semula.',
+    hint: 'Akses mereka ke pusat ini tamat serta-merta pada semua peranti. Nama mereka kekal pada rekod, dan mereka boleh diaktifkan semula. Syif dan cuti akan datang serta permohonan stok mereka di sini dibatalkan. Tuntutan mereka masih boleh diputuskan.',
   },
   reactivate: {
     action: 'Aktifkan semula',

@@ -1,8 +1,8 @@
-import type { MemberScope } from '../platform/database/scope.ts';
+import type { MemberScope } from './database/scope.ts';
 
 type Listener<Event> = (scope: MemberScope, event: Event) => Promise<unknown>;
 
-/** Lets the modules that depend on residents follow a change, inside its transaction. */
+/** Lets the modules that depend on this one follow a change, inside its transaction. */
 export class Hook<Event> {
   private readonly listeners: Listener<Event>[] = [];
 
