@@ -346,6 +346,7 @@ CREATE TABLE "dose_records" (
 	"site" text,
 	"by" uuid NOT NULL,
 	"lost" boolean DEFAULT false NOT NULL,
+	"strikes" uuid,
 	"concerns" text[],
 	CONSTRAINT "dose_records_centre_id_id_unique" UNIQUE("centre_id","id"),
 	CONSTRAINT "dose_records_centre_id_dose_id_position_unique" UNIQUE("centre_id","dose_id","position")

@@ -62,6 +62,9 @@ describe('the allergy text', () => {
     'ibuprofen - ok with panadol',
     'ibuprofen (tolerated: panadol)',
     'ibuprofen ok?',
+    'has taken ibuprofen before',
+    'cannot take ibuprofen without problems',
+    'never taken ibuprofen without a reaction',
     'tolerates ibuprofen poorly',
     'can take ibuprofen but gets a rash',
     'not allergic to PCM, allergic to ibuprofen',
@@ -88,6 +91,8 @@ describe('the allergy text', () => {
     'allergic to penicillin can take ibuprofen',
     'alah penisilin tapi boleh makan Brufen',
     'ibuprofen (tolerated)',
+    'has taken ibuprofen without problems',
+    'pernah makan Brufen tanpa masalah',
   ])('finds no match in %j', allergies => {
     expect(withBrufen(allergies).outcome).toBe('no_match');
   });

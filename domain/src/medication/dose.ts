@@ -32,6 +32,7 @@ export type Concern =
   | 'order_stopped'
   | 'order_changed'
   | 'resident_absent'
+  | 'too_close'
   | 'too_soon'
   | 'over_maximum'
   | 'late_amendment';
@@ -54,6 +55,8 @@ export interface DoseRecord extends Partial<BedsideTimes> {
   site?: InjectionSite;
   /** Another record of the dose reached the server first, and stands. */
   lost?: boolean;
+  /** The record that this one marks as entered in error. */
+  strikes?: string;
   concerns?: Concern[];
 }
 
@@ -92,7 +95,7 @@ export interface MarEntry extends Pick<
   status: DoseStatus;
   given_at: Instant | null;
   reason: string | null;
-  /** Null while the status is the doing of the clock or of an absence. */
+  /** Who first said so, whoever amended the details. Null for the doing of the clock or an absence. */
   by: string | null;
   by_name: string | null;
   absence: ResidentAbsence['kind'] | null;

@@ -12,7 +12,7 @@ import {
 import { doseId, readDoseId, type DoseKey } from './dose-id.ts';
 import type { ChartedOrder, DoseStatus, MarEntry } from './dose.ts';
 import { currentVersion, versionOf } from './order.ts';
-import { recordsInTurn, standingRecord } from './records.ts';
+import { firstOfOutcome, recordsInTurn, standingRecord } from './records.ts';
 import {
   planDose,
   slotsOf,
@@ -62,16 +62,21 @@ export interface DoseSource {
   absences: readonly ResidentAbsence[];
 }
 
+export function covers(
+  { starts_at, ends_at }: ResidentAbsence,
+  at: Instant,
+): boolean {
+  return starts_at <= at && (!ends_at || at < ends_at);
+}
+
 /** Leaving while a dose is still due counts as having been away for it. */
 function absenceFor(
   plan: PlannedDose,
   absences: DoseSource['absences'],
 ): MarEntry['absence'] {
   const kinds = absences
-    .filter(({ starts_at, ends_at }) =>
-      [plan.scheduled_at, missedAt(plan)].some(
-        at => starts_at <= at && (!ends_at || at < ends_at),
-      ),
+    .filter(absence =>
+      [plan.scheduled_at, missedAt(plan)].some(at => covers(absence, at)),
     )
     .map(({ kind }) => kind);
   return kinds.includes('inactive') ? 'inactive' : (kinds[0] ?? null);
@@ -116,6 +121,7 @@ function entryFor(
   if (!plan) return undefined;
   const { version } = plan;
   const absence = absenceFor(plan, absences);
+  const credited = firstOfOutcome(records);
   return {
     id,
     medication_id: order.id,
@@ -131,8 +137,8 @@ function entryFor(
     status: standing?.status ?? unrecordedStatus(order, plan, absence, now),
     given_at: standing?.given_at ?? null,
     reason: standing?.reason ?? null,
-    by: standing?.by ?? null,
-    by_name: standing?.by_name ?? null,
+    by: credited?.by ?? null,
+    by_name: credited?.by_name ?? null,
     absence,
     records,
   };

@@ -1,6 +1,6 @@
-export * from './as-needed.ts';
 export * from './cautions.ts';
 export * from './chart.ts';
+export * from './concerns.ts';
 export * from './dose.ts';
 export * from './dose-id.ts';
 export * from './dose-schemas.ts';
@@ -11,3 +11,4 @@ export * from './recording.ts';
 export * from './records.ts';
 export * from './rounds.ts';
 export * from './schedule.ts';
+export * from './spacing.ts';

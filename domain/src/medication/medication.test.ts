@@ -11,6 +11,7 @@ import {
   allergyStanding,
   asNeededUse,
   bedsideProblems,
+  concernsAbout,
   currentRound,
   dosePrefixOf,
   duplicatesOf,
@@ -99,6 +100,15 @@ const given = ({ id, scheduled_at }, time) => ({
   given_at: at(time),
 });
 
+const doseOf = (order, entry, more = {}) => ({
+  order,
+  entry,
+  allergies: 'NKDA',
+  absences: [],
+  others: [],
+  ...more,
+});
+
 describe('the schedule', () => {
   test.each([
     [{ end: '2027-03-03' }, [1, 2, 3]],
@@ -134,6 +144,10 @@ describe('the schedule', () => {
     ['08:00 20:00', '09:00', '08:00 14:00 20:00', '08:00 14:00 20:00'],
     ['08:00 14:00 20:00', '09:00', '20:00', '08:00 20:00'],
     ['20:00', '09:00', '08:00 20:00', '20:00'],
+    ['08:00 14:00', '09:00', '12:00 18:00', '08:00 18:00'],
+    ['08:00 14:00 20:00', '09:00', '12:00 18:00 23:00', '08:00 18:00 23:00'],
+    ['22:00', '09:00', '08:00', '22:00'],
+    ['00:00', '15:00', '22:00', '22:00'],
   ])(
     '%s, changed at %s to %s, gives %s today',
     (before, time, after, today) => {
@@ -147,6 +161,18 @@ describe('the schedule', () => {
       ]).toEqual([today, after]);
     },
   );
+
+  test('a dose moved past midnight does not come twice in one night', () => {
+    const times = ['00:00', '08:00', '16:00'];
+    const order = orderOf(
+      { times: ['06:00', '14:00', '22:00'] },
+      { '09:00': { times }, '23:00': { times, dose: '10 mg' } },
+    );
+    expect(
+      eachDay('2027-03-01', '2027-03-03').map(day => timesOn(order, day)),
+    ).toEqual([['16:00', '22:00'], ['08:00', '16:00'], times]);
+    expect(nextDoses(order.versions, 1, timezone)).toEqual([at('02 08:00')]);
+  });
 
   test('each entry keeps the dose that it was for', () => {
     const order = orderOf(
@@ -313,7 +339,7 @@ describe('cautions', () => {
       { drug: 'Mixtard' },
       { '08:05': { dose: '8 units' } },
     );
-    const dose = { order, entry: entriesOn(order)[0], allergies: 'Mixtard' };
+    const dose = doseOf(order, entriesOn(order)[0], { allergies: 'Mixtard' });
     const problems = bedsideProblems(
       dose,
       { status: 'given', given_at: at('08:10') },
@@ -327,6 +353,38 @@ describe('cautions', () => {
     ]);
   });
 
+  test.each([
+    [{ times: ['08:00', '14:00'] }, '11:00', '14:00', []],
+    [{ times: ['08:00', '14:00'] }, '11:01', '14:00', ['too_close']],
+    [{ times: ['08:00', '14:00'] }, '14:30', '14:00', ['too_close']],
+    [{ weekdays: [1] }, '08:00', '03 08:00', ['too_close']],
+    [{ weekdays: [1, 2] }, '08:00', '02 08:00', []],
+    [{ every_days: 3 }, '08:00', '02 08:00', ['too_close']],
+  ])(
+    'under %j, doses given at %s and %s raise %j',
+    (fields, first, second, concerns) => {
+      const order = orderOf(
+        fields,
+        {},
+        { records: [given({ id: 'other' }, first)] },
+      );
+      expect(
+        concernsAbout(doseOf(order, entriesOn(order).at(-1)), at(second)),
+      ).toEqual(concerns);
+    },
+  );
+
+  test('an absence counts against a dose by when it was given', () => {
+    const order = orderOf();
+    const absences = [
+      { kind: 'away', starts_at: at('08:30'), ends_at: at('08:50') },
+    ];
+    const dose = doseOf(order, entriesOn(order, { absences })[0], { absences });
+    expect(
+      ['08:05', '08:40', '08:55'].map(time => concernsAbout(dose, at(time))),
+    ).toEqual([[], ['resident_absent'], []]);
+  });
+
   test('the next as-needed dose waits for the gap, and then for the maximum', () => {
     const order = orderOf({
       pattern: 'as_needed',
@@ -336,7 +394,8 @@ describe('cautions', () => {
     });
     const useAfter = (...times) =>
       asNeededUse(
-        { ...order, records: times.map(time => given({ id: time }, time)) },
+        order.versions[0],
+        times.map(time => given({ id: time }, time)),
         at('13:00'),
       );
     expect(useAfter('08:00').nextAllowedAt).toBeUndefined();

@@ -86,6 +86,16 @@ export function versionOf(order: Order, number: number): OrderVersion {
   );
 }
 
+/** The number of the version that was in force then, if a later one has replaced it. */
+export function formerVersionAt(
+  { versions }: Order,
+  at: Instant,
+): number | undefined {
+  return versions.find(
+    (_version, index) => at < (versions[index + 1]?.entered_at ?? at),
+  )?.version;
+}
+
 /** Neither stopped nor past its last day. It may not have started yet. */
 export function isActive(
   order: Pick<Order, 'versions' | 'stopped_at'>,

@@ -1,4 +1,3 @@
-import { compact, isEqual, pick } from 'es-toolkit';
 import type { Role } from '../access/index.ts';
 import { mayAmend } from '../amendments/index.ts';
 import type { BedsideTimes, FieldProblems } from '../core/index.ts';
@@ -9,30 +8,16 @@ import {
   minutesBetween,
   type Instant,
 } from '../time/index.ts';
-import { limitsBroken } from './as-needed.ts';
-import { allergyStanding } from './cautions.ts';
+import { concernsAbout, type DoseAtHand } from './concerns.ts';
 import type { DoseReport } from './dose-schemas.ts';
-import type { ChartedOrder, Concern, DoseRecord, MarEntry } from './dose.ts';
+import type { Concern, DoseRecord, MarEntry } from './dose.ts';
 import { ON_TIME_MINUTES } from './entries.ts';
-import { currentVersion, versionOf, type Order } from './order.ts';
-import { recordsInTurn, standingRecord } from './records.ts';
+import { versionOf } from './order.ts';
+import { recordsInTurn, rivalReports, standingRecord } from './records.ts';
 
 /** After this, a claim to have amended in time and offline is no longer taken. */
 const OFFLINE_GRACE_HOURS = 48;
 const CLOCK_SLACK_MINUTES = 5;
-
-const WHAT_AND_WHEN = [
-  'drug',
-  'dose',
-  'route',
-  'pattern',
-  'times',
-  'start',
-  'end',
-  'weekdays',
-  'every_days',
-  'administered_by',
-] as const;
 
 export interface Actor {
   userId: string;
@@ -59,6 +44,27 @@ export function mayAmendDose(
   );
 }
 
+/** A report that lost is struck through by the same people, and in the same time, as one that stood. */
+export function mayStrikeRival(
+  rival: DoseRecord,
+  actor: Actor,
+  actedAt: Instant,
+  syncedAt?: Instant,
+): boolean {
+  return mayAmendDose([{ ...rival, lost: false }], actor, actedAt, syncedAt);
+}
+
+/** The record that a report would mark as entered in error: the standing one, or a rival. */
+export function recordStruck(
+  records: readonly DoseRecord[],
+  report: Pick<DoseReport, 'amends' | 'version'> & Pick<DoseRecord, 'status'>,
+): DoseRecord | undefined {
+  if (report.status !== 'entered_in_error') return undefined;
+  return isOvertaken(records, report)
+    ? rivalReports(records).find(({ id }) => id === report.amends)
+    : standingRecord(records);
+}
+
 /** True when the report was made without knowing of a record that stands in its way. */
 export function isOvertaken(
   records: readonly DoseRecord[],
@@ -82,41 +88,6 @@ export function minutesOffTime(
   return Math.abs(minutes) > ON_TIME_MINUTES ? minutes : 0;
 }
 
-/** What has become of the order since the version that a dose is for. */
-export function orderConcern(
-  order: Order,
-  orderVersion: number,
-): 'order_stopped' | 'order_changed' | undefined {
-  if (order.stopped_at) return 'order_stopped';
-  const [then, now] = [versionOf(order, orderVersion), currentVersion(order)];
-  return isEqual(pick(then, WHAT_AND_WHEN), pick(now, WHAT_AND_WHEN))
-    ? undefined
-    : 'order_changed';
-}
-
-/** A dose, with all that bears on recording it. */
-export interface DoseAtHand {
-  entry: MarEntry;
-  order: ChartedOrder;
-  allergies: string;
-}
-
-/** What stands against giving a dose. The phone warns of these; the server keeps the report and alerts. */
-export function concernsAbout(
-  { entry, order, allergies }: DoseAtHand,
-  givenAt: Instant,
-): Concern[] {
-  const version = versionOf(order, entry.order_version);
-  const current = currentVersion(order);
-  const limits = current.pattern === 'as_needed' ? current : version;
-  return compact([
-    allergyStanding(order, allergies, version).needsOverride && 'allergy',
-    orderConcern(order, entry.order_version),
-    entry.absence && 'resident_absent',
-    ...(entry.as_needed ? limitsBroken(order, limits, entry.id, givenAt) : []),
-  ]);
-}
-
 export type TimedReport = DoseReport &
   BedsideTimes & { id: string; given_at: Instant };
 
@@ -124,6 +95,17 @@ export interface Verdict {
   /** A report that loses is kept beside the record that stands. A forbidden one is not. */
   outcome: 'stands' | 'loses' | 'forbidden';
   concerns: Concern[];
+}
+
+function judgeRivalStrike(
+  rival: DoseRecord,
+  { acted_at, synced_at }: TimedReport,
+  actor: Actor,
+): Verdict {
+  if (!mayStrikeRival(rival, actor, acted_at, synced_at))
+    return { outcome: 'forbidden', concerns: [] };
+  const isLate = !mayStrikeRival(rival, actor, synced_at);
+  return { outcome: 'loses', concerns: isLate ? ['late_amendment'] : [] };
 }
 
 export function judgeReport(
@@ -149,7 +131,10 @@ export function judgeReport(
     concerns: [...clash, ...ofGiving],
   };
 
-  if (isOvertaken(records, report)) return loses;
+  if (isOvertaken(records, report)) {
+    const rival = recordStruck(records, report);
+    return rival ? judgeRivalStrike(rival, report, actor) : loses;
+  }
   if (!standing) return { outcome: 'stands', concerns: ofGiving };
   if (!mayAmendDose(records, actor, report.acted_at, report.synced_at)) {
     const isNewGiving = isGiven && !(wasGiven && standing.by === actor.userId);

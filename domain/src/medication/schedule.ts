@@ -1,4 +1,4 @@
-import { memoize, range, sortBy, uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { isInsulin } from '../drugs/index.ts';
 import {
   addDays,
@@ -11,12 +11,12 @@ import {
   type Instant,
   type TimeOfDay,
 } from '../time/index.ts';
-import { MOST_TIMES } from './order-schemas.ts';
 import {
   currentVersion,
   type OrderVersion,
   type Prescription,
 } from './order.ts';
+import { minuteOfDay, SAME_NIGHT_MINUTES, slotsFor } from './slots.ts';
 
 /** The present, on a centre's clock. A server scope is one. */
 export interface Moment {
@@ -54,13 +54,10 @@ export function slotsOf(versions: readonly OrderVersion[]): number[] {
   return uniq(versions.flatMap(({ slots }) => slots));
 }
 
-/**
- * A slot has at most one dose a day, however the order changes. No record is
- * consulted, so one that syncs late cannot alter the answer.
- */
-export function planDose(
+function followVersions(
   versions: readonly OrderVersion[],
-  { day, slot }: { day: Day; slot: number },
+  day: Day,
+  slot: number,
   timezone: string,
 ): PlannedDose | undefined {
   let plan: PlannedDose | undefined;
@@ -81,28 +78,27 @@ export function planDose(
   return plan;
 }
 
-const minuteOfDay = (time: TimeOfDay): number =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const hasSmallHours = ({ times }: Prescription): boolean =>
+  times.some(time => minuteOfDay(time) < SAME_NIGHT_MINUTES);
 
-/** Each time takes the slot of the nearest earlier time, so that a moved dose is the same dose. */
-function slotsFor(
-  times: TimeOfDay[],
-  previous: OrderVersion | undefined,
-): number[] {
-  const moves = (previous?.times ?? []).flatMap((from, index) =>
-    times.map(to => ({
-      to,
-      slot: previous?.slots[index] as number,
-      distance: Math.abs(minuteOfDay(to) - minuteOfDay(from)),
-    })),
-  );
-  const free = new Set(range(MOST_TIMES));
-  const kept = new Map<TimeOfDay, number>();
-  for (const { to, slot } of sortBy(moves, ['distance'])) {
-    if (!kept.has(to) && free.delete(slot)) kept.set(to, slot);
-  }
-  const spare = [...free];
-  return times.map(time => kept.get(time) ?? (spare.shift() as number));
+/**
+ * A slot has at most one dose a day, however the order changes. No record is
+ * consulted, so one that syncs late cannot alter the answer.
+ */
+export function planDose(
+  versions: readonly OrderVersion[],
+  { day, slot }: { day: Day; slot: number },
+  timezone: string,
+): PlannedDose | undefined {
+  const plan = followVersions(versions, day, slot, timezone);
+  if (!plan || versions.length === 1 || !versions.some(hasSmallHours))
+    return plan;
+  // Moving 23:00 to 01:00 must not bring the same night's dose twice.
+  const eve = followVersions(versions, addDays(day, -1), slot, timezone);
+  const isRepeat =
+    eve?.isWithdrawn === false &&
+    minutesBetween(eve.scheduled_at, plan.scheduled_at) < SAME_NIGHT_MINUTES;
+  return isRepeat ? { ...plan, isWithdrawn: true } : plan;
 }
 
 export function nextVersion(
@@ -136,7 +132,8 @@ export function nextDoses(
     if (!fallsOn(newest, day)) continue;
     for (const slot of newest.slots) {
       const plan = planDose(versions, { day, slot }, timezone);
-      if (plan?.version === newest) doses.push(plan.scheduled_at);
+      if (plan?.version === newest && !plan.isWithdrawn)
+        doses.push(plan.scheduled_at);
     }
   }
   return doses.sort().slice(0, count);

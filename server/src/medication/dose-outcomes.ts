@@ -29,13 +29,22 @@ export function doseOutcomes(
     scope,
     sql`
       with last_records as (
-        select distinct on (r.dose_id) r.dose_id, r.day, r.status,
-          abs(floor(extract(epoch from r.given_at - r.scheduled_at) / 60)) <= ${ON_TIME_MINUTES} as on_time
+        select distinct on (r.dose_id) r.dose_id, r.day, r.status, r.position, r.given_at - r.scheduled_at as delay
         from ${doseRecords} r
         join ${medicationVersions} v on v.medication_id = r.medication_id and v.version = r.order_version
         where r.day between ${from} and ${to} and not r.lost
           and v.pattern <> 'as_needed' and v.administered_by = 'staff'
         order by r.dose_id, r.position desc
+      ), standing as (
+        select dose_id, day, status, delay from last_records where status <> 'entered_in_error'
+        union all
+        select struck.dose_id, struck.day, 'given', rival.delay from last_records struck, lateral (
+          select r.given_at - r.scheduled_at as delay from ${doseRecords} r
+          where r.dose_id = struck.dose_id and r.position < struck.position and r.lost and r.status = 'given'
+            and not exists (select from ${doseRecords} s where s.dose_id = r.dose_id and s.strikes = r.id)
+          order by r.position limit 1
+        ) rival
+        where struck.status = 'entered_in_error'
       ), passed as (
         select m.id, m.day from ${missedDoses} m
         where m.day between ${from} and ${to} and not exists (
@@ -43,8 +52,9 @@ export function doseOutcomes(
           where a.resident_id = m.resident_id and tstzrange(a.starts_at, a.ends_at) @> m.missed_at
         )
       ), outcomes as (
-        select coalesce(r.day, passed.day) as day, coalesce(r.status, 'missed') as status, r.on_time
-        from (select * from last_records where status <> 'entered_in_error') r
+        select coalesce(r.day, passed.day) as day, coalesce(r.status, 'missed') as status,
+          abs(floor(extract(epoch from r.delay) / 60)) <= ${ON_TIME_MINUTES} as on_time
+        from standing r
         full join passed on passed.id = r.dose_id
       )
       select day::text,

@@ -29,7 +29,8 @@ export function replyTo(
   recordId: string,
 ): MarEntry | Problem {
   const earlier = takeWhile(entry.records, ({ id }) => id !== recordId);
-  if (!entry.records[earlier.length]?.lost) return entry;
+  const record = entry.records[earlier.length];
+  if (!record?.lost || record.strikes) return entry;
   const winner = recordsInTurn(earlier).at(-1) as DoseRecord & {
     status: DoseOutcome | 'entered_in_error';
   };

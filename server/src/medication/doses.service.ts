@@ -5,7 +5,9 @@ import { bedsideTimes } from '@santun/domain/core';
 import {
   asNeededEntry,
   entryAsSeen,
+  formerVersionAt,
   judgeReport,
+  recordStruck,
   reportProblems,
   type AsNeededDose,
   type DoseRecord,
@@ -76,12 +78,11 @@ export class DosesService {
       report.given_at,
     );
     if (isNew) {
-      const entry = entryAsSeen(
-        open.order,
-        entryOf(scope, open, doseId),
-        report.order_version,
-        scope.timezone,
-      );
+      const listed = entryOf(scope, open, doseId);
+      const seen =
+        report.order_version ??
+        (listed.by ? undefined : formerVersionAt(open.order, report.given_at));
+      const entry = entryAsSeen(open.order, listed, seen, scope.timezone);
       await this.judgeAndKeep(scope, open, entry, report);
     }
     return replyTo(scope, entryOf(scope, open, doseId), id);
@@ -170,6 +171,7 @@ export class DosesService {
         units: report.units ?? undefined,
       }),
       lost: outcome === 'loses',
+      strikes: recordStruck(entry.records, report)?.id,
       concerns: concerns.length > 0 ? concerns : undefined,
     });
     if (concerns.length === 0) return;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { concernsOf, rivalReports } from '@santun/domain/medication';
 import { eq, sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -16,6 +17,7 @@ import {
   marOf,
 } from '../../test/medication.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
+import { doseOutcomes } from './dose-outcomes.ts';
 
 const server = await startServer();
 const centre = await addCentre(server);
@@ -198,18 +200,73 @@ describe('two people on one dose', () => {
     ]);
   });
 
-  test('an offline amendment of a record that lost does not overwrite the one that won', async () => {
-    await ok(record(caregiver));
-    const id = randomUUID();
-    await record(nurse, { id });
-    const strike = await record(nurse, {
-      status: 'entered_in_error',
-      reason: 'Wrong resident',
-      version: 1,
-      amends: id,
+  describe('after both report giving it', () => {
+    let first, second;
+    const strike = (person, amends) =>
+      record(person, {
+        status: 'entered_in_error',
+        reason: 'Wrong resident',
+        version: 1,
+        amends,
+      });
+    const givenOnTime = async () =>
+      (
+        await server.asSystem(centre.id, scope =>
+          doseOutcomes(scope, '2027-03-01', '2027-03-01'),
+        )
+      )[0].on_time;
+    beforeEach(async () => {
+      [first, second] = [randomUUID(), randomUUID()];
+      await ok(record(caregiver, { id: first }));
+      await record(devi, { id: second });
     });
-    expect(strike.status).toBe(409);
-    expect(await mar()).toMatchObject([{ status: 'given', by: caregiver.id }]);
+
+    test('an offline amendment of the report that lost does not overwrite the one that won', async () => {
+      const reply = await record(devi, {
+        status: 'refused',
+        reason: 'Spat it out',
+        version: 1,
+        amends: second,
+      });
+      expect(reply.status).toBe(409);
+      expect(await mar()).toMatchObject([
+        { status: 'given', by: caregiver.id },
+      ]);
+    });
+
+    test('its author strikes the report that lost, and the other stands', async () => {
+      expect((await strike(caregiver, second)).status).toBe(403);
+      const entry = await ok(strike(devi, second));
+      expect(entry).toMatchObject({
+        status: 'given',
+        by: caregiver.id,
+        version: 1,
+      });
+      expect([rivalReports(entry.records), concernsOf(entry.records)]).toEqual([
+        [],
+        [],
+      ]);
+      expect(await ok(strike(caregiver, first))).toMatchObject({
+        status: 'due',
+      });
+    });
+
+    test('after two hours only a nurse strikes it', async () => {
+      server.clock.set('2027-03-01 10:11');
+      expect((await strike(devi, second)).status).toBe(403);
+      await ok(strike(nurse, second));
+    });
+
+    test('striking the record that won leaves the dose given, by the other person', async () => {
+      const counted = await givenOnTime();
+      expect(await ok(strike(caregiver, first))).toMatchObject({
+        status: 'given',
+        by: devi.id,
+      });
+      expect(await givenOnTime()).toBe(counted);
+      expect(await ok(strike(devi, second))).toMatchObject({ status: 'due' });
+      expect(await givenOnTime()).toBe(counted - 1);
+    });
   });
 });
 
@@ -236,6 +293,14 @@ describe('amending', () => {
       status: 'held',
       version: 3,
     });
+  });
+
+  test('a nurse who corrects the time is not credited with the dose', async () => {
+    await ok(record(caregiver));
+    const given_at = monday('08:02');
+    expect(
+      await ok(amend(nurse, 1, { status: 'given', given_at })),
+    ).toMatchObject({ given_at, by: caregiver.id });
   });
 
   test('striking a record reopens the dose without restarting the window', async () => {
@@ -318,6 +383,38 @@ describe('a dose given while the order moved on', () => {
     },
   );
 
+  test('a report that names no version is for the one in force when it was given', async () => {
+    server.clock.set('2027-03-01 07:55');
+    await change({ times: ['10:00'], dose: '10 mg' });
+    await ok(record(caregiver, { given_at: monday('07:50') }));
+    expect(await mar()).toMatchObject([
+      { status: 'given', dose: '5 mg', scheduled_at: monday('08:00') },
+    ]);
+  });
+
+  test('a dose moved from 23:30 to 00:30 is not on the next day’s MAR an hour later', async () => {
+    server.clock.set('2027-03-01 07:30');
+    order = await change({ times: ['23:30'] });
+    server.clock.set('2027-03-01 23:45');
+    await change({ times: ['00:30'] });
+    expect([await mar('2027-03-02'), await mar('2027-03-03')]).toMatchObject([
+      [],
+      [{}],
+    ]);
+  });
+
+  test('a second dose under a fresh order for the stopped drug is kept and alerts', async () => {
+    await ok(record(caregiver));
+    await stop();
+    await addOrder(nurse, resident, { drug: 'Norvasc', times: ['10:00'] });
+    await addOrder(nurse, resident, { drug: 'Perindopril', times: ['10:00'] });
+    server.clock.set('2027-03-01 10:00');
+    const concerns = [];
+    for (const entry of (await mar()).slice(1))
+      concerns.push(await concernsAlerted(await ok(record(devi, {}, entry))));
+    expect(concerns).toEqual([['too_close'], []]);
+  });
+
   test('a dose that was due at a change can be given as now ordered', async () => {
     await change({ dose: '10 mg' });
     await ok(record(caregiver, { order_version: 2 }));
@@ -387,6 +484,13 @@ describe('as needed', () => {
       'over_maximum',
     ]);
     expect((await mar()).filter(({ as_needed }) => as_needed)).toHaveLength(4);
+  });
+
+  test('stopping the order and writing it again does not restart the gap', async () => {
+    await ok(give('22:00'));
+    await stop();
+    order = await addOrder(nurse, resident, { ...AS_NEEDED, drug: 'Panadol' });
+    expect(await concernsOfGiving('23:00')).toEqual(['too_soon']);
   });
 
   test('of two simultaneous doses the second sees the first', async () => {

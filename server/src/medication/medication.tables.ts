@@ -119,6 +119,7 @@ export const doseRecords = pgTable(
     site: text().$type<InjectionSite>(),
     by: uuid().notNull(),
     lost: boolean().notNull().default(false),
+    strikes: uuid(),
     concerns: text().array().$type<Concern[]>(),
   },
   table => [

@@ -1,6 +1,23 @@
-import { readDoseId, type DoseSource } from '@santun/domain/medication';
-import { addDays, dayOf, type Instant } from '@santun/domain/time';
-import { and, between, eq, or, sql, type SQL } from 'drizzle-orm';
+import {
+  LONGEST_GAP_DAYS,
+  periodOf,
+  readDoseId,
+  type ChartedOrder,
+  type DoseAtHand,
+} from '@santun/domain/medication';
+import { addDays, addHours, dayOf, type Instant } from '@santun/domain/time';
+import {
+  and,
+  between,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { found, prepared } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { residentAbsences, residents } from '../residents/residents.tables.ts';
@@ -17,16 +34,15 @@ import {
   versionRow,
   type LockedOrder,
 } from './order-rows.ts';
+import { readChart } from './read-chart.ts';
 
 /** An order that is locked for one write, with all that the write is judged against. */
-export interface OpenOrder extends DoseSource {
+export interface OpenOrder extends Omit<DoseAtHand, 'entry'> {
   row: LockedOrder;
-  allergies: string;
   residentName: string;
 }
 
-// An as-needed order's minimum gap is a week at most.
-const NEARBY_DAYS = 8;
+const NEARBY_DAYS = LONGEST_GAP_DAYS + 1;
 
 const selectVersions = prepared(db =>
   db
@@ -66,6 +82,36 @@ const selectResident = prepared(db =>
     .where(eq(residents.id, sql.placeholder('resident_id'))),
 );
 
+const selectStopped = prepared(db =>
+  db
+    .select({ id: medications.id })
+    .from(medications)
+    .where(
+      and(
+        eq(medications.resident_id, sql.placeholder('resident_id')),
+        ne(medications.id, sql.placeholder('id')),
+        isNotNull(medications.stopped_at),
+        gte(medications.last_day, sql.placeholder('from')),
+      ),
+    ),
+);
+
+async function readNearby(
+  scope: MemberScope,
+  residentId: string,
+  ids: string[],
+  around: Instant,
+): Promise<ChartedOrder[]> {
+  if (ids.length === 0) return [];
+  const hours = NEARBY_DAYS * 24;
+  const { orders } = await readChart(
+    scope,
+    periodOf(addHours(around, -hours), addHours(around, hours), scope.timezone),
+    { residentId, only: inArray(medications.id, ids) },
+  );
+  return orders;
+}
+
 /** A scheduled dose's id names its order. An as-needed dose is known by its first record. */
 export function orderOfDose(doseId: string): SQL | undefined {
   return or(
@@ -91,16 +137,24 @@ export async function openOrder(
     from: addDays(day, -NEARBY_DAYS),
     to: addDays(day, NEARBY_DAYS),
   };
-  const [versionRows, recordRows, absences, resident] = await Promise.all([
-    selectVersions(scope).execute(values),
-    selectRecords(scope).execute(values),
-    selectAbsences(scope).execute(values),
-    selectResident(scope).execute(values),
-  ]);
+  const [versionRows, recordRows, absences, resident, stopped] =
+    await Promise.all([
+      selectVersions(scope).execute(values),
+      selectRecords(scope).execute(values),
+      selectAbsences(scope).execute(values),
+      selectResident(scope).execute(values),
+      selectStopped(scope).execute(values),
+    ]);
   return {
     ...found(resident),
     row,
     absences,
+    others: await readNearby(
+      scope,
+      row.resident_id,
+      stopped.map(({ id }) => id),
+      around,
+    ),
     order: found(assembleOrders([row], versionRows, recordRows)),
   };
 }

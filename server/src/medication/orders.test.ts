@@ -226,7 +226,7 @@ describe('what a phone holds', () => {
     }
     const now = server.clock.set('2027-04-01 08:00');
     const order = (await chart()).orders.find(held => held.id === id);
-    expect(asNeededUse(order, now)).toEqual({
+    expect(asNeededUse(order.versions[0], order.records, now)).toEqual({
       lastGivenAt: at('2027-03-01 07:00'),
       countIn24Hours: 0,
     });

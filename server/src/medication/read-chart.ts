@@ -1,5 +1,5 @@
 import type { Chart, Period } from '@santun/domain/medication';
-import { dayOf, startOfDay, type Day } from '@santun/domain/time';
+import { addDays, dayOf, startOfDay, type Day } from '@santun/domain/time';
 import {
   and,
   between,
@@ -39,12 +39,12 @@ interface Selection {
   residentId?: string;
   /** In place of the orders that last into the period. */
   only?: SQL;
-  /** Adds the latest doses of each as-needed order, however long ago they were. */
+  /** Adds the latest doses of each order that is not daily, however long ago they were. */
   withLastGiven?: boolean;
 }
 
 // Enough to find the last one given behind a few that were struck through.
-const LATEST_AS_NEEDED_RECORDS = 5;
+const LATEST_RECORDS = 5;
 
 export function lastsUntil(day: Day): SQL | undefined {
   return or(isNull(medications.last_day), gte(medications.last_day, day));
@@ -88,13 +88,13 @@ export async function readChart(
     eq(records.order_version, versions.version),
     onTheseDays,
   )})`;
-  const latestAsNeeded = sql`(
+  const latestDoses = sql`(
     select latest.dose_id from ${versions}, lateral (
       select dose_id from ${records} given
       where given.medication_id = ${versions.medication_id} and given.status = 'given'
-      order by given.day desc, given.given_at desc limit ${LATEST_AS_NEEDED_RECORDS}
+      order by given.day desc, given.given_at desc limit ${LATEST_RECORDS}
     ) latest
-    where ${and(eq(versions.medication_id, orderIds), eq(versions.pattern, 'as_needed'), isNull(versions.replaced_at))}
+    where ${and(eq(versions.medication_id, orderIds), ne(versions.pattern, 'daily'), isNull(versions.replaced_at))}
   )`;
   const [versionRows, inPeriod, lastGiven] = await Promise.all([
     db
@@ -105,7 +105,11 @@ export async function readChart(
           eq(versions.medication_id, orderIds),
           or(
             isNull(versions.replaced_at),
-            gte(versions.replaced_at, startOfDay(firstDay, timezone)),
+            // The eve's versions tell whether a dose was moved across midnight.
+            gte(
+              versions.replaced_at,
+              startOfDay(addDays(firstDay, -1), timezone),
+            ),
             isRecordedAgainst,
           ),
         ),
@@ -134,7 +138,7 @@ export async function readChart(
       ? db
           .select(recordRow)
           .from(records)
-          .where(inArray(records.dose_id, latestAsNeeded))
+          .where(inArray(records.dose_id, latestDoses))
           .orderBy(records.position)
       : [],
   ]);

@@ -12,6 +12,7 @@ export const medication = {
   heldAway: 'Held while away',
   nothingRecordedHere: 'Nothing recorded here, check before giving',
   rivalReport: '{{name}} reports giving it at {{time}}',
+  givenBefore: '{{name}} has given this medicine: {{when}}',
   duplicate: 'Same ingredient in another order',
   duplicateOf: 'Already ordered: {{drug}}, which contains {{ingredients}}.',
   statuses: {
@@ -93,6 +94,9 @@ export const medication = {
     justRecorded: '{{name}} has just recorded this dose',
     reportAnyway: 'Send my record as well',
     lostReport: 'Conflicting report: {{report}}',
+    strikeReport: 'Strike through {{name}}’s report',
+    strikeReportHint:
+      'Strike it through only if they did not give this dose. It stays in the history.',
     record: {
       given: 'Record as given',
       refused: 'Record as refused',

@@ -14,6 +14,7 @@ export const medication: typeof english = {
   heldAway: 'Ditangguh semasa keluar',
   nothingRecordedHere: 'Tiada rekod di sini, semak sebelum memberi',
   rivalReport: '{{name}} melaporkan telah memberinya pada {{time}}',
+  givenBefore: '{{name}} telah memberi ubat ini: {{when}}',
   duplicate: 'Bahan sama dalam ubat lain',
   duplicateOf:
     'Sudah ada dalam jadual: {{drug}}, yang mengandungi {{ingredients}}.',
@@ -96,6 +97,9 @@ export const medication: typeof english = {
     justRecorded: '{{name}} baru sahaja merekodkan dos ini',
     reportAnyway: 'Hantar rekod saya juga',
     lostReport: 'Laporan bercanggah: {{report}}',
+    strikeReport: 'Batalkan laporan {{name}}',
+    strikeReportHint:
+      'Batalkan hanya jika beliau tidak memberi dos ini. Laporan itu kekal dalam sejarah.',
     record: {
       given: 'Rekod sebagai diberi',
       refused: 'Rekod sebagai enggan',

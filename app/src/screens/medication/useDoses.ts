@@ -19,6 +19,7 @@ import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useHeldChartQuery } from '../../api/medication.ts';
 import type { Reading } from '../../api/reading.ts';
+import { useResidentsQuery } from '../../api/residents.ts';
 import { useNow, useToday } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 import {
@@ -121,21 +122,29 @@ export function useHeldDoses(residentId?: string): {
   return { reading, orders: useDoses(reading.currentData, period, residentId) };
 }
 
+/** A resident's orders, stopped ones too, with the doses queued on this phone. */
+export function useResidentOrders(residentId: string): ChartedOrder[] {
+  return useHeldDoses(residentId).orders.map(({ order }) => order);
+}
+
 /** The centre's overdue, due and next rounds. Undefined until the phone holds a chart. */
 export function usePressingRounds(): RoundSummary[] | undefined {
   const { reading, orders } = useHeldDoses();
+  const residents = useResidentsQuery().currentData;
   const now = useNow();
   const timezone = useTimezone();
-  const rounds = useMemo(
-    () =>
-      pressingRounds(
-        summariseRounds(
-          orders.flatMap(({ entries }) => entries),
-          { now, timezone },
-        ),
-      ),
-    [orders, now, timezone],
-  );
+  const rounds = useMemo(() => {
+    // The chart keeps the orders of someone who has left until it is next fetched whole.
+    const gone = new Set(
+      residents
+        ?.filter(({ status }) => status === 'inactive')
+        .map(({ id }) => id),
+    );
+    const doses = orders.flatMap(({ order, entries }) =>
+      gone.has(order.resident_id) ? [] : entries,
+    );
+    return pressingRounds(summariseRounds(doses, { now, timezone }));
+  }, [orders, residents, now, timezone]);
   return reading.currentData && rounds;
 }
 

@@ -1,9 +1,10 @@
-import type {
-  AsNeededUse,
-  Concern,
-  DoseRecord,
-  Prescription,
-  Round,
+import {
+  timeGiven,
+  type AsNeededUse,
+  type Concern,
+  type DoseRecord,
+  type Prescription,
+  type Round,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
 import { addDays } from '@santun/domain/time';
@@ -107,12 +108,16 @@ export function concernName(concern: Concern): string {
   return say(message(`medication.concerns.${concern}`));
 }
 
-export function rivalReport(
-  { by_name, given_at, acted_at }: DoseRecord,
-  format: Format,
-): string {
+export function rivalReport(record: DoseRecord, format: Format): string {
   return i18n.t('medication.rivalReport', {
-    name: by_name,
-    time: format.time(given_at ?? acted_at),
+    name: record.by_name,
+    time: format.time(timeGiven(record)),
+  });
+}
+
+export function givenBefore(record: DoseRecord, format: Format): string {
+  return i18n.t('medication.givenBefore', {
+    name: record.by_name,
+    when: format.moment(timeGiven(record)),
   });
 }

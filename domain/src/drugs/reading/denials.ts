@@ -5,8 +5,11 @@ import { mayNameSubstance, type Term } from './terms.ts';
 const NAMES = '(?:ubat )?#(?: (?:and|or|nor|dan|atau) #)*(?: drugs?)?';
 const SUBJECT =
   '(?:(?:but|however|tapi|tetapi|namun|pt|patient|resident|pesakit|she|he|dia|is|has|also) )*';
-const NO_TROUBLE =
-  '(?: (?:well|fine|ok|sahaja|(?:without|with no|no) (?:any )?(?:problem|issue|reaction)s?))?';
+const UNHARMED =
+  '(?:(?:without|with no|no) (?:any )?(?:problem|issue|reaction)s?|(?:tanpa|tiada|takde) (?:sebarang )?(?:masalah|reaksi))';
+const NO_TROUBLE = `(?: (?:well|fine|ok|sahaja|${UNHARMED}))?`;
+// Having taken a drug denies nothing until the clause says that no harm came of it.
+const TAKEN_UNHARMED = `(?:(?:previously )?(?:taken|took|takes|taking|used|had)|(?:pernah )?(?:makan|ambil|guna)) ${NAMES}(?: before| previously| in the past)? ${UNHARMED}`;
 
 const UNMISTAKABLE_OPENINGS = [
   'not (?:allergic|allergy|sensitive) to',
@@ -27,7 +30,7 @@ const VERDICT =
   '(?:(?:is|are) )?(?:ok|okay|fine|(?:well )?tolerated|not allergic|(?:tak|tidak) alah|boleh(?: makan)?)';
 
 const DENIAL = new RegExp(
-  `^${SUBJECT}(?:(?:${OPENINGS}) ${NAMES}|(?:no|denies) (?:known )?${NAMES} allerg(?:y|ies)|# ${VERDICT})${NO_TROUBLE}$`,
+  `^${SUBJECT}(?:(?:${OPENINGS}) ${NAMES}|(?:no|denies) (?:known )?${NAMES} allerg(?:y|ies)|# ${VERDICT}|${TAKEN_UNHARMED})${NO_TROUBLE}$`,
 );
 const RUN_ON_DENIAL = new RegExp(
   `# (?:and )?(?:${UNMISTAKABLE_OPENINGS}) (${NAMES})${NO_TROUBLE}$`,

@@ -28,7 +28,7 @@ export const VOCABULARY = {
 
   negator: `no not non nil none never neither nor without cannot cant dont doesnt
     didnt denies denied negative nka nkda nkfa nkdfa nkma tiada tidak tak takde
-    tade xde xda bukan jangan`,
+    tade xde xda bukan jangan tanpa`,
 
   reaction: `rash rashes ruam itch itchy itching itchiness pruritus gatal hives
     urticaria gegata swelling swollen swell bengkak angioedema oedema puffy

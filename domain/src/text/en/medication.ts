@@ -35,6 +35,7 @@ export const medication = {
     order_stopped: 'Order stopped',
     order_changed: 'Order changed',
     resident_absent: 'Resident recorded as absent',
+    too_close: 'Too close to another dose',
     too_soon: 'Within the minimum gap',
     over_maximum: 'Over the 24-hour maximum',
     late_amendment: 'Change arrived after the 2 hours',

@@ -38,6 +38,7 @@ export const medication: typeof english = {
     order_stopped: 'Arahan dihentikan',
     order_changed: 'Arahan diubah',
     resident_absent: 'Penghuni direkodkan tiada',
+    too_close: 'Terlalu dekat dengan dos lain',
     too_soon: 'Belum cukup selang minimum',
     over_maximum: 'Melebihi had 24 jam',
     late_amendment: 'Pindaan tiba selepas 2 jam',

@@ -2,6 +2,7 @@ import {
   asNeededEntry,
   asNeededUse,
   currentVersion,
+  givingsOf,
   isActive,
   type DoseSource,
 } from '@santun/domain/medication';
@@ -12,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, StatusPill } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow, useToday } from '../../../offline/useNow.ts';
+import { useResidentOrders } from '../useDoses.ts';
 import { doseAndRoute, dotted, recentUse } from '../wording.ts';
 import { DoseForm } from './DoseForm.tsx';
 
@@ -37,6 +39,7 @@ export function AsNeededOrders({
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const others = useResidentOrders(resident.id);
   const [openId, setOpenId] = useState<string>();
   const open = sources.find(({ order }) => order.id === openId);
   return (
@@ -44,7 +47,11 @@ export function AsNeededOrders({
       <RowGroup>
         {sources.map(({ order }) => {
           const version = currentVersion(order);
-          const use = asNeededUse(order, now);
+          const use = asNeededUse(
+            version,
+            givingsOf(version, order, others),
+            now,
+          );
           return (
             <ListRow
               key={order.id}

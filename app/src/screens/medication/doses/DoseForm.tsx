@@ -33,6 +33,7 @@ import {
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
+import { useResidentOrders } from '../useDoses.ts';
 import { dotted, recordTitle } from '../wording.ts';
 import { DoseHeader } from './DoseHeader.tsx';
 import { useRecordDose, type Said } from './doseWrites.ts';
@@ -69,9 +70,10 @@ export function DoseForm({
   const amended = standingRecord(entry.records);
   const [isTimeShown, setIsTimeShown] = useState(Boolean(amended));
   const dose: DoseAtHand = {
+    ...source,
     entry,
-    order: source.order,
     allergies: resident.allergies,
+    others: useResidentOrders(resident.id),
   };
   const isNewAsNeeded = entry.as_needed && entry.records.length === 0;
 

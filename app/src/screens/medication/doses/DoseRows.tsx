@@ -123,7 +123,9 @@ function DoseRow({
   order,
   allergies,
   onPress,
-}: DoseAtHand & { onPress: () => void }): ReactElement {
+}: Pick<DoseAtHand, 'entry' | 'order' | 'allergies'> & {
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isOpen = !entry.by && entry.status !== 'cancelled';

@@ -4,6 +4,9 @@ import {
   EFFECTS,
   entryById,
   mayAmendDose,
+  mayStrikeRival,
+  rivalReports,
+  type DoseRecord,
   type DoseSource,
   type MarEntry,
 } from '@santun/domain/medication';
@@ -33,6 +36,7 @@ import { DoseForm, type DoseSheetProps } from './DoseForm.tsx';
 import { DoseHeader } from './DoseHeader.tsx';
 import { DosePills } from './DoseRows.tsx';
 import { useRecordDose } from './doseWrites.ts';
+import { StrikeReportForm } from './StrikeReportForm.tsx';
 
 function FollowUpForm({
   resident,
@@ -86,12 +90,13 @@ function OpenDose(props: DoseSheetProps): ReactElement {
   const [step, setStep] = useState<'details' | 'record' | 'followUp'>(
     mayRecord && entry.records.length === 0 ? 'record' : 'details',
   );
+  const [rival, setRival] = useState<DoseRecord>();
+  if (rival) return <StrikeReportForm {...props} rival={rival} />;
   if (step === 'record') return <DoseForm {...props} />;
   if (step === 'followUp') return <FollowUpForm {...props} />;
 
-  const mayChange =
-    !entry.by ||
-    mayAmendDose(entry.records, { userId: user.id, role: centre.role }, now);
+  const actor = { userId: user.id, role: centre.role };
+  const mayChange = !entry.by || mayAmendDose(entry.records, actor, now);
   const steps = entry.records.map(record => ({
     id: record.id,
     title: record.lost
@@ -125,6 +130,19 @@ function OpenDose(props: DoseSheetProps): ReactElement {
           onPress={() => setStep('record')}
         />
       )}
+      {rivalReports(entry.records)
+        .filter(
+          report =>
+            mayRecord && report.synced_at && mayStrikeRival(report, actor, now),
+        )
+        .map(report => (
+          <Button
+            key={report.id}
+            variant="secondary"
+            label={t('medication.dose.strikeReport', { name: report.by_name })}
+            onPress={() => setRival(report)}
+          />
+        ))}
       {mayRecord && !mayChange && (
         <Typography variant="caption" ink="muted">
           {say(message('medication.onlyNurseAmends'))}

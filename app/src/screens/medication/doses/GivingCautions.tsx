@@ -2,8 +2,10 @@ import {
   asNeededUse,
   concernsAbout,
   currentVersion,
+  doseTooClose,
   duplicatesOf,
   entryAsSeen,
+  givingsOf,
   minutesOffTime,
   rivalReports,
   type DoseAtHand,
@@ -18,9 +20,9 @@ import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow, useToday } from '../../../offline/useNow.ts';
 import { useIsOnline, useTimezone } from '../../../redux/hooks.ts';
 import { DuplicateNotice } from '../AllergyResult.tsx';
-import { useActiveOrders } from '../useDoses.ts';
 import {
   concernName,
+  givenBefore,
   orderInFull,
   recentUse,
   rivalReport,
@@ -67,20 +69,24 @@ function OrderChange({
 /** All that a carer should know before giving a dose, apart from allergies, which head the sheet. */
 export function GivingCautions(props: Props): ReactElement {
   const { dose, givenAt } = props;
-  const { order, entry } = dose;
+  const { order, entry, others } = dose;
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const today = useToday();
   const isOnline = useIsOnline();
-  const active = useActiveOrders(order.resident_id);
+  const current = currentVersion(order);
+  const tooClose = doseTooClose(dose, givenAt);
   const offTime = minutesOffTime(entry, givenAt);
   return (
     <>
       {entry.as_needed && (
         <Notice
           tone="neutral"
-          text={recentUse(asNeededUse(order, now), format)}
+          text={recentUse(
+            asNeededUse(current, givingsOf(current, order, others), now),
+            format,
+          )}
         />
       )}
       {!isOnline && !entry.by && (
@@ -119,16 +125,16 @@ export function GivingCautions(props: Props): ReactElement {
             title={concernName(concern)}
             text={t('medication.dose.askNurse')}
           >
+            {concern === 'too_close' && tooClose && (
+              <Typography ink="danger">
+                {givenBefore(tooClose, format)}
+              </Typography>
+            )}
             {concern === 'order_changed' && <OrderChange {...props} />}
           </Notice>
         ))}
       <DuplicateNotice
-        duplicates={duplicatesOf(
-          currentVersion(order),
-          order.id,
-          active,
-          today,
-        )}
+        duplicates={duplicatesOf(current, order.id, others, today)}
       />
     </>
   );

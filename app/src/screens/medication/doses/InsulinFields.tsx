@@ -44,14 +44,12 @@ function useLatestGlucose(residentId: string): LatestGlucose | undefined {
       ({ resident_id }) => resident_id === residentId,
     ) ?? [];
   for (const { id, body, acted_at } of writes) {
-    const amended = known.find(
-      ({ reading_id }) => reading_id === body.record_id,
-    );
-    known = known.filter(other => other !== amended);
+    const reading_id = body.record_id ?? id;
+    known = known.filter(other => other.reading_id !== reading_id);
     if (body.glucose_mmol)
       known.push({
         resident_id: residentId,
-        reading_id: amended?.reading_id ?? id,
+        reading_id,
         glucose_mmol: body.glucose_mmol,
         taken_at: body.taken_at ?? acted_at,
       });

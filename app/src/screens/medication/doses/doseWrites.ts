@@ -1,6 +1,7 @@
 import {
   isFollowUp,
   isOvertaken,
+  recordStruck,
   type ChartedOrder,
   type DoseRecord,
   type MarEntry,
@@ -101,6 +102,7 @@ export function withWrites(
       acted_at,
       clock_offset_ms,
       lost,
+      strikes: recordStruck(earlier, body)?.id,
     });
   }
   return { ...order, records };

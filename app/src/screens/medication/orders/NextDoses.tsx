@@ -1,10 +1,11 @@
 import { validate } from '@santun/domain/core';
 import {
+  givingsOf,
   nextDoses,
   nextVersion,
   orderSchema,
   prescriptionOf,
-  type OrderVersion,
+  type ChartedOrder,
 } from '@santun/domain/medication';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
@@ -13,19 +14,22 @@ import { Notice } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
 import { useTimezone } from '../../../redux/hooks.ts';
+import { givenBefore } from '../wording.ts';
 import type { OrderDraft } from './orderDraft.ts';
 
 const DOSES_SHOWN = 4;
 // The timing can be previewed before the medicine is filled in.
 const ANY_MEDICINE = { drug: '?', dose: '?' };
 
-/** What the draft would schedule, coming after the order's earlier versions. */
+/** What the draft would schedule, beside when the medicine was last given. */
 export function NextDoses({
   draft,
-  versions,
+  orders,
+  edited,
 }: {
   draft: OrderDraft;
-  versions: OrderVersion[];
+  orders: ChartedOrder[];
+  edited?: ChartedOrder;
 }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -33,6 +37,7 @@ export function NextDoses({
   const timezone = useTimezone();
   const fields = validate(orderSchema, { ...draft, ...ANY_MEDICINE });
   if (!fields.ok || draft.pattern === 'as_needed') return null;
+  const versions = edited?.versions ?? [];
   const next = nextVersion(
     versions.at(-1),
     prescriptionOf(fields.value),
@@ -40,17 +45,23 @@ export function NextDoses({
     '',
   );
   const doses = nextDoses([...versions, next], DOSES_SHOWN, timezone);
-  return doses.length > 0 ? (
-    <Notice
-      glyph={CalendarClock}
-      title={t('medication.order.nextDoses')}
-      text={doses.map(format.moment).join('\n')}
-    />
-  ) : (
-    <Notice
-      tone="warning"
-      title={t('medication.order.noNextDose')}
-      text={t('medication.order.noNextDoseHint')}
-    />
+  const last = givingsOf(draft, edited, orders).at(-1);
+  return (
+    <>
+      {last && <Notice tone="warning" text={givenBefore(last, format)} />}
+      {doses.length > 0 ? (
+        <Notice
+          glyph={CalendarClock}
+          title={t('medication.order.nextDoses')}
+          text={doses.map(format.moment).join('\n')}
+        />
+      ) : (
+        <Notice
+          tone="warning"
+          title={t('medication.order.noNextDose')}
+          text={t('medication.order.noNextDoseHint')}
+        />
+      )}
+    </>
   );
 }

@@ -39,7 +39,7 @@ import {
   ResidentIdentity,
 } from '../../residents/ResidentIdentity.tsx';
 import { AllergyResult, DuplicateNotice } from '../AllergyResult.tsx';
-import { useActiveOrders } from '../useDoses.ts';
+import { useActiveOrders, useResidentOrders } from '../useDoses.ts';
 import { routeName, ROUTES } from '../wording.ts';
 import { DrugField, IngredientsField } from './DrugFields.tsx';
 import { NextDoses } from './NextDoses.tsx';
@@ -56,7 +56,7 @@ function OrderForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const active = useActiveOrders(resident.id);
+  const orders = useResidentOrders(resident.id);
   const [add] = useAddOrderMutation();
   const [change] = useChangeOrderMutation();
   const form = useEditForm({
@@ -107,7 +107,7 @@ function OrderForm({
             {((hasDrug && check.drugRecognition !== 'known') ||
               draft.ingredients.length > 0) && <IngredientsField form={form} />}
             <DuplicateNotice
-              duplicates={duplicatesOf(draft, order?.id, active, today)}
+              duplicates={duplicatesOf(draft, order?.id, orders, today)}
             />
           </DrugField>
           <TextField
@@ -146,7 +146,8 @@ function OrderForm({
           <TimingFields form={form} />
           <NextDoses
             draft={draft}
-            versions={active.find(({ id }) => id === order?.id)?.versions ?? []}
+            orders={orders}
+            edited={orders.find(({ id }) => id === order?.id)}
           />
         </Card>
       </Section>
