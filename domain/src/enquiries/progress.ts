@@ -11,11 +11,6 @@ export function isOpenStage(stage: EnquiryStage): stage is OpenStage {
   return OPEN_STAGES.includes(stage as OpenStage);
 }
 
-/** Once its resident exists, an admission cannot be taken back. */
-export function isFinal({ stage, resident_id }: Enquiry): boolean {
-  return stage === 'admitted' && resident_id !== null;
-}
-
 /** A follow-up is overdue from the day after its date. */
 export function isOverdue(
   { next_follow_up }: Pick<Enquiry, 'next_follow_up'>,

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
-  isFinal,
   settleProgress,
   type Enquiry,
   type EnquiryEdit,
@@ -9,6 +8,7 @@ import {
   type NewEnquiry,
 } from '@santun/domain/enquiries';
 import { diallableNumber } from '@santun/domain/phones';
+import type { Resident } from '@santun/domain/residents';
 import { message } from '@santun/domain/text';
 import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
@@ -17,6 +17,7 @@ import { takeTurn } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { ResidentsService } from '../residents/residents.service.ts';
 import { enquiries, enquiryEvents } from './enquiries.tables.ts';
 import { EnquiryBoardService } from './enquiry-board.service.ts';
 
@@ -30,7 +31,12 @@ function kindOf(
 
 @Injectable()
 export class EnquiriesService {
-  constructor(private readonly board: EnquiryBoardService) {}
+  constructor(
+    private readonly board: EnquiryBoardService,
+    residents: ResidentsService,
+  ) {
+    residents.onAdded((scope, resident) => this.admit(scope, resident));
+  }
 
   async create(
     scope: MemberScope,
@@ -60,11 +66,34 @@ export class EnquiriesService {
   async edit(
     scope: MemberScope,
     id: string,
-    { version, comment, ...edit }: EnquiryEdit,
+    { version, ...edit }: EnquiryEdit,
   ): Promise<Enquiry> {
-    await takeTurn(scope, `enquiry ${id}`);
-    const current = await this.board.get(scope, id);
+    const current = await this.lock(scope, id);
     checkVersion(current, version);
+    return this.change(scope, current, edit);
+  }
+
+  /** An enquiry that has become a resident is admitted, wherever it stood. */
+  private async admit(
+    scope: MemberScope,
+    { enquiry_id }: Resident,
+  ): Promise<void> {
+    if (!enquiry_id) return;
+    const enquiry = await this.lock(scope, enquiry_id);
+    await this.change(scope, enquiry, { stage: 'admitted' });
+  }
+
+  private async lock(scope: MemberScope, id: string): Promise<Enquiry> {
+    await takeTurn(scope, `enquiry ${id}`);
+    return this.board.get(scope, id);
+  }
+
+  private async change(
+    scope: MemberScope,
+    current: Enquiry,
+    { comment, ...edit }: Omit<EnquiryEdit, 'version'>,
+  ): Promise<Enquiry> {
+    const { id, version, resident_id } = current;
     const wanted = { ...current, ...changesTo(current, edit) };
     const changes = changesTo(current, {
       ...wanted,
@@ -73,7 +102,7 @@ export class EnquiriesService {
     });
     if (!comment && Object.keys(changes).length === 0) return current;
     if (changes.stage) {
-      if (isFinal(current))
+      if (resident_id && changes.stage !== 'admitted')
         throw conflict('has_resident', message('enquiries.hasResident'));
       changes.stage_changed_at = scope.now;
     }

@@ -108,6 +108,28 @@ describe('an enquiry', () => {
     await ok(edit(enquiry, { comment: 'Moved in' }));
   });
 
+  test.each(['visit', 'lost'])(
+    'at %s is admitted by creating its resident',
+    async stage => {
+      const { id } = await addEnquiry(centre, {
+        stage,
+        lost_reason: 'cost',
+        next_follow_up: '2027-02-28',
+      });
+      const resident = await addResident(centre, { enquiry_id: id });
+      expect(await read(`/${id}`)).toMatchObject({
+        stage: 'admitted',
+        resident_id: resident.id,
+        next_follow_up: null,
+        lost_reason: null,
+      });
+      expect((await read(`/${id}/history`)).items).toMatchObject([
+        { kind: 'moved', stage: 'admitted' },
+        { kind: 'created', stage },
+      ]);
+    },
+  );
+
   test("belongs to its own centre's office", async () => {
     const theirs = await addEnquiry(other);
     const replies = [

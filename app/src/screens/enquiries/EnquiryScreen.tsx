@@ -57,7 +57,7 @@ function Actions({ enquiry }: { enquiry: Enquiry }): ReactElement {
   const { t } = useTranslation();
   const [isUpdating, setIsUpdating] = useState(false);
   const { id, resident_id } = enquiry;
-  const isAdmitted = enquiry.stage === 'admitted' || resident_id !== null;
+  const isAdmitted = enquiry.stage === 'admitted';
   return (
     <Row>
       <Button

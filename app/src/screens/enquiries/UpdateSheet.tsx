@@ -1,7 +1,6 @@
 import {
   ENQUIRY_STAGES,
   enquiryUpdateSchema,
-  isFinal,
   isOpenStage,
   LOST_REASONS,
   type Enquiry,
@@ -61,7 +60,7 @@ export function UpdateSheet({
 
   return (
     <FormSheet form={form} title={enquiry.contact_name} onClose={onClose}>
-      {!isFinal(enquiry) && (
+      {!enquiry.resident_id && (
         <ChoiceField
           form={form}
           name="stage"
