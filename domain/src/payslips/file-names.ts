@@ -1,79 +1,117 @@
+import { intersection, union } from 'es-toolkit';
 import type { Day } from '../time/index.ts';
+import { writtenMonth, writtenMonthsAround } from './written-months.ts';
 
-// The extension, a download's "(1)", and words that get run into the number.
-const NOISE = /\.pdf$|\(\d\)(?=\.pdf$|$)|(pay)?slip|gaji|salary/gi;
-// How each month's name begins, in English and in Malay.
-const MONTHS =
-  'jan feb ma[rc] apr may|mei jun jul aug|ogo sep o[ck]t nov dec|dis'.split(
-    ' ',
-  );
-const MONTH_NAME = `(${MONTHS.join('|')})[a-z]*`;
-const GAP = '[-_. ]?';
-
-/** The month as people write it, so that "02" or "2027" is not taken for a staff number. */
-function datePattern(month: Day): RegExp {
-  const [year, number] = [month.slice(0, 4), month.slice(5, 7)];
-  return new RegExp(
-    `${MONTH_NAME}${GAP}(${year}|${year.slice(2)})(?!\\d)|${year}${GAP}${number}(?!\\d)|(^|\\D)${number}${GAP}${year}(?!\\d|${GAP}${number}(?!\\d))`,
-    'i',
-  );
+interface Named {
+  staff_no: string;
+  full_name: string;
 }
 
-const MONTH_NUMBER = '(0[1-9]|1[0-2])';
+// The extension, a download's "(1)", and words that get run into their neighbours.
+const WRAPPING = /\.pdf|\(\d\)(?=\.pdf|\(|$)|%20|(pay)?slips?|gaji|salary/gi;
+// An IC, a time of day, a Chinese date, and the counters of scanners and PDF splitters.
+const OTHER_NUMBERS =
+  /\d{6}-\d\d-\d{4}|(?<!\d)\d\d(\.\d\d){1,2}(?!\d)|\d+[年月日]|(?<![a-z])(pages?|part|copy|scan|img|wa|v)[-_ ]?\d+/gi;
+// Bin, binti, a/l, a/p and anak, which are shortened or left out at will.
+const CHILD_OF = / (b|bin|bte?|binti|a ?[lp]|anak)(?= )/g;
 
-/** True when a file's name gives a month, and it is not the one that the file was put under. */
-export function namesAnotherMonth(fileName: string, month: Day): boolean {
-  const names = (name: string, number: string, year: string): boolean =>
-    new RegExp(
-      `(${name}|(^|\\D)${number})${GAP}${year}(?!\\d)|${year}${GAP}${number}(?!\\d)`,
-      'i',
-    ).test(fileName);
-  const [year, number] = [month.slice(0, 4), month.slice(5, 7)];
-  return (
-    names(MONTH_NAME, MONTH_NUMBER, '20[2-4]\\d') &&
-    !names(`(${MONTHS[Number(number) - 1]})[a-z]*`, number, year)
-  );
-}
+const unwrapped = (fileName: string): string =>
+  fileName
+    .normalize('NFKC')
+    .replace(WRAPPING, ' ')
+    .replace(/([a-z])([A-Z])/g, '$1 $2');
 
-/** Runs of letters and of digits, each between spaces: "SGR-007" is " sgr 007 ". */
+/** "SGR-007" is " sgr 007 ". Each Tamil or Chinese character is a word. */
 function wordsOf(text: string): string {
-  const runs = text
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
+  const runs = unwrapped(text)
     .toLowerCase()
-    .match(/[a-z]+|\d+/g);
+    .match(/[a-z]+|\d+|[\u0b80-\u0bff\u4e00-\u9fff]/g);
   return ` ${runs?.join(' ') ?? ''} `;
 }
 
-/** "E7" is "E007". A bare "7" is not "007", as it could be a page or a day. */
-const unpadded = (words: string): string =>
-  words.replace(/([a-z]) 0+(?=\d)/g, '$1 ');
+const numberOf = ({ staff_no }: Named): string => wordsOf(staff_no);
+const nameOf = ({ full_name }: Named): string =>
+  wordsOf(full_name).replace(CHILD_OF, '');
 
-/** Everyone whose staff number is in a payslip's file name. Exactly one is a match. */
-export function staffNamedIn<Person extends { staff_no: string }>(
+/** "E7" is "E007", and "0045" is "45". A bare "7" is not "007", as it could be a page or a day. */
+function holdsNumber(words: string, number: string): boolean {
+  const padded = number
+    .replace(/(?<=\D )0+(?=\d)/g, '')
+    .replace(/\d+/g, '0*$&');
+  return number.trim() !== '' && new RegExp(padded).test(words);
+}
+
+/** A single Latin word is too common to stand for a person. */
+const holdsName = (words: string, name: string): boolean =>
+  !/^[a-z]*$/.test(name.trim()) && words.includes(name);
+
+/** "Tan Mei Ling" does not also name Tan Mei, nor "A12B" A12. */
+function fullest<Person>(
+  people: Person[],
+  keyOf: (person: Person) => string,
+): Person[] {
+  const keys = people.map(keyOf);
+  return people.filter(person => {
+    const own = keyOf(person);
+    return !keys.some(key => key !== own && key.includes(own));
+  });
+}
+
+function staffNumberedIn<Person extends Named>(
   fileName: string,
   month: Day,
   staff: readonly Person[],
 ): Person[] {
-  const name = wordsOf(
-    fileName.replace(NOISE, ' ').replace(datePattern(month), ' '),
+  const holders = (text: string, among: readonly Person[]): Person[] => {
+    const words = wordsOf(text);
+    return among.filter(person => holdsNumber(words, numberOf(person)));
+  };
+  const lettered = holders(
+    fileName,
+    staff.filter(({ staff_no }) => /[a-z]/i.test(staff_no)),
   );
-  const looseName = unpadded(name);
-  const named = staff
-    .map(person => ({ person, number: unpadded(wordsOf(person.staff_no)) }))
-    .filter(
-      ({ number }) =>
-        number.trim() &&
-        (/[a-z]/.test(number) ? looseName : name).includes(number),
-    );
-  // "A12" names A12, and not also whoever is number 12.
-  return named
-    .filter(
-      ({ number }) =>
-        !named.some(
-          other =>
-            other.number !== number &&
-            wordsOf(other.person.staff_no).includes(number),
-        ),
-    )
-    .map(({ person }) => person);
+  if (lettered.length > 0) return lettered;
+
+  // A staff number can itself look like a date, or be an IC.
+  const unlessStaffNumber = (found: string): string =>
+    staff.some(({ staff_no }) => staff_no === found) ? found : ' ';
+  const others = [
+    writtenMonth(month),
+    writtenMonthsAround(month),
+    OTHER_NUMBERS,
+  ];
+  return holders(
+    others.reduce(
+      (text, pattern) => text.replace(pattern, unlessStaffNumber),
+      unwrapped(fileName),
+    ),
+    staff,
+  );
+}
+
+/**
+ * Everyone whose staff number or full name is in a payslip's file name, unless
+ * someone has both. Exactly one is a match.
+ */
+export function staffNamedIn<Person extends Named>(
+  fileName: string,
+  month: Day,
+  staff: readonly Person[],
+): Person[] {
+  const words = wordsOf(fileName).replace(CHILD_OF, '');
+  const byNumber = fullest(staffNumberedIn(fileName, month, staff), numberOf);
+  const byName = fullest(
+    staff.filter(person => holdsName(words, nameOf(person))),
+    nameOf,
+  );
+  const byBoth = intersection(byNumber, byName);
+  return byBoth.length > 0 ? byBoth : union(byNumber, byName);
+}
+
+/** True when a file's name gives a month, and it is not the one that the file was put under. */
+export function namesAnotherMonth(fileName: string, month: Day): boolean {
+  const text = unwrapped(fileName);
+  return (
+    writtenMonthsAround(month).test(text) && !writtenMonth(month).test(text)
+  );
 }

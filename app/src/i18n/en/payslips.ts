@@ -9,7 +9,7 @@ export const payslips = {
   uploadMore: 'Add more',
   uploadFor: 'Upload a payslip for {{name}}',
   uploadHint:
-    "Choose all of the month's PDFs together. Each is matched by the staff number in its name, and you check them before staff see any.",
+    "Choose all of the month's PDFs together. Each is matched by the staff number or full name in its file name, and you check them before staff see any.",
   uploading: 'Uploading {{number}} of {{total}}',
   rejected_one: 'One file was not uploaded',
   rejected_other: '{{count}} files were not uploaded',
@@ -22,6 +22,7 @@ export const payslips = {
   standings: {
     unmatched: 'Matches nobody',
     ambiguous: 'Matches several people',
+    former: 'For someone who has left',
     doubled: 'Two files for this person',
     replacing: 'Replaces the published one',
     ready: 'Ready to publish',

@@ -11,7 +11,7 @@ export const payslips: typeof english = {
   uploadMore: 'Tambah',
   uploadFor: 'Muat naik slip gaji untuk {{name}}',
   uploadHint:
-    'Pilih semua PDF bulan ini sekali gus. Setiap fail dipadankan melalui nombor kakitangan pada namanya, dan anda menyemaknya sebelum kakitangan melihatnya.',
+    'Pilih semua PDF bulan ini sekali gus. Setiap fail dipadankan melalui nombor kakitangan atau nama penuh pada nama fail, dan anda menyemaknya sebelum kakitangan melihatnya.',
   uploading: 'Memuat naik {{number}} daripada {{total}}',
   rejected_one: 'Satu fail tidak dimuat naik',
   rejected_other: '{{count}} fail tidak dimuat naik',
@@ -24,6 +24,7 @@ export const payslips: typeof english = {
   standings: {
     unmatched: 'Tiada padanan',
     ambiguous: 'Sepadan dengan beberapa orang',
+    former: 'Untuk bekas kakitangan',
     doubled: 'Dua fail untuk orang ini',
     replacing: 'Menggantikan yang diterbitkan',
     ready: 'Sedia diterbitkan',

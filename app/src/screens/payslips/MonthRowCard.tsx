@@ -17,6 +17,7 @@ import type { MonthRow, Standing } from './monthRows.ts';
 const TONES: Record<Standing, Tone> = {
   unmatched: 'danger',
   ambiguous: 'danger',
+  former: 'warning',
   doubled: 'danger',
   replacing: 'warning',
   ready: 'info',

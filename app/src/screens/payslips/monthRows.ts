@@ -10,6 +10,7 @@ import { keyBy, partition, sortBy } from 'es-toolkit';
 const STANDINGS = [
   'unmatched',
   'ambiguous',
+  'former',
   'doubled',
   'replacing',
   'ready',
@@ -31,7 +32,6 @@ export function monthRows(
   staff: StaffMember[],
 ): MonthRow[] {
   const people = keyBy(staff, ({ user_id }) => user_id);
-  const current = staff.filter(({ active }) => active);
   const [drafts, published] = partition(
     payslips,
     ({ published_at }) => !published_at,
@@ -43,10 +43,15 @@ export function monthRows(
   function standingOf(payslip: Payslip): Standing {
     if (payslip.published_at) return 'published';
     const obstacle = obstacleTo(payslip, drafts);
-    if (obstacle === 'unassigned')
-      return staffNamedIn(payslip.file_name, payslip.month, current).length > 1
-        ? 'ambiguous'
-        : 'unmatched';
+    if (obstacle === 'unassigned') {
+      const [named, another] = staffNamedIn(
+        payslip.file_name,
+        payslip.month,
+        staff,
+      );
+      if (another) return 'ambiguous';
+      return named && !named.active ? 'former' : 'unmatched';
+    }
     return (
       obstacle ?? (havePublished.has(payslip.user_id) ? 'replacing' : 'ready')
     );
@@ -59,8 +64,8 @@ export function monthRows(
       payslip,
       person: people[payslip.user_id ?? ''],
     })),
-    ...current
-      .filter(({ user_id }) => !haveFile.has(user_id))
+    ...staff
+      .filter(({ active, user_id }) => active && !haveFile.has(user_id))
       .map(person => ({
         id: person.user_id,
         standing: 'missing' as const,
