@@ -594,6 +594,16 @@ CREATE TABLE "shifts" (
 );
 --> statement-breakpoint
 ALTER TABLE "shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vacated_shifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"vacated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "vacated_shifts_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "vacated_shifts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -736,6 +746,8 @@ ALTER TABLE "residents" ADD CONSTRAINT "residents_photo_id_fk" FOREIGN KEY ("cen
 ALTER TABLE "shift_presets" ADD CONSTRAINT "shift_presets_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacated_shifts" ADD CONSTRAINT "vacated_shifts_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacated_shifts" ADD CONSTRAINT "vacated_shifts_user_id_fk" FOREIGN KEY ("centre_id","user_id") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_sent_by_fk" FOREIGN KEY ("centre_id","sent_by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_writes" ADD CONSTRAINT "held_writes_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -790,6 +802,7 @@ CREATE INDEX "resident_absences_centre_id_resident_id_starts_at_index" ON "resid
 CREATE INDEX "residents_centre_id_name_id_index" ON "residents" USING btree ("centre_id","name","id");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_day_index" ON "shifts" USING btree ("centre_id","day");--> statement-breakpoint
 CREATE INDEX "shifts_centre_id_user_id_day_index" ON "shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
+CREATE INDEX "vacated_shifts_centre_id_user_id_day_index" ON "vacated_shifts" USING btree ("centre_id","user_id","day");--> statement-breakpoint
 CREATE INDEX "held_writes_centre_id_state_acted_at_index" ON "held_writes" USING btree ("centre_id","state","acted_at");--> statement-breakpoint
 CREATE INDEX "vital_readings_centre_id_resident_id_taken_at_sequence_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at","sequence");--> statement-breakpoint
 CREATE INDEX "vital_readings_centre_id_taken_at_index" ON "vital_readings" USING btree ("centre_id","taken_at");--> statement-breakpoint
@@ -828,6 +841,7 @@ CREATE POLICY "current_centre_only" ON "resident_absences" AS PERMISSIVE FOR ALL
 CREATE POLICY "current_centre_only" ON "residents" AS PERMISSIVE FOR ALL TO public USING ("residents"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "shift_presets" AS PERMISSIVE FOR ALL TO public USING ("shift_presets"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "shifts" AS PERMISSIVE FOR ALL TO public USING ("shifts"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "vacated_shifts" AS PERMISSIVE FOR ALL TO public USING ("vacated_shifts"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "invitations" AS PERMISSIVE FOR ALL TO public USING ("invitations"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "held_writes" AS PERMISSIVE FOR ALL TO public USING ("held_writes"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "vital_readings" AS PERMISSIVE FOR ALL TO public USING ("vital_readings"."centre_id" = (select current_centre()));

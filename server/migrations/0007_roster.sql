@@ -24,6 +24,14 @@ BEGIN
     WHERE a.user_id = current_user_id() AND a.clock_out IS NULL;
 END $$;
 --> statement-breakpoint
+-- Closes the caller's open record, wherever it is, for that centre's office to fix.
+CREATE FUNCTION close_own_forgotten_attendance(moment timestamptz) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  UPDATE attendance
+  SET clock_out = greatest(clock_in, moment), overran = true, version = version + 1
+  WHERE user_id = current_user_id() AND clock_out IS NULL
+$$;
+--> statement-breakpoint
 -- When the caller next clocked in after a moment, at any centre.
 CREATE FUNCTION own_next_clock_in(moment timestamptz)
 RETURNS TABLE (clock_in timestamptz)
@@ -53,3 +61,20 @@ BEGIN
       AND s.day BETWEEN first_day AND last_day
     GROUP BY here.user_id;
 END $$;
+--> statement-breakpoint
+-- The days on which one of this centre's members has a published shift at any
+-- centre, or had one until a moment. It says nothing of where.
+CREATE FUNCTION rostered_days(person uuid, first_day date, last_day date, vacated_since timestamptz)
+RETURNS TABLE (day text)
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT DISTINCT to_char(s.day, 'YYYY-MM-DD')
+  FROM memberships here
+  JOIN memberships anywhere ON anywhere.user_id = here.user_id
+  JOIN (
+    SELECT centre_id, user_id, day FROM shifts WHERE published
+    UNION ALL
+    SELECT centre_id, user_id, day FROM vacated_shifts WHERE vacated_at >= vacated_since
+  ) s ON s.centre_id = anywhere.centre_id AND s.user_id = here.user_id
+  WHERE here.centre_id = (SELECT current_centre()) AND here.user_id = person
+    AND s.day BETWEEN first_day AND last_day
+$$;

@@ -72,6 +72,26 @@ test('a clock-in made offline keeps its time, and is marked', async () => {
   ]);
 });
 
+test('someone who forgot to clock out at another centre clocks in here, even offline', async () => {
+  const other = await addCentre(server, 'Pusat Jagaan Damai');
+  const there = await addMember(server, other.id, 'nurse', centre.nurse);
+  const { id } = await ok(there.post('/attendance/clock-in', {}));
+  server.clock.set('2027-03-01 21:00');
+  const nurse = await browser.open();
+  await nurse.signIn(centre.nurse.email);
+  await nurse.tap(/Kenanga/);
+  await nurse.sees('You are clocked in at Pusat Jagaan Damai');
+  await nurse.setOffline(true);
+  await nurse.tap('I forgot to clock out there');
+  await nurse.tap('Clock in');
+  await nurse.control('button', 'Clock out').waitFor();
+
+  await nurse.setOffline(false);
+  await nurse.seesNo('Pending sync');
+  expect(await recordsOf(centre.nurse)).toMatchObject([{ clock_out: null }]);
+  expect(await recordsOf(there)).toMatchObject([{ id, overran: true }]);
+});
+
 test('an admin places, copies and publishes a week, which the nurse then sees', async () => {
   await addResident(centre);
   const nurse = await browser.signedInAs(

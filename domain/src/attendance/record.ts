@@ -25,7 +25,7 @@ export interface AttendanceRecord {
   offline: boolean;
   clock_out_offline: boolean;
   clock_offset_ms: number;
-  /** Clocked out too late to be believed, and not yet corrected. */
+  /** Closed too late to be believed, or without a clock-out, and not yet corrected. */
   overran: boolean;
   /** Entered in error. It stays in the history and counts for nothing. */
   voided: boolean;

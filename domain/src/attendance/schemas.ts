@@ -22,6 +22,12 @@ export const clockingSchema = record({
 });
 export type ClockingInput = InferType<typeof clockingSchema>;
 
+export const clockInSchema = clockingSchema.shape({
+  /** The person's record at another centre, which they left without clocking out. */
+  forgotten_id: uuid(),
+});
+export type ClockInInput = InferType<typeof clockInSchema>;
+
 /** NaN, which fails no comparison below, until both times can be read. */
 const lengthOf = (parent: unknown): number => {
   const times = parent as { clock_in: Instant; clock_out: Instant };

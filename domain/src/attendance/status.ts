@@ -12,7 +12,7 @@ export interface ClockStatus {
   /** The person's last few records at this centre, the open one included. */
   recent: AttendanceRecord[];
   /** Their open record at another centre. */
-  elsewhere: { centre_name: string; clock_in: Instant } | null;
+  elsewhere: { id: string; centre_name: string; clock_in: Instant } | null;
   /** Their published shifts from yesterday on, in order, less any on leave. */
   shifts: Shift[];
 }

@@ -1,5 +1,14 @@
 import { uniq } from 'es-toolkit';
-import { eachDay, mondayOf, weekdayOf, type Day } from '../time/index.ts';
+import {
+  addDays,
+  dayOf,
+  eachDay,
+  mondayOf,
+  startOfDay,
+  weekdayOf,
+  type Day,
+  type Instant,
+} from '../time/index.ts';
 import { yearOf, type ObservedHoliday } from './calendar.ts';
 import { countsCalendarDays, type LeaveType } from './leave-types.ts';
 
@@ -24,6 +33,20 @@ export interface DayCount {
   holidays: string[];
   /** Years that were counted by the working week, with no holidays to leave out. */
   years_without_holidays: number[];
+}
+
+/**
+ * A sick person's shifts are covered first and the absence recorded later, so leave
+ * that has begun also counts those taken from them since this moment.
+ */
+export function vacatedSince(
+  from: Day,
+  now: Instant,
+  timezone: string,
+): Instant | null {
+  return from <= dayOf(now, timezone)
+    ? startOfDay(addDays(from, -1), timezone)
+    : null;
 }
 
 /** A week with published shifts goes by them; any other, by the working week less holidays. */

@@ -8,7 +8,7 @@ interface Named {
 }
 
 // The extension, a download's "(1)", and words that get run into their neighbours.
-const WRAPPING = /\.pdf|\(\d\)(?=\.pdf|\(|$)|%20|(pay)?slips?|gaji|salary/gi;
+const WRAPPING = /\.pdf|\(\d\)(?=\.pdf|\(|$)|%20|(pay)?slip|gaji|salary/gi;
 // An IC, a time of day, a Chinese date, and the counters of scanners and PDF splitters.
 const OTHER_NUMBERS =
   /\d{6}-\d\d-\d{4}|(?<!\d)\d\d(\.\d\d){1,2}(?!\d)|\d+[年月日]|(?<![a-z])(pages?|part|copy|scan|img|wa|v)[-_ ]?\d+/gi;

@@ -72,7 +72,7 @@ export type StaffRequest = RequestContent & {
   comment: string | null;
   /** When it stopped being pending. */
   decided_at: Instant | null;
-  /** Set on approved leave that an admin later cancelled. */
+  /** Set when an admin cancelled it: approved leave, or a leaver's request. */
   withdrawn_at: Instant | null;
   withdrawn_by_name: string | null;
   withdrawal_reason: string | null;

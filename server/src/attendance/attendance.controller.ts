@@ -10,6 +10,7 @@ import {
 import {
   attendanceEditSchema,
   clockingSchema,
+  clockInSchema,
   historyQuerySchema,
   newAttendanceSchema,
   personMonthSchema,
@@ -17,6 +18,7 @@ import {
   type AttendanceOverview,
   type AttendanceRecord,
   type ClockingInput,
+  type ClockInInput,
   type HistoryQuery,
   type HistoryRecord,
   type NewAttendance,
@@ -45,7 +47,7 @@ export class AttendanceController {
   @Allow('own.work', { queued: true })
   clockIn(
     @Scope() scope: MemberScope,
-    @Body({ schema: clockingSchema }) body: ClockingInput,
+    @Body({ schema: clockInSchema }) body: ClockInInput,
   ): Promise<AttendanceRecord> {
     return this.clocking.clockIn(scope, body);
   }

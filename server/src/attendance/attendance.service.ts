@@ -71,7 +71,7 @@ export class AttendanceService {
       recent,
       elsewhere:
         open && open.centre_id !== scope.centreId
-          ? pick(open, ['centre_name', 'clock_in'])
+          ? pick(open, ['id', 'centre_name', 'clock_in'])
           : null,
       shifts: coming,
     };

@@ -78,15 +78,39 @@ describe('clocking', () => {
 
   test('in elsewhere shows in the status, and is closed only there', async () => {
     const there = await addMember(server, other.id, 'caregiver', caregiver);
-    await ok(clockIn(there));
+    const { id } = await ok(clockIn(there));
     expect((await ok(caregiver.get('/home'))).clock).toEqual({
       recent: [],
       shifts: [],
-      elsewhere: { centre_name: other.name, clock_in: server.clock.now() },
+      elsewhere: { id, centre_name: other.name, clock_in: server.clock.now() },
     });
     expect((await clockOut(caregiver)).body.message).toContain(other.name);
     expect((await overview()).present).toEqual([]);
     await ok(clockOut(there));
+  });
+
+  test('in here closes a record that was forgotten elsewhere, for that office to fix', async () => {
+    const second = await addCentre(server);
+    const there = await addMember(server, second.id, 'caregiver', caregiver);
+    const { id } = await ok(clockIn(caregiver));
+    const colleagues = await ok(clockIn(nurse));
+    server.clock.set('2027-03-01 21:00');
+    expect(
+      await refusal(clockIn(there, { forgotten_id: colleagues.id })),
+    ).toEqual([409, 'already_clocked_in']);
+    await ok(clockIn(there, { forgotten_id: id }));
+    expect(await overview()).toMatchObject({
+      to_fix: [{ id, clock_out: at('2027-03-01 21:00') }],
+      present: [{ id: colleagues.id }],
+    });
+  });
+
+  test('out a moment before the clock-in, as a rounded time is, closes the record', async () => {
+    const { clock_in } = await ok(clockIn(caregiver));
+    const rounded = new Date(Date.parse(clock_in) - 400);
+    expect((await ok(clockOut(caregiver, { at: rounded }))).clock_out).toBe(
+      clock_in,
+    );
   });
 
   test('that is sent again changes nothing, even during a later shift', async () => {

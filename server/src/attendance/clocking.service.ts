@@ -6,10 +6,11 @@ import {
   type AttendanceRecord,
   type ClockDirection,
   type ClockingInput,
+  type ClockInInput,
 } from '@santun/domain/attendance';
 import { bedsideTimes } from '@santun/domain/core';
 import { message, type Message } from '@santun/domain/text';
-import { dayOf, type Instant } from '@santun/domain/time';
+import { dayOf, minutesBetween, type Instant } from '@santun/domain/time';
 import { and, eq, sql } from 'drizzle-orm';
 import { claimWrite } from '../audit/audit.ts';
 import { found } from '../platform/database/queries.ts';
@@ -44,20 +45,25 @@ const inElsewhere = (open: { centre_name: string }): Message =>
 export class ClockingService {
   async clockIn(
     scope: MemberScope,
-    { id = randomUUID(), ...input }: ClockingInput,
+    { id = randomUUID(), ...input }: ClockInInput,
   ): Promise<AttendanceRecord> {
     if (!(await this.claim(scope, 'in', id, input)))
       return found(await recordsWhere(scope, eq(attendance.id, id)));
 
     const { at, ...marks } = readClocking(scope, input);
     const [open] = await selectOwnOpen(scope).execute();
-    if (open)
-      throw conflict(
-        'already_clocked_in',
-        open.centre_id === scope.centreId
-          ? message('attendance.alreadyIn')
-          : inElsewhere(open),
+    if (open?.centre_id === scope.centreId)
+      throw conflict('already_clocked_in', message('attendance.alreadyIn'));
+    if (open) {
+      if (open.id !== input.forgotten_id)
+        throw conflict('already_clocked_in', inElsewhere(open));
+      await scope.db.execute(sql`select close_own_forgotten_attendance(${at})`);
+      announce(
+        { ...scope, centreId: open.centre_id },
+        'attendance',
+        scope.userId,
       );
+    }
     announce(scope, 'attendance', scope.userId);
     return stored(
       scope.db
@@ -96,11 +102,15 @@ export class ClockingService {
         'not_clocked_in',
         open ? inElsewhere(open) : message('attendance.notIn'),
       );
-    if (at < open.clock_in) {
+    // Within a minute it is only a rounded time, or two devices' clocks.
+    if (minutesBetween(at, open.clock_in) >= 1) {
       const reason = message('attendance.outBeforeIn');
       throw invalid({ '': reason, at: reason });
     }
-    const clock_out = await this.shortOfNextRecord(scope, open.clock_in, at);
+    const clock_out =
+      at < open.clock_in
+        ? open.clock_in
+        : await this.shortOfNextRecord(scope, open.clock_in, at);
     announce(scope, 'attendance', scope.userId);
     return stored(
       scope.db

@@ -10,7 +10,7 @@ import {
 } from '@santun/domain/attendance';
 import { message } from '@santun/domain/text';
 import { dayOf } from '@santun/domain/time';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { auditEdit, claimWrite } from '../audit/audit.ts';
 import { memberships } from '../centres/centres.tables.ts';
 import { found } from '../platform/database/queries.ts';
@@ -22,6 +22,7 @@ import {
   parse,
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { StaffService } from '../staff/staff.service.ts';
 import { attendance } from './attendance.tables.ts';
 import {
   lockAttendanceOf,
@@ -53,9 +54,30 @@ function columnsOf(
   };
 }
 
+/** A leaver could never clock out, so an open record would keep them from clocking in anywhere. */
+async function closeForFixing(
+  scope: MemberScope,
+  userId: string,
+): Promise<void> {
+  await lockAttendanceOf(scope, userId);
+  await scope.db
+    .update(attendance)
+    .set({
+      clock_out: sql`greatest(${attendance.clock_in}, ${scope.now})`,
+      overran: true,
+      version: sql`${attendance.version} + 1`,
+    })
+    .where(and(eq(attendance.user_id, userId), isNull(attendance.clock_out)));
+  announce(scope, 'attendance', userId);
+}
+
 /** What the office does to anyone's attendance, always with a reason. */
 @Injectable()
 export class CorrectionsService {
+  constructor(staff: StaffService) {
+    staff.onDeactivated(closeForFixing);
+  }
+
   async add(
     scope: MemberScope,
     { id = randomUUID(), ...detail }: NewAttendance,

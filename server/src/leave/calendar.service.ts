@@ -15,15 +15,14 @@ import {
   type LeaveSpan,
   type PolicyEdit,
 } from '@santun/domain/leave';
-import { addDays, mondayOf } from '@santun/domain/time';
 import { eq, inArray } from 'drizzle-orm';
 import { range, uniqWith } from 'es-toolkit';
 import { centres } from '../centres/centres.tables.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
-import { publishedShiftDays } from '../roster/published-days.ts';
 import { holidayLists, leavePolicies } from './leave.tables.ts';
+import { rosteredDaysAround } from './rostered-days.ts';
 import { beginEdit } from './settings-edit.ts';
 
 /** A centre's working week, holidays and entitlements. */
@@ -105,12 +104,7 @@ export class CalendarService {
     const { from, to } = span;
     const [policy, rosteredDays] = await Promise.all([
       this.policy(scope),
-      publishedShiftDays(
-        scope,
-        userId,
-        mondayOf(from),
-        addDays(mondayOf(to), 6),
-      ),
+      rosteredDaysAround(scope, userId, span),
     ]);
     const lists = await this.holidaysAround(
       scope,

@@ -12,12 +12,15 @@ import {
   type Withdrawal,
 } from '@santun/domain/requests';
 import { message } from '@santun/domain/text';
-import { eq } from 'drizzle-orm';
+import { dayOf } from '@santun/domain/time';
+import { and, eq, gt, or } from 'drizzle-orm';
+import { settleAlerts } from '../alerts/settle.ts';
 import { auditEdit, type AuditEvent } from '../audit/audit.ts';
 import { StockService } from '../inventory/stock.service.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { conflict, forbidden, type Problem } from '../platform/http/problem.ts';
+import { StaffService } from '../staff/staff.service.ts';
 import { RequestNews } from './request-news.ts';
 import { RequestsService } from './requests.service.ts';
 import { requests } from './requests.tables.ts';
@@ -45,7 +48,10 @@ export class DecisionsService {
     private readonly news: RequestNews,
     private readonly requests: RequestsService,
     private readonly stock: StockService,
-  ) {}
+    staff: StaffService,
+  ) {
+    staff.onDeactivated((scope, userId) => this.cancelComing(scope, userId));
+  }
 
   async decide(
     scope: MemberScope,
@@ -106,6 +112,36 @@ export class DecisionsService {
     });
   }
 
+  /** Cancels a leaver's coming leave and stock requests. Claims and leave already begun bear on their pay, and stay. */
+  private async cancelComing(
+    scope: MemberScope,
+    userId: string,
+  ): Promise<void> {
+    const coming = await scope.db
+      .select({ id: requests.id })
+      .from(requests)
+      .where(
+        and(
+          eq(requests.requester, userId),
+          or(
+            gt(requests.leave_from, dayOf(scope.now, scope.timezone)),
+            and(eq(requests.kind, 'stock'), eq(requests.status, 'pending')),
+          ),
+        ),
+      );
+    for (const { id } of coming) {
+      const request = await this.hold(scope, id);
+      const { kind, status, decided_at } = request;
+      if (status === 'pending' || (kind === 'leave' && status === 'approved'))
+        await this.change(scope, 'request.withdraw', request, {
+          status: 'cancelled',
+          decided_at: decided_at ?? scope.now,
+          withdrawn_by: scope.userId,
+          withdrawn_at: scope.now,
+        });
+    }
+  }
+
   /** Of two people who act at once, the second waits here and then sees what the first did. */
   private async hold(scope: MemberScope, id: string): Promise<StaffRequest> {
     await takeTurn(scope, `request ${id}`);
@@ -123,6 +159,7 @@ export class DecisionsService {
       .set(changes)
       .where(eq(requests.id, request.id));
     await auditEdit(scope, action, request, changes);
+    await settleAlerts(scope, 'request_submitted', request.id);
     return this.news.spread(scope, request.id);
   }
 }

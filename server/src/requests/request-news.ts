@@ -27,7 +27,7 @@ function factsOf({ kind, payload, product }: StaffRequest): Message[] {
   }
 }
 
-/** Who is told what. Nobody is told when a requester cancels. */
+/** Who is told what. Nobody is told of one that is cancelled undecided. */
 function headlineOf(
   request: StaffRequest,
 ): Pick<NewAlert, 'kind' | 'to' | 'text'> | null {
@@ -40,8 +40,8 @@ function headlineOf(
         name: request.requester_name,
       }),
     };
+  if (!approver_name) return null;
   const name = withdrawn_by_name ?? approver_name;
-  if (!name) return null;
   const toRequester = {
     kind: 'request_decided' as const,
     to: { users: [requester] },

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { FilesModule } from '../files/files.module.ts';
 import { InventoryModule } from '../inventory/inventory.module.ts';
 import { LeaveModule } from '../leave/leave.module.ts';
+import { StaffModule } from '../staff/staff.module.ts';
 import { DecisionsService } from './decisions.service.ts';
 import { RequestNews } from './request-news.ts';
 import { RequestsController } from './requests.controller.ts';
@@ -9,7 +10,7 @@ import { RequestsService } from './requests.service.ts';
 import { SubmissionsService } from './submissions.service.ts';
 
 @Module({
-  imports: [FilesModule, InventoryModule, LeaveModule],
+  imports: [FilesModule, InventoryModule, LeaveModule, StaffModule],
   controllers: [RequestsController],
   providers: [
     DecisionsService,

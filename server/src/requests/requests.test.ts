@@ -41,6 +41,16 @@ describe('a claim', () => {
     expect(await alertsAbout(nurse, request)).toEqual([]);
   });
 
+  test("that is decided or cancelled leaves nobody's alert unread", async () => {
+    await ok(act(admin, 'reject', await claim(caregiver, 10)));
+    await ok(act(caregiver, 'cancel', await claim(caregiver, 20)));
+    const waiting = await claim(caregiver, 30);
+    const { items } = await ok(management.get('/alerts'));
+    expect(items.filter(({ read_at }) => !read_at)).toMatchObject([
+      { link: `requests/${waiting.id}` },
+    ]);
+  });
+
   test('of RM 500.01 waits for management', async () => {
     const request = await claim(caregiver, 500.01);
     for (const action of ['approve', 'reject'])

@@ -44,6 +44,22 @@ export const shifts = pgTable(
   ],
 );
 
+/** Published shifts that were removed or given to someone else, which an absence still counts. */
+export const vacatedShifts = pgTable(
+  'vacated_shifts',
+  {
+    ...ownedColumns,
+    user_id: uuid().notNull(),
+    day: date().notNull(),
+    vacated_at: instant().notNull(),
+  },
+  table => [
+    ...ownedByCentre(table),
+    refersToMember(table, table.user_id),
+    index().on(table.centre_id, table.user_id, table.day),
+  ],
+);
+
 /** A centre has a row once it has changed the defaults. */
 export const shiftPresets = pgTable(
   'shift_presets',

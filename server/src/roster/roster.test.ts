@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { zipObject } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { addCentre, addMember, at, ok, startServer } from '../../test/index.ts';
+import { addProduct } from '../../test/office.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
 import { memberships } from '../centres/centres.tables.ts';
 import { onShiftUserIds } from './on-shift.ts';
@@ -215,6 +216,81 @@ test('copying last week skips leave, former staff, filled days and clashes, and 
   expect((await weekOf(admin, NEXT_WEEK)).shifts).toMatchObject([
     { kind: 'night' },
   ]);
+});
+
+test('deactivation frees a person for their other centre, and keeps what bears on their pay', async () => {
+  const there = await addMember(server, other.id, 'caregiver', caregiver);
+  await ok(place(caregiver, '2027-03-01', 'morning'));
+  await ok(place(caregiver, '2027-03-02', 'morning'));
+  await publish();
+  const open = await ok(caregiver.post('/attendance/clock-in', {}));
+  const product = await addProduct(centre);
+  const asked = [
+    await approve(await askLeave(caregiver, 'annual', '2027-03-15')),
+    await askLeave(caregiver, 'annual', '2027-03-16'),
+    await ask(caregiver, 'stock', { product_id: product.id, qty: 1 }),
+    await askLeave(caregiver, 'sick', '2027-03-01'),
+    await ask(caregiver, 'claim', {
+      amount_myr: 20,
+      category: 'transport',
+      date: WEEK,
+    }),
+  ];
+  server.clock.set('2027-03-01 10:00');
+  await ok(
+    admin.patch(`/staff/${caregiver.id}`, { version: 1, active: false }),
+  );
+
+  const statusOf = async ({ id }) =>
+    (await ok(admin.get(`/requests/${id}`))).status;
+  expect(await Promise.all(asked.map(statusOf))).toEqual([
+    'cancelled',
+    'cancelled',
+    'cancelled',
+    'pending',
+    'pending',
+  ]);
+  expect((await weekOf(admin)).shifts).toMatchObject([{ day: '2027-03-01' }]);
+  expect((await ok(admin.get('/attendance/overview'))).to_fix).toMatchObject([
+    { id: open.id },
+  ]);
+  await ok(there.post('/attendance/clock-in', {}));
+  await ok(place(caregiver, '2027-03-02', 'morning', {}, other.admin));
+  await askLeave(there, 'annual', '2027-03-15', '2027-03-16');
+});
+
+describe('leave counts', () => {
+  test('the shifts that were covered before an absence was recorded, but not an earlier swap', async () => {
+    for (const day of ['03', '04', '05', '06', '07'])
+      await ok(place(caregiver, `2027-03-${day}`, 'morning'));
+    await publish();
+    const [given, removed, swapped] = (await weekOf(admin)).shifts;
+    await ok(edit(swapped, { user_id: nurse.id }));
+    server.clock.set('2027-03-02 22:00');
+    await ok(edit(given, { user_id: nurse.id }));
+    await ok(admin.delete(`/shifts/${removed.id}`));
+
+    server.clock.set('2027-03-07 09:00');
+    const absence = await ok(
+      admin.post('/requests/absences', {
+        user_id: caregiver.id,
+        payload: { type: 'sick', from: '2027-03-03', to: '2027-03-06' },
+      }),
+    );
+    expect(absence.payload.days).toBe(3);
+  });
+
+  test('the shifts that it excuses at another centre', async () => {
+    await addMember(server, other.id, 'nurse', nurse);
+    await ok(place(nurse, '2027-03-02', 'morning'));
+    await ok(place(nurse, '2027-03-06', 'morning', {}, other.admin));
+    await publish();
+    await ok(other.admin.post('/roster/publish', { week: WEEK }));
+    expect(
+      (await askLeave(nurse, 'annual', '2027-03-02', '2027-03-07')).payload
+        .days,
+    ).toBe(2);
+  });
 });
 
 test('colleagues see approved leave but not why, and nothing that is only asked for', async () => {

@@ -12,7 +12,7 @@ import {
 } from '@santun/domain/roster';
 import { message } from '@santun/domain/text';
 import { addDays, typedDay, type Day } from '@santun/domain/time';
-import { and, between, eq, gt, lt, ne } from 'drizzle-orm';
+import { and, between, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { audit, auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { memberships } from '../centres/centres.tables.ts';
@@ -25,9 +25,10 @@ import {
   parse,
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { StaffService } from '../staff/staff.service.ts';
 import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
-import { shifts } from './roster.tables.ts';
+import { shifts, vacatedShifts } from './roster.tables.ts';
 import { lockRoster } from './shift-queries.ts';
 
 type Placement = Pick<Shift, 'id' | 'user_id' | 'day' | 'start' | 'end'>;
@@ -45,12 +46,37 @@ function spanFrom(
   return spanOf(day, times, timezone);
 }
 
+async function removeWhere(
+  scope: MemberScope,
+  condition: SQL | undefined,
+): Promise<Shift[]> {
+  await lockRoster(scope);
+  const removed = await scope.db.delete(shifts).where(condition).returning();
+  for (const shift of removed) {
+    await audit(scope, {
+      action: 'shift.remove',
+      subjectId: shift.id,
+      detail: shift,
+    });
+  }
+  if (removed[0]) announce(scope, 'shifts', removed[0].user_id);
+  return removed;
+}
+
 @Injectable()
 export class ShiftsService {
   constructor(
     private readonly presets: PresetsService,
     private readonly alerts: RosterAlertsService,
-  ) {}
+    staff: StaffService,
+  ) {
+    staff.onDeactivated((scope, userId) =>
+      removeWhere(
+        scope,
+        and(eq(shifts.user_id, userId), gt(shifts.start, scope.now)),
+      ),
+    );
+  }
 
   /** A new shift is a draft until its week is published. */
   async place(
@@ -103,7 +129,7 @@ export class ShiftsService {
           .returning(),
     );
     await auditEdit(scope, 'shift.edit', current, changes);
-    if (changes.user_id) await this.alerts.ofShift(scope, 'removed', current);
+    if (changes.user_id) await this.vacate(scope, current);
     await this.alerts.ofShift(
       scope,
       changes.user_id ? 'added' : 'changed',
@@ -115,18 +141,18 @@ export class ShiftsService {
   }
 
   async remove(scope: MemberScope, id: string): Promise<Shift> {
-    await lockRoster(scope);
-    const shift = found(
-      await scope.db.delete(shifts).where(eq(shifts.id, id)).returning(),
-    );
-    await audit(scope, {
-      action: 'shift.remove',
-      subjectId: id,
-      detail: shift,
-    });
-    await this.alerts.ofShift(scope, 'removed', shift);
-    announce(scope, 'shifts', shift.user_id);
+    const shift = found(await removeWhere(scope, eq(shifts.id, id)));
+    await this.vacate(scope, shift);
     return shift;
+  }
+
+  private async vacate(scope: MemberScope, shift: Shift): Promise<void> {
+    if (!shift.published) return;
+    const { centre_id, user_id, day } = shift;
+    await scope.db
+      .insert(vacatedShifts)
+      .values({ centre_id, user_id, day, vacated_at: scope.now });
+    await this.alerts.ofShift(scope, 'removed', shift);
   }
 
   private async get({ db }: MemberScope, id: string): Promise<Shift> {

@@ -16,6 +16,10 @@ export const attendance = {
     'Your last record ({{when}}) is still open. Clock out now, and an administrator will correct the time.',
   elsewhere: 'You are clocked in at {{centre}}',
   elsewhereHint: '{{when}}. Switch to that centre to clock out.',
+  forgotThere: 'I forgot to clock out there',
+  clockInHere: 'Clock in here?',
+  clockInHereHint:
+    'Your record at {{centre}} is closed, and an administrator there will set the time that you left.',
   since: 'Since {{when}}',
   clockedIn: 'Clocked in: {{when}}',
   missed: 'No clock-in',
@@ -32,7 +36,7 @@ export const attendance = {
   noneHint: 'Each shift is listed here from its clock-in, with its hours.',
   toFix: 'To fix ({{total}})',
   toFixHint:
-    'Open for more than {{hours}} hours. These add no hours until you set the time out.',
+    'Open for more than {{hours}} hours, or never clocked out. These add no hours until you set the time out.',
   awaited: 'Rostered, not clocked in ({{total}})',
   present: 'In now ({{total}})',
   nobodyIn: 'Nobody is clocked in',

@@ -71,6 +71,7 @@ export const requests = {
     cancelled: 'Cancelled by {{name}}',
     withdrawn: 'Withdrawn by {{name}}',
   },
+  requesterLeft: 'They were taken off the staff.',
   attachment: 'Attachment',
   send: 'Send for approval',
   sent: 'Sent for approval',

@@ -18,6 +18,10 @@ export const attendance: typeof english = {
     'Rekod terakhir anda ({{when}}) masih terbuka. Daftar keluar sekarang, dan pentadbir akan membetulkan waktunya.',
   elsewhere: 'Anda sudah daftar masuk di {{centre}}',
   elsewhereHint: '{{when}}. Tukar ke pusat itu untuk daftar keluar.',
+  forgotThere: 'Saya terlupa daftar keluar',
+  clockInHere: 'Daftar masuk di sini?',
+  clockInHereHint:
+    'Rekod anda di {{centre}} akan ditutup, dan pentadbir di sana akan menetapkan waktu anda keluar.',
   since: 'Sejak {{when}}',
   clockedIn: 'Masuk: {{when}}',
   missed: 'Tiada rekod',
@@ -35,7 +39,7 @@ export const attendance: typeof english = {
     'Setiap syif disenaraikan di sini selepas daftar masuk, bersama jumlah jamnya.',
   toFix: 'Perlu dibetulkan ({{total}})',
   toFixHint:
-    'Terbuka lebih {{hours}} jam. Jamnya tidak dikira sehingga anda menetapkan waktu keluar.',
+    'Terbuka lebih {{hours}} jam, atau tiada daftar keluar. Jamnya tidak dikira sehingga anda menetapkan waktu keluar.',
   awaited: 'Dijadualkan, belum masuk ({{total}})',
   present: 'Sedang bertugas ({{total}})',
   nobodyIn: 'Tiada sesiapa daftar masuk',

@@ -75,6 +75,7 @@ export const requests: typeof english = {
     cancelled: 'Dibatalkan oleh {{name}}',
     withdrawn: 'Ditarik balik oleh {{name}}',
   },
+  requesterLeft: 'Pemohon dikeluarkan daripada senarai kakitangan.',
   attachment: 'Lampiran',
   send: 'Hantar untuk kelulusan',
   sent: 'Dihantar untuk kelulusan',

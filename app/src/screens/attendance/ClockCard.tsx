@@ -87,10 +87,46 @@ function ClockState({ record }: { record: ShownRecord }): ReactElement | null {
   );
 }
 
+function InElsewhere({
+  record,
+}: {
+  record: NonNullable<ClockStatus['elsewhere']>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const clockNow = useClock();
+  const [isAsking, setIsAsking] = useState(false);
+  const centre = record.centre_name;
+  return (
+    <>
+      <Notice
+        title={t('attendance.elsewhere', { centre })}
+        text={t('attendance.elsewhereHint', {
+          when: format.moment(record.clock_in),
+        })}
+      />
+      <Button
+        variant="secondary"
+        label={t('attendance.forgotThere')}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmSheet
+          title={t('attendance.clockInHere')}
+          text={t('attendance.clockInHereHint', { centre })}
+          confirmLabel={t('attendance.clock.in')}
+          onConfirm={() => clockNow('in', record.id)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
 /** Today's shift and the one-tap clock button. It never waits for the network. */
 export function ClockCard({ status }: { status: ClockStatus }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { elsewhere } = status;
   const records = useShownRecords(useMember().user.id, status.recent);
   const clockNow = useClock();
   const { run } = useAction(clockNow);
@@ -98,19 +134,14 @@ export function ClockCard({ status }: { status: ClockStatus }): ReactElement {
   const open = openRecord(records);
   const last = open ?? records.find(({ voided }) => !voided);
   const direction = open ? 'out' : 'in';
+  // A clock-in here closes the record there, though the server may not have it yet.
+  const isInElsewhere = elsewhere && !open && !last?.isPending;
 
   return (
     <Card>
       <TodaysShift shifts={status.shifts} />
-      {status.elsewhere ? (
-        <Notice
-          title={t('attendance.elsewhere', {
-            centre: status.elsewhere.centre_name,
-          })}
-          text={t('attendance.elsewhereHint', {
-            when: format.moment(status.elsewhere.clock_in),
-          })}
-        />
+      {isInElsewhere ? (
+        <InElsewhere record={elsewhere} />
       ) : (
         <Button
           variant={open ? 'secondary' : 'primary'}

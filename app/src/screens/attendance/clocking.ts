@@ -18,15 +18,19 @@ const KIND = 'attendance.clock';
 interface ClockingBody {
   direction: ClockDirection;
   offline: boolean;
+  forgotten_id?: string;
 }
 
-export function useClock(): (direction: ClockDirection) => Promise<void> {
+export function useClock(): (
+  direction: ClockDirection,
+  forgottenId?: string,
+) => Promise<void> {
   const { t } = useTranslation();
   const { user, centre } = useMember();
   const format = useFormat();
   const isOnline = useIsOnline();
   const queueWrite = useQueueWrite();
-  return direction => {
+  return (direction, forgotten_id) => {
     const now = clock.now();
     return queueWrite({
       id: newId(),
@@ -40,7 +44,11 @@ export function useClock(): (direction: ClockDirection) => Promise<void> {
       },
       fixLink: 'attendance',
       url: `/attendance/clock-${direction}`,
-      body: { direction, offline: !isOnline } satisfies ClockingBody,
+      body: {
+        direction,
+        offline: !isOnline,
+        forgotten_id,
+      } satisfies ClockingBody,
     });
   };
 }

@@ -22,7 +22,7 @@ export function RequestHistory({
     },
     {
       event: is_absence ? 'recorded' : outcome,
-      at: request.decided_at,
+      at: withdrawn_at && !request.approver ? null : request.decided_at,
       name: request.approver_name ?? requester_name,
       remark: request.comment,
     },
@@ -30,7 +30,7 @@ export function RequestHistory({
       event: 'withdrawn',
       at: withdrawn_at,
       name: request.withdrawn_by_name,
-      remark: request.withdrawal_reason,
+      remark: request.withdrawal_reason ?? t('requests.requesterLeft'),
     },
   ] as const;
   return (
