@@ -1,5 +1,6 @@
 import type { Page } from '@santun/domain/core';
 import type {
+  AbsenceCorrection,
   AbsenceEntry,
   Departure,
   NewResident,
@@ -60,6 +61,7 @@ export const {
   useEditResidentMutation,
   useMarkAwayMutation,
   useMarkBackMutation,
+  useCorrectAbsenceMutation,
   useConfirmReviewMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -95,6 +97,17 @@ export const {
       query: ({ residentId, ...data }) => ({
         method: 'POST',
         url: `/residents/${residentId}/return`,
+        data,
+      }),
+      ...changesResident,
+    }),
+    correctAbsence: build.mutation<
+      Resident,
+      About<AbsenceCorrection & { id: string }>
+    >({
+      query: ({ residentId, id, ...data }) => ({
+        method: 'PATCH',
+        url: `/residents/${residentId}/absences/${id}`,
         data,
       }),
       ...changesResident,

@@ -20,6 +20,11 @@ export interface FileLink {
   kind: FileKind;
 }
 
+export interface Upload extends StoredFile, FileLink {
+  /** What a `receipt_path` or `file_path` takes. */
+  path: string;
+}
+
 /** An upload's id. A form holds the file's local address here until the upload has finished. */
 export function fileId(): StringSchema<string | undefined> {
   return string()

@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
-import { choice, instant, record, text, uuid } from '../core/index.ts';
+import type { Permission } from '../access/index.ts';
+import { choice, instant, record, text, uuid, version } from '../core/index.ts';
 import type { Instant } from '../time/index.ts';
 
 export const AWAY_REASONS = ['hospital', 'home_leave'] as const;
@@ -40,3 +41,24 @@ export type Departure = InferType<typeof departureSchema>;
 
 export const returnSchema = record({ id: uuid(), at: instant() });
 export type Return = InferType<typeof returnSchema>;
+
+export const REASONS_FOR: Record<
+  ResidentAbsence['kind'],
+  readonly (AwayReason | LeavingReason)[]
+> = {
+  away: AWAY_REASONS,
+  inactive: LEAVING_REASONS,
+};
+
+export function permissionToCorrect({ kind }: ResidentAbsence): Permission {
+  return kind === 'away' ? 'residents.writeClinical' : 'residents.write';
+}
+
+/** The version is the resident's. */
+export const absenceCorrectionSchema = record({
+  version: version(),
+  reason: choice([...AWAY_REASONS, ...LEAVING_REASONS]).required(),
+  starts_at: instant().required(),
+  ends_at: instant(),
+});
+export type AbsenceCorrection = InferType<typeof absenceCorrectionSchema>;

@@ -5,6 +5,7 @@ import {
   day,
   instant,
   integer,
+  pageQuerySchema,
   record,
   text,
   uuid,
@@ -53,6 +54,13 @@ export const residentSchema = record({
   admitted_on: day(),
 });
 export type ResidentFields = InferType<typeof residentSchema>;
+
+export const residentQuerySchema = pageQuerySchema.shape({
+  ward: text(40),
+  floor: text(40),
+  status: choice(RESIDENT_STATUSES),
+});
+export type ResidentQuery = InferType<typeof residentQuerySchema>;
 
 const leavingFields = {
   left_reason: choice(LEAVING_REASONS).nullable(),

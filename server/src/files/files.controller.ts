@@ -12,7 +12,7 @@ import {
   downloadQuerySchema,
   viewerQuerySchema,
   type DownloadQuery,
-  type StoredFile,
+  type Upload,
   type ViewerQuery,
 } from '@santun/domain/files';
 import { languageOf } from '@santun/domain/text';
@@ -45,12 +45,14 @@ export class FilesController {
   async upload(
     @Scope() bearer: Bearer,
     @Req() request: FastifyRequest,
-  ): Promise<StoredFile> {
+  ): Promise<Upload> {
     const centreId = centreOf(request);
     const content = await receive(request);
-    return this.gate.asMember(bearer, centreId, 'own.work', scope =>
-      this.files.store(scope, content),
-    );
+    return this.gate.asMember(bearer, centreId, 'own.work', async scope => {
+      const file = await this.files.store(scope, content);
+      const link = await this.files.link(scope, file.id);
+      return { ...file, ...link, path: file.id };
+    });
   }
 
   /** A download, and sandboxed, so that a browser never runs an upload as one of our pages. */

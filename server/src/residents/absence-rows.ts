@@ -26,13 +26,26 @@ export function notBefore(
   throw invalid({ [field]: message(refusal) });
 }
 
+export function checkAfterAdmission(
+  { now, timezone }: CentreScope,
+  { admitted_on }: Resident,
+  field: string,
+  at: Instant,
+): void {
+  const day = dayOf(at, timezone);
+  // An admission booked for a later day can still be called off today.
+  if (admitted_on && day < admitted_on && day < dayOf(now, timezone))
+    throw invalid({ [field]: message('residents.beforeAdmission') });
+}
+
 /** Returns when it began. */
 export async function beginAbsence(
   scope: CentreScope,
-  { id, admitted_on }: Resident,
+  resident: Resident,
   absence: Pick<ResidentAbsence, 'kind' | 'reason'> & { note?: string },
   start: GivenTime,
 ): Promise<Instant> {
+  const { id } = resident;
   const [last] = await scope.db
     .select({ endedAt: max(absences.ends_at) })
     .from(absences)
@@ -43,14 +56,7 @@ export async function beginAbsence(
     last?.endedAt,
     'residents.beforeLastReturn',
   );
-  const startDay = dayOf(starts_at, scope.timezone);
-  // An admission booked for a later day can still be called off today.
-  if (
-    admitted_on &&
-    startDay < admitted_on &&
-    startDay < dayOf(scope.now, scope.timezone)
-  )
-    throw invalid({ [start.field]: message('residents.beforeAdmission') });
+  checkAfterAdmission(scope, resident, start.field, starts_at);
   await scope.db.insert(absences).values({
     ...absence,
     starts_at,

@@ -1,12 +1,22 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  HttpCode,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
 import {
   pageQuerySchema,
   type Page,
   type PageQuery,
 } from '@santun/domain/core';
 import {
+  absenceCorrectionSchema,
   departureSchema,
   returnSchema,
+  type AbsenceCorrection,
   type AbsenceEntry,
   type Departure,
   type Resident,
@@ -29,6 +39,17 @@ export class AbsencesController {
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<AbsenceEntry>> {
     return this.absences.history(scope, id, query);
+  }
+
+  @Patch('absences/:absenceId')
+  @Allow('residents.writeClinical')
+  correct(
+    @Scope() scope: MemberScope,
+    @PathId() id: string,
+    @PathId('absenceId') absenceId: string,
+    @Body({ schema: absenceCorrectionSchema }) body: AbsenceCorrection,
+  ): Promise<Resident> {
+    return this.absences.correct(scope, id, absenceId, body);
   }
 
   @Post('away')

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@santun/domain/core';
-import type {
-  AbsenceEntry,
-  AwayReason,
-  Departure,
-  Resident,
-  ResidentEdit,
-  Return,
+import {
+  permissionToCorrect,
+  type AbsenceCorrection,
+  type AbsenceEntry,
+  type AwayReason,
+  type Departure,
+  type Resident,
+  type ResidentEdit,
+  type Return,
 } from '@santun/domain/residents';
 import { message, type MessageKey } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
@@ -16,11 +18,17 @@ import { nameOf } from '../accounts/names.ts';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { settleAlerts } from '../alerts/settle.ts';
 import { audit, claimWrite } from '../audit/audit.ts';
-import { afterCursor, toPage } from '../platform/database/queries.ts';
+import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
-import { conflict, type Problem } from '../platform/http/problem.ts';
+import {
+  checkVersion,
+  conflict,
+  demand,
+  type Problem,
+} from '../platform/http/problem.ts';
 import { beginAbsence, endAbsence, notBefore } from './absence-rows.ts';
+import { corrected, echoOf, storeCorrection } from './correct-absence.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';
 import { residentAbsences as absences } from './residents.tables.ts';
 
@@ -36,7 +44,7 @@ export class AbsencesService {
     residentId: string;
     from: Instant;
   }>();
-  /** A resident turns out to have been in the centre's care from a time now past. */
+  /** A resident may have been in the centre's care from a time now past. */
   readonly onShortened = this.shortened.listen;
 
   constructor(private readonly alerts: AlertsService) {}
@@ -122,6 +130,32 @@ export class AbsencesService {
       ...NOT_AWAY,
       review_due_since: backAt,
     });
+  }
+
+  async correct(
+    scope: MemberScope,
+    residentId: string,
+    id: string,
+    correction: AbsenceCorrection,
+  ): Promise<Resident> {
+    const resident = await lockResident(scope, residentId);
+    const before = found(
+      await scope.db
+        .select()
+        .from(absences)
+        .where(and(eq(absences.resident_id, residentId), eq(absences.id, id))),
+    );
+    demand(scope, permissionToCorrect(before));
+    checkVersion(resident, correction.version);
+    const after = corrected(scope, resident, before, correction);
+    await storeCorrection(scope, before, after);
+    await audit(scope, {
+      action: 'resident.correct_absence',
+      subjectId: residentId,
+      detail: { before, after },
+    });
+    await this.shortened.run(scope, { residentId, from: before.starts_at });
+    return updateResident(scope, resident, echoOf(resident, before, after));
   }
 
   /** A second confirmation changes nothing. */

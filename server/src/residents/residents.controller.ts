@@ -1,16 +1,14 @@
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
-import {
-  pageQuerySchema,
-  type Page,
-  type PageQuery,
-} from '@santun/domain/core';
+import type { Page } from '@santun/domain/core';
 import {
   newResidentSchema,
   residentEditSchema,
+  residentQuerySchema,
   type NewResident,
   type Resident,
   type ResidentEdit,
   type ResidentPhoto,
+  type ResidentQuery,
 } from '@santun/domain/residents';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -29,7 +27,7 @@ export class ResidentsController {
   @Allow('residents.read')
   list(
     @Scope() scope: MemberScope,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: residentQuerySchema }) query: ResidentQuery,
   ): Promise<Page<Resident>> {
     return this.residents.list(scope, query);
   }

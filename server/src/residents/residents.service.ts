@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { Page, PageQuery } from '@santun/domain/core';
+import type { Page } from '@santun/domain/core';
 import {
   permissionToEdit,
   residentSchema,
   type NewResident,
   type Resident,
   type ResidentEdit,
+  type ResidentQuery,
 } from '@santun/domain/residents';
+import { and, eq } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
@@ -41,12 +43,19 @@ export class ResidentsService {
 
   async list(
     { db }: CentreScope,
-    { cursor }: PageQuery,
+    { cursor, ward, floor, status }: ResidentQuery,
   ): Promise<Page<Resident>> {
     const rows = await db
       .select()
       .from(residents)
-      .where(afterCursor(residents, residents.name, 'asc', cursor))
+      .where(
+        and(
+          ward ? eq(residents.ward, ward) : undefined,
+          floor ? eq(residents.floor, floor) : undefined,
+          status ? eq(residents.status, status) : undefined,
+          afterCursor(residents, residents.name, 'asc', cursor),
+        ),
+      )
       .orderBy(residents.name, residents.id)
       .limit(PAGE_SIZE + 1);
     return toPage(rows, PAGE_SIZE);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   addCentre,
   addResident,
@@ -12,6 +12,7 @@ import {
   startServer,
   upload,
 } from '../../test/index.ts';
+import { addOrder, marOf } from '../../test/medication.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
 import { ResidentsService } from './residents.service.ts';
 import { residents } from './residents.tables.ts';
@@ -327,6 +328,89 @@ describe('time away', () => {
     expect(await faultOf('away', '2027-02-27 12:00')).toMatch('came back');
   });
 
+  async function correct(person, { id }, changes, index = 0) {
+    const { version } = await ok(nurse.get(`/residents/${id}`));
+    const absence = (await historyOf({ id }))[index];
+    return person.patch(`/residents/${id}/absences/${absence.id}`, {
+      ...absence,
+      version,
+      ...changes,
+    });
+  }
+
+  test('entered with the wrong time is corrected, and the MAR follows', async () => {
+    const resident = await addResident(centre);
+    await addOrder(nurse, resident);
+    server.clock.set('2027-03-01 10:00');
+    onTestFinished(() => server.clock.set('2027-03-01 07:00'));
+    await ok(post(nurse, resident, 'away', { reason: 'home_leave' }));
+    expect(await marOf(nurse, resident)).toMatchObject([{ status: 'missed' }]);
+
+    const starts_at = at('2027-03-01 07:30');
+    expect(
+      await ok(correct(nurse, resident, { reason: 'hospital', starts_at })),
+    ).toMatchObject({ away_reason: 'hospital', away_since: starts_at });
+    expect(await marOf(nurse, resident)).toMatchObject([{ status: 'held' }]);
+
+    await ok(post(nurse, resident, 'return'));
+    const ends_at = at('2027-03-01 07:45');
+    expect(await ok(correct(nurse, resident, { ends_at }))).toMatchObject({
+      away_reason: null,
+      review_due_since: ends_at,
+    });
+    expect(await marOf(nurse, resident)).toMatchObject([{ status: 'missed' }]);
+  });
+
+  test('is not corrected into disorder', async () => {
+    const resident = await addResident(centre, { admitted_on: '2027-02-01' });
+    await ok(post(nurse, resident, 'away', toHospital));
+    await ok(post(nurse, resident, 'return', { at: at('2027-02-27 09:00') }));
+    await ok(
+      post(nurse, resident, 'away', {
+        ...toHospital,
+        at: at('2027-02-28 09:00'),
+      }),
+    );
+    const refusalOf = async (changes, index = 1) =>
+      JSON.stringify((await correct(nurse, resident, changes, index)).body);
+    expect(await refusalOf({ ends_at: at('2027-02-28 10:00') })).toMatch(
+      'overlap',
+    );
+    expect(await refusalOf({ starts_at: at('2027-02-20 10:00') }, 0)).toMatch(
+      'overlap',
+    );
+    expect(await refusalOf({ ends_at: at('2027-02-25 10:00') })).toMatch(
+      'went away',
+    );
+    expect(await refusalOf({ starts_at: at('2027-01-25 10:00') })).toMatch(
+      'admission date',
+    );
+    expect(await refusalOf({ starts_at: at('2027-03-02 10:00') }, 0)).toMatch(
+      'future',
+    );
+    expect(await refusalOf({ reason: 'deceased' })).toMatch('invalid');
+    expect(await refusalOf({ version: 1 })).toMatch('stale_version');
+  });
+
+  test('that ended in a death follows its corrected time, which only the office can change', async () => {
+    const away = await ok(
+      post(nurse, await addResident(centre), 'away', toHospital),
+    );
+    await ok(
+      edit(admin, away, { status: 'inactive', left_reason: 'transferred' }),
+    );
+    const changes = { reason: 'deceased', starts_at: at('2027-02-28 03:15') };
+    expect((await correct(nurse, away, changes)).status).toBe(403);
+    expect(await ok(correct(admin, away, changes))).toMatchObject({
+      left_reason: 'deceased',
+      left_at: changes.starts_at,
+    });
+    expect(await historyOf(away)).toMatchObject([
+      { ...changes, ends_at: null },
+      { ends_at: changes.starts_at },
+    ]);
+  });
+
   test('ends with a deactivation, and readmission asks for a review', async () => {
     const away = await ok(
       post(nurse, await addResident(centre), 'away', toHospital),
@@ -370,6 +454,18 @@ test("another centre's resident is absent", async () => {
     (await admin.get(`/residents/${stranger.id}`)).status,
     (await edit(admin, stranger, { room: '1' })).status,
   ]).toEqual([404, 404]);
+});
+
+test('the list filters by ward, floor and status', async () => {
+  const place = { ward: 'Melur', floor: '3' };
+  const { id } = await addResident(centre, place);
+  await addResident(centre, { ...place, floor: '2' });
+  await addResident(centre, { ...place, ward: 'Mawar' });
+  await addResident(centre, { ...place, status: 'inactive' });
+  const { items } = await ok(
+    caregiver.get('/residents?ward=Melur&floor=3&status=active'),
+  );
+  expect(items).toMatchObject([{ id }]);
 });
 
 test('a long list comes in pages that miss nobody, namesakes included', async () => {

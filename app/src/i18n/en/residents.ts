@@ -106,6 +106,9 @@ export const residents = {
     noteHint: 'Such as the hospital, or who they are with',
     dosesHeld: 'Doses are held until they are back.',
     never: 'No hospital stay or home leave is recorded.',
+    correct: 'Correct this entry',
+    correctHint:
+      'The MAR follows the corrected times. The change is kept in the audit trail.',
     earlier: 'Show earlier',
   },
   review: {

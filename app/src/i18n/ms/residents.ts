@@ -109,6 +109,9 @@ export const residents: typeof english = {
     noteHint: 'Contohnya nama hospital, atau siapa yang menemani',
     dosesHeld: 'Dos ditangguhkan sehingga penghuni pulang.',
     never: 'Tiada rekod masuk hospital atau cuti di rumah.',
+    correct: 'Betulkan rekod ini',
+    correctHint:
+      'MAR mengikut masa yang dibetulkan. Perubahan ini disimpan dalam jejak audit.',
     earlier: 'Lihat yang terdahulu',
   },
   review: {
@@ -128,10 +131,10 @@ export const residents: typeof english = {
     reason: 'Sebab jagaan tamat',
     at: 'Masa jagaan tamat',
     hint: 'Dos selepas itu dibatalkan. Rekod disimpan, dan nota masih boleh ditambah.',
-    readmitResident: 'Daftar masuk semula penghuni',
-    readmit: 'Daftar masuk semula',
+    readmitResident: 'Masukkan semula penghuni',
+    readmit: 'Masukkan semula',
     wasDeceased:
-      'Penghuni ini direkodkan meninggal dunia. Daftar masuk semula hanya jika rekod itu tersilap.',
+      'Penghuni ini direkodkan meninggal dunia. Masukkan semula hanya jika rekod itu tersilap.',
   },
   tabs: {
     profile: 'Profil',

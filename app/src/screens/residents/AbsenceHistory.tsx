@@ -1,24 +1,40 @@
-import type { AbsenceEntry } from '@santun/domain/residents';
+import {
+  permissionToCorrect,
+  type AbsenceEntry,
+  type Resident,
+} from '@santun/domain/residents';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hospital from 'lucide-react-native/icons/hospital';
 import House from 'lucide-react-native/icons/house';
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResidentAbsencesInfiniteQuery } from '../../api/residents.ts';
 import {
   Button,
   Card,
   Column,
+  IconButton,
   IconDisc,
   Loaded,
   Row,
   Typography,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
+import { useCan } from '../../redux/hooks.ts';
+import { CorrectionSheet } from './CorrectionSheet.tsx';
 
-function Absence({ absence }: { absence: AbsenceEntry }): ReactElement {
+function Absence({
+  resident,
+  absence,
+}: {
+  resident: Resident;
+  absence: AbsenceEntry;
+}): ReactElement {
   const { t } = useTranslation();
   const { moment } = useFormat();
+  const canCorrect = useCan(permissionToCorrect(absence));
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const { kind, reason, starts_at, ends_at, note, reviewed_at, reviewer_name } =
     absence;
   const awayGlyph = reason === 'hospital' ? Hospital : House;
@@ -44,17 +60,31 @@ function Absence({ absence }: { absence: AbsenceEntry }): ReactElement {
           </Typography>
         )}
       </Column>
+      {canCorrect && (
+        <IconButton
+          glyph={Pencil}
+          label={t('residents.away.correct')}
+          onPress={() => setIsCorrecting(true)}
+        />
+      )}
+      {isCorrecting && (
+        <CorrectionSheet
+          resident={resident}
+          absence={absence}
+          onClose={() => setIsCorrecting(false)}
+        />
+      )}
     </Row>
   );
 }
 
 export function AbsenceHistory({
-  residentId,
+  resident,
 }: {
-  residentId: string;
+  resident: Resident;
 }): ReactElement {
   const { t } = useTranslation();
-  const reading = useResidentAbsencesInfiniteQuery(residentId);
+  const reading = useResidentAbsencesInfiniteQuery(resident.id);
   return (
     <Card>
       <Loaded reading={reading}>
@@ -65,7 +95,7 @@ export function AbsenceHistory({
               <Typography ink="muted">{t('residents.away.never')}</Typography>
             );
           return absences.map(absence => (
-            <Absence key={absence.id} absence={absence} />
+            <Absence key={absence.id} resident={resident} absence={absence} />
           ));
         }}
       </Loaded>

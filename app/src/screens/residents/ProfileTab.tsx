@@ -137,7 +137,7 @@ export function ProfileTab({ resident }: Props): ReactElement {
           )
         }
       >
-        <AbsenceHistory residentId={resident.id} />
+        <AbsenceHistory resident={resident} />
       </Section>
       {canManage &&
         (hasLeft ? (

@@ -9,6 +9,7 @@ export const residents = {
   beforeAdmission: 'This is before their admission date.',
   beforeLastReturn: 'This is before they last came back.',
   beforeDeparture: 'This is before they went away.',
+  absencesOverlap: 'These times overlap another time away.',
   reviewAfter: {
     hospital: '{{name}} is back from hospital.',
     home_leave: '{{name}} is back from home leave.',

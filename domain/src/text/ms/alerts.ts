@@ -6,7 +6,7 @@ export const alerts: typeof english = {
     dose_missed: 'Dos terlepas',
     dose_conflict: 'Dos perlu disemak',
     allergy_conflict: 'Amaran alahan',
-    medication_review: 'Ubat perlu disemak semula',
+    medication_review: 'Ubat perlu disemak',
     write_held: 'Rekod untuk disemak',
     request_submitted: 'Permohonan baharu',
     request_decided: 'Keputusan permohonan',
@@ -15,11 +15,11 @@ export const alerts: typeof english = {
     payslip_ready: 'Slip gaji tersedia',
   },
   pushBody: '{{centre}}. Buka Santun untuk butirannya.',
-  escalated_one: 'Segera: satu amaran klinikal belum dijawab',
-  escalated_other: 'Segera: {{count}} amaran klinikal belum dijawab',
+  escalated_one: 'Segera: satu makluman klinikal belum dijawab',
+  escalated_other: 'Segera: {{count}} makluman klinikal belum dijawab',
   escalationMail:
-    'Tiada sesiapa di {{centre}} mengakui terima amaran ini dalam {{minutes}} minit: {{kinds}}.\n\nBuka Santun sekarang, atau telefon pusat.',
+    'Tiada sesiapa di {{centre}} mengakui terima makluman ini dalam {{minutes}} minit: {{kinds}}.\n\nBuka Santun sekarang, atau telefon pusat.',
   cannotMute:
-    'Jururawat yang sedang bertugas tidak boleh mematikan amaran klinikal.',
-  notClinical: 'Hanya amaran klinikal perlu diakui terima.',
+    'Jururawat yang sedang bertugas tidak boleh mematikan makluman klinikal.',
+  notClinical: 'Hanya makluman klinikal perlu diakui terima.',
 };

@@ -7,13 +7,14 @@ export const residents: typeof english = {
   photoTooLarge: 'Gunakan gambar bersaiz {{max}} KB atau kurang.',
   alreadyAway: '{{name}} sudah direkodkan keluar sementara.',
   notAway: '{{name}} tidak direkodkan keluar sementara.',
-  isInactive: '{{name}} tidak aktif. Daftar masuk semula dahulu.',
+  isInactive: '{{name}} tidak aktif. Masukkan semula dahulu.',
   beforeAdmission: 'Masa ini lebih awal daripada tarikh kemasukannya.',
   beforeLastReturn: 'Masa ini lebih awal daripada kepulangannya yang terakhir.',
   beforeDeparture: 'Masa ini lebih awal daripada masa keluarnya.',
+  absencesOverlap: 'Masa ini bertindih dengan tempoh keluar yang lain.',
   reviewAfter: {
     hospital: '{{name}} sudah pulang dari hospital.',
     home_leave: '{{name}} sudah pulang dari bercuti di rumah.',
-    readmission: '{{name}} telah didaftar masuk semula.',
+    readmission: '{{name}} telah dimasukkan semula.',
   },
 };

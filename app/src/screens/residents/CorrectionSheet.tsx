@@ -1,0 +1,85 @@
+import {
+  absenceCorrectionSchema,
+  REASONS_FOR,
+  type ResidentAbsence,
+} from '@santun/domain/residents';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCorrectAbsenceMutation } from '../../api/residents.ts';
+import {
+  ChoiceField,
+  FormSheet,
+  InstantField,
+  optionsOf,
+  toast,
+  Typography,
+  useEditForm,
+} from '../../components/index.ts';
+import type { ResidentSheetProps } from './useResidentEdit.ts';
+
+const schema = absenceCorrectionSchema.omit(['version']);
+
+export function CorrectionSheet({
+  resident,
+  absence: { id, kind, reason, starts_at, ends_at },
+  onClose,
+}: ResidentSheetProps & { absence: ResidentAbsence }): ReactElement {
+  const { t } = useTranslation();
+  const [correct] = useCorrectAbsenceMutation();
+  const form = useEditForm({
+    schema,
+    record: resident,
+    draftOf: () => ({
+      reason: reason ?? '',
+      starts_at,
+      ends_at: ends_at ?? '',
+    }),
+    async onSubmit(correction, _id, base) {
+      const { version } = base ?? resident;
+      await correct({
+        ...correction,
+        version,
+        id,
+        residentId: resident.id,
+      }).unwrap();
+      toast(t('common.saved'));
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('residents.away.correct')}
+      subtitle={resident.name}
+      onClose={onClose}
+    >
+      <ChoiceField
+        form={form}
+        name="reason"
+        label={t('residents.away.reason')}
+        required
+        options={optionsOf(REASONS_FOR[kind], option =>
+          t(`residents.reasons.${option}`),
+        )}
+      />
+      <InstantField
+        form={form}
+        name="starts_at"
+        label={t(
+          kind === 'away' ? 'residents.away.from' : 'residents.leaving.at',
+        )}
+        required
+      />
+      {ends_at && (
+        <InstantField
+          form={form}
+          name="ends_at"
+          label={t('residents.away.backAt')}
+        />
+      )}
+      <Typography variant="caption" ink="muted">
+        {t('residents.away.correctHint')}
+      </Typography>
+    </FormSheet>
+  );
+}
