@@ -1,12 +1,17 @@
-import type { ErrorEvent } from '@sentry/react';
-import { omit } from 'es-toolkit';
+import type { ErrorEvent, StackFrame } from '@sentry/react';
+import { noop, omit } from 'es-toolkit';
 import { loadSentry } from './sentry';
+
+// Sentry also makes frames out of the page's address, and of lines of the error's text.
+const isCode = ({ filename = '' }: StackFrame): boolean =>
+  /\.(js|bundle|jsbundle)$/.test(filename);
 
 /** An error's text, the page's address and the trail of taps can each hold resident data. */
 export function withoutPersonalData(event: ErrorEvent): ErrorEvent {
   const values = event.exception?.values?.map(exception => ({
     ...exception,
     value: exception.type,
+    stacktrace: { frames: exception.stacktrace?.frames?.filter(isCode) },
   }));
   return {
     ...omit(event, [
@@ -52,5 +57,5 @@ export async function reportCrashesAs(
 }
 
 export function reportCrash(error: unknown): void {
-  void sentry?.then(({ captureException }) => captureException(error));
+  void sentry?.then(({ captureException }) => captureException(error), noop);
 }

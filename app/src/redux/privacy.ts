@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { client, credentials } from '../api/client.ts';
 import { reportCrash, reportCrashesAs } from '../device/crashReports.ts';
@@ -51,7 +52,7 @@ export function guardPrivacy(): (() => void)[] {
         ...callerOf(session),
       }),
       ({ dsn, userId, centreId }) =>
-        void (dsn && reportCrashesAs(dsn, userId, centreId)),
+        void (dsn && reportCrashesAs(dsn, userId, centreId).catch(noop)),
     ),
   ];
 }
