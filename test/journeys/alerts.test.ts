@@ -87,7 +87,7 @@ test('offline, or with no nurse connected, the recorder is told to call one', as
   await carer.setOffline(true);
   await recordLowOxygen(carer);
   await carer.sees('Call a nurse now');
-  await carer.sees('This phone is offline');
+  await carer.sees('This device is offline');
 
   await carer.setOffline(false);
   await carer.sees('No nurse on duty has the app open');
@@ -133,4 +133,17 @@ test('Home shows a banner when notifications are refused', async () => {
   await carer.page.evaluate(() => window.fakePush.setPermission('denied'));
   await carer.page.reload();
   await carer.sees('Notifications are turned off');
+});
+
+test('an alert raised while a nurse is in a dead spot buzzes her phone when it reconnects', async () => {
+  const nurse = await browser.signedInAs(centre.nurse);
+  const buzzes = [];
+  await nurse.page.exposeFunction('noteBuzz', pattern => buzzes.push(pattern));
+  await nurse.page.evaluate(() => void (navigator.vibrate = window.noteBuzz));
+  await nurse.setOffline(true);
+  await nurse.sees('Offline');
+  await postLowOxygen();
+  await nurse.setOffline(false);
+  await nurse.sees('Abnormal vitals');
+  await expect.poll(() => buzzes).toHaveLength(1);
 });

@@ -10,7 +10,7 @@ export const staff: typeof english = {
     current: 'Semasa',
     former: 'Bekas',
   },
-  noMatch: 'Tiada padanan',
+  noMatch: 'Tiada yang sepadan',
   noMatchHint: 'Semak ejaan, atau ubah penapis.',
   noFormer: 'Tiada bekas kakitangan',
   noFormerHint: 'Kakitangan yang dinyahaktifkan disenaraikan di sini.',
@@ -25,8 +25,8 @@ export const staff: typeof english = {
   joinedOn: 'Tarikh mula kerja',
   joinedOnHint: 'Kelayakan cuti dikira dari tarikh ini.',
   roleHints: {
-    caregiver: 'Merekod tanda vital, dos, nota dan tugas penjagaan.',
-    nurse: 'Merekod penjagaan, serta menulis arahan ubat dan pelan penjagaan.',
+    caregiver: 'Merekod tanda vital, dos, nota dan tugas jagaan.',
+    nurse: 'Merekod penjagaan, serta menulis arahan ubat dan pelan jagaan.',
     admin: 'Mengurus penghuni, kakitangan, jadual tugas, stok dan kelulusan.',
     management:
       'Mentadbir, melihat analitik, serta melantik pentadbir dan pengurus.',

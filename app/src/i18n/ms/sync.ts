@@ -29,12 +29,12 @@ export const sync: typeof english = {
   discardHint: 'Ia dipadam daripada peranti ini dan tidak dapat dikembalikan.',
   toReview: 'Rekod untuk disemak',
   toReviewHint:
-    'Rekod ini sampai ke pelayan selepas akses penulisnya ditamatkan. Jika diterima, ia masuk ke carta atas nama penulisnya.',
+    'Rekod ini sampai ke pelayan selepas akses pencatatnya ditamatkan. Jika diterima, ia masuk ke rekod penghuni atas nama pencatatnya.',
   noneToReview: 'Tiada apa untuk disemak',
   noneToReviewHint:
-    'Rekod yang tiba selepas akses penulisnya ditamatkan menunggu jururawat di sini.',
+    'Rekod yang tiba selepas akses pencatatnya ditamatkan menunggu jururawat di sini.',
   accept: 'Terima',
-  accepted: 'Dimasukkan ke carta',
+  accepted: 'Dimasukkan ke rekod penghuni',
   decline: 'Tolak',
   declineTitle: 'Tolak rekod ini',
   reason: 'Sebab',

@@ -6,7 +6,6 @@ import {
 import type { Frame } from '@santun/domain/core';
 import { use, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Vibration } from 'react-native';
 import { PRESENCE, useLazyAlertQuery } from '../../api/alerts.ts';
 import { api, follows, refreshes } from '../../api/api.ts';
 import { live } from '../../api/client.ts';
@@ -16,11 +15,10 @@ import { rootNavigation } from '../../navigation/routes.ts';
 import { chooseCentre } from '../../redux/account.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { store } from '../../redux/store.ts';
+import { useBuzz } from './useBuzz.ts';
 import { useOpenAlert } from './useOpenAlert.ts';
 import { usePushToken } from './usePushToken.ts';
 import { headingOf } from './words.ts';
-
-const URGENT_BUZZ_MS = [0, 400, 200, 400];
 
 // Outlives the screens, which a switch of centre replaces.
 let openAfterSwitch: AlertNotice | undefined;
@@ -50,6 +48,7 @@ export function AlertListener(): null {
   const { user, centre } = useMember();
   const push = use(PushContext);
   const open = useOpenNotice();
+  const buzz = useBuzz();
   usePushToken();
 
   function interrupt(notice: AlertNotice): void {
@@ -58,7 +57,7 @@ export function AlertListener(): null {
       ({ centre_id }) => centre_id === notice.centre_id,
     );
     if (!from) return;
-    if (isClinical(notice.kind)) Vibration.vibrate(URGENT_BUZZ_MS);
+    if (isClinical(notice.kind)) buzz(notice.alert_id);
     toast(
       from.centre_id === centre.centre_id
         ? title
