@@ -1,0 +1,43 @@
+/* global jest */
+// Only what needs a real phone is replaced. The network and the server are real.
+
+globalThis.WebSocket = require('ws');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@sentry/react-native', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({
+  types: {},
+  errorCodes: {},
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+
+jest.mock('react-native-keychain', () => {
+  let stored = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => stored,
+    setGenericPassword: async (username, password) =>
+      (stored = { username, password }),
+  };
+});
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+
+// Android's dialogs, which stay open.
+for (const name of ['DatePicker', 'TimePicker']) {
+  require('react-native').NativeModules[`RNC${name}`] = {
+    open: () => new Promise(() => {}),
+    dismiss: async () => true,
+  };
+}

@@ -1,0 +1,149 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SAMPLE_PASSWORD } from '../../dev/sample/staff.ts';
+import { App } from '../App.tsx';
+import { api } from '../src/api/api.ts';
+import { shortcutsFor } from '../src/navigation/areas.ts';
+import { rootNavigation } from '../src/navigation/routes.ts';
+import { queue } from '../src/offline/queue.ts';
+import { signOut } from '../src/redux/account.ts';
+import { store } from '../src/redux/store.ts';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+const last = async found => (await found).at(-1);
+const tap = async (words: string | RegExp) =>
+  fireEvent.press(await last(screen.findAllByText(words)));
+const tapLabelled = async (label: string | RegExp) =>
+  fireEvent.press(await last(screen.findAllByLabelText(label)));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Text outside a Text component crashes a phone, and a browser forgives it. */
+function looseText(node): string[] {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(looseText);
+  return /Text|TSpan/.test(node.type) ? [] : looseText(node.children ?? []);
+}
+
+async function expectDrawn() {
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Loading').length).toBe(0),
+  );
+  expect(
+    screen.queryAllByText(/met a problem|could not be loaded/).length,
+  ).toBe(0);
+  expect(looseText(screen.toJSON())).toEqual([]);
+}
+
+async function signInAs(login: string) {
+  render(<App />);
+  await type('E-mail', `${login}@santun.test`);
+  await type('Password', SAMPLE_PASSWORD);
+  await tap('Sign in');
+  if (login === 'manager') await tap('Rumah Seri Kenanga');
+  await screen.findByText('Unread messages');
+}
+
+// A real server replies outside act(), Jest has no native views, and timings are not tested.
+const EXPECTED_IN_JEST = /act\(|scrollable node handle|Middleware took/;
+
+const complaints = [];
+beforeAll(() => {
+  for (const level of ['error', 'warn']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation(
+        (...words) =>
+          EXPECTED_IN_JEST.test(words[0]) || complaints.push(words.join(' ')),
+      );
+  }
+});
+
+afterEach(async () => {
+  const { me } = store.getState().session;
+  if (me) await act(() => signOut(me.id));
+  expect(complaints.splice(0)).toEqual([]);
+});
+
+// The cache's timers would otherwise keep Jest alive for minutes.
+afterAll(() => void store.dispatch(api.util.resetApiState()));
+
+test("a new phone is pointed at its operator's server", async () => {
+  render(<App />);
+  await type('Server address', `${process.env.SAMPLE_SERVER_URL}/app/`);
+  await tap('Connect');
+  expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
+});
+
+test.each([
+  ['nurse', 'nurse', 'Round'],
+  ['manager', 'management', 'Approvals'],
+])(
+  "a %s's tabs, menu and quick actions all draw",
+  async (login, role, ownTab) => {
+    await signInAs(login);
+    for (const tab of ['Residents', ownTab, 'More']) {
+      await tap(tab);
+      await expectDrawn();
+    }
+    const { menu, quickActions } = shortcutsFor(role);
+    const fromHeader = ['Alerts', 'Messages'].map(name => ({
+      open: () => rootNavigation.navigate(name),
+    }));
+    for (const { open } of [...menu, ...quickActions, ...fromHeader]) {
+      act(open);
+      await expectDrawn();
+      act(() => rootNavigation.goBack());
+    }
+  },
+);
+
+test("a resident's five tabs draw", async () => {
+  await signInAs('nurse');
+  await tap('Residents');
+  await type('Search name, room or IC', 'aminah');
+  await tap('Hajah Aminah binti Abdullah');
+  for (const tab of ['Profile', 'Vitals', 'MAR', 'Notes', 'Care plan']) {
+    await tap(tab);
+    await expectDrawn();
+  }
+});
+
+test('a dose is given from the round in two taps', async () => {
+  // The two platforms share one server, so each takes its own home.
+  await signInAs(
+    Platform.select({ ios: 'caregiver', android: 'caregiver.kedah' }),
+  );
+  await tap('Round');
+  fireEvent.press((await screen.findAllByText('Due'))[0]);
+  await expectDrawn();
+  await tap('Record as given');
+  await waitFor(() =>
+    expect(queue.writes).toMatchObject([
+      { state: 'sent', reply: { status: 'given' } },
+    ]),
+  );
+});
+
+test("the platform's own date picker fills a date", async () => {
+  await signInAs('admin');
+  await tap('Add resident');
+  await tapLabelled('Open the calendar');
+  fireEvent(
+    screen.UNSAFE_getByType(DateTimePicker),
+    'valueChange',
+    {},
+    new Date(1941, 3, 3),
+  );
+  if (Platform.OS === 'ios') await tap('Done');
+  expect(screen.getByDisplayValue('03/04/1941')).toBeOnTheScreen();
+});
