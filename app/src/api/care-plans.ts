@@ -7,6 +7,7 @@ import { api, follows, refreshes } from './api.ts';
 
 export const {
   useCarePlansQuery,
+  useOpenGoalsQuery,
   useAddCarePlanMutation,
   useEditCarePlanMutation,
 } = api.injectEndpoints({
@@ -18,6 +19,11 @@ export const {
       }),
       providesTags: (_plans, _error, residentId) =>
         follows('carePlans', residentId),
+    }),
+    openGoals: build.query<CarePlan[], void>({
+      query: () => ({ url: '/care-plans', allPages: true }),
+      // An id that no tick names: only edits, which refresh the whole topic, fetch it again.
+      providesTags: follows('carePlans', 'open'),
     }),
     addCarePlan: build.mutation<CarePlan, NewCarePlan & { residentId: string }>(
       {

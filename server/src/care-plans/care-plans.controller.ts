@@ -22,6 +22,15 @@ import { CarePlansService } from './care-plans.service.ts';
 export class CarePlansController {
   constructor(private readonly plans: CarePlansService) {}
 
+  @Get('care-plans')
+  @Allow('residents.read')
+  open(
+    @Scope() scope: MemberScope,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<CarePlan>> {
+    return this.plans.open(scope, query);
+  }
+
   @Get('residents/:id/care-plans')
   @Allow('residents.read')
   list(

@@ -9,7 +9,7 @@ import {
 } from '@santun/domain/care-plans';
 import { bedsideTimes, type Page, type PageQuery } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import {
@@ -22,10 +22,11 @@ import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
+import { residents } from '../residents/residents.tables.ts';
 import { carePlans, careTasks } from './care-plans.tables.ts';
 import { setTasks, tasksOf } from './tasks.ts';
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 500;
 
 @Injectable()
 export class CarePlansService {
@@ -34,17 +35,23 @@ export class CarePlansService {
   async list(
     scope: CentreScope,
     residentId: string,
-    { cursor }: PageQuery,
+    query: PageQuery,
   ): Promise<Page<CarePlan>> {
     await this.residents.get(scope, residentId);
-    const rows = await this.select(
+    return this.page(scope, eq(carePlans.resident_id, residentId), query);
+  }
+
+  /** Every current resident's open goals, which a carer's phone holds. */
+  open(scope: CentreScope, query: PageQuery): Promise<Page<CarePlan>> {
+    const current = scope.db
+      .select({ id: residents.id })
+      .from(residents)
+      .where(ne(residents.status, 'inactive'));
+    return this.page(
       scope,
-      and(
-        eq(carePlans.resident_id, residentId),
-        afterCursor(carePlans, carePlans.sequence, 'asc', cursor),
-      ),
+      and(isNull(carePlans.outcome), inArray(carePlans.resident_id, current)),
+      query,
     );
-    return toPage(rows, PAGE_SIZE);
   }
 
   async create(
@@ -64,7 +71,7 @@ export class CarePlansService {
         .insert(carePlans)
         .values({ ...plan, id, centre_id: scope.centreId });
       await setTasks(scope, { id, tasks: [] }, tasks);
-      announce(scope, 'carePlans', residentId);
+      announce(scope, 'carePlans');
     }
     return this.get(scope, id);
   }
@@ -89,7 +96,7 @@ export class CarePlansService {
       .set({ ...changes, version: version + 1 })
       .where(eq(carePlans.id, id));
     if (tasks) await setTasks(scope, current, tasks);
-    announce(scope, 'carePlans', current.resident_id);
+    announce(scope, 'carePlans');
     return this.get(scope, id);
   }
 
@@ -137,6 +144,15 @@ export class CarePlansService {
       .where(isTask);
     announce(scope, 'carePlans', current.resident_id);
     return this.get(scope, plan_id);
+  }
+
+  private async page(
+    scope: CentreScope,
+    which: SQL | undefined,
+    { cursor }: PageQuery,
+  ): Promise<Page<CarePlan>> {
+    const after = afterCursor(carePlans, carePlans.sequence, 'asc', cursor);
+    return toPage(await this.select(scope, and(which, after)), PAGE_SIZE);
   }
 
   /** A goal's edits and ticks take turns. */

@@ -1,5 +1,6 @@
 import type { Area } from '../../navigation/routes.ts';
 import { AddGoalScreen, EditGoalScreen } from './GoalFormScreens.tsx';
+import { KeepOpenGoals } from './useCarePlans.ts';
 
 declare module '../../navigation/routes.ts' {
   interface StackParams {
@@ -21,4 +22,5 @@ export const carePlans: Area = {
       access: 'carePlans.write',
     },
   },
+  Background: KeepOpenGoals,
 };

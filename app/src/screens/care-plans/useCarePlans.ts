@@ -4,10 +4,14 @@ import {
   type CareTask,
   type Tick,
 } from '@santun/domain/care-plans';
-import { useCarePlansQuery } from '../../api/care-plans.ts';
+import { unionBy } from 'es-toolkit';
+import { useCarePlansQuery, useOpenGoalsQuery } from '../../api/care-plans.ts';
 import { useQueuedWrites } from '../../offline/queue.ts';
 import type { QueuedWrite } from '../../offline/WriteQueue.ts';
+import { useCan } from '../../redux/hooks.ts';
 import type { Listing } from '../amendments/recordIn.ts';
+
+const HELD_REFRESH_MS = 30 * 60_000;
 
 export const TICK_KIND = 'careTask.tick';
 
@@ -31,13 +35,36 @@ function ticked(task: LocalTask, write: QueuedWrite<Tick>): LocalTask {
   };
 }
 
+/** Offline, the resident's own list may be missing, or older than the goals that the phone holds. */
+function withNewer(own: CarePlan[] = [], held: CarePlan[] = []): CarePlan[] {
+  return unionBy(own, held, ({ id }) => id).map(
+    plan =>
+      held.find(
+        ({ id, version }) => id === plan.id && version > plan.version,
+      ) ?? plan,
+  );
+}
+
+/** Holds every open goal on a carer's phone, so that any task can be ticked offline. */
+export function KeepOpenGoals(): null {
+  useOpenGoalsQuery(undefined, {
+    skip: !useCan('care.record'),
+    pollingInterval: HELD_REFRESH_MS,
+  });
+  return null;
+}
+
 /** A resident's goals, with this phone's unsent ticks. */
 export function useCarePlans(residentId: string): Listing<LocalPlan> {
   const reading = useCarePlansQuery(residentId);
+  const held = useOpenGoalsQuery(undefined, {
+    skip: !useCan('care.record'),
+    refetchOnMountOrArgChange: false,
+  }).currentData?.filter(({ resident_id }) => resident_id === residentId);
   const ticks = useQueuedWrites<Tick>(TICK_KIND).filter(
     ({ subject }) => subject === residentId,
   );
-  const records = (reading.currentData ?? []).map(plan => ({
+  const records = withNewer(reading.currentData, held).map(plan => ({
     ...plan,
     tasks: plan.tasks.map(task => ticks.reduce(ticked, task)),
   }));
