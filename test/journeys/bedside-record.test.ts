@@ -28,6 +28,7 @@ const stored = async list =>
 async function offlineAt(tab) {
   const carer = await openTab('caregiver', 'profile');
   await carer.sees('Tan Ah Kow');
+  await carer.page.waitForLoadState('networkidle');
   await carer.setOffline(true);
   await carer.tap(tab, 'tab');
   return carer;
@@ -164,10 +165,9 @@ test('a nurse sets a goal, a caregiver ticks a task offline, and the nurse revie
   await nurse.sees('Review overdue');
   await nurse.tap('Edit');
 
-  const carer = await openTab('caregiver', 'plan');
+  const carer = await offlineAt('Care plan');
   await carer.sees('0 of 2 tasks done');
   await carer.seesNo('Add goal');
-  await carer.setOffline(true);
   await carer.tap('Fit shoes', 'checkbox');
   await carer.sees('Pending sync');
   await carer.setOffline(false);
@@ -182,4 +182,15 @@ test('a nurse sets a goal, a caregiver ticks a task offline, and the nurse revie
   await nurse.tap('Achieved', 'radio');
   await nurse.tap('Close goal');
   await nurse.sees('No open goals');
+});
+
+test('a link to amend a note opens it, however far down the list it lies', async () => {
+  const { id } = await writeNote();
+  server.clock.advance(1);
+  await Promise.all(Array.from({ length: 30 }, writeNote));
+  const nurse = await browser.signedInAs(
+    centre.nurse,
+    `residents/${resident.id}/notes/${id}/amend`,
+  );
+  expect(await nurse.field('Note').inputValue()).toBe('Bruise on left arm');
 });

@@ -2,7 +2,7 @@ import type { Page } from '@santun/domain/core';
 import type { Note, NoteType } from '@santun/domain/notes';
 import { api, byCursor, follows } from './api.ts';
 
-export const { useNotesInfiniteQuery } = api.injectEndpoints({
+export const { useNotesInfiniteQuery, useNoteQuery } = api.injectEndpoints({
   endpoints: build => ({
     notes: build.infiniteQuery<
       Page<Note>,
@@ -16,6 +16,10 @@ export const { useNotesInfiniteQuery } = api.injectEndpoints({
       }),
       providesTags: (_pages, _error, { residentId }) =>
         follows('notes', residentId),
+    }),
+    note: build.query<Note, string>({
+      query: id => ({ url: `/notes/${id}` }),
+      providesTags: note => follows('notes', note?.resident_id),
     }),
   }),
 });

@@ -8,6 +8,7 @@ import { api, byCursor, follows } from './api.ts';
 
 export const {
   useVitalsInfiniteQuery,
+  useVitalReadingQuery,
   useLatestVitalsQuery,
   useVitalsTrendQuery,
 } = api.injectEndpoints({
@@ -20,6 +21,10 @@ export const {
       }),
       providesTags: (_pages, _error, residentId) =>
         follows('vitals', residentId),
+    }),
+    vitalReading: build.query<VitalReading, string>({
+      query: id => ({ url: `/vitals/${id}` }),
+      providesTags: reading => follows('vitals', reading?.resident_id),
     }),
     latestVitals: build.query<VitalReading[], string>({
       query: residentId => ({

@@ -42,6 +42,12 @@ export class NotesController {
     return this.notes.record(scope, residentId, body);
   }
 
+  @Get('notes/:id')
+  @Allow('residents.read')
+  get(@Scope() scope: MemberScope, @PathId() id: string): Promise<Note> {
+    return this.notes.get(scope, id);
+  }
+
   @Post('notes/:id/amend')
   @Allow('care.record', { queued: true })
   correct(

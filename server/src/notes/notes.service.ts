@@ -104,7 +104,7 @@ export class NotesService {
     return read();
   }
 
-  private async get(scope: CentreScope, id: string): Promise<Note> {
+  async get(scope: CentreScope, id: string): Promise<Note> {
     return found(await this.select(scope, eq(notes.id, id)));
   }
 

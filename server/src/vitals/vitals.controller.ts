@@ -70,6 +70,15 @@ export class VitalsController {
     return this.vitals.record(scope, residentId, body);
   }
 
+  @Get('vitals/:id')
+  @Allow('residents.read')
+  get(
+    @Scope() scope: MemberScope,
+    @PathId() id: string,
+  ): Promise<VitalReading> {
+    return this.readings.get(scope, id);
+  }
+
   @Post('vitals/:id/amend')
   @Allow('care.record', { queued: true })
   correct(

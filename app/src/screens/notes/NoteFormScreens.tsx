@@ -14,6 +14,7 @@ import {
 import type { Resident } from '@santun/domain/residents';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNoteQuery } from '../../api/notes.ts';
 import {
   Card,
   ChoiceField,
@@ -29,7 +30,7 @@ import type { RouteProps } from '../../navigation/routes.ts';
 import { rejectedWrite, useQueueWrite } from '../../offline/queue.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { ReasonCard } from '../amendments/ReasonCard.tsx';
-import { recordIn } from '../amendments/recordIn.ts';
+import { ofResident, recordIn } from '../amendments/recordIn.ts';
 import { StandingVersion } from '../amendments/StandingVersion.tsx';
 import { useAmend } from '../amendments/useAmend.ts';
 import { ForResident } from '../residents/ForResident.tsx';
@@ -195,7 +196,8 @@ export function AmendNoteScreen({
 }: RouteProps<'AmendNote'>): ReactElement {
   const { id, recordId, type, fix } = route.params;
   const title = useTranslation().t('notes.amend');
-  const note = recordIn(useNotes(id, type), recordId);
+  const alone = ofResident(useNoteQuery(recordId), id);
+  const note = recordIn(useNotes(id, type), recordId, alone);
   return (
     <ForResident title={title} residentId={id}>
       {resident => (

@@ -12,11 +12,12 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clock } from '../../api/client.ts';
+import { useVitalReadingQuery } from '../../api/vitals.ts';
 import { Card, InstantField, Loaded, useForm } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { rejectedWrite } from '../../offline/queue.ts';
 import { ReasonCard } from '../amendments/ReasonCard.tsx';
-import { recordIn } from '../amendments/recordIn.ts';
+import { ofResident, recordIn } from '../amendments/recordIn.ts';
 import { StandingVersion } from '../amendments/StandingVersion.tsx';
 import { useAmend } from '../amendments/useAmend.ts';
 import { ForResident } from '../residents/ForResident.tsx';
@@ -87,9 +88,10 @@ function FoundReading({
   ...props
 }: Props & { recordId: string }): ReactElement {
   const { t } = useTranslation();
+  const alone = ofResident(useVitalReadingQuery(recordId), props.resident.id);
   return (
     <Loaded
-      reading={recordIn(useVitals(props.resident), recordId)}
+      reading={recordIn(useVitals(props.resident), recordId, alone)}
       screenTitle={t('vitals.amend')}
     >
       {record => <AmendVitals {...props} record={record} />}

@@ -3,6 +3,6 @@ import type { amendments as english } from '../en/amendments.ts';
 export const amendments: typeof english = {
   unchanged: 'Tiada apa-apa yang diubah.',
   nurseOnly:
-    'Kini hanya jururawat boleh memindanya. Penulisnya boleh berbuat demikian dalam tempoh dua jam selepas merekod.',
+    'Kini hanya jururawat boleh memindanya. Pencatatnya boleh berbuat demikian dalam tempoh dua jam selepas merekod.',
   struck: 'Rekod ini telah dibatalkan kerana tersilap dan tidak boleh dipinda.',
 };
