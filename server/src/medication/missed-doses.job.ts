@@ -7,6 +7,7 @@ import {
   ON_TIME_MINUTES,
   periodOf,
   roundOf,
+  type Chart,
   type MarEntry,
   type Period,
 } from '@santun/domain/medication';
@@ -26,6 +27,7 @@ import { AlertsService } from '../alerts/alerts.service.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { Jobs } from '../platform/jobs.ts';
+import { AbsencesService } from '../residents/absences.service.ts';
 import { residents } from '../residents/residents.tables.ts';
 import {
   medications,
@@ -39,6 +41,10 @@ const HOURS_PER_STEP = 48;
 /** After a longer outage, older rounds would only bury the ones that can still be put right. */
 const ALERTED_HOURS = 72;
 const ROWS_PER_INSERT = 1000;
+
+// A period leaves out its end, and a dose scheduled exactly an hour ago is missed.
+const missedUntil = (now: Instant): Instant =>
+  toInstant(Date.parse(addMinutes(now, -ON_TIME_MINUTES)) + 1);
 
 /** Most minutes have no dose, and then the sweep reads no order. */
 function ordersTimedIn(
@@ -60,17 +66,25 @@ function ordersTimedIn(
 export class MissedDosesJob {
   constructor(
     jobs: Jobs,
+    absences: AbsencesService,
     private readonly alerts: AlertsService,
   ) {
     jobs.inEachCentre('missed doses', 1, scope => this.sweep(scope));
+    absences.onShortened(async (scope, { residentId, from }) => {
+      const end = missedUntil(scope.now);
+      if (from >= end) return;
+      const period = periodOf(from, end, scope.timezone);
+      await this.report(
+        scope,
+        await readChart(scope, period, { residentId }),
+        period,
+      );
+    });
   }
 
   async sweep(scope: CentreScope): Promise<void> {
     await takeTurn(scope, `missed doses ${scope.centreId}`);
-    // A period leaves out its end, and a dose scheduled exactly an hour ago is missed.
-    const end = toInstant(
-      Date.parse(addMinutes(scope.now, -ON_TIME_MINUTES)) + 1,
-    );
+    const end = missedUntil(scope.now);
     let from = (await this.sweptUntil(scope)) ?? end;
     while (from < end) {
       const stepEnd = addHours(from, HOURS_PER_STEP);
@@ -79,17 +93,11 @@ export class MissedDosesJob {
         stepEnd < end ? stepEnd : end,
         scope.timezone,
       );
-      const missed = chartEntries(
-        await readChart(scope, period, { only: ordersTimedIn(scope, period) }),
+      const only = ordersTimedIn(scope, period);
+      await this.report(
+        scope,
+        await readChart(scope, period, { only }),
         period,
-        scope,
-      ).filter(isMissedByClock);
-      await this.count(scope, missed);
-      await this.alert(
-        scope,
-        missed.filter(
-          ({ scheduled_at }) => scheduled_at > addHours(end, -ALERTED_HOURS),
-        ),
       );
       from = period.until;
     }
@@ -100,6 +108,20 @@ export class MissedDosesJob {
         target: missedDoseSweeps.centre_id,
         set: { swept_until: end },
       });
+  }
+
+  private async report(
+    scope: CentreScope,
+    chart: Chart,
+    period: Period,
+  ): Promise<void> {
+    const missed = chartEntries(chart, period, scope).filter(isMissedByClock);
+    const oldest = addHours(missedUntil(scope.now), -ALERTED_HOURS);
+    await this.count(scope, missed);
+    await this.alert(
+      scope,
+      missed.filter(({ scheduled_at }) => scheduled_at > oldest),
+    );
   }
 
   private async sweptUntil({ db }: CentreScope): Promise<Instant | undefined> {

@@ -289,3 +289,21 @@ test('missed doses alert once per round and ward, also after downtime, and are c
     },
   ]);
 });
+
+test('a return that is entered late alerts for the doses missed since', async () => {
+  await addOrder(nurse, resident, { times: ['12:00'] });
+  await ok(
+    nurse.post(`/residents/${resident.id}/away`, { reason: 'hospital' }),
+  );
+  server.clock.set('2027-03-01 15:00');
+  await server.runJobs();
+  await ok(
+    nurse.post(`/residents/${resident.id}/return`, {
+      at: at('2027-03-01 10:00'),
+    }),
+  );
+  const { items } = await ok(nurse.get('/alerts'));
+  expect(items.filter(({ kind }) => kind === 'dose_missed')).toMatchObject([
+    { link: 'rounds/2027-03-01-11' },
+  ]);
+});
