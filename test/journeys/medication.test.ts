@@ -56,10 +56,10 @@ test('a nurse orders a drug, gives it from the round in two taps, and strikes th
     .toMatchObject([{ status: 'given', by: centre.nurse.id }]);
 
   await nurse.tap(/Amlodipine/);
-  await nurse.tap('Change record');
+  await nurse.tap('Amend record');
   await nurse.tap('Entered in error', 'radio');
   await nurse.type('Reason', 'Wrong resident');
-  await nurse.tap('Save change');
+  await nurse.tap('Save amendment');
   await nurse.sees('0 of 1 recorded');
   await expect.poll(mar).toMatchObject([{ status: 'due', version: 2 }]);
   await nurse.tap(/Amlodipine/);
@@ -122,6 +122,42 @@ test('when two carers give one dose, the first record stands and the second repo
     await person.sees('Siti Aminah reports giving it at 08:05');
     await person.sees('Possible double dose');
   }
+
+  await nurse.tap(/Amlodipine 08:00/);
+  await nurse.tap("Strike through Siti Aminah's report");
+  await nurse.type('Reason', 'She tapped the wrong resident');
+  await nurse.tap('Save');
+  await carer.seesNo('Siti Aminah reports giving it');
+  await carer.sees('Given 08:05');
+});
+
+test('the round opens on work still to do, and a resident who leaves drops out of Home’s count', async () => {
+  const next = await addResident(centre, { name: 'Lim Bee Hoon', room: '199' });
+  await addOrder(centre.nurse, resident);
+  await addOrder(centre.nurse, next, { drug: 'Metformin' });
+  server.clock.set('2027-03-01 08:00');
+  await ok(
+    centre.nurse.post(`/mar/${(await mar())[0].id}/records`, {
+      status: 'given',
+    }),
+  );
+  server.clock.set('2027-03-01 08:10');
+  const carer = await browser.signedInAs(centre.caregiver, 'round');
+  await carer.sees('Metformin');
+  expect(
+    await carer.text(/^(Amlodipine|Metformin)$/).allTextContents(),
+  ).toEqual(['Metformin', 'Amlodipine']);
+
+  await carer.openTab('Home');
+  await carer.sees(/Today, 08:00 · 1 of 2 recorded/);
+  await ok(
+    centre.admin.patch(`/residents/${resident.id}`, {
+      version: 1,
+      status: 'inactive',
+      left_reason: 'discharged',
+    }),
+  );
+  await carer.sees(/Today, 08:00 · 0 of 1 recorded/);
 });
 
 test('offline, insulin shows the latest glucose, and a second as-needed dose is warned of', async () => {

@@ -4,7 +4,7 @@ export const medication = {
   reason: 'Reason',
   noDoses: 'No doses on this day',
   noDosesHint:
-    'Doses appear once a nurse adds a medication to a resident’s schedule.',
+    "Doses appear once a nurse adds a medication to a resident's schedule.",
   givenAt: 'Given {{time}}',
   late: 'Late',
   early: 'Early',
@@ -81,8 +81,8 @@ export const medication = {
   dose: {
     title: 'Record dose',
     details: 'Dose',
-    amend: 'Change record',
-    saveChange: 'Save change',
+    amend: 'Amend record',
+    saveChange: 'Save amendment',
     outcome: 'Outcome',
     timeGiven: 'Time given',
     addTimeOrNote: 'Change the time or add a reason',
@@ -94,7 +94,7 @@ export const medication = {
     justRecorded: '{{name}} has just recorded this dose',
     reportAnyway: 'Send my record as well',
     lostReport: 'Conflicting report: {{report}}',
-    strikeReport: 'Strike through {{name}}’s report',
+    strikeReport: "Strike through {{name}}'s report",
     strikeReportHint:
       'Strike it through only if they did not give this dose. It stays in the history.',
     record: {
@@ -113,13 +113,13 @@ export const medication = {
     neverGiven: 'Not given yet',
     notBefore: 'Next allowed: {{when}}',
     offline:
-      'A colleague’s recent dose may not show while offline. Check before giving.',
+      "A colleague's recent dose may not show while offline. Check before giving.",
     awaitsFollowUp: 'Effect not recorded',
     followUp: 'Record the effect',
     effect: 'Did it help?',
     note: 'What you observed',
     none: 'No as-needed medication',
-    noneHint: 'A nurse can add one to this resident’s medication schedule.',
+    noneHint: "A nurse can add one to this resident's medication schedule.",
   },
   insulin: {
     units: 'Units',
@@ -150,7 +150,7 @@ export const medication = {
     couldNotCheck: 'Could not check for allergies',
     unknownAllergy: 'Not recognised in the allergies: {{words}}.',
     unknownDrug:
-      'Not all of this medicine’s ingredients are known. A nurse can name them.',
+      "Not all of this medicine's ingredients are known. A nurse can name them.",
     overrideReason: 'Reason to go ahead despite the allergy',
     overridden: 'Overridden by {{name}} ({{when}}): {{reason}}',
     overriddenPill: 'Allergy overridden',

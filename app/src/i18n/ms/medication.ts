@@ -25,7 +25,7 @@ export const medication: typeof english = {
     held: 'Ditangguh',
     missed: 'Terlepas',
     cancelled: 'Dibatalkan',
-    entered_in_error: 'Tersilap catat',
+    entered_in_error: 'Tersilap rekod',
     helped: 'Berkesan',
     partly_helped: 'Sedikit berkesan',
     did_not_help: 'Tidak berkesan',
@@ -172,7 +172,7 @@ export const medication: typeof english = {
   },
   order: {
     add: 'Tambah ubat',
-    edit: 'Ubah ubat',
+    edit: 'Sunting ubat',
     editHint:
       'Perubahan berkuat kuasa mulai sekarang. Dos terdahulu tidak berubah.',
     medicine: 'Ubat',

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   awaitsFollowUp,
   currentRound,
+  isRoundWork,
   roundOf,
   summariseRounds,
   type Chart,
@@ -8,8 +10,10 @@ import {
   type RoundSummary,
 } from '@santun/domain/medication';
 import { naturalKey, type Resident } from '@santun/domain/residents';
-import { groupBy, sortBy } from 'es-toolkit';
-import { useMemo } from 'react';
+import { addMinutes, type Instant } from '@santun/domain/time';
+import { groupBy, partition, sortBy } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+import { clock } from '../../api/client.ts';
 import type { Reading } from '../../api/reading.ts';
 import { useResidentsQuery } from '../../api/residents.ts';
 import { useNow } from '../../offline/useNow.ts';
@@ -37,6 +41,7 @@ export interface WardRound {
   /** The id of a round, or `FOLLOW_UPS`. */
   shownId: string | undefined;
   followUps: number;
+  /** In walking order, with those already finished last. */
   stops: Stop[];
 }
 
@@ -57,6 +62,16 @@ function inWalkingOrder(residents: Resident[]): Resident[] {
   return sortBy(keyed, ['key']).map(({ resident }) => resident);
 }
 
+/** One that is finished while the screen is open stays put, or the next would slide under the thumb. */
+function wasUnfinished({ entries }: Stop, since: Instant): boolean {
+  return entries
+    .filter(isRoundWork)
+    .some(
+      ({ by, records }) =>
+        !by || records.some(({ acted_at }) => acted_at >= since),
+    );
+}
+
 /** A ward's rounds, or with `''` the whole centre's, from what the phone holds. */
 export function useRound(
   ward: string,
@@ -64,6 +79,10 @@ export function useRound(
 ): WardRound {
   const now = useNow();
   const timezone = useTimezone();
+  const [openedAt, setOpenedAt] = useState(now);
+  useFocusEffect(
+    useCallback(() => setOpenedAt(addMinutes(clock.now(), -1)), []),
+  );
   const people = useResidentsQuery();
   const { reading, orders } = useHeldDoses();
   const residents = useMemo(
@@ -99,8 +118,13 @@ export function useRound(
     const stops = everyone
       .map(stop => ({ ...stop, entries: stop.entries.filter(isShown) }))
       .filter(stop => stop.entries.length > 0);
-    return { rounds, shownId, followUps, stops };
-  }, [orders, residents, ward, chosenId, now, timezone]);
+    return {
+      rounds,
+      shownId,
+      followUps,
+      stops: partition(stops, stop => wasUnfinished(stop, openedAt)).flat(),
+    };
+  }, [orders, residents, ward, chosenId, openedAt, now, timezone]);
 
   return {
     ...round,

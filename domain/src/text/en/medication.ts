@@ -41,7 +41,7 @@ export const medication = {
     late_amendment: 'Change arrived after the 2 hours',
   },
   alerts: {
-    record: 'Check {{name}}’s record of {{drug}} for {{resident}}.',
+    record: "Check {{name}}'s record of {{drug}} for {{resident}}.",
     allergy: '{{resident}} has an active order that matches their allergies.',
     allergyMatch: '{{drug}}: {{allergens}}',
     missed_one: '{{ward}}: nothing is recorded for 1 dose ({{at}}).',

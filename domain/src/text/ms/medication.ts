@@ -29,7 +29,7 @@ export const medication: typeof english = {
     missed:
       '{{name}} sudah merekodkan dos ini sebagai terlepas pada {{time}}. Rekod beliau kekal, dan rekod anda disimpan bersamanya.',
     entered_in_error:
-      '{{name}} menandakan dos ini sebagai tersilap catat pada {{time}}. Tanda itu kekal, dan rekod anda disimpan bersamanya.',
+      '{{name}} menandakan dos ini sebagai tersilap rekod pada {{time}}. Tanda itu kekal, dan rekod anda disimpan bersamanya.',
   },
   concerns: {
     double_dose: 'Mungkin dos berganda',

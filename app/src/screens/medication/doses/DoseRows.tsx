@@ -13,9 +13,8 @@ import {
   type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
-import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ListRow,
@@ -39,43 +38,38 @@ const TONES: Record<DoseStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-function DoseStatusPill({ entry }: { entry: MarEntry }): ReactElement {
+// A longer status goes under the drug, which then keeps the whole width.
+const SHORT_STATUS_LENGTH = 13;
+
+export function useStatusPill(
+  entry: MarEntry,
+): ComponentProps<typeof StatusPill> {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const isOnline = useIsOnline();
   const { status, given_at, administered_by: giver } = entry;
   if (given_at)
-    return (
-      <StatusPill
-        tone="success"
-        glyph={Check}
-        label={t('medication.givenAt', { time: format.time(given_at) })}
-      />
-    );
+    return {
+      tone: 'success',
+      label: t('medication.givenAt', { time: format.time(given_at) }),
+    };
   // A colleague may have given it since this phone last heard.
   if (isMissedByClock(entry) && !isOnline)
-    return (
-      <StatusPill tone="warning" label={t('medication.nothingRecordedHere')} />
-    );
+    return { tone: 'warning', label: t('medication.nothingRecordedHere') };
   if (status === 'due' && giver !== 'staff')
-    return <StatusPill label={t(`medication.givenBy.${giver}`)} />;
+    return { label: t(`medication.givenBy.${giver}`) };
   if (status === 'due' && minutesOffTime(entry, now) < 0)
-    return <StatusPill label={t('medication.notDueYet')} />;
+    return { label: t('medication.notDueYet') };
   if (status === 'held' && !entry.by)
-    return <StatusPill label={t('medication.heldAway')} />;
+    return { label: t('medication.heldAway') };
   if (status === 'cancelled' && entry.version > 0)
-    return <StatusPill label={t('medication.statuses.entered_in_error')} />;
-  return (
-    <StatusPill
-      tone={TONES[status]}
-      label={t(`medication.statuses.${status}`)}
-    />
-  );
+    return { label: t('medication.statuses.entered_in_error') };
+  return { tone: TONES[status], label: t(`medication.statuses.${status}`) };
 }
 
-/** What has become of a dose, as pills. */
-export function DosePills({ entry }: { entry: MarEntry }): ReactElement {
+/** What there is to say of a dose besides its status, as pills. */
+export function useDoseMarks(entry: MarEntry): ReactNode[] {
   const { t } = useTranslation();
   const format = useFormat();
   const { records, given_at } = entry;
@@ -83,39 +77,38 @@ export function DosePills({ entry }: { entry: MarEntry }): ReactElement {
     records.some(record => record.id === id && !record.synced_at),
   );
   const offTime = given_at ? minutesOffTime(entry, given_at) : 0;
-  return (
-    <>
-      <DoseStatusPill entry={entry} />
-      {offTime !== 0 && (
-        <StatusPill
-          tone="warning"
-          label={t(offTime > 0 ? 'medication.late' : 'medication.early')}
-        />
-      )}
-      {rivalReports(records).map(report => (
-        <StatusPill
-          key={report.id}
-          tone="danger"
-          label={rivalReport(report, format)}
-        />
-      ))}
-      {concernsOf(records).map(concern => (
-        <StatusPill
-          key={concern}
-          tone="danger"
-          glyph={TriangleAlert}
-          label={concernName(concern)}
-        />
-      ))}
-      {awaitsFollowUp(entry) && (
-        <StatusPill
-          tone="info"
-          label={t('medication.asNeeded.awaitsFollowUp')}
-        />
-      )}
-      <SyncMark write={unsynced.at(-1)} />
-    </>
-  );
+  return [
+    offTime !== 0 && (
+      <StatusPill
+        key="offTime"
+        tone="warning"
+        label={t(offTime > 0 ? 'medication.late' : 'medication.early')}
+      />
+    ),
+    ...rivalReports(records).map(report => (
+      <StatusPill
+        key={report.id}
+        tone="danger"
+        label={rivalReport(report, format)}
+      />
+    )),
+    ...concernsOf(records).map(concern => (
+      <StatusPill
+        key={concern}
+        tone="danger"
+        glyph={TriangleAlert}
+        label={concernName(concern)}
+      />
+    )),
+    awaitsFollowUp(entry) && (
+      <StatusPill
+        key="followUp"
+        tone="info"
+        label={t('medication.asNeeded.awaitsFollowUp')}
+      />
+    ),
+    unsynced.length > 0 && <SyncMark key="sync" write={unsynced.at(-1)} />,
+  ];
 }
 
 function DoseRow({
@@ -128,6 +121,9 @@ function DoseRow({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const status = useStatusPill(entry);
+  const marks = useDoseMarks(entry);
+  const isShort = status.label.length <= SHORT_STATUS_LENGTH;
   const isOpen = !entry.by && entry.status !== 'cancelled';
   const change = isOpen && orderConcern(order, entry.order_version);
   return (
@@ -137,9 +133,11 @@ function DoseRow({
         format[entry.as_needed ? 'moment' : 'time'](entry.scheduled_at),
         doseAndRoute(entry),
       )}
+      trailing={isShort && <StatusPill {...status} />}
       onPress={onPress}
     >
-      <DosePills entry={entry} />
+      {!isShort && <StatusPill {...status} />}
+      {marks}
       {isOpen &&
         allergyStanding(order, allergies, versionOf(order, entry.order_version))
           .needsOverride && (

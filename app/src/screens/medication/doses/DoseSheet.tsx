@@ -21,6 +21,7 @@ import {
   optionsOf,
   Row,
   Sheet,
+  StatusPill,
   TextField,
   toast,
   Typography,
@@ -34,7 +35,7 @@ import { RecordHistory } from '../../amendments/RecordHistory.tsx';
 import { dotted, recordTitle } from '../wording.ts';
 import { DoseForm, type DoseSheetProps } from './DoseForm.tsx';
 import { DoseHeader } from './DoseHeader.tsx';
-import { DosePills } from './DoseRows.tsx';
+import { useDoseMarks, useStatusPill } from './DoseRows.tsx';
 import { useRecordDose } from './doseWrites.ts';
 import { StrikeReportForm } from './StrikeReportForm.tsx';
 
@@ -87,6 +88,8 @@ function OpenDose(props: DoseSheetProps): ReactElement {
   const now = useNow();
   const { user, centre } = useMember();
   const mayRecord = useCan('care.record');
+  const status = useStatusPill(entry);
+  const marks = useDoseMarks(entry);
   const [step, setStep] = useState<'details' | 'record' | 'followUp'>(
     mayRecord && entry.records.length === 0 ? 'record' : 'details',
   );
@@ -112,7 +115,8 @@ function OpenDose(props: DoseSheetProps): ReactElement {
     <Sheet title={t('medication.dose.details')} onClose={onClose}>
       <DoseHeader resident={resident} order={source.order} entry={entry} />
       <Row wrap gap={6}>
-        <DosePills entry={entry} />
+        <StatusPill {...status} />
+        {marks}
       </Row>
       {steps.length > 0 && <RecordHistory steps={steps} />}
       {mayRecord && awaitsFollowUp(entry) && (
