@@ -8,12 +8,14 @@ import { postgresFolder } from './programs.ts';
 const NOBODY = 65534;
 
 /** A throwaway PostgreSQL cluster on a free port. */
-export async function startPostgres(options: string[] = []) {
+export async function startPostgres(
+  options: string[] = [],
+): Promise<{ url: string; stop: () => void }> {
   const folder = mkdtempSync(join(tmpdir(), 'santun-postgres-'));
   // PostgreSQL refuses to run as root.
   const isRoot = process.getuid?.() === 0;
   if (isRoot) chownSync(folder, NOBODY, NOBODY);
-  const run = (program: string, ...args: string[]) =>
+  const run = (program: string, ...args: string[]): Buffer =>
     execFileSync(
       join(postgresFolder() ?? '', program),
       ['-D', 'data', ...args],

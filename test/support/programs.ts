@@ -4,12 +4,12 @@ import which from 'which';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
-const firstOf = (names: (string | undefined)[]) =>
+const firstOf = (names: (string | undefined)[]): string | undefined =>
   names
     .map(name => name && which.sync(name, { nothrow: true }))
     .find(Boolean) ?? undefined;
 
-export function chromiumPath() {
+export function chromiumPath(): string | undefined {
   return firstOf([
     process.env.CHROMIUM_PATH,
     'chromium',
@@ -19,7 +19,7 @@ export function chromiumPath() {
 }
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
-export function postgresFolder() {
+export function postgresFolder(): string | undefined {
   const versions = existsSync(DEBIAN_POSTGRES)
     ? readdirSync(DEBIAN_POSTGRES)
     : [];

@@ -7,6 +7,8 @@ import { Log } from './log.ts';
 
 const TICK_MS = 15_000;
 
+type CentreJob = (scope: CentreScope) => Promise<unknown>;
+
 interface Job {
   name: string;
   minutes: number;
@@ -21,6 +23,7 @@ interface Job {
  */
 @Injectable()
 export class Jobs implements OnModuleDestroy {
+  readonly centreJobs = new Map<string, CentreJob>();
   private readonly jobs: Job[] = [];
   private timer?: NodeJS.Timeout;
 
@@ -39,11 +42,8 @@ export class Jobs implements OnModuleDestroy {
   }
 
   /** One transaction for each centre, so that one's fault spares the others. */
-  inEachCentre(
-    name: string,
-    minutes: number,
-    work: (scope: CentreScope) => Promise<unknown>,
-  ): void {
+  inEachCentre(name: string, minutes: number, work: CentreJob): void {
+    this.centreJobs.set(name, work);
     this.every(name, minutes, async () => {
       for (const centreId of await this.database.centreIds()) {
         await this.database
