@@ -12,7 +12,7 @@ import type { FastifyInstance } from 'fastify';
 import { AppModule } from './app.module.ts';
 import { BROWSER_BUILD, serveBrowserApp } from './platform/http/browser-app.ts';
 import { addHeaders } from './platform/http/headers.ts';
-import { schemaPipe } from './platform/http/input.ts';
+import { acceptEmptyJson, schemaPipe } from './platform/http/input.ts';
 import { serveOpenApi } from './platform/http/openapi.ts';
 import { ProblemFilter } from './platform/http/problem.filter.ts';
 import type { Log } from './platform/log.ts';
@@ -84,7 +84,8 @@ export async function createServer(
   const fastify = app.getHttpAdapter().getInstance();
   logRequests(fastify, log);
   await fastify.register(compress, COMPRESSION);
-  await addHeaders(fastify, settings, clock);
+  addHeaders(fastify, settings, clock);
+  acceptEmptyJson(app);
   await serveBrowserApp(fastify, browserBuild);
   serveOpenApi(app);
   return app.init();

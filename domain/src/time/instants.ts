@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
-import type { Day } from './days.ts';
+import { memoize } from 'es-toolkit';
+import { addDays, type Day } from './days.ts';
 
 /** A moment as `toISOString` writes it. In that form instants sort as text. */
 export type Instant = string;
@@ -28,7 +29,18 @@ export function minutesBetween(from: Instant, to: Instant): number {
   return (Date.parse(to) - Date.parse(from)) / MINUTE_MS;
 }
 
+// Asking Intl is slow, above all on a phone. Null on a day when the clocks change.
+const steadyOffsets = memoize((timezone: string) =>
+  memoize((utcDay: Day) => {
+    const offset = tzOffset(timezone, new Date(utcDay));
+    return offset === tzOffset(timezone, new Date(addDays(utcDay, 1)))
+      ? offset
+      : null;
+  }),
+);
+
 const offsetAt = (instant: Instant, timezone: string): number =>
+  steadyOffsets(timezone)(instant.slice(0, 10)) ??
   tzOffset(timezone, new Date(instant));
 
 const wallClock = (instant: Instant, timezone: string): string =>

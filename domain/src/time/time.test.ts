@@ -22,6 +22,17 @@ test("the day is the centre's, not UTC's", () => {
   expect(instantAt('2027-03-02', '00:30', KL)).toBe('2027-03-01T16:30:00.000Z');
 });
 
+test('the clock changes at its own minute, not at midnight', () => {
+  const london = instant =>
+    timeOf(`2027-03-${instant}:00.000Z`, 'Europe/London');
+  expect(['27T23:59', '28T00:59', '28T01:00', '29T00:00'].map(london)).toEqual([
+    '23:59',
+    '00:59',
+    '02:00',
+    '01:00',
+  ]);
+});
+
 test('a wall-clock time survives the trip through an instant', () => {
   fc.assert(
     fc.property(

@@ -1,10 +1,18 @@
 import { randomBytes, webcrypto } from 'node:crypto';
 import { addMinutes } from '@santun/domain/time';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LruMap } from 'toad-cache';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
 import { found } from './database/queries.ts';
 import { signingKeys } from './platform.tables.ts';
+
+const REMEMBERED_TOKENS = 5000;
+
+interface Signed {
+  aud: string;
+  exp: number;
+}
 
 /** Signs expiring claims with a key made at first start and shared by all replicas. */
 export class Signer {
@@ -26,6 +34,9 @@ export class Signer {
     return new Signer(key, clock);
   }
 
+  // A phone sends one token many times, and its signature cannot change.
+  private readonly genuine = new LruMap<Readonly<Signed>>(REMEMBERED_TOKENS);
+
   constructor(
     private readonly key: webcrypto.CryptoKey,
     private readonly clock: Clock,
@@ -43,16 +54,28 @@ export class Signer {
   async verify<Claims>(
     token: string,
     purposes: string[],
-  ): Promise<(Claims & { aud: string }) | null> {
+  ): Promise<Readonly<Claims & Signed> | null> {
+    const now = new Date(this.clock.now());
+    const claims =
+      this.genuine.get(token) ?? (await this.checkSignature(token, now));
+    return claims &&
+      purposes.includes(claims.aud) &&
+      now.getTime() < claims.exp * 1000
+      ? (claims as Claims & Signed)
+      : null;
+  }
+
+  private async checkSignature(
+    token: string,
+    currentDate: Date,
+  ): Promise<Signed | null> {
     try {
-      const options = {
+      const { payload } = await jwtVerify<Signed>(token, this.key, {
         algorithms: ['HS256'],
-        audience: purposes,
-        currentDate: new Date(this.clock.now()),
-      };
-      return (
-        await jwtVerify<Claims & { aud: string }>(token, this.key, options)
-      ).payload;
+        currentDate,
+      });
+      this.genuine.set(token, payload);
+      return payload;
     } catch (error) {
       if (error instanceof errors.JOSEError) return null;
       throw error;

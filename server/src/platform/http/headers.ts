@@ -1,15 +1,16 @@
-import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@santun/domain/core';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Clock } from '../clock.ts';
 import type { Settings } from '../settings.ts';
 
-export async function addHeaders(
+export function addHeaders(
   fastify: FastifyInstance,
   { sentryDsn }: Settings,
   clock: Clock,
-): Promise<void> {
-  await fastify.register(helmet, {
+): void {
+  // Fastify's plugin for Helmet would build this again for every request.
+  const secure = helmet({
     contentSecurityPolicy: {
       directives: {
         'connect-src': [
@@ -23,9 +24,9 @@ export async function addHeaders(
       },
     },
   });
-  fastify.addHook('onRequest', (_request, reply, done) => {
+  fastify.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    secure(request.raw, reply.raw, error => done(error as Error | undefined));
   });
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, clock.now());
