@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { can, type Permission } from '@santun/domain/access';
 import type { Home } from '@santun/domain/home';
-import { mapValues } from 'es-toolkit';
+import { allKeyed, mapValues } from 'es-toolkit';
 import { AttendanceService } from '../attendance/attendance.service.ts';
 import { EnquiryBoardService } from '../enquiries/enquiry-board.service.ts';
 import { LowStockService } from '../inventory/low-stock.service.ts';
@@ -23,30 +23,32 @@ export class HomeService {
     private readonly enquiries: EnquiryBoardService,
   ) {}
 
-  async read(scope: MemberScope): Promise<Home> {
+  read(scope: MemberScope): Promise<Home> {
     const ifAllowed = <Part>(
       permission: Permission,
       read: () => Promise<Part>,
     ): Promise<Part> | undefined =>
       can(scope.role, permission) ? read() : undefined;
-    const team = await ifAllowed('attendance.manage', () =>
-      this.attendance.overview(scope),
-    );
-    return {
-      clock: await this.attendance.status(scope),
-      abnormal_vitals: await this.readings.abnormal(scope),
-      unread_messages: await this.channels.unreadCount(scope),
-      low_stock: await this.lowStock.summary(scope),
-      held_writes: await ifAllowed('records.correct', () =>
+    return allKeyed({
+      clock: this.attendance.status(scope),
+      abnormal_vitals: this.readings.abnormal(scope),
+      unread_messages: this.channels.unreadCount(scope),
+      low_stock: this.lowStock.summary(scope),
+      held_writes: ifAllowed('records.correct', () =>
         this.heldWrites.count(scope),
       ),
-      approvals: await ifAllowed('requests.decide', () =>
+      approvals: ifAllowed('requests.decide', () =>
         this.requests.pendingApprovals(scope),
       ),
-      enquiries: await ifAllowed('enquiries.manage', () =>
+      enquiries: ifAllowed('enquiries.manage', () =>
         this.enquiries.counts(scope),
       ),
-      team: team && mapValues(team, people => people.length),
-    };
+      team: ifAllowed('attendance.manage', async () =>
+        mapValues(
+          await this.attendance.overview(scope),
+          people => people.length,
+        ),
+      ),
+    });
   }
 }

@@ -32,9 +32,9 @@ import {
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { entryOf, replyTo } from './dose-replies.ts';
-import { doseRecords, medications } from './medication.tables.ts';
+import { medications } from './medication.tables.ts';
 import { openOrder, orderOfDose, type OpenOrder } from './open-order.ts';
-import { withoutBlanks } from './order-rows.ts';
+import { insertRecord, withoutBlanks } from './order-rows.ts';
 
 type NewRecord = Omit<
   DoseRecord,
@@ -71,12 +71,7 @@ export class DosesService {
       detail: body,
     });
     const report = timed(scope, id, body);
-    const open = await openOrder(
-      scope,
-      orderOfDose(doseId),
-      doseId,
-      report.given_at,
-    );
+    const open = await openOrder(scope, doseId, report.given_at);
     if (isNew) {
       const listed = entryOf(scope, open, doseId);
       const seen =
@@ -99,12 +94,7 @@ export class DosesService {
       detail: { ...body, medication_id: orderId },
     });
     const report = timed(scope, id, { ...body, status: 'given' });
-    const open = await openOrder(
-      scope,
-      eq(medications.id, orderId),
-      id,
-      report.given_at,
-    );
+    const open = await openOrder(scope, id, report.given_at, orderId);
     if (isNew) {
       if (await scope.db.$count(medications, orderOfDose(id)))
         throw conflict('id_reused', message('core.idReused'));
@@ -131,7 +121,7 @@ export class DosesService {
       subjectId: doseId,
       detail: body,
     });
-    const open = await openOrder(scope, orderOfDose(doseId), doseId, scope.now);
+    const open = await openOrder(scope, doseId, scope.now);
     const entry = entryOf(scope, open, doseId);
     if (!entry.as_needed)
       throw conflict('not_as_needed', message('medication.notAsNeeded'));
@@ -236,7 +226,7 @@ export class DosesService {
       by: scope.userId,
       synced_at: scope.now,
     };
-    await scope.db.insert(doseRecords).values({
+    await insertRecord(scope, {
       ...record,
       centre_id: scope.centreId,
       medication_id: order.id,

@@ -16,6 +16,7 @@ import {
   ne,
   or,
   sql,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import { found, prepared } from '../platform/database/queries.ts';
@@ -30,6 +31,7 @@ import {
   absenceColumns,
   assembleOrders,
   lockOrder,
+  orderLock,
   recordRow,
   versionRow,
   type LockedOrder,
@@ -112,24 +114,38 @@ async function readNearby(
   return orders;
 }
 
+const prefixOf = (doseId: string): string => readDoseId(doseId)?.prefix ?? '';
+
 /** A scheduled dose's id names its order. An as-needed dose is known by its first record. */
-export function orderOfDose(doseId: string): SQL | undefined {
-  return or(
-    eq(medications.dose_prefix, readDoseId(doseId)?.prefix ?? ''),
+const hasDose = (
+  doseId: string | Placeholder,
+  prefix: string | Placeholder,
+): SQL | undefined =>
+  or(
+    eq(medications.dose_prefix, prefix),
     eq(
       medications.id,
       sql`(select medication_id from ${records} where dose_id = ${doseId} limit 1)`,
     ),
   );
-}
 
+export const orderOfDose = (doseId: string): SQL | undefined =>
+  hasDose(doseId, prefixOf(doseId));
+
+const lockByDose = orderLock(
+  hasDose(sql.placeholder('doseId'), sql.placeholder('prefix')),
+);
+
+/** `orderId` is for an as-needed dose that has no record yet. */
 export async function openOrder(
   scope: MemberScope,
-  which: SQL | undefined,
   doseId: string,
   around: Instant,
+  orderId?: string,
 ): Promise<OpenOrder> {
-  const row = await lockOrder(scope, which);
+  const row = orderId
+    ? await lockOrder(scope, orderId)
+    : await lockByDose(scope, { doseId, prefix: prefixOf(doseId) });
   const day = dayOf(around, scope.timezone);
   const values = {
     ...row,

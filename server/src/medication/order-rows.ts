@@ -3,10 +3,14 @@ import type {
   DoseRecord,
   OrderVersion,
 } from '@santun/domain/medication';
-import { getTableColumns, type SQL } from 'drizzle-orm';
-import { groupBy, omit, pick, pickBy } from 'es-toolkit';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { groupBy, mapValues, omit, pick, pickBy } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
-import { found } from '../platform/database/queries.ts';
+import {
+  found,
+  placeholdersFor,
+  prepared,
+} from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { residentAbsences } from '../residents/residents.tables.ts';
 import {
@@ -86,19 +90,45 @@ export type LockedOrder = typeof medications.$inferSelect & {
   caller_name: string;
 };
 
-/** Every write to an order or its doses starts here, so they take turns and phones hear of each. */
-export async function lockOrder(
-  { db, userId }: MemberScope,
+/** Every write to an order or its doses starts with this, so they take turns and phones hear of each. */
+export function orderLock(
   which: SQL | undefined,
-): Promise<LockedOrder> {
-  return found(
-    await db
+): (scope: MemberScope, values: object) => Promise<LockedOrder> {
+  const lock = prepared(db =>
+    db
       .update(medications)
       .set({ changed_in: THIS_TRANSACTION })
       .where(which)
       .returning({
         ...getTableColumns(medications),
-        caller_name: nameOf<string>(userId),
+        caller_name: nameOf<string>(sql.placeholder('userId')),
       }),
+  );
+  return async (scope, values) =>
+    found(await lock(scope).execute({ ...values, userId: scope.userId }));
+}
+
+const lockById = orderLock(eq(medications.id, sql.placeholder('id')));
+
+export function lockOrder(
+  scope: MemberScope,
+  id: string,
+): Promise<LockedOrder> {
+  return lockById(scope, { id });
+}
+
+const insertIntoRecords = prepared(db =>
+  db.insert(doseRecords).values(placeholdersFor(getTableColumns(doseRecords))),
+);
+
+export async function insertRecord(
+  scope: MemberScope,
+  record: typeof doseRecords.$inferInsert & { id: string },
+): Promise<void> {
+  await insertIntoRecords(scope).execute(
+    mapValues(
+      getTableColumns(doseRecords),
+      (column, name) => record[name] ?? column.default ?? null,
+    ),
   );
 }

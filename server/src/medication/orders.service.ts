@@ -104,7 +104,7 @@ export class OrdersService {
       });
       await this.addVersion(
         scope,
-        await lockOrder(scope, eq(medications.id, id)),
+        await lockOrder(scope, id),
         undefined,
         fields,
       );
@@ -179,7 +179,7 @@ export class OrdersService {
       scope,
       sql`(select resident_id from ${medications} where id = ${id})`,
     );
-    const order = await lockOrder(scope, eq(medications.id, id));
+    const order = await lockOrder(scope, id);
     const current = await this.get(scope, id);
     checkVersion(current, version);
     if (current.stopped_at)

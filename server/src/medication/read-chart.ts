@@ -16,6 +16,7 @@ import {
 } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { uniqBy } from 'es-toolkit';
+import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import {
   residentAbsences as absences,
@@ -50,12 +51,81 @@ export function lastsUntil(day: Day): SQL | undefined {
   return or(isNull(medications.last_day), gte(medications.last_day, day));
 }
 
+const orderIds = sql`any(${sql.placeholder('ids')}::uuid[])`;
+const onTheseDays = between(
+  records.day,
+  sql.placeholder('firstDay'),
+  sql.placeholder('lastDay'),
+);
+const isRecordedAgainst = sql`exists (select from ${records} where ${and(
+  eq(records.medication_id, versions.medication_id),
+  eq(records.order_version, versions.version),
+  onTheseDays,
+)})`;
+const latestDoses = sql`(
+    select latest.dose_id from ${versions}, lateral (
+      select dose_id from ${records} given
+      where given.medication_id = ${versions.medication_id} and given.status = 'given'
+      order by given.day desc, given.given_at desc limit ${LATEST_RECORDS}
+    ) latest
+    where ${and(eq(versions.medication_id, orderIds), ne(versions.pattern, 'daily'), isNull(versions.replaced_at))}
+  )`;
+
+const selectVersions = prepared(db =>
+  db
+    .select(versionRow)
+    .from(versions)
+    .where(
+      and(
+        eq(versions.medication_id, orderIds),
+        or(
+          isNull(versions.replaced_at),
+          // The eve's versions tell whether a dose was moved across midnight.
+          gte(versions.replaced_at, sql.placeholder('eve')),
+          isRecordedAgainst,
+        ),
+      ),
+    )
+    .orderBy(versions.version),
+);
+
+const selectInPeriod = prepared(db =>
+  db
+    .select(recordRow)
+    .from(records)
+    .innerJoin(medications, eq(medications.id, records.medication_id))
+    .where(
+      and(
+        eq(records.medication_id, orderIds),
+        onTheseDays,
+        // A changed order's dose may have been recorded under another time of its day.
+        or(
+          and(
+            gte(records.scheduled_at, sql.placeholder('from')),
+            lt(records.scheduled_at, sql.placeholder('until')),
+          ),
+          gt(medications.version, 1),
+        ),
+      ),
+    )
+    .orderBy(records.position),
+);
+
+const selectLastGiven = prepared(db =>
+  db
+    .select(recordRow)
+    .from(records)
+    .where(inArray(records.dose_id, latestDoses))
+    .orderBy(records.position),
+);
+
 /** Reads no more history than the period needs, in a fixed number of queries. */
 export async function readChart(
-  { db, timezone }: CentreScope,
+  scope: CentreScope,
   { from, until }: Period,
   { residentId, only, withLastGiven }: Selection = {},
 ): Promise<Chart> {
+  const { db, timezone } = scope;
   const firstDay = dayOf(from, timezone);
   const currentResidents = db
     .select({ id: residents.id })
@@ -81,66 +151,20 @@ export async function readChart(
       ),
   ]);
 
-  const orderIds = sql`any(${sql.param(orders.map(({ id }) => id))}::uuid[])`;
-  const onTheseDays = between(records.day, firstDay, dayOf(until, timezone));
-  const isRecordedAgainst = sql`exists (select from ${records} where ${and(
-    eq(records.medication_id, versions.medication_id),
-    eq(records.order_version, versions.version),
-    onTheseDays,
-  )})`;
-  const latestDoses = sql`(
-    select latest.dose_id from ${versions}, lateral (
-      select dose_id from ${records} given
-      where given.medication_id = ${versions.medication_id} and given.status = 'given'
-      order by given.day desc, given.given_at desc limit ${LATEST_RECORDS}
-    ) latest
-    where ${and(eq(versions.medication_id, orderIds), ne(versions.pattern, 'daily'), isNull(versions.replaced_at))}
-  )`;
+  if (orders.length === 0) return { from, orders: [], absences: absent };
+
+  const values = {
+    ids: orders.map(({ id }) => id),
+    from,
+    until,
+    firstDay,
+    lastDay: dayOf(until, timezone),
+    eve: startOfDay(addDays(firstDay, -1), timezone),
+  };
   const [versionRows, inPeriod, lastGiven] = await Promise.all([
-    db
-      .select(versionRow)
-      .from(versions)
-      .where(
-        and(
-          eq(versions.medication_id, orderIds),
-          or(
-            isNull(versions.replaced_at),
-            // The eve's versions tell whether a dose was moved across midnight.
-            gte(
-              versions.replaced_at,
-              startOfDay(addDays(firstDay, -1), timezone),
-            ),
-            isRecordedAgainst,
-          ),
-        ),
-      )
-      .orderBy(versions.version),
-    db
-      .select(recordRow)
-      .from(records)
-      .innerJoin(medications, eq(medications.id, records.medication_id))
-      .where(
-        and(
-          eq(records.medication_id, orderIds),
-          onTheseDays,
-          // A changed order's dose may have been recorded under another time of its day.
-          or(
-            and(
-              gte(records.scheduled_at, from),
-              lt(records.scheduled_at, until),
-            ),
-            gt(medications.version, 1),
-          ),
-        ),
-      )
-      .orderBy(records.position),
-    withLastGiven
-      ? db
-          .select(recordRow)
-          .from(records)
-          .where(inArray(records.dose_id, latestDoses))
-          .orderBy(records.position)
-      : [],
+    selectVersions(scope).execute(values),
+    selectInPeriod(scope).execute(values),
+    withLastGiven ? selectLastGiven(scope).execute(values) : [],
   ]);
   return {
     from,

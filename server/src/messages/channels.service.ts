@@ -2,11 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Channel, ChannelEdit, NewChannel } from '@santun/domain/messages';
 import { message } from '@santun/domain/text';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { auditEdit, claimWrite } from '../audit/audit.ts';
-import { found, takeTurn, violates } from '../platform/database/queries.ts';
+import {
+  found,
+  prepared,
+  takeTurn,
+  violates,
+} from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict } from '../platform/http/problem.ts';
 import { announce, announceTo } from '../platform/live-events.ts';
@@ -22,54 +27,58 @@ function refuseTakenName(error: unknown): never {
   throw conflict('name_taken', name, { fields: { name } });
 }
 
+const selectChannels = prepared(db => {
+  const userId = sql.placeholder('userId');
+  // Its own subquery: under row security, a comparison with coalesce() uses no index.
+  const mark = db
+    .select({
+      seq: sql<number>`coalesce(max(${channelReads.seq}), 0)`.as('read_seq'),
+    })
+    .from(channelReads)
+    .where(
+      and(
+        eq(channelReads.channel_id, channels.id),
+        eq(channelReads.user_id, userId),
+      ),
+    )
+    .as('mark');
+  const last = db
+    .select()
+    .from(messages)
+    .where(eq(messages.channel_id, channels.id))
+    .orderBy(desc(messages.seq))
+    .limit(1)
+    .as('last');
+  return db
+    .select({
+      ...getTableColumns(channels),
+      last_message: {
+        id: last.id,
+        channel_id: last.channel_id,
+        seq: last.seq,
+        sender: last.sender,
+        body: last.body,
+        sent_at: last.sent_at,
+        sender_name: nameOf<string>(last.sender),
+      },
+      read_seq: mark.seq,
+      unread: sql<number>`(select count(*)::int from (
+          select from ${messages} later
+          where later.channel_id = ${channels.id} and later.seq > ${mark.seq} and later.sender <> ${userId}
+          order by later.seq limit ${MOST_COUNTED}) counted)`,
+    })
+    .from(channels)
+    .crossJoinLateral(mark)
+    .leftJoinLateral(last, sql`true`)
+    .orderBy(desc(channels.is_general), sql`lower(${channels.name})`);
+});
+
 @Injectable()
 export class ChannelsService {
   constructor(private readonly messages: MessagesService) {}
 
-  list({ db, userId }: MemberScope, which?: SQL): Promise<Channel[]> {
-    // Its own subquery: under row security, a comparison with coalesce() uses no index.
-    const mark = db
-      .select({
-        seq: sql<number>`coalesce(max(${channelReads.seq}), 0)`.as('read_seq'),
-      })
-      .from(channelReads)
-      .where(
-        and(
-          eq(channelReads.channel_id, channels.id),
-          eq(channelReads.user_id, userId),
-        ),
-      )
-      .as('mark');
-    const last = db
-      .select()
-      .from(messages)
-      .where(eq(messages.channel_id, channels.id))
-      .orderBy(desc(messages.seq))
-      .limit(1)
-      .as('last');
-    return db
-      .select({
-        ...getTableColumns(channels),
-        last_message: {
-          id: last.id,
-          channel_id: last.channel_id,
-          seq: last.seq,
-          sender: last.sender,
-          body: last.body,
-          sent_at: last.sent_at,
-          sender_name: nameOf<string>(last.sender),
-        },
-        read_seq: mark.seq,
-        unread: sql<number>`(select count(*)::int from (
-          select from ${messages} later
-          where later.channel_id = ${channels.id} and later.seq > ${mark.seq} and later.sender <> ${userId}
-          order by later.seq limit ${MOST_COUNTED}) counted)`,
-      })
-      .from(channels)
-      .crossJoinLateral(mark)
-      .leftJoinLateral(last, sql`true`)
-      .where(which)
-      .orderBy(desc(channels.is_general), sql`lower(${channels.name})`);
+  list(scope: MemberScope): Promise<Channel[]> {
+    return selectChannels(scope).execute({ userId: scope.userId });
   }
 
   async unreadCount(scope: MemberScope): Promise<number> {
@@ -139,6 +148,7 @@ export class ChannelsService {
   }
 
   private async get(scope: MemberScope, id: string): Promise<Channel> {
-    return found(await this.list(scope, eq(channels.id, id)));
+    const all = await this.list(scope);
+    return found(all.filter(channel => channel.id === id));
   }
 }

@@ -20,7 +20,6 @@ import {
   eq,
   getTableColumns,
   gte,
-  inArray,
   isNotNull,
   ne,
   not,
@@ -28,11 +27,12 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { groupBy, mapValues, orderBy, pick, uniqBy } from 'es-toolkit';
+import { groupBy, mapValues, orderBy, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { withAmendments } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
-import { found, toPage } from '../platform/database/queries.ts';
+import type { Db } from '../platform/database/driver.ts';
+import { found, prepared, toPage } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
@@ -49,20 +49,79 @@ export const readingColumns = {
 
 const newestFirst = [desc(readings.taken_at), desc(readings.sequence)];
 
-/** A resident's readings of one sign over the last days, less the struck ones. */
-function measured(
-  { now }: CentreScope,
-  residentId: string,
-  sign: Sign,
-  days: number,
-): SQL | undefined {
+const ofResident = eq(readings.resident_id, sql.placeholder('residentId'));
+const stands = and(
+  gte(readings.taken_at, sql.placeholder('since')),
+  not(readings.struck),
+);
+
+/** A resident's readings of one sign since a time, less the struck ones. */
+function measured(sign: Sign): SQL | undefined {
   return and(
-    eq(readings.resident_id, residentId),
-    gte(readings.taken_at, addHours(now, -24 * days)),
-    not(readings.struck),
+    ofResident,
+    stands,
     or(...measuresOf(sign).map(measure => isNotNull(readings[measure]))),
   );
 }
+
+function readingsWhere(
+  condition: (db: Db) => SQL | undefined,
+): (
+  scope: CentreScope,
+  values: Record<string, unknown>,
+) => Promise<VitalReading[]> {
+  const select = prepared(db =>
+    db
+      .select(readingColumns)
+      .from(readings)
+      .where(condition(db))
+      .orderBy(...newestFirst)
+      .limit(PAGE_SIZE + 1),
+  );
+  return async (scope, values) =>
+    withAmendments(scope, await select(scope).execute(values));
+}
+
+const readOne = readingsWhere(() => eq(readings.id, sql.placeholder('id')));
+const readNewest = readingsWhere(() => ofResident);
+const readOlder = readingsWhere(() =>
+  and(
+    ofResident,
+    olderThan(readings, readings.taken_at, sql.placeholder('cursor')),
+  ),
+);
+const readLastOfEach = readingsWhere(db => {
+  const lastOfEach = SIGNS.map(sign =>
+    db
+      .select({ id: readings.id })
+      .from(readings)
+      .where(measured(sign))
+      .orderBy(...newestFirst)
+      .limit(1),
+  );
+  return sql`${readings.id} in ${lastOfEach}`;
+});
+
+// As an array, these few ids become an index key. A join would read everyone's day.
+const anyoneFlagged = sql`any(array(select ${readings.resident_id} from ${readings} where ${and(
+  stands,
+  or(readings.flagged, gte(readings.news2, URGENT_POINTS)),
+)}))`;
+const selectFlaggedResidents = prepared(db =>
+  db
+    .select()
+    .from(residents)
+    .where(
+      and(eq(residents.id, anyoneFlagged), ne(residents.status, 'inactive')),
+    ),
+);
+const selectTheirReadings = prepared(db =>
+  db
+    .select()
+    .from(readings)
+    .where(and(eq(readings.resident_id, anyoneFlagged), stands))
+    .orderBy(...newestFirst),
+);
 
 /** Reads a resident's vitals as a history, as latest values and as a trend. */
 @Injectable()
@@ -70,7 +129,7 @@ export class ReadingsService {
   constructor(private readonly residents: ResidentsService) {}
 
   async get(scope: CentreScope, id: string): Promise<VitalReading> {
-    return found(await this.select(scope, eq(readings.id, id)));
+    return found(await readOne(scope, { id }));
   }
 
   async list(
@@ -78,14 +137,10 @@ export class ReadingsService {
     residentId: string,
     { cursor }: PageQuery,
   ): Promise<Page<VitalReading>> {
-    await this.residents.get(scope, residentId);
-    const rows = await this.select(
-      scope,
-      and(
-        eq(readings.resident_id, residentId),
-        olderThan(readings, readings.taken_at, cursor),
-      ),
-    );
+    const read = cursor ? readOlder : readNewest;
+    const rows = await read(scope, { residentId, cursor });
+    // Any reading shows that the resident is this centre's.
+    if (rows.length === 0) await this.residents.get(scope, residentId);
     return toPage(rows, PAGE_SIZE);
   }
 
@@ -95,18 +150,10 @@ export class ReadingsService {
     residentId: string,
   ): Promise<Page<VitalReading>> {
     await this.residents.get(scope, residentId);
-    const lastOfEach = SIGNS.map(sign =>
-      scope.db
-        .select({ id: readings.id })
-        .from(readings)
-        .where(measured(scope, residentId, sign, LONGEST_TREND_DAYS))
-        .orderBy(...newestFirst)
-        .limit(1),
-    );
-    const items = await this.select(
-      scope,
-      sql`${readings.id} in ${lastOfEach}`,
-    );
+    const items = await readLastOfEach(scope, {
+      residentId,
+      since: addHours(scope.now, -24 * LONGEST_TREND_DAYS),
+    });
     return { items, next: null };
   }
 
@@ -135,63 +182,31 @@ export class ReadingsService {
         place: sql`least${places}`.as('place'),
       })
       .from(readings)
-      .where(measured(scope, residentId, sign, days))
+      .where(measured(sign))
       .as('ranked');
     const items = await scope.db
       .select(mapValues(columns, (_, name) => ranked[name]))
       .from(ranked)
       .where(eq(ranked.place, 1))
-      .orderBy(ranked.taken_at);
+      .orderBy(ranked.taken_at)
+      .execute({ residentId, since: addHours(scope.now, -24 * days) });
     return { items: items as TrendPoint[], next: null };
   }
 
   /** Current residents whose last value of a measure in 24 hours is abnormal, newest first. */
-  async abnormal({ db, now }: CentreScope): Promise<AbnormalVitals[]> {
-    const isRecent = and(
-      gte(readings.taken_at, recentSince(now)),
-      not(readings.struck),
-    );
-    const candidates = db
-      .select({ id: readings.resident_id })
-      .from(readings)
-      .where(
-        and(isRecent, or(readings.flagged, gte(readings.news2, URGENT_POINTS))),
-      );
-    const rows = await db
-      .select({ resident: residents, reading: readings })
-      .from(readings)
-      .innerJoin(residents, eq(residents.id, readings.resident_id))
-      .where(
-        and(
-          isRecent,
-          ne(residents.status, 'inactive'),
-          inArray(readings.resident_id, candidates),
-        ),
-      )
-      .orderBy(...newestFirst);
-    const byResident = groupBy(
-      rows.map(({ reading }) => reading),
-      reading => reading.resident_id,
-    );
-    const abnormal = uniqBy(rows, ({ resident }) => resident.id)
-      .map(({ resident }) => ({
+  async abnormal(scope: CentreScope): Promise<AbnormalVitals[]> {
+    const since = recentSince(scope.now);
+    const [flagged, recent] = await Promise.all([
+      selectFlaggedResidents(scope).execute({ since }),
+      selectTheirReadings(scope).execute({ since }),
+    ]);
+    const byResident = groupBy(recent, reading => reading.resident_id);
+    const abnormal = flagged
+      .map(resident => ({
         resident,
         readings: stillAbnormal(byResident[resident.id] ?? []),
       }))
       .filter(entry => entry.readings.length > 0);
     return orderBy(abnormal, [entry => entry.readings[0]?.taken_at], ['desc']);
-  }
-
-  private async select(
-    scope: CentreScope,
-    where: SQL | undefined,
-  ): Promise<VitalReading[]> {
-    const rows = await scope.db
-      .select(readingColumns)
-      .from(readings)
-      .where(where)
-      .orderBy(...newestFirst)
-      .limit(PAGE_SIZE + 1);
-    return withAmendments(scope, rows);
   }
 }

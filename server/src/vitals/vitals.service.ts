@@ -14,12 +14,16 @@ import {
   type VitalReading,
   type VitalsContent,
 } from '@santun/domain/vitals';
-import { getTableColumns, sql } from 'drizzle-orm';
-import { mapValues, omit } from 'es-toolkit';
+import { getTableColumns } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { amend } from '../amendments/amendments.ts';
 import { claimWrite } from '../audit/audit.ts';
-import { found, prepared } from '../platform/database/queries.ts';
+import {
+  found,
+  placeholdersFor,
+  prepared,
+} from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { notInFuture } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
@@ -31,10 +35,8 @@ const insertReading = prepared(db =>
   db
     .insert(vitalReadings)
     .values(
-      mapValues(
+      placeholdersFor(
         omit(getTableColumns(vitalReadings), ['sequence', 'version', 'struck']),
-        // Wrapped, or Drizzle would send a missing decimal as the text "null".
-        (_column, name) => sql`${sql.placeholder(name)}`,
       ),
     )
     .returning(readingColumns),
