@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 import {
   choice,
   day,
+  pageQuerySchema,
   record,
   text,
   timeOfDay,
@@ -63,6 +64,12 @@ export const shiftEditSchema = record({
   end_time: timeOfDay(),
 });
 export type ShiftEdit = InferType<typeof shiftEditSchema>;
+
+export const shiftQuerySchema = pageQuerySchema.shape({
+  from: day(),
+  to: day(),
+});
+export type ShiftQuery = InferType<typeof shiftQuerySchema>;
 
 export const presetsSchema = record({
   morning: shiftTimesSchema,

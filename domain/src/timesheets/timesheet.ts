@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { groupBy, partition, sum, sumBy } from 'es-toolkit';
 import type { InferType } from 'yup';
 import {
   lateArrivals,
@@ -38,6 +38,7 @@ export interface TimesheetRow extends Pick<
   /** Records left out of the hours until someone fixes them. */
   to_fix: number;
   leave_days: Partial<Record<LeaveType, number>>;
+  pending_leave_days: number;
   claims_myr: number;
 }
 
@@ -62,19 +63,17 @@ export interface MonthOfWork {
   claims: Map<string, number>;
 }
 
+/** The work is this one person's. */
 function rowFor(
   { user_id, full_name, staff_no }: StaffMember,
   work: MonthOfWork,
   now: Instant,
 ): TimesheetRow {
-  const isTheirs = (item: { user_id: string }): boolean =>
-    item.user_id === user_id;
-  const shifts = work.shifts.filter(isTheirs);
-  const records = work.records.filter(isTheirs);
-  const leave = work.leave.filter(
-    held => isTheirs(held) && held.status === 'approved',
+  const { shifts, records } = work;
+  const [leave, pending] = partition(
+    work.leave,
+    ({ status }) => status === 'approved',
   );
-
   const inMonth = records.filter(({ day }) => monthStart(day) === work.month);
   const late = [...lateArrivals(shifts, records).values()];
   const leave_days: TimesheetRow['leave_days'] = {};
@@ -99,6 +98,7 @@ function rowFor(
     missed_shifts: missedShifts(shifts, records, work.away, now).length,
     to_fix: inMonth.filter(record => needsFixing(record, now)).length,
     leave_days,
+    pending_leave_days: sumBy(pending, held => held.counted_days.length),
     claims_myr: work.claims.get(user_id) ?? 0,
   };
 }
@@ -112,14 +112,23 @@ const hasEntries = (row: TimesheetRow): boolean =>
     row.rostered_shifts,
     row.worked_days,
     row.to_fix,
+    row.pending_leave_days,
     row.claims_myr,
     totalLeaveDays(row),
   ].some(Boolean);
 
 /** A row for everyone on the staff that month, and for anyone else with something to be paid for. */
 export function timesheetOf(work: MonthOfWork, now: Instant): Timesheet {
+  const shifts = groupBy(work.shifts, ({ user_id }) => user_id);
+  const records = groupBy(work.records, ({ user_id }) => user_id);
+  const leave = groupBy(work.leave, ({ user_id }) => user_id);
   const rows = work.staff.flatMap(member => {
-    const row = rowFor(member, work, now);
+    const own = {
+      shifts: shifts[member.user_id] ?? [],
+      records: records[member.user_id] ?? [],
+      leave: leave[member.user_id] ?? [],
+    };
+    const row = rowFor(member, { ...work, ...own }, now);
     const wasOnStaff =
       member.active && member.joined_on <= monthEnd(work.month);
     return wasOnStaff || hasEntries(row) ? [row] : [];

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { can } from '@santun/domain/access';
+import type { Page } from '@santun/domain/core';
 import {
   repeatWeek,
   weekAround,
@@ -8,14 +9,15 @@ import {
   type RosterLeave,
   type RosterWeek,
   type Shift,
+  type ShiftQuery,
   type Workload,
 } from '@santun/domain/roster';
-import { addDays, mondayOf, type Day } from '@santun/domain/time';
-import { and, between, not, sql, type SQL } from 'drizzle-orm';
+import { addDays, dayOf, mondayOf, type Day } from '@santun/domain/time';
+import { and, between, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
 import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
-import { rowsOf } from '../platform/database/queries.ts';
+import { afterCursor, rowsOf, toPage } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
 import { StaffService } from '../staff/staff.service.ts';
@@ -24,6 +26,8 @@ import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
 import { shifts } from './roster.tables.ts';
 import { isPublished, lockRoster, shiftsBetween } from './shift-queries.ts';
+
+const PAGE_SIZE = 500;
 
 const isDraftOf = (week: Day): SQL | undefined =>
   and(between(shifts.day, ...weekAround(week)), not(isPublished));
@@ -78,6 +82,27 @@ export class RosterService {
       holidays,
       workloads,
     };
+  }
+
+  /** In order of their start, from this week's Monday unless asked otherwise. */
+  async list(
+    { db, role, now, timezone }: MemberScope,
+    { from, to, cursor }: ShiftQuery,
+  ): Promise<Page<Shift>> {
+    const rows = await db
+      .select()
+      .from(shifts)
+      .where(
+        and(
+          gte(shifts.day, from ?? mondayOf(dayOf(now, timezone))),
+          to ? lte(shifts.day, to) : undefined,
+          can(role, 'roster.write') ? undefined : isPublished,
+          afterCursor(shifts, shifts.start, 'asc', cursor),
+        ),
+      )
+      .orderBy(shifts.start, shifts.id)
+      .limit(PAGE_SIZE + 1);
+    return toPage(rows, PAGE_SIZE);
   }
 
   /** Fills a week with drafts of the one before. Doing it again adds nothing. */

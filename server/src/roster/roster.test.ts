@@ -218,6 +218,20 @@ test('copying last week skips leave, former staff, filled days and clashes, and 
   ]);
 });
 
+test('the list of shifts runs from this week unless asked, with drafts only for planners', async () => {
+  for (const day of ['2027-02-26', WEEK, NEXT_WEEK])
+    await ok(place(nurse, day, 'morning'));
+  await publish();
+  const days = async (person, query = '') =>
+    (await ok(person.get(`/shifts${query}`))).items.map(({ day }) => day);
+  expect(await days(caregiver)).toEqual([WEEK]);
+  expect(await days(admin)).toEqual([WEEK, NEXT_WEEK]);
+  expect(await days(admin, `?from=2027-02-01&to=${WEEK}`)).toEqual([
+    '2027-02-26',
+    WEEK,
+  ]);
+});
+
 test('deactivation frees a person for their other centre, and keeps what bears on their pay', async () => {
   const there = await addMember(server, other.id, 'caregiver', caregiver);
   await ok(place(caregiver, '2027-03-01', 'morning'));
@@ -356,6 +370,7 @@ describe('the timesheet', () => {
       await ok(place(caregiver, `2027-03-${date}`, 'morning'));
     await publish();
     await approve(await askLeave(caregiver, 'annual', '2027-03-07'));
+    await askLeave(caregiver, 'sick', '2027-03-04', '2027-03-05');
     for (const amount_myr of [0.1, 45.2])
       await approve(
         await ask(caregiver, 'claim', {
@@ -397,6 +412,7 @@ describe('the timesheet', () => {
       'Records to fix': '1',
       'Annual leave (days)': '1',
       'Sick leave (days)': '0',
+      'Leave still pending (days)': '2',
       'Approved claims (RM)': '45.30',
     });
   });

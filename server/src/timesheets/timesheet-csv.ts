@@ -35,6 +35,7 @@ function columnsIn(language: Language): Column[] {
       say('attendance.columns.leave', { type: say(`leave.types.${type}`) }),
       row => row.leave_days[type] ?? 0,
     ]),
+    [say('attendance.columns.pendingLeave'), row => row.pending_leave_days],
     [say('attendance.columns.claims'), row => row.claims_myr.toFixed(2)],
   ];
 }

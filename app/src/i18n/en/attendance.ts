@@ -63,6 +63,10 @@ export const attendance = {
     incomplete_other:
       '{{count}} records have a forgotten clock-out, so their hours are left out.',
     fix: 'Fix before payroll',
+    decide: 'Decide before payroll',
+    undecided_one: 'One day of leave is still pending, so it is left out.',
+    undecided_other:
+      '{{count}} days of leave are still pending, so they are left out.',
     export: 'Download CSV',
     exported: 'Saved {{name}}',
     none: 'Nobody worked here this month',

@@ -31,7 +31,6 @@ export const payslips = {
   },
   anotherMonth: 'Named for another month',
   whose: 'Whose payslip is this?',
-  owner: 'Staff member',
   open: 'Open PDF',
   replace: 'Replace with another file',
   publish: 'Publish',

@@ -116,6 +116,4 @@ export const requests = {
   leftAfter: 'Left if approved',
   notEnough:
     'There is not enough in stock. This can be approved once more has been received.',
-  noProducts: 'No products yet',
-  noProductsHint: 'An administrator adds them under Inventory.',
 };

@@ -26,7 +26,7 @@ export const attendance: typeof english = {
   clockedIn: 'Masuk: {{when}}',
   missed: 'Tiada rekod',
   stillIn: 'Masih bertugas',
-  offline: 'Direkod luar talian',
+  offline: 'Direkodkan di luar talian',
   late: 'Lewat {{time}}',
   clockWrong: 'Jam peranti lari {{time}}',
   needsFixing: 'Perlu dibetulkan',
@@ -66,6 +66,10 @@ export const attendance: typeof english = {
     incomplete_other:
       '{{count}} rekod terlupa didaftar keluar, jadi jamnya tidak dikira.',
     fix: 'Betulkan sebelum kira gaji',
+    decide: 'Putuskan sebelum kira gaji',
+    undecided_one: 'Cuti sehari masih menunggu keputusan, jadi tidak dikira.',
+    undecided_other:
+      'Cuti {{count}} hari masih menunggu keputusan, jadi tidak dikira.',
     export: 'Muat turun CSV',
     exported: '{{name}} disimpan',
     none: 'Tiada sesiapa bekerja di sini pada bulan ini',

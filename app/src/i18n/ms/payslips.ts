@@ -33,7 +33,6 @@ export const payslips: typeof english = {
   },
   anotherMonth: 'Nama fail menyebut bulan lain',
   whose: 'Slip gaji siapa ini?',
-  owner: 'Kakitangan',
   open: 'Buka PDF',
   replace: 'Ganti dengan fail lain',
   publish: 'Terbitkan',

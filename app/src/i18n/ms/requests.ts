@@ -11,9 +11,9 @@ export const requests: typeof english = {
   kinds: { leave: 'Cuti', claim: 'Tuntutan', stock: 'Stok' },
   statuses: {
     pending: 'Menunggu',
-    approved: 'Lulus',
+    approved: 'Diluluskan',
     rejected: 'Ditolak',
-    cancelled: 'Batal',
+    cancelled: 'Dibatalkan',
     withdrawn: 'Ditarik balik',
   },
   queues: {
@@ -120,6 +120,4 @@ export const requests: typeof english = {
   leftAfter: 'Baki jika diluluskan',
   notEnough:
     'Stok tidak mencukupi. Permohonan ini boleh diluluskan selepas stok baharu diterima.',
-  noProducts: 'Belum ada produk',
-  noProductsHint: 'Pentadbir boleh menambahnya di bahagian Inventori.',
 };

@@ -50,7 +50,7 @@ function RecordCard({
         title={format.nearDay(day)}
         detail={
           clock_out
-            ? `${start} – ${showEnd(clock_out)}`
+            ? `${start}–${showEnd(clock_out)}`
             : t('attendance.since', { when: start })
         }
         trailing={

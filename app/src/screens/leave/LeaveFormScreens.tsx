@@ -65,7 +65,7 @@ export function RecordAbsenceScreen({
               required
               form={form}
               name="user_id"
-              label={t('leave.person')}
+              label={t('roster.person')}
               options={staff
                 .filter(({ active, user_id }) => active && user_id !== user.id)
                 .map(({ user_id, full_name }) => ({

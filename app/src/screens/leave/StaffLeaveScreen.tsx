@@ -81,7 +81,7 @@ export function StaffLeaveScreen({
         empty={
           <EmptyState
             glyph={SearchX}
-            title={t('leave.noMatch')}
+            title={t('roster.noMatch')}
             hint={t('leave.noMatchHint')}
           />
         }

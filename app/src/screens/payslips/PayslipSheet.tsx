@@ -51,7 +51,7 @@ function AssignmentSheet({
       <SelectField
         form={form}
         name="user_id"
-        label={t('payslips.owner')}
+        label={t('roster.person')}
         required
         options={options}
       />

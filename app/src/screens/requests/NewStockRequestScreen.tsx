@@ -95,8 +95,8 @@ export function NewStockRequestScreen({
           <Screen title={title}>
             <EmptyState
               glyph={KIND_GLYPHS.stock}
-              title={t('requests.noProducts')}
-              hint={t('requests.noProductsHint')}
+              title={t('inventory.none')}
+              hint={t('inventory.noneHint')}
             />
           </Screen>
         )

@@ -19,6 +19,7 @@ import { joinFacts, SHIFT_GLYPHS } from './shiftWords.ts';
 
 // Below this window width a day's column is too narrow for words.
 const WORDS_FROM_WIDTH = 1200;
+const LINE_GAP = 1;
 
 const useHasRoomForWords = (): boolean =>
   useWindowDimensions().width >= WORDS_FROM_WIDTH;
@@ -33,7 +34,7 @@ export function CoverLabel(): ReactElement {
         {t('roster.cover')}
       </Typography>
       {useHasRoomForWords() && (
-        <Column align="flex-end" style={styles.cell}>
+        <Column align="flex-end" gap={LINE_GAP}>
           {CARE_SHIFT_KINDS.map(kind => (
             <Row key={kind} style={styles.line}>
               <Typography variant="small" ink="muted">
@@ -130,7 +131,7 @@ export function NoNurseNotice({ week, staff }: WeekProps): ReactElement | null {
 }
 
 const useStyles = themedStyles(({ tones }) => ({
-  cell: { gap: 1 },
+  cell: { gap: LINE_GAP },
   line: { minHeight: 20, justifyContent: 'center', borderRadius: space.xs },
   count: { flexShrink: 0 },
   marked: { backgroundColor: tones.danger.fill },

@@ -3,10 +3,8 @@ import {
   timesheetFileName,
   type TimesheetRow,
 } from '@santun/domain/timesheets';
-import { sumBy } from 'es-toolkit';
 import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,11 +16,8 @@ import {
   Button,
   CardList,
   EmptyState,
-  IconDisc,
-  ListRow,
   ReadingAge,
   Row,
-  RowGroup,
   Screen,
   ScrollBody,
   toast,
@@ -33,6 +28,7 @@ import type { RouteProps } from '../../navigation/routes.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { useIsWide } from '../../theme/index.ts';
 import { MonthStepper } from '../attendance/MonthStepper.tsx';
+import { BeforePayroll } from './BeforePayroll.tsx';
 import { TimesheetCard, TimesheetTable } from './TimesheetRows.tsx';
 
 function ExportButton({ month }: { month: Day }): ReactElement {
@@ -63,22 +59,12 @@ export function TimesheetScreen({
   const [month, setMonth] = useState(monthStart(useToday()));
   const reading = useTimesheetQuery(month);
   const rows = reading.currentData?.rows ?? [];
-  const toFix = sumBy(rows, row => row.to_fix);
   const open = ({ user_id }: TimesheetRow): void =>
     navigation.navigate('StaffAttendance', { userId: user_id, month });
 
   const stepper = <MonthStepper month={month} onChange={setMonth} />;
   const exportButton = <ExportButton month={month} />;
-  const warning = toFix > 0 && (
-    <RowGroup>
-      <ListRow
-        leading={<IconDisc glyph={TriangleAlert} tone="warning" />}
-        title={t('attendance.timesheet.fix')}
-        detail={t('attendance.timesheet.incomplete', { count: toFix })}
-        onPress={() => navigation.navigate('Attendance', { tab: 'team' })}
-      />
-    </RowGroup>
-  );
+  const warning = <BeforePayroll rows={rows} />;
   return (
     <Screen
       fullWidth={isWide}

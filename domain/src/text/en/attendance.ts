@@ -21,6 +21,7 @@ export const attendance = {
     missedShifts: 'Shifts missed',
     toFix: 'Records to fix',
     leave: '{{type}} (days)',
+    pendingLeave: 'Leave still pending (days)',
     claims: 'Approved claims (RM)',
   },
 };

@@ -24,6 +24,7 @@ export const attendance: typeof english = {
     missedShifts: 'Syif tidak hadir',
     toFix: 'Rekod perlu dibetulkan',
     leave: '{{type}} (hari)',
+    pendingLeave: 'Cuti belum diputuskan (hari)',
     claims: 'Tuntutan diluluskan (RM)',
   },
 };
