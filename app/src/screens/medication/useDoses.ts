@@ -15,7 +15,7 @@ import {
   type RoundSummary,
 } from '@santun/domain/medication';
 import type { Instant } from '@santun/domain/time';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useHeldChartQuery } from '../../api/medication.ts';
 import type { Reading } from '../../api/reading.ts';
@@ -66,11 +66,10 @@ function derive(
 
   const source = { order: withWrites(order, writes), absences };
   const entries = entriesOf(source, period, moment);
-  const [validUntil] = entries
-    .filter(({ status }) => status === 'due')
-    .map(missedAt)
-    .filter(deadline => deadline > now)
-    .sort();
+  const next = sortBy(entries, ['scheduled_at']).find(
+    entry => entry.status === 'due' && missedAt(entry) > now,
+  );
+  const validUntil = next && missedAt(next);
   const doses = { ...source, entries };
   derived.set(order, { inputs, validFrom: now, validUntil, doses });
   return doses;
