@@ -99,24 +99,11 @@ export function stockFigures(
 }
 
 /** A refused or held dose was rightly not given, so the rate leaves it out. */
-export function doseFigures(
-  period: Period,
-  days: readonly DoseCounts[],
-): DoseFigures {
-  const sum = (outcome: keyof DoseCounts): number =>
-    sumBy(days, day => day[outcome]);
-  const [on_time, off_time, missed] = [
-    sum('on_time'),
-    sum('off_time'),
-    sum('missed'),
-  ];
+export function doseFigures(period: Period, counts: DoseCounts): DoseFigures {
+  const { on_time, off_time, missed } = counts;
   return {
     ...period,
-    on_time,
-    off_time,
-    missed,
-    refused: sum('refused'),
-    held: sum('held'),
+    ...counts,
     on_time_rate: percentage(on_time, on_time + off_time + missed),
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { addCentre, addResident, ok, startServer } from '../../test/index.ts';
-import { addOrder, marOf } from '../../test/medication.ts';
+import { addOrder, AS_NEEDED, marOf } from '../../test/medication.ts';
 import { addEnquiry, addProduct, addTenEnquiries } from '../../test/office.ts';
 
 const server = await startServer();
@@ -44,6 +44,36 @@ test('a dose counts as on time, late or missed, and a refusal does not count', a
     refused: 1,
     held: 0,
     on_time_rate: 50,
+  });
+});
+
+test('60 minutes either way is on time, an amended dose counts once, and an as-needed one not at all', async () => {
+  const resident = await addResident(centre);
+  const { nurse } = centre;
+  await addOrder(nurse, resident, {
+    times: ['08:59', '09:00', '10:00', '11:00', '11:01'],
+  });
+  const asNeeded = await addOrder(nurse, resident, AS_NEEDED);
+  const doses = await marOf(nurse, resident);
+  const record = (path, fields = {}) =>
+    ok(
+      nurse.post(path, {
+        id: randomUUID(),
+        status: 'given',
+        reason: 'As agreed',
+        ...fields,
+      }),
+    );
+
+  server.clock.set('2027-03-01 10:00');
+  for (const { id } of doses) await record(`/mar/${id}/records`);
+  await record(`/mar/${doses[2].id}/records`, { status: 'held', version: 1 });
+  await record(`/medications/${asNeeded.id}/doses`);
+  expect(await report('/doses')).toMatchObject({
+    on_time: 2,
+    off_time: 2,
+    held: 1,
+    missed: 0,
   });
 });
 

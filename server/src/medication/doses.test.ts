@@ -214,7 +214,7 @@ describe('two people on one dose', () => {
         await server.asSystem(centre.id, scope =>
           doseOutcomes(scope, '2027-03-01', '2027-03-01'),
         )
-      )[0].on_time;
+      ).on_time;
     beforeEach(async () => {
       [first, second] = [randomUUID(), randomUUID()];
       await ok(record(caregiver, { id: first }));
