@@ -18,6 +18,8 @@ export const inventory = {
   chooseHint: 'Its stock and movements open here.',
   low: 'Low stock',
   lowFilter: 'Low ({{total}})',
+  noneLow: 'Nothing is running low',
+  noneLowHint: 'A product is listed here once it falls to its reorder level.',
   noneLeft: 'None left',
   totalValue: 'Total value {{value}}',
   name: 'Name',

@@ -20,6 +20,9 @@ export const inventory: typeof english = {
   chooseHint: 'Stok dan pergerakannya dibuka di sini.',
   low: 'Stok rendah',
   lowFilter: 'Rendah ({{total}})',
+  noneLow: 'Tiada stok yang rendah',
+  noneLowHint:
+    'Produk disenaraikan di sini apabila turun ke paras pesanan semula.',
   noneLeft: 'Habis',
   totalValue: 'Jumlah nilai {{value}}',
   name: 'Nama',

@@ -86,6 +86,7 @@ export function InventoryScreen({
   const products = reading.currentData ?? [];
   const matching = filterProducts(products, { search, category, onlyLow });
   const low = filterProducts(products, { search, category, onlyLow: true });
+  const whyHidden = search || category ? 'noMatch' : 'noneLow';
   const open = ({ id }: Product): void =>
     isWide
       ? navigation.setParams({ id })
@@ -140,7 +141,7 @@ export function InventoryScreen({
             <CostLine product={product} />
           </Card>
         )}
-        empty={<NoProducts isFiltered={products.length > 0} />}
+        empty={<NoProducts why={products.length > 0 ? whyHidden : 'none'} />}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
@@ -16,24 +17,24 @@ export function AddProductButton(): ReactElement {
   );
 }
 
+const GLYPHS = { none: Package, noMatch: SearchX, noneLow: CircleCheck };
+
 export function NoProducts({
-  isFiltered,
+  why,
 }: {
-  isFiltered: boolean;
+  why: keyof typeof GLYPHS;
 }): ReactElement {
   const { t } = useTranslation();
   const canAdd = useCan('stock.write');
-  return isFiltered ? (
+  return (
     <EmptyState
-      glyph={SearchX}
-      title={t('inventory.noMatch')}
-      hint={t('inventory.noMatchHint')}
-    />
-  ) : (
-    <EmptyState
-      glyph={Package}
-      title={t('inventory.none')}
-      hint={t(canAdd ? 'inventory.noneHintAdd' : 'inventory.noneHint')}
+      glyph={GLYPHS[why]}
+      title={t(`inventory.${why}`)}
+      hint={t(
+        why === 'none' && canAdd
+          ? 'inventory.noneHintAdd'
+          : `inventory.${why}Hint`,
+      )}
     />
   );
 }

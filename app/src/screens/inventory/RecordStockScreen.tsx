@@ -1,4 +1,4 @@
-import { filterProducts } from '@santun/domain/inventory';
+import { filterProducts, type MovementReason } from '@santun/domain/inventory';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../api/inventory.ts';
@@ -7,12 +7,13 @@ import { AddProductButton, NoProducts } from './NoProducts.tsx';
 import { ProductRow } from './ProductRow.tsx';
 import { StockSheet } from './StockSheet.tsx';
 
-/** Stays open after each save, so that a whole delivery can be entered in one go. */
+/** Stays open after each save, on the same kind of movement, so that a whole delivery can be entered in one go. */
 export function RecordStockScreen(): ReactElement {
   const { t } = useTranslation();
   const reading = useProductsQuery();
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState<string>();
+  const [lastReason, setLastReason] = useState<MovementReason>();
   const products = reading.currentData ?? [];
   const chosen = products.find(({ id }) => id === chosenId);
   return (
@@ -36,10 +37,15 @@ export function RecordStockScreen(): ReactElement {
             <ProductRow product={product} />
           </Card>
         )}
-        empty={<NoProducts isFiltered={products.length > 0} />}
+        empty={<NoProducts why={products.length > 0 ? 'noMatch' : 'none'} />}
       />
       {chosen && (
-        <StockSheet product={chosen} onClose={() => setChosenId(undefined)} />
+        <StockSheet
+          product={chosen}
+          startAs={lastReason}
+          onRecorded={setLastReason}
+          onClose={() => setChosenId(undefined)}
+        />
       )}
     </Screen>
   );

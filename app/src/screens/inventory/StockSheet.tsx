@@ -20,13 +20,15 @@ import {
 } from '../../components/index.ts';
 import { withUnit } from './ProductRow.tsx';
 
-const BLANK = { reason: 'use' as MovementReason, qty: '', note: '' };
-
 export function StockSheet({
   product,
+  startAs = 'use',
+  onRecorded,
   onClose,
 }: {
   product: Product;
+  startAs?: MovementReason;
+  onRecorded?: (reason: MovementReason) => void;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ export function StockSheet({
   const [count] = useCountStockMutation();
   const form = useForm({
     schema: stockEntrySchema,
-    draft: BLANK,
+    draft: { reason: startAs, qty: '', note: '' },
     async onSubmit({ reason, qty, note }, id) {
       const entry = { id, note, productId: product.id };
       const saving =
@@ -43,6 +45,7 @@ export function StockSheet({
           : move({ ...entry, reason, delta: reason === 'use' ? -qty : qty });
       const { qty_after } = await saving.unwrap();
       toast(t('inventory.recorded', { qty: withUnit(qty_after, product) }));
+      onRecorded?.(reason);
       onClose();
     },
   });
