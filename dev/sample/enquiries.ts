@@ -1,11 +1,12 @@
-import type {
-  Enquiry,
-  EnquiryStage,
-  LostReason,
-  NewEnquiry,
+import {
+  ENQUIRY_SOURCES,
+  type Enquiry,
+  type EnquiryStage,
+  type LostReason,
+  type NewEnquiry,
 } from '@santun/domain/enquiries';
 import type { Resident } from '@santun/domain/residents';
-import { addDays, daysBetween } from '@santun/domain/time';
+import { addDays, daysBetween, monthStart } from '@santun/domain/time';
 import { EnquiriesService } from '@santun/server/enquiries/enquiries.service';
 import type { MemberScope } from '@santun/server/platform/database/scope';
 import { residents } from '@santun/server/residents/residents.tables';
@@ -18,8 +19,8 @@ const STEP_DAYS = 6;
 
 const ADMISSION: EnquiryStage[] = ['follow_up', 'visit', 'admitted'];
 const COURSES: EnquiryStage[][] = [
-  ADMISSION,
   ['follow_up', 'visit', 'lost'],
+  ['visit', 'lost'],
   ['follow_up', 'follow_up', 'lost'],
   ['lost'],
 ];
@@ -73,19 +74,19 @@ async function addEnquiry(
   return enquiry;
 }
 
-/** The enquiry that brought a resident who came in the last half year. */
+/** The enquiry that brought a resident. */
 async function addOrigin(home: SampleHome, resident: Resident): Promise<void> {
   const [, contact_name, relationship, phone] =
     /^(.+) \((.+)\),? (.+)$/.exec(resident.emergency_contact) ?? [];
   const daysAgo =
     daysBetween(resident.admitted_on ?? home.today, home.today) +
     ADMISSION.length * STEP_DAYS;
-  if (!contact_name || !phone || daysAgo > HALF_YEAR_DAYS) return;
+  if (!contact_name || !phone) return;
   const lead: NewEnquiry = {
     contact_name,
     relationship,
     phone,
-    source: 'referral',
+    source: home.chance.pick(ENQUIRY_SOURCES),
     prospect_name: resident.name,
     prospect_gender: resident.gender,
     prospect_care_status: resident.care_status,
@@ -97,11 +98,29 @@ async function addOrigin(home: SampleHome, resident: Resident): Promise<void> {
     .where(eq(residents.id, resident.id));
 }
 
+/** A family that said yes this month. Creating the resident is left for the office to do. */
+async function addNewAdmission(
+  home: SampleHome,
+  lead: NewEnquiry,
+): Promise<void> {
+  const daysAgo = Math.min(3, daysBetween(monthStart(home.today), home.today));
+  const when = daysAgo > 0 ? home.at(daysAgo, '11:20') : home.scope.now;
+  await home.app
+    .get(EnquiriesService)
+    .create(await home.as(home.first('admin'), when), {
+      ...lead,
+      stage: 'admitted',
+      comment: 'Deposit paid. Starts next week.',
+    });
+}
+
 /** Half a year of enquiries, which come more often as the home becomes known. */
 export async function addEnquiries(home: SampleHome): Promise<void> {
   const { chance } = home;
+  const [booked, ...leads] = inventLeads(chance);
+  if (booked) await addNewAdmission(home, booked);
   let daysAgo = 1;
-  for (const [index, lead] of inventLeads(chance).entries()) {
+  for (const [index, lead] of leads.entries()) {
     if (daysAgo > HALF_YEAR_DAYS) break;
     await addEnquiry(
       home,
@@ -111,7 +130,7 @@ export async function addEnquiries(home: SampleHome): Promise<void> {
     );
     // The newest caller has asked once before.
     if (index === 0) await addEnquiry(home, lead, 120, ['follow_up', 'lost']);
-    daysAgo += chance.between(1, 2 + Math.floor(daysAgo / 30));
+    daysAgo += chance.between(1, 2 + 3 * Math.floor(daysAgo / 20));
   }
   for (const resident of home.residents) await addOrigin(home, resident);
 }

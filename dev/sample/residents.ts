@@ -220,7 +220,7 @@ export async function addResidents(home: SampleHome): Promise<void> {
   for (const [index, entry] of entries.entries()) {
     const admitted_on = addDays(
       home.today,
-      -home.chance.between(HISTORY_DAYS + 1, 900),
+      -home.chance.between(HISTORY_DAYS + 1, index % 3 === 0 ? 900 : 150),
     );
     const resident = await admit(home, entry, { admitted_on });
     home.residents.push(await completeProfile(home, resident, index));
