@@ -21,5 +21,5 @@ export const messages = {
   retry: 'Retry',
   willSend: 'It will be sent as soon as there is a connection.',
   discardTitle: 'Discard this message?',
-  discardHint: 'This phone will stop trying to send it.',
+  discardHint: 'This device will stop trying to send it.',
 };

@@ -39,5 +39,5 @@ export const analytics: typeof english = {
   onTime: 'Tepat masa',
   offTime: 'Awal atau lewat',
   missed: 'Terlepas',
-  notCounted: 'Tidak dikira: {{refused}} ditolak, {{held}} ditangguhkan',
+  notCounted: 'Tidak dikira: {{refused}} enggan, {{held}} ditangguh',
 };

@@ -23,9 +23,9 @@ export const enquiries: typeof english = {
     admitted: 'Alihkan ke sini apabila keluarga bersetuju.',
     lost: 'Pertanyaan yang tidak diteruskan disimpan di sini.',
   },
-  overdueFilter: 'Lewat ({{total}})',
-  overdueSince: 'Lewat: {{day}}',
-  noneOverdue: 'Tiada susulan yang lewat',
+  overdueFilter: 'Tertunggak ({{total}})',
+  overdueSince: 'Tertunggak: {{day}}',
+  noneOverdue: 'Tiada susulan yang tertunggak',
   noneOverdueHint:
     'Pertanyaan dipaparkan di sini apabila tarikh susulannya sudah berlalu.',
   contact: 'Penanya',

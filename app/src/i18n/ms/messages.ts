@@ -23,5 +23,5 @@ export const messages: typeof english = {
   retry: 'Cuba lagi',
   willSend: 'Mesej akan dihantar sebaik sahaja ada sambungan.',
   discardTitle: 'Buang mesej ini?',
-  discardHint: 'Telefon ini akan berhenti cuba menghantarnya.',
+  discardHint: 'Peranti ini akan berhenti cuba menghantarnya.',
 };
