@@ -1,8 +1,9 @@
+import { orderBy } from 'es-toolkit';
 import type { ClockStatus } from '../attendance/index.ts';
 import type { EnquiryCounts } from '../enquiries/index.ts';
 import type { LowStock } from '../inventory/index.ts';
 import type { PendingApprovals } from '../requests/index.ts';
-import type { AbnormalVitals } from '../vitals/index.ts';
+import { scoreNews2, type AbnormalVitals } from '../vitals/index.ts';
 
 /**
  * Home in one reply. An optional part is absent for a role that may not see it.
@@ -17,4 +18,16 @@ export interface Home {
   approvals?: PendingApprovals;
   enquiries?: EnquiryCounts;
   team?: { present: number; awaited: number; to_fix: number };
+}
+
+/** By highest NEWS2, so that a shortened list never hides the worst. Ties keep their order. */
+export function sickestFirst(residents: AbnormalVitals[]): AbnormalVitals[] {
+  return orderBy(
+    residents,
+    [
+      ({ readings }) =>
+        Math.max(...readings.map(reading => scoreNews2(reading).total)),
+    ],
+    ['desc'],
+  );
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addCentre, addResident, ok, startServer } from '../../test/index.ts';
+import { addEnquiry, addProduct, COSTS } from '../../test/office.ts';
 
 const server = await startServer();
 const centre = await addCentre(server);
@@ -8,25 +9,8 @@ const { caregiver, nurse, admin, management } = centre;
 const resident = await addResident(centre);
 await ok(caregiver.post('/attendance/clock-in', {}));
 await ok(caregiver.post(`/residents/${resident.id}/vitals`, { spo2: 89 }));
-await ok(
-  admin.post('/products', {
-    sku: 'GLV',
-    name: 'Gloves',
-    category: 'consumable',
-    unit: 'box',
-    qty: 2,
-    reorder_level: 10,
-    unit_cost: 17.35,
-    unit_price: 25,
-  }),
-);
-await ok(
-  admin.post('/enquiries', {
-    contact_name: 'Puan Rohani',
-    phone: '012-555 0101',
-    source: 'phone',
-  }),
-);
+await addProduct(centre, { qty: 2 });
+await addEnquiry(centre);
 for (const amount_myr of [40, 650]) {
   await ok(
     caregiver.post('/requests', {
@@ -55,7 +39,7 @@ test("a caregiver's holds no office part and no cost", async () => {
     'unread_messages',
     'low_stock',
   ]);
-  expect(JSON.stringify(home)).not.toMatch(/cost|margin|17\.35/);
+  expect(JSON.stringify(home)).not.toMatch(COSTS);
 });
 
 test('the office sees who is in, enquiries, and the approvals that each may decide', async () => {

@@ -1,5 +1,9 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { rootNavigation, type Area } from '../../navigation/routes.ts';
+import {
+  rootNavigation,
+  type Area,
+  type Shortcut,
+} from '../../navigation/routes.ts';
 import { AnalyticsScreen } from './AnalyticsScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
@@ -7,6 +11,13 @@ declare module '../../navigation/routes.ts' {
     Analytics: undefined;
   }
 }
+
+const shortcut: Shortcut = {
+  label: 'analytics.title',
+  glyph: ChartColumn,
+  permission: 'analytics.read',
+  open: () => rootNavigation.navigate('Analytics'),
+};
 
 export const analytics: Area = {
   routes: {
@@ -16,13 +27,6 @@ export const analytics: Area = {
       access: 'analytics.read',
     },
   },
-  menu: [
-    {
-      group: 'centre',
-      label: 'analytics.title',
-      glyph: ChartColumn,
-      permission: 'analytics.read',
-      open: () => rootNavigation.navigate('Analytics'),
-    },
-  ],
+  menu: [{ ...shortcut, group: 'centre' }],
+  quickActions: [shortcut],
 };

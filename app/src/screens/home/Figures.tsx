@@ -48,7 +48,7 @@ export function Figures({
         <FigureTile
           glyph={Package}
           {...counting(low_stock.count, 'warning')}
-          label={t('home.runningLow')}
+          label={t('inventory.low')}
           onPress={() => navigation.navigate('Inventory', { show: 'low' })}
         />
       </Row>

@@ -1,18 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import type { Home } from '@santun/domain/home';
 import { timeOf } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeQuery } from '../../api/home.ts';
 import {
   Avatar,
-  Button,
-  Card,
   Column,
   Loaded,
   ReadingAge,
   Row,
-  RowGroup,
   ScrollBody,
   Section,
 } from '../../components/index.ts';
@@ -22,119 +17,10 @@ import { useCan, useMember, useTimezone } from '../../redux/hooks.ts';
 import { space, useIsWide } from '../../theme/index.ts';
 import { PushRefusedBanner } from '../alerts/PushRefusedBanner.tsx';
 import { ClockCard } from '../attendance/ClockCard.tsx';
-import { ProductRow } from '../inventory/ProductRow.tsx';
-import { RoundRows } from '../medication/RoundRows.tsx';
-import { usePressingRounds } from '../medication/useDoses.ts';
-import { RequestCard } from '../requests/RequestCard.tsx';
-import { AbnormalVitalsRow } from '../vitals/AbnormalVitalsRow.tsx';
 import { Figures } from './Figures.tsx';
 import { NeedsAction } from './NeedsAction.tsx';
 import { QuickActions } from './QuickActions.tsx';
-
-function Rounds(): ReactElement | null {
-  const { t } = useTranslation();
-  const rounds = usePressingRounds() ?? [];
-  if (rounds.length === 0) return null;
-  return (
-    <Section title={t('home.rounds')}>
-      <RoundRows rounds={rounds} />
-    </Section>
-  );
-}
-
-function AbnormalVitals({
-  home: { abnormal_vitals },
-}: {
-  home: Home;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  if (abnormal_vitals.length === 0) return null;
-  return (
-    <Section title={t('home.abnormalVitals')}>
-      <RowGroup>
-        {abnormal_vitals.map(abnormal => (
-          <AbnormalVitalsRow key={abnormal.resident.id} abnormal={abnormal} />
-        ))}
-      </RowGroup>
-    </Section>
-  );
-}
-
-function ViewAll({
-  of,
-  onPress,
-}: {
-  of: string;
-  onPress: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Button
-      compact
-      variant="plain"
-      label={t('common.viewAll')}
-      aria-label={`${t('common.viewAll')}: ${of}`}
-      onPress={onPress}
-    />
-  );
-}
-
-function Approvals({
-  home: { approvals },
-}: {
-  home: Home;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const title = t('home.approvals');
-  if (!approvals?.count) return null;
-  return (
-    <Section
-      title={title}
-      action={
-        <ViewAll
-          of={title}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Approvals' })}
-        />
-      }
-    >
-      {approvals.oldest.map(request => (
-        <RequestCard key={request.id} request={request} />
-      ))}
-    </Section>
-  );
-}
-
-function LowStock({
-  home: { low_stock },
-}: {
-  home: Home;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const title = t('home.lowStock', { total: low_stock.count });
-  if (low_stock.count === 0) return null;
-  return (
-    <Section
-      title={title}
-      action={
-        <ViewAll
-          of={title}
-          onPress={() => navigation.navigate('Inventory', { show: 'low' })}
-        />
-      }
-    >
-      {low_stock.products.map(product => (
-        <Card
-          key={product.id}
-          onPress={() => navigation.navigate('Product', { id: product.id })}
-        >
-          <ProductRow product={product} />
-        </Card>
-      ))}
-    </Section>
-  );
-}
+import { AbnormalVitals, Approvals, LowStock, Rounds } from './Sections.tsx';
 
 function useGreeting(): string {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home } from '@santun/domain/home';
+import { compact } from 'es-toolkit';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileSearch from 'lucide-react-native/icons/file-search';
@@ -8,14 +9,9 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResidentsQuery } from '../../api/residents.ts';
-import {
-  IconDisc,
-  ListRow,
-  RowGroup,
-  Section,
-  type Glyph,
-} from '../../components/index.ts';
+import { IconDisc, ListRow, type Glyph } from '../../components/index.ts';
 import { useCan } from '../../redux/hooks.ts';
+import { FoldedRows } from './Sections.tsx';
 
 type Counted = 'heldWrites' | 'awaited' | 'toFix' | 'overdue';
 
@@ -24,7 +20,7 @@ export function NeedsAction({
   home: { held_writes, team, enquiries },
 }: {
   home: Home;
-}): ReactElement | null {
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reviewsOrders = useCan('orders.write');
@@ -51,15 +47,6 @@ export function NeedsAction({
   const openTeam = (): void =>
     navigation.navigate('Attendance', { tab: 'team' });
   const rows = [
-    ...toReview.map(({ id, name }) => (
-      <ListRow
-        key={id}
-        leading={<IconDisc glyph={Pill} tone="warning" />}
-        title={name}
-        detail={t('home.reviewDue')}
-        onPress={() => navigation.navigate('Resident', { id })}
-      />
-    )),
     counted('heldWrites', FileSearch, held_writes, () =>
       navigation.navigate('HeldWrites'),
     ),
@@ -68,11 +55,15 @@ export function NeedsAction({
     counted('overdue', CalendarClock, enquiries?.overdue, () =>
       navigation.navigate('Enquiries', { show: 'overdue' }),
     ),
+    ...toReview.map(({ id, name }) => (
+      <ListRow
+        key={id}
+        leading={<IconDisc glyph={Pill} tone="warning" />}
+        title={name}
+        detail={t('home.reviewDue')}
+        onPress={() => navigation.navigate('Resident', { id, tab: 'mar' })}
+      />
+    )),
   ];
-  if (!rows.some(Boolean)) return null;
-  return (
-    <Section title={t('home.needsAction')}>
-      <RowGroup>{rows}</RowGroup>
-    </Section>
-  );
+  return <FoldedRows title={t('home.needsAction')} rows={compact(rows)} />;
 }
