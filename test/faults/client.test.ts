@@ -114,8 +114,10 @@ describe('a queued write', () => {
       url: `/residents/${other.id}/notes`,
       body: { type: 'clinical', body: 'Ate well.' },
     });
-    for (let pass = 0; pass < 10; pass++) await phone.queue.flush();
+    for (let pass = 0; pass < 15; pass++) await phone.queue.flush();
     expect(phone.states()).toEqual(['waiting', 'sent']);
+    const [blocked] = phone.queue.writes;
+    expect(phone.requests.filter(url => url === blocked.url)).toHaveLength(10);
   });
 
   test('can be discarded only once nothing on the phone can send it', async () => {

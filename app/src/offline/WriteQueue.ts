@@ -6,12 +6,12 @@ import type { ApiClient } from '../api/ApiClient.ts';
 import { Backoff } from '../api/Backoff.ts';
 import { Emitter } from '../api/Emitter.ts';
 import { failureOf, isRefusal, type Failure } from '../api/failure.ts';
+import { BlockedWrites } from './BlockedWrites.ts';
 import type { CorrectedClock } from './CorrectedClock.ts';
 import { deliver } from './deliver.ts';
 
 // As long as the phone holds doses for: until then a cached list may predate the write.
 const SENT_KEPT_HOURS = 72;
-const LONE_LOSSES_BEFORE_PASSING = 10;
 
 export interface NewWrite<Body extends object = object> {
   /** Made when the form opened, and sent as the record's id. */
@@ -70,7 +70,7 @@ export class WriteQueue {
   readonly stored = new Emitter<void>();
   writes: QueuedWrite[] = [];
   private readonly backoff = new Backoff();
-  private readonly loneLosses = new Map<string, number>();
+  private readonly blocked: BlockedWrites;
   private storing: Promise<unknown> = Promise.resolve();
   private sending: Promise<void> = Promise.resolve();
   private isPassWaiting = false;
@@ -79,7 +79,9 @@ export class WriteQueue {
     private readonly storage: QueueStorage,
     private readonly client: ApiClient,
     private readonly clock: CorrectedClock,
-  ) {}
+  ) {
+    this.blocked = new BlockedWrites(client);
+  }
 
   load(): Promise<void> {
     return this.change(async () => {
@@ -158,6 +160,7 @@ export class WriteQueue {
     const signedOut = new Set<string>();
     for (const write of this.writes.filter(isWaiting)) {
       const lane = `${write.topic} ${write.subject}`;
+      if (this.blocked.has(write.id)) heldUp.add(lane);
       if (heldUp.has(lane) || signedOut.has(write.author.id)) continue;
       const outcome = await this.send(write);
       const { failure } = outcome;
@@ -165,7 +168,7 @@ export class WriteQueue {
         await this.change(() => this.store(outcome));
         this.outcomes.emit(outcome);
       } else if (failure.status === 401) signedOut.add(write.author.id);
-      else if (failure.status !== 0 || (await this.isSingledOut(write)))
+      else if (failure.status !== 0 || (await this.blocked.noteLoss(write.id)))
         heldUp.add(lane);
       else return;
     }
@@ -187,18 +190,6 @@ export class WriteQueue {
     } catch (error) {
       return { ...tried, state: 'rejected', failure: failureOf(error) };
     }
-  }
-
-  /** A firewall that dislikes one note's words looks like no network, yet lets all else through. */
-  private async isSingledOut({ id }: QueuedWrite): Promise<boolean> {
-    try {
-      await this.client.request({ url: '/health' });
-    } catch {
-      return false;
-    }
-    const losses = (this.loneLosses.get(id) ?? 0) + 1;
-    this.loneLosses.set(id, losses);
-    return losses >= LONE_LOSSES_BEFORE_PASSING;
   }
 
   private async store(write: QueuedWrite): Promise<QueuedWrite[]> {

@@ -3,6 +3,7 @@ import {
   type AbsenceEntry,
   type Resident,
 } from '@santun/domain/residents';
+import { dayOf } from '@santun/domain/time';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hospital from 'lucide-react-native/icons/hospital';
 import House from 'lucide-react-native/icons/house';
@@ -21,7 +22,7 @@ import {
   Typography,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
-import { useCan } from '../../redux/hooks.ts';
+import { useCan, useTimezone } from '../../redux/hooks.ts';
 import { CorrectionSheet } from './CorrectionSheet.tsx';
 
 function Absence({
@@ -32,11 +33,14 @@ function Absence({
   absence: AbsenceEntry;
 }): ReactElement {
   const { t } = useTranslation();
-  const { moment } = useFormat();
+  const { moment, time } = useFormat();
+  const timezone = useTimezone();
   const canCorrect = useCan(permissionToCorrect(absence));
   const [isCorrecting, setIsCorrecting] = useState(false);
   const { kind, reason, starts_at, ends_at, note, reviewed_at, reviewer_name } =
     absence;
+  const isOneDay =
+    ends_at && dayOf(ends_at, timezone) === dayOf(starts_at, timezone);
   const awayGlyph = reason === 'hospital' ? Hospital : House;
   return (
     <Row align="flex-start">
@@ -47,7 +51,7 @@ function Absence({
         </Typography>
         <Typography variant="caption" ink="muted">
           {ends_at
-            ? `${moment(starts_at)} – ${moment(ends_at)}`
+            ? `${moment(starts_at)} – ${(isOneDay ? time : moment)(ends_at)}`
             : moment(starts_at)}
         </Typography>
         {note ? <Typography>{note}</Typography> : null}
@@ -62,6 +66,7 @@ function Absence({
       </Column>
       {canCorrect && (
         <IconButton
+          filled
           glyph={Pencil}
           label={t('residents.away.correct')}
           onPress={() => setIsCorrecting(true)}

@@ -1,5 +1,6 @@
 import { filterResidents, type Resident } from '@santun/domain/residents';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResident, useResidentsQuery } from '../../api/residents.ts';
@@ -48,9 +49,9 @@ function ResidentChooser({
         )}
         empty={
           <EmptyState
-            glyph={SearchX}
-            title={t('residents.noMatch')}
-            hint={t('residents.noMatchHint')}
+            glyph={search ? SearchX : Users}
+            title={t(search ? 'residents.noMatch' : 'residents.none')}
+            hint={t(search ? 'residents.noMatchHint' : 'residents.noneHint')}
           />
         }
       />

@@ -99,6 +99,7 @@ export function UnsentScreen(): ReactElement {
     ...writes.filter(({ state }) => state === 'rejected'),
     ...waiting,
   ];
+  const canSend = waiting.some(({ needs_sign_in }) => !needs_sign_in);
   const elsewhere =
     queue.writes.filter(({ state }) => state !== 'sent').length - unsent.length;
 
@@ -106,7 +107,7 @@ export function UnsentScreen(): ReactElement {
     <Screen
       title={t('sync.unsent')}
       footer={
-        waiting.length > 0 && (
+        canSend && (
           <Button
             label={t('sync.sendNow')}
             busy={sendNow.isBusy}
@@ -127,9 +128,7 @@ export function UnsentScreen(): ReactElement {
             {!isOnline && (
               <Notice title={t('sync.offline')} text={t('sync.offlineHint')} />
             )}
-            {isOnline && waiting.length > 0 && (
-              <Notice text={t('sync.waitingHint')} />
-            )}
+            {isOnline && canSend && <Notice text={t('sync.waitingHint')} />}
             {elsewhere > 0 && (
               <Notice
                 tone="warning"
