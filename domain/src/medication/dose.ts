@@ -6,7 +6,7 @@ import type { Order, Prescription } from './order.ts';
 export const DOSE_OUTCOMES = ['given', 'refused', 'held', 'missed'] as const;
 export type DoseOutcome = (typeof DOSE_OUTCOMES)[number];
 
-/** A cancelled dose is listed only when something was once recorded for it. */
+/** A cancelled dose is listed only when it has records, or was due as its order was stopped. */
 export type DoseStatus = DoseOutcome | 'due' | 'cancelled';
 
 export const EFFECTS = ['helped', 'partly_helped', 'did_not_help'] as const;

@@ -5,6 +5,7 @@ import {
   addMinutes,
   dayOf,
   eachDay,
+  minutesBetween,
   startOfDay,
   type Day,
   type Instant,
@@ -150,7 +151,7 @@ export function entriesOf(
   { from, until, days }: Period,
   { now, timezone }: Moment,
 ): MarEntry[] {
-  const { dose_prefix: prefix, versions, records } = source.order;
+  const { dose_prefix: prefix, versions, records, stopped_at } = source.order;
   const plans = new Map<string, PlannedDose | undefined>(
     records.map(({ dose_id }) => [dose_id, undefined]),
   );
@@ -160,13 +161,20 @@ export function entriesOf(
       plans.set(doseId(key), planDose(versions, key, timezone));
     }
   }
+  // It may have gone in just before the stop, and must then still be recorded.
+  const wasDueAtStop = ({ id, scheduled_at }: MarEntry): boolean =>
+    stopped_at !== null &&
+    !plans.get(id)?.isWithdrawn &&
+    Math.abs(minutesBetween(scheduled_at, stopped_at)) < ON_TIME_MINUTES;
   return compact(
     [...plans].map(([id, plan]) => entryFor(source, id, plan, now)),
   ).filter(
     entry =>
       entry.scheduled_at >= from &&
       entry.scheduled_at < until &&
-      (entry.status !== 'cancelled' || entry.records.length > 0),
+      (entry.status !== 'cancelled' ||
+        entry.records.length > 0 ||
+        wasDueAtStop(entry)),
   );
 }
 

@@ -240,10 +240,14 @@ describe('an unrecorded dose', () => {
     ).toEqual(['missed', 'missed']);
   });
 
-  test('is cancelled by a stop unless it was already missed', () => {
+  test('is cancelled by a stop unless it was already missed, and stays listed if it was due', () => {
     const stoppedAt = time =>
       statuses(orderOf(thrice, {}, { stopped_at: at(time) }), { now: '23:00' });
-    expect([stoppedAt('08:30'), stoppedAt('10:00')]).toEqual([[], ['missed']]);
+    expect(['07:00', '08:30', '10:00'].map(stoppedAt)).toEqual([
+      [],
+      ['cancelled'],
+      ['missed'],
+    ]);
   });
 });
 

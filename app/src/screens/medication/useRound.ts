@@ -114,7 +114,8 @@ export function useRound(
     const isShown = (entry: MarEntry): boolean =>
       entry.as_needed
         ? shownId === FOLLOW_UPS && awaitsFollowUp(entry)
-        : roundOf(entry.scheduled_at, timezone).id === shownId;
+        : roundOf(entry.scheduled_at, timezone).id === shownId &&
+          (entry.status !== 'cancelled' || entry.records.length > 0);
     const stops = everyone
       .map(stop => ({ ...stop, entries: stop.entries.filter(isShown) }))
       .filter(stop => stop.entries.length > 0);
