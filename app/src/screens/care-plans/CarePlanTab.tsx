@@ -3,7 +3,6 @@ import type { CareTask } from '@santun/domain/care-plans';
 import type { Resident } from '@santun/domain/residents';
 import { partition } from 'es-toolkit';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
@@ -123,7 +122,6 @@ export function CarePlanTab({
       {canEdit && isCurrent && (
         <Footer>
           <Button
-            glyph={Plus}
             label={t('carePlans.add')}
             onPress={() => {
               setWantsClosed(false);

@@ -10,7 +10,7 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
-import { dotted, roundName } from './wording.ts';
+import { dotted, roundEnd, roundName } from './wording.ts';
 
 interface Props {
   rounds: readonly RoundSummary[];
@@ -45,7 +45,7 @@ export function RoundRows({
             }
             title={roundName(round)}
             detail={dotted(
-              format.moment(round.first_at),
+              format.moment(round.first_at) + roundEnd(round, format),
               t('medication.round.progress', { recorded, total }),
             )}
             onPress={() => onOpen(id)}

@@ -15,6 +15,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   CardList,
   Column,
   EmptyState,
@@ -30,16 +31,17 @@ import {
   type FrameProps,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
-import type { RouteProps } from '../../navigation/routes.ts';
+import { rootNavigation, type RouteProps } from '../../navigation/routes.ts';
 import { TabScreen } from '../../navigation/TabScreen.tsx';
 import { useToday } from '../../offline/useNow.ts';
+import { useCan } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
 import { ResidentIdentity } from '../residents/ResidentIdentity.tsx';
 import { DoseRows } from './doses/DoseRows.tsx';
 import { DoseSheet } from './doses/DoseSheet.tsx';
 import { RoundRows } from './RoundRows.tsx';
 import { FOLLOW_UPS, HOMECARE, useRound } from './useRound.ts';
-import { dotted, roundName } from './wording.ts';
+import { dotted, roundEnd, roundName } from './wording.ts';
 
 // A shorter round is quicker to scroll than to search.
 const STOPS_WORTH_SEARCHING = 15;
@@ -47,14 +49,13 @@ const STOPS_WORTH_SEARCHING = 15;
 function RoundProgress({ round }: { round: RoundSummary }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { recorded, total, missed, first_at, last_at } = round;
+  const { recorded, total, missed } = round;
   const label = t('medication.round.progress', { recorded, total });
   return (
     <Column gap={6} style={{ paddingBottom: space.xs }}>
       <Row spread wrap gap={space.xs}>
         <Typography variant="caption" ink="muted">
-          {format.time(first_at) +
-            (last_at === first_at ? '' : `–${format.time(last_at)}`)}
+          {format.time(round.first_at) + roundEnd(round, format)}
         </Typography>
         <Typography
           variant="label"
@@ -84,6 +85,7 @@ function Round({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const mayOrder = useCan('orders.write');
   const [ward, setWard] = useState('');
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState(firstId);
@@ -199,7 +201,14 @@ function Round({
               glyph={PillGlyph}
               title={t('medication.round.none')}
               hint={t('medication.noDosesHint')}
-            />
+            >
+              {mayOrder && (
+                <Button
+                  label={t('medication.order.add')}
+                  onPress={() => rootNavigation.navigate('AddOrder')}
+                />
+              )}
+            </EmptyState>
           )
         }
       />

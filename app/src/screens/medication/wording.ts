@@ -5,6 +5,7 @@ import {
   type DoseRecord,
   type Prescription,
   type Round,
+  type RoundSummary,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
 import { addDays } from '@santun/domain/time';
@@ -71,6 +72,14 @@ export function orderInFull(order: Prescription, format: Format): string {
 
 export function roundName({ name }: Round): string {
   return i18n.t(`medication.rounds.${name}`);
+}
+
+/** What follows a round's first time, when its doses are not all due at once. */
+export function roundEnd(
+  { first_at, last_at }: RoundSummary,
+  format: Format,
+): string {
+  return last_at === first_at ? '' : `–${format.time(last_at)}`;
 }
 
 export function recordTitle(

@@ -7,7 +7,6 @@ import {
 } from '@santun/domain/notes';
 import type { Resident } from '@santun/domain/residents';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -124,7 +123,6 @@ export function NotesTab({ resident }: { resident: Resident }): ReactElement {
       {canWrite && (
         <Footer>
           <Button
-            glyph={Plus}
             label={t('notes.add')}
             onPress={() =>
               navigation.navigate('AddNote', { resident: resident.id, type })

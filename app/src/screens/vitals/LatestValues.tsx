@@ -65,7 +65,7 @@ function Tile({
         {t(`vitals.findings.${sign}`)}
       </Typography>
       <Typography variant="title" ink={reading ? 'ink' : 'muted'}>
-        {reading ? figureOf(reading, sign) : '–'}
+        {reading ? figureOf(reading, sign) : '—'}
       </Typography>
       <Typography variant="small" ink="muted">
         {UNITS[sign]}

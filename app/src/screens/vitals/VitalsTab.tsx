@@ -9,7 +9,6 @@ import {
   type Sign,
 } from '@santun/domain/vitals';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -96,7 +95,6 @@ export function VitalsTab({ resident }: { resident: Resident }): ReactElement {
       {canRecord && (
         <Footer>
           <Button
-            glyph={Plus}
             label={t('vitals.record')}
             onPress={() =>
               navigation.navigate('RecordVitals', { resident: resident.id })

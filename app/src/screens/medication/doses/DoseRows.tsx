@@ -73,8 +73,10 @@ export function useDoseMarks(entry: MarEntry): ReactNode[] {
   const { t } = useTranslation();
   const format = useFormat();
   const { records, given_at } = entry;
-  const unsynced = useDoseWrites().filter(({ id }) =>
-    records.some(record => record.id === id && !record.synced_at),
+  const unsynced = useDoseWrites().filter(
+    ({ id, state }) =>
+      state !== 'sent' &&
+      records.some(record => record.id === id && !record.synced_at),
   );
   const offTime = given_at ? minutesOffTime(entry, given_at) : 0;
   return [
