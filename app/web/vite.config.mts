@@ -40,7 +40,10 @@ const worksOffline = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
-  plugins: [worksOffline, compression({ algorithms: ['gzip'] })],
+  plugins: [
+    worksOffline,
+    compression({ algorithms: ['gzip', 'brotliCompress'] }),
+  ],
   logLevel: 'warn',
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {

@@ -1,7 +1,6 @@
 import type { common as english } from '../en/common.ts';
 
 export const common: typeof english = {
-  add: 'Tambah',
   all: 'Semua',
   back: 'Kembali',
   cancel: 'Batal',
