@@ -5,7 +5,7 @@ export const home: typeof english = {
   afternoon: 'Selamat petang,',
   evening: 'Selamat malam,',
   inCare: 'Penghuni dijaga',
-  unread: 'Mesej belum dibaca',
+  unread: 'Mesej baharu',
   toDecide: 'Menunggu keputusan',
   clockedIn: 'Kakitangan bertugas',
   openEnquiries: 'Pertanyaan terbuka',
