@@ -16,7 +16,8 @@ const minuteOf = ({ as_of }: HeldChart): string => as_of.slice(0, 16);
 
 /**
  * Like any stored read, except that it asks only for what has changed: every
- * dose given in the centre refreshes it on every phone.
+ * dose given in the centre refreshes it on every phone. It is returned frozen,
+ * or Immer would walk through every order and record.
  */
 export async function readHeldChart(
   held: HeldChart | undefined,
@@ -27,7 +28,7 @@ export async function readHeldChart(
   const stored = held ? undefined : await readCached(key).catch(reportCrash);
   if (stored)
     return {
-      data: stored.value as HeldChart,
+      data: Object.freeze(stored.value as HeldChart),
       meta: { fetchedAt: stored.fetchedAt, isFromStorage: true },
     };
   try {
@@ -48,7 +49,7 @@ export async function readHeldChart(
         reportCrash,
       );
     return {
-      data: chart,
+      data: Object.freeze(chart),
       meta: { fetchedAt: chart.as_of, isFromStorage: false },
     };
   } catch (error) {
