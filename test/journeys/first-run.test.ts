@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { SetupService } from '../../server/src/accounts/setup.service.ts';
-import { PASSWORD, startServer } from '../../server/test/index.ts';
+import { startServer } from '../../server/test/index.ts';
 import {
   addNurse,
   choosePassword,
