@@ -294,9 +294,9 @@ describe("a reading's author", () => {
     });
   });
 
-  test.runIf(replica)(
-    'stops counting on a replica that has gone silent',
-    async () => {
+  // The embedded database has no replicas.
+  if (replica)
+    test('stops counting on a replica that has gone silent', async () => {
       await wait(0);
       await raise({ subjectId });
       await openSocket(replica.url, await centre.nurse.token());
@@ -305,8 +305,7 @@ describe("a reading's author", () => {
       expect(await isConnected()).toBe(false);
       await wait(0);
       expect(await isConnected()).toBe(true);
-    },
-  );
+    });
 });
 
 describe('muting', () => {

@@ -10,7 +10,6 @@ import { inventory } from './inventory.ts';
 import { leave } from './leave.ts';
 import { medication } from './medication.ts';
 import { messages } from './messages.ts';
-import { notes } from './notes.ts';
 import { payslips } from './payslips.ts';
 import { requests } from './requests.ts';
 import { residents } from './residents.ts';
@@ -32,7 +31,6 @@ export const en = {
   leave,
   medication,
   messages,
-  notes,
   payslips,
   requests,
   residents,

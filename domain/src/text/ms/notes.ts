@@ -1,3 +1,0 @@
-import type { notes as english } from '../en/notes.ts';
-
-export const notes: typeof english = {};
