@@ -82,6 +82,27 @@ describe('a queued write', () => {
     expect(phone.states()).toEqual(['waiting']);
   });
 
+  test('keeps its place when its token expires and then its author signs out in mid-request', async () => {
+    const phone = await caregiversPhone();
+    server.clock.advance(20);
+    const send = phone.client.http.defaults.adapter;
+    phone.client.http.defaults.adapter = async config => {
+      const signIn = await phone.credentials.signInOf(caregiver.id);
+      if (signIn && phone.requests.includes('/auth/refresh')) {
+        await phone.credentials.replaceSignIn(null);
+        await ok(server.anonymous.post('/auth/logout', signIn));
+      }
+      return send(config);
+    };
+    const everStuck = [];
+    phone.queue.changes.listen(writes =>
+      everStuck.push(...writes.filter(write => write.needs_sign_in)),
+    );
+    await phone.note('Ate well.');
+    await phone.queue.flush();
+    expect([phone.states(), everStuck]).toEqual([['sent'], []]);
+  });
+
   test('saved by three quick taps is one record', async () => {
     const phone = await caregiversPhone();
     const id = randomUUID();

@@ -16,6 +16,7 @@ import { Emitter } from './Emitter.ts';
 import { ApiError, failureOf, NO_CREDENTIALS, UNREACHABLE } from './failure.ts';
 
 const TIMEOUT_MS = 15_000;
+const MOST_TOKENS_TRIED = 3;
 
 export interface Caller {
   userId: string;
@@ -52,33 +53,38 @@ export class ApiClient {
 
   /** Resolves to the reply's body, or throws an `ApiError`. */
   async request<Reply>(config: AxiosRequestConfig): Promise<Reply> {
-    let response = await this.exchange(config);
-    if (response.status === 401 && config.caller) {
-      await this.renew(config.caller.userId, response);
-      response = await this.exchange(config);
+    const { caller } = config;
+    for (let tries = 0; tries < MOST_TOKENS_TRIED; tries++) {
+      const response = await this.exchange(config);
+      const { status, data } = response;
+      if (status < 300) return data as Reply;
+      if (status !== 401 || !caller || !(await this.renew(caller, response)))
+        throw new ApiError({ ...(data as ErrorBody), status });
     }
-    if (response.status >= 300)
-      throw new ApiError({
-        ...(response.data as ErrorBody),
-        status: response.status,
-      });
-    return response.data as Reply;
+    // Each token was overtaken in flight, which says nothing against the sign-in.
+    throw new ApiError(UNREACHABLE);
   }
 
-  private async identify(
-    config: InternalAxiosRequestConfig,
-  ): Promise<InternalAxiosRequestConfig> {
-    if (!config.caller) return config;
-    const { userId, centreId, isQueued } = config.caller;
+  private async authorizationFor({
+    userId,
+    isQueued,
+  }: Caller): Promise<string> {
     const signIn = await this.credentials.signInOf(userId);
     if (!signIn) this.signInEnded.emit(userId);
     const token =
       signIn?.access_token ??
       (isQueued && (await this.credentials.deliveryTokenOf(userId)));
     if (!token) throw new ApiError(NO_CREDENTIALS);
+    return `Bearer ${token}`;
+  }
+
+  private async identify(
+    config: InternalAxiosRequestConfig,
+  ): Promise<InternalAxiosRequestConfig> {
+    if (!config.caller) return config;
     config.headers.set({
-      Authorization: `Bearer ${token}`,
-      [CENTRE_HEADER]: centreId ?? null,
+      Authorization: await this.authorizationFor(config.caller),
+      [CENTRE_HEADER]: config.caller.centreId ?? null,
     });
     return config;
   }
@@ -101,15 +107,20 @@ export class ApiClient {
     return response;
   }
 
+  /** True when a refresh, or a sign-out meanwhile, has put another token in place of the refused one. */
+  private async renew(
+    caller: Caller,
+    { config }: AxiosResponse,
+  ): Promise<boolean> {
+    const refused = config.headers.Authorization;
+    const signIn = await this.credentials.signInOf(caller.userId);
+    if (signIn && refused === `Bearer ${signIn.access_token}`)
+      await this.refreshOnce(signIn);
+    return refused !== (await this.authorizationFor(caller));
+  }
+
   /** However many requests meet an expired token, they share one refresh. */
-  private async renew(userId: string, refused: AxiosResponse): Promise<void> {
-    const signIn = await this.credentials.signInOf(userId);
-    // A refresh or a sign-out since then has already put another token in its place.
-    if (
-      !signIn ||
-      refused.config.headers.Authorization !== `Bearer ${signIn.access_token}`
-    )
-      return;
+  private async refreshOnce(signIn: SignIn): Promise<void> {
     const { refresh_token } = signIn;
     const renewal =
       this.renewals.get(refresh_token) ??
