@@ -12,7 +12,7 @@ import { addSampleHomes } from '../../dev/sample/index.ts';
 const DATA_DIR = await mkdtemp(join(tmpdir(), 'santun-sample-'));
 const app = await createServer({
   settings: new Settings({ DATA_DIR }),
-  clock: clockStartingAt('08:10'),
+  clock: clockStartingAt('08:10', '2027-03-01'),
   log: new Log('error'),
 });
 await addSampleHomes(app);
