@@ -35,7 +35,12 @@ jest.mock('react-native-permissions', () =>
 );
 
 // Android's dialogs, which stay open.
-for (const name of ['DatePicker', 'TimePicker']) {
+for (const name of [
+  'DatePicker',
+  'TimePicker',
+  'MaterialDatePicker',
+  'MaterialTimePicker',
+]) {
   require('react-native').NativeModules[`RNC${name}`] = {
     open: () => new Promise(() => {}),
     dismiss: async () => true,
