@@ -4,8 +4,12 @@ import { Database } from '@santun/server/platform/database/database';
 import { addAccounts } from './accounts.ts';
 import { addAlerts } from './alerts.ts';
 import { addCarePlans } from './care-plans.ts';
+import { addControlledDrugs } from './controlled-drugs.ts';
+import { addDailyCare } from './daily-care.ts';
 import { addEnquiries } from './enquiries.ts';
 import { SampleHome } from './home.ts';
+import { addHandover } from './handover.ts';
+import { addIncidents } from './incidents.ts';
 import { addInventory } from './inventory.ts';
 import { addMedication } from './medication.ts';
 import { addMessages } from './messages.ts';
@@ -24,6 +28,10 @@ const AREAS = [
   addMedication,
   addNotes,
   addCarePlans,
+  addDailyCare,
+  addIncidents,
+  addControlledDrugs,
+  addHandover,
   addInventory,
   addRequests,
   addPayslips,

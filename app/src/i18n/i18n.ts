@@ -10,6 +10,7 @@ import { initReactI18next } from 'react-i18next';
 import type { Failure } from '../api/failure.ts';
 import { en } from './en/index.ts';
 import { ms } from './ms/index.ts';
+import { zh } from './zh/index.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -21,7 +22,11 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
-  resources: { en: { translation: en }, ms: { translation: ms } },
+  resources: {
+    en: { translation: en },
+    ms: { translation: ms },
+    zh: { translation: zh },
+  },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

@@ -9,13 +9,14 @@ import {
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ms } from 'date-fns/locale/ms';
+import { zhCN } from 'date-fns/locale/zh-CN';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../offline/useNow.ts';
 import { useTimezone } from '../redux/hooks.ts';
 
-const LOCALES = { en: enGB, ms };
+const LOCALES = { en: enGB, ms, zh: zhCN };
 const NEAR_DAYS = [
   'common.yesterday',
   'common.today',

@@ -4,20 +4,28 @@ import { accounts } from '../screens/accounts/area.ts';
 import { alerts } from '../screens/alerts/area.ts';
 import { analytics } from '../screens/analytics/area.ts';
 import { attendance } from '../screens/attendance/area.ts';
+import { audit } from '../screens/audit/area.ts';
 import { carePlans } from '../screens/care-plans/area.ts';
+import { controlledDrugs } from '../screens/controlled-drugs/area.ts';
+import { dailyCare } from '../screens/daily-care/area.ts';
 import { enquiries } from '../screens/enquiries/area.ts';
+import { handover } from '../screens/handover/area.ts';
+import { imports } from '../screens/imports/area.ts';
+import { incidents } from '../screens/incidents/area.ts';
 import { inventory } from '../screens/inventory/area.ts';
 import { leave } from '../screens/leave/area.ts';
 import { medication } from '../screens/medication/area.ts';
 import { messages } from '../screens/messages/area.ts';
 import { notes } from '../screens/notes/area.ts';
 import { payslips } from '../screens/payslips/area.ts';
+import { printouts } from '../screens/printouts/area.ts';
 import { requests } from '../screens/requests/area.ts';
 import { residents } from '../screens/residents/area.ts';
 import { roster } from '../screens/roster/area.ts';
 import { staff } from '../screens/staff/area.ts';
 import { sync } from '../screens/sync/area.ts';
 import { vitals } from '../screens/vitals/area.ts';
+import { wardPhone } from '../screens/ward-phone/area.ts';
 import {
   STAGES,
   type Area,
@@ -31,12 +39,16 @@ import {
 /** In the order in which their shortcuts are offered. */
 export const AREAS: Area[] = [
   vitals,
+  dailyCare,
   notes,
   medication,
+  handover,
+  controlledDrugs,
   carePlans,
   residents,
   enquiries,
   inventory,
+  incidents,
   analytics,
   attendance,
   roster,
@@ -46,8 +58,12 @@ export const AREAS: Area[] = [
   messages,
   alerts,
   staff,
+  printouts,
+  imports,
+  audit,
   sync,
   accounts,
+  wardPhone,
 ];
 
 export type NamedRoute = Omit<Route<never>, 'component'> & {

@@ -15,8 +15,9 @@ const GRANTS = {
   'messages.use': ROLES,
   'roster.read': ROLES,
   'stock.read': ROLES,
+  'incidents.report': ROLES,
 
-  /** Vitals, doses, clinical notes and care tasks. */
+  /** Vitals, doses, clinical notes, care tasks and daily care. */
   'care.record': CARERS,
 
   'orders.write': NURSES,
@@ -24,10 +25,13 @@ const GRANTS = {
   'notes.writeMedical': NURSES,
   'records.correct': NURSES,
   'vitals.setScale': NURSES,
+  'handover.give': NURSES,
 
   /** Allergies, diagnoses, resuscitation wishes and away periods. */
   'residents.writeClinical': NURSES_AND_OFFICE,
+  'printouts.make': NURSES_AND_OFFICE,
   'alerts.acknowledge': ['nurse', 'management'],
+  'incidents.signOff': ['nurse', 'management'],
 
   'residents.write': OFFICE,
   'roster.write': OFFICE,
@@ -43,6 +47,7 @@ const GRANTS = {
 
   'requests.decideLarge': MANAGEMENT,
   'analytics.read': MANAGEMENT,
+  'audit.read': MANAGEMENT,
   'centres.manage': MANAGEMENT,
   /** Granting, changing or ending an admin or management role. */
   'staff.manageSenior': MANAGEMENT,

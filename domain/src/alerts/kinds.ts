@@ -14,6 +14,8 @@ const GROUP_OF_KIND = {
   dose_missed: 'clinical',
   dose_conflict: 'clinical',
   allergy_conflict: 'clinical',
+  incident_reported: 'clinical',
+  drug_discrepancy: 'clinical',
   medication_review: 'reviews',
   write_held: 'reviews',
   request_submitted: 'requests',

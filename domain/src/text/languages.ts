@@ -1,4 +1,4 @@
-export const LANGUAGES = ['en', 'ms'] as const;
+export const LANGUAGES = ['en', 'ms', 'zh'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const DEFAULT_LANGUAGE: Language = 'en';

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { en } from './en/index.ts';
 import type { Language } from './languages.ts';
 import { ms } from './ms/index.ts';
+import { zh } from './zh/index.ts';
 
 type Paths<Table> = {
   [Key in keyof Table & string]: Table[Key] extends string
@@ -25,7 +26,11 @@ export function message(key: MessageKey, values?: MessageValues): Message {
 
 const tables = createInstance();
 void tables.init({
-  resources: { en: { translation: en }, ms: { translation: ms } },
+  resources: {
+    en: { translation: en },
+    ms: { translation: ms },
+    zh: { translation: zh },
+  },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

@@ -140,5 +140,7 @@ export const residents = {
     mar: 'MAR',
     notes: 'Notes',
     plan: 'Care plan',
+    care: 'Daily care',
+    incidents: 'Incidents',
   },
 };

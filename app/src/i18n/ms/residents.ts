@@ -142,5 +142,7 @@ export const residents: typeof english = {
     mar: 'MAR',
     notes: 'Nota',
     plan: 'Pelan jagaan',
+    care: 'Jagaan harian',
+    incidents: 'Insiden',
   },
 };

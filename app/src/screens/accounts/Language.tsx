@@ -10,7 +10,11 @@ import { store } from '../../redux/store.ts';
 import { space } from '../../theme/index.ts';
 
 // Each is named in itself, so that it can be found from the other.
-const NAMES: Record<Language, string> = { en: 'English', ms: 'Bahasa Melayu' };
+const NAMES: Record<Language, string> = {
+  en: 'English',
+  ms: 'Bahasa Melayu',
+  zh: '简体中文',
+};
 
 export const LANGUAGE_OPTIONS = optionsOf(
   LANGUAGES,

@@ -5,8 +5,10 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Package from 'lucide-react-native/icons/package';
 import Pill from 'lucide-react-native/icons/pill';
+import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -32,6 +34,8 @@ const MARKS: Record<AlertKind, { glyph: Glyph; tone?: Tone }> = {
   dose_missed: { glyph: ClockAlert, tone: 'danger' },
   dose_conflict: { glyph: Pill, tone: 'danger' },
   allergy_conflict: { glyph: TriangleAlert, tone: 'danger' },
+  incident_reported: { glyph: Siren, tone: 'danger' },
+  drug_discrepancy: { glyph: LockKeyhole, tone: 'danger' },
   medication_review: { glyph: Pill, tone: 'warning' },
   write_held: { glyph: FileSearch, tone: 'warning' },
   request_submitted: { glyph: ClipboardList },

@@ -5,13 +5,23 @@ import { useResident } from '../../api/residents.ts';
 import { Loaded, optionsOf, Screen, TabStrip } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { CarePlanTab } from '../care-plans/CarePlanTab.tsx';
+import { DailyCareTab } from '../daily-care/DailyCareTab.tsx';
+import { IncidentsTab } from '../incidents/IncidentsTab.tsx';
 import { MarTab } from '../medication/MarTab.tsx';
 import { NotesTab } from '../notes/NotesTab.tsx';
 import { VitalsTab } from '../vitals/VitalsTab.tsx';
 import { ProfileTab } from './ProfileTab.tsx';
 import { whereabouts } from './ResidentIdentity.tsx';
 
-const TAB_NAMES = ['profile', 'vitals', 'mar', 'notes', 'plan'] as const;
+const TAB_NAMES = [
+  'profile',
+  'vitals',
+  'mar',
+  'notes',
+  'plan',
+  'care',
+  'incidents',
+] as const;
 export type ResidentTab = (typeof TAB_NAMES)[number];
 
 const TABS: Record<ResidentTab, ComponentType<{ resident: Resident }>> = {
@@ -20,6 +30,8 @@ const TABS: Record<ResidentTab, ComponentType<{ resident: Resident }>> = {
   mar: MarTab,
   notes: NotesTab,
   plan: CarePlanTab,
+  care: DailyCareTab,
+  incidents: IncidentsTab,
 };
 
 interface Props {

@@ -4,6 +4,8 @@ export const alerts = {
     dose_missed: 'Missed doses',
     dose_conflict: 'Dose needs checking',
     allergy_conflict: 'Allergy warning',
+    incident_reported: 'Incident reported',
+    drug_discrepancy: 'Controlled drug discrepancy',
     medication_review: 'Medication review due',
     write_held: 'Record to review',
     request_submitted: 'Request to decide',

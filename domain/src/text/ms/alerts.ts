@@ -6,6 +6,8 @@ export const alerts: typeof english = {
     dose_missed: 'Dos terlepas',
     dose_conflict: 'Dos perlu disemak',
     allergy_conflict: 'Amaran alahan',
+    incident_reported: 'Insiden dilaporkan',
+    drug_discrepancy: 'Baki ubat terkawal tidak sepadan',
     medication_review: 'Ubat perlu disemak',
     write_held: 'Rekod untuk disemak',
     request_submitted: 'Permohonan baharu',

@@ -3,14 +3,20 @@ import { alerts } from './alerts.ts';
 import { amendments } from './amendments.ts';
 import { attendance } from './attendance.ts';
 import { carePlans } from './care-plans.ts';
+import { controlledDrugs } from './controlled-drugs.ts';
 import { core } from './core.ts';
+import { dailyCare } from './daily-care.ts';
 import { enquiries } from './enquiries.ts';
 import { files } from './files.ts';
+import { handover } from './handover.ts';
+import { imports } from './imports.ts';
+import { incidents } from './incidents.ts';
 import { inventory } from './inventory.ts';
 import { leave } from './leave.ts';
 import { medication } from './medication.ts';
 import { messages } from './messages.ts';
 import { payslips } from './payslips.ts';
+import { printouts } from './printouts.ts';
 import { requests } from './requests.ts';
 import { residents } from './residents.ts';
 import { roster } from './roster.ts';
@@ -24,14 +30,20 @@ export const ms = {
   amendments,
   attendance,
   carePlans,
+  controlledDrugs,
   core,
+  dailyCare,
   enquiries,
   files,
+  handover,
+  imports,
+  incidents,
   inventory,
   leave,
   medication,
   messages,
   payslips,
+  printouts,
   requests,
   residents,
   roster,

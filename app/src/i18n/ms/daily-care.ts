@@ -1,0 +1,3 @@
+import type { dailyCare as english } from '../en/daily-care.ts';
+
+export const dailyCare: typeof english = {};

@@ -1,0 +1,1 @@
+export { leave } from '../en/leave.ts';

@@ -1,0 +1,1 @@
+export { payslips } from '../en/payslips.ts';

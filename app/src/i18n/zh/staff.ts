@@ -1,0 +1,1 @@
+export { staff } from '../en/staff.ts';

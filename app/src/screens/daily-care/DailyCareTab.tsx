@@ -1,0 +1,3 @@
+export function DailyCareTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Area } from '../../navigation/routes.ts';
+
+export const imports: Area = { routes: {} };

@@ -1,0 +1,3 @@
+export function IncidentsTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { incidents as english } from '../en/incidents.ts';
+
+export const incidents: typeof english = {};

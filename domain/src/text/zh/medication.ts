@@ -1,0 +1,1 @@
+export { medication } from '../en/medication.ts';

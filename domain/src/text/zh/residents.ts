@@ -1,0 +1,1 @@
+export { residents } from '../en/residents.ts';
