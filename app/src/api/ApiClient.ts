@@ -15,7 +15,7 @@ import type { Credentials } from './credentials.ts';
 import { Emitter } from './Emitter.ts';
 import { ApiError, failureOf, NO_CREDENTIALS, UNREACHABLE } from './failure.ts';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 const MOST_TOKENS_TRIED = 3;
 
 export interface Caller {

@@ -6,9 +6,12 @@ import {
 } from '@nestjs/common';
 import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
+import { asyncNoop } from 'es-toolkit';
+import type { FastifyReply } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
 import { Gate, type Bearer } from './gate.ts';
+import { LongRequests, type LongWork } from './long-work.ts';
 import { POLICY, type Policy, type ScopedRequest } from './policy.ts';
 import { Replays } from './replays.ts';
 
@@ -32,6 +35,7 @@ export class AccessInterceptor implements NestInterceptor {
   constructor(
     private readonly gate: Gate,
     private readonly replays: Replays,
+    private readonly longRequests: LongRequests,
   ) {}
 
   intercept(context: ExecutionContext, next: CallHandler): Observable<unknown> {
@@ -39,14 +43,15 @@ export class AccessInterceptor implements NestInterceptor {
     const policy = Reflect.getMetadata(POLICY, context.getHandler()) as
       Policy | undefined;
     if (!policy) throw forbidden();
-    return from(this.admit(policy, context.switchToHttp().getRequest(), next));
+    return from(this.admit(policy, context.switchToHttp().getResponse(), next));
   }
 
   private async admit(
     policy: Policy,
-    request: ScopedRequest,
+    response: FastifyReply,
     next: CallHandler,
   ): Promise<unknown> {
+    const request: ScopedRequest = response.request;
     const handle = (scope?: object): Promise<unknown> => {
       request.scope = scope;
       return lastValueFrom(next.handle());
@@ -61,6 +66,13 @@ export class AccessInterceptor implements NestInterceptor {
       token,
       policy.queued ? queuedWriteOf(request) : undefined,
     );
+    if (policy.kind === 'member' && policy.long) {
+      const inTransaction: LongWork['inTransaction'] = work =>
+        this.gate.asMember(bearer, centreOf(request), policy.permission, work);
+      // Refuses the wrong caller before any work is done or any upload read.
+      await inTransaction(asyncNoop);
+      return this.longRequests.run(response, inTransaction, handle);
+    }
     const reply =
       policy.kind === 'user'
         ? await this.gate.asUser(bearer, handle)

@@ -2,6 +2,7 @@ import { Global, Module } from '@nestjs/common';
 import { APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessInterceptor } from './access.interceptor.ts';
 import { Gate } from './gate.ts';
+import { LongRequests } from './long-work.ts';
 import { Replays } from './replays.ts';
 import { Sockets } from './sockets.gateway.ts';
 
@@ -9,6 +10,7 @@ import { Sockets } from './sockets.gateway.ts';
 @Module({
   providers: [
     Gate,
+    LongRequests,
     Replays,
     Sockets,
     { provide: APP_INTERCEPTOR, useClass: AccessInterceptor },

@@ -15,11 +15,16 @@ export type Policy =
   | { kind: 'public' }
   | { kind: 'token' }
   | { kind: 'user'; queued?: boolean }
-  | { kind: 'member'; permission: Permission; queued?: boolean };
+  | ({ kind: 'member'; permission: Permission } & MemberOptions);
 
 interface RouteOptions {
   /** The write can wait in a phone's queue, so a delivery token may bring it. */
   queued?: boolean;
+}
+
+interface MemberOptions extends RouteOptions {
+  /** Work that takes seconds and reports its progress. The `@Scope()` is a `LongWork`. */
+  long?: boolean;
 }
 
 const declare = (policy: Policy, ...more: MethodDecorator[]): MethodDecorator =>
@@ -43,7 +48,7 @@ export const SignedIn = (options?: RouteOptions): MethodDecorator =>
 /** A member whose role has the permission. The `@Scope()` is a `MemberScope`. */
 export const Allow = (
   permission: Permission,
-  options?: RouteOptions,
+  options?: MemberOptions,
 ): MethodDecorator =>
   declare(
     { kind: 'member', permission, ...options },
