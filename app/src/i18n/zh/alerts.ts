@@ -1,1 +1,50 @@
-export { alerts } from '../en/alerts.ts';
+import type { alerts as english } from '../en/alerts.ts';
+
+export const alerts: typeof english = {
+  title: '警报',
+  markAllRead: '全部标为已读',
+  none: '没有警报',
+  noneHint: '需要您留意的事项会显示在这里。',
+  unread: '新',
+  urgent: '紧急',
+  urgentCount: '{{count}} 条临床警报待处理',
+  acknowledge: '确认收到',
+  acknowledgedBy: '{{name}} 已确认，{{time}}',
+  escalated: '已上报所有护士和管理层',
+  atOtherCentre: '{{centre}}：{{title}}。点击切换中心。',
+  response: {
+    callNow: '立即呼叫护士',
+    acknowledged: '此警报已有人回应',
+    sending: '正在通知护士',
+    sendingHint: '如果此提示一直不消失，请呼叫护士。',
+    waiting: '已通知护士',
+    waitingHint: '还没有人确认。如果不放心，请直接呼叫。',
+    offline: '此设备离线，无法通知护士。',
+    noNurse: '值班护士都没有开着应用。',
+    unanswered: '还没有人确认这次读数。',
+  },
+  settings: {
+    title: '通知',
+    hint: '只适用于此中心。关闭的通知仍会列在“警报”里。',
+    locked: '值班期间，临床警报保持开启。',
+  },
+  groups: {
+    clinical: '临床警报',
+    reviews: '复核',
+    requests: '申请',
+    stock: '库存不足',
+    roster: '排班',
+    payslips: '薪资单',
+  },
+  groupHints: {
+    clinical: '生命体征、给药和过敏。已上报的警报一定会通知您。',
+    reviews: '须由护士核对的药物和记录。',
+    requests: '请假、报销和物资申请。',
+    stock: '物品降到补货线时。',
+    roster: '您的班次发布或更改时。',
+    payslips: '薪资单发出时。',
+  },
+  refused: '通知已关闭',
+  refusedHint: 'Santun 没有开启时，您会错过警报。请在此设备的设置里允许通知。',
+  openSettings: '打开设置',
+};

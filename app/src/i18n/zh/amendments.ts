@@ -1,1 +1,23 @@
-export { amendments } from '../en/amendments.ts';
+import type { amendments as english } from '../en/amendments.ts';
+
+export const amendments: typeof english = {
+  history: '历史',
+  recorded: '已记录',
+  kinds: { correction: '已更正', strike: '误录' },
+  because: '原因：{{reason}}',
+  before: '更正之前',
+  syncedLater: '事后同步：{{when}}',
+  clockSlow: '手机时钟慢了 {{by}}，显示的时间已校正。',
+  clockFast: '手机时钟快了 {{by}}，显示的时间已校正。',
+  amend: '更正',
+  reason: '更正原因',
+  reasonHint: '原来的版本会保留在历史里。',
+  strike: '划掉',
+  strikeTitle: '这是误录吗？',
+  strikeHint: '记录会被划掉但仍保留，并注明您的姓名和原因。此操作无法撤销。',
+  strikeReason: '错在哪里',
+  askNurse: '自己的记录只能在两小时内更改。请护士更正这一条。',
+  standing: '保存后将取代现在的内容',
+  refused: '此设备上的一项更改未被接受',
+  partialList: '无法加载完整历史，这里只显示此设备上的内容。',
+};

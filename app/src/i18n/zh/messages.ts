@@ -1,1 +1,27 @@
-export { messages } from '../en/messages.ts';
+import type { messages as english } from '../en/messages.ts';
+
+export const messages: typeof english = {
+  title: '消息',
+  general: '全体',
+  everyoneAt: '{{centre}}的所有员工',
+  addChannel: '添加频道',
+  renameChannel: '重命名频道',
+  channelName: '频道名称',
+  channelHint: '此中心的所有员工都可以查看和发言。',
+  none: '还没有消息',
+  noneHint: '在下方写下第一条吧。',
+  you: '我',
+  unreadCount: '{{count}} 条未读',
+  newMessages: '新消息',
+  loadOlder: '加载更早的消息',
+  toLatest: '跳到最新消息',
+  message: '消息',
+  write: '输入消息',
+  send: '发送',
+  sending: '发送中',
+  unsent: '未发送',
+  retry: '重试',
+  willSend: '一联网就会发送。',
+  discardTitle: '放弃这条消息？',
+  discardHint: '此设备将不再尝试发送。',
+};

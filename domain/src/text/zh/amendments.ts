@@ -1,1 +1,7 @@
-export { amendments } from '../en/amendments.ts';
+import type { amendments as english } from '../en/amendments.ts';
+
+export const amendments: typeof english = {
+  unchanged: '没有任何更改。',
+  nurseOnly: '现在只有护士可以更改。记录人只能在记录后两小时内更改。',
+  struck: '这条记录已作为误录划掉，不能再更改。',
+};

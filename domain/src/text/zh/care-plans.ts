@@ -1,1 +1,7 @@
-export { carePlans } from '../en/care-plans.ts';
+import type { carePlans as english } from '../en/care-plans.ts';
+
+export const carePlans: typeof english = {
+  closed: '护士已结束这个目标。',
+  taskRemoved: '护士已把这项任务从护理计划中移除。',
+  unknownTask: '有任务重复，或属于其他目标。',
+};
