@@ -6,6 +6,13 @@ import { join } from 'node:path';
 
 process.chdir(join(import.meta.dirname, '..'));
 
+// npm hands its flags down, and `install -g` or `pack --dry-run` must not change these steps.
+const env = {
+  ...process.env,
+  npm_config_global: 'false',
+  npm_config_dry_run: 'false',
+};
+
 function changedAt(path) {
   const stats = statSync(path, { throwIfNoEntry: false });
   if (!stats?.isDirectory()) return stats?.mtimeMs ?? 0;
@@ -16,7 +23,8 @@ function changedAt(path) {
 function refresh(output, inputs, command) {
   const stamp = join(output, '.prepared');
   if (inputs.every(input => changedAt(input) < changedAt(stamp))) return;
-  execSync(command, { stdio: 'inherit' });
+  // Standard output is left to the command that follows, such as `npm pack --json`.
+  execSync(command, { env, stdio: ['ignore', process.stderr, 'inherit'] });
   writeFileSync(stamp, '');
 }
 
