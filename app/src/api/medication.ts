@@ -1,22 +1,19 @@
-import type {
-  Chart,
-  HeldChart,
-  LatestGlucose,
-  Medication,
-  NewOrder,
-  OrderChange,
-  OrderDecision,
-  OrderVersion,
+import {
+  mergeChart,
+  type Chart,
+  type HeldChart,
+  type LatestGlucose,
+  type Medication,
+  type NewOrder,
+  type OrderChange,
+  type OrderDecision,
+  type OrderVersion,
 } from '@santun/domain/medication';
 import type { Day } from '@santun/domain/time';
-import type { SessionState } from '../redux/session.ts';
 import { api, follows, refreshes } from './api.ts';
-import { readHeldChart } from './heldChart.ts';
+import { heldQuery } from './heldQuery.ts';
 
-interface State {
-  session: SessionState;
-  api: { queries: Record<string, { data?: HeldChart } | undefined> };
-}
+const LARGE_CHART_ORDERS = 1000;
 
 const ORDERS_CHANGED = [...refreshes('medications'), ...refreshes('mar')];
 
@@ -32,13 +29,11 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     heldChart: build.query<HeldChart, void>({
-      queryFn(_args, { getState, queryCacheKey = '' }) {
-        const state = getState as () => State;
-        return readHeldChart(
-          state().api.queries[queryCacheKey]?.data,
-          () => state().session,
-        );
-      },
+      queryFn: heldQuery({
+        url: '/mar/chart',
+        merge: mergeChart,
+        isLarge: ({ orders }) => orders.length > LARGE_CHART_ORDERS,
+      }),
       // Merging already keeps the orders that did not change.
       structuralSharing: false,
       providesTags: [...follows('mar'), ...follows('medications')],

@@ -26,7 +26,9 @@ export type Amendable<Content> = Content &
 /** What amending needs to know of one kind of record, on a phone and on the server. */
 export interface RecordKind<Content, Stored extends Amendable<Content>> {
   /** Also the start of its routes' paths, and of its writes' names. */
-  topic: 'notes' | 'vitals';
+  topic: 'dailyCare' | 'notes' | 'vitals';
+  /** The resident's tab that lists it, if that is not named after the topic. */
+  tab?: string;
   authorOf: (record: Stored) => { id: string; full_name: string };
   /** Its place in the resident's list. */
   timeOf: (record: Stored) => Instant;

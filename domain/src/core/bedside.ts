@@ -1,4 +1,6 @@
-import type { Instant } from '../time/index.ts';
+import type { Schema } from 'yup';
+import { message } from '../text/index.ts';
+import { minutesBetween, type Instant } from '../time/index.ts';
 import { instant, integer, uuid } from './fields.ts';
 
 /** What every write that can wait in a phone's queue carries. */
@@ -38,4 +40,18 @@ export function bedsideTimes(
 
 export function isLargeOffset(offsetMs: number): boolean {
   return Math.abs(offsetMs) >= LARGE_OFFSET_MS;
+}
+
+/** Has a form refuse a future time at once. The server would only say so after the next sync. */
+export function pastOnly<
+  Path extends string,
+  Value extends Partial<Record<Path, Instant | null>>,
+>(path: Path, now: () => Instant, schema: Schema<Value>): Schema<Value> {
+  return schema.test(
+    'past',
+    ({ [path]: at }, { createError }) =>
+      !at ||
+      minutesBetween(now(), at) < 1 ||
+      createError({ path, message: message('core.inFuture') }),
+  );
 }

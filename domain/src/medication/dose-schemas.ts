@@ -55,9 +55,3 @@ export type EffectReport = InferType<typeof effectReportSchema>;
 
 export const marQuerySchema = record({ date: day() });
 export type MarQuery = InferType<typeof marQuerySchema>;
-
-export const chartQuerySchema = record({
-  since: instant(),
-  mark: integer(0, Number.MAX_SAFE_INTEGER),
-});
-export type ChartQuery = InferType<typeof chartQuerySchema>;

@@ -1,5 +1,6 @@
 import type { BedsideTimes } from '../core/index.ts';
 import type { ResidentAbsence } from '../residents/index.ts';
+import type { Held } from '../sync/index.ts';
 import type { Instant } from '../time/index.ts';
 import type { Order, Prescription } from './order.ts';
 
@@ -72,13 +73,8 @@ export interface Chart {
   absences: ResidentAbsence[];
 }
 
-/** A whole centre's chart. Sent back as `since` and `mark`, its first two fields ask for changes only. */
-export interface HeldChart extends Chart {
-  as_of: Instant;
-  mark: number;
-  /** Set when `orders` holds only those that have changed. */
-  is_partial: boolean;
-}
+/** A whole centre's chart. */
+export type HeldChart = Chart & Held;
 
 export interface MarEntry extends Pick<
   Prescription,

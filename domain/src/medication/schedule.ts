@@ -38,8 +38,12 @@ const instantOf = memoize((key: string) =>
   instantAt(...(key.split(' ') as [Day, TimeOfDay, string])),
 );
 
-function fallsOn(
-  { start, end, weekdays, every_days }: Prescription,
+/** The days on which an order, or a care task, comes round. */
+export type DayRule = Pick<Prescription, 'start' | 'weekdays' | 'every_days'> &
+  Partial<Pick<Prescription, 'end'>>;
+
+export function fallsOn(
+  { start, end, weekdays, every_days }: DayRule,
   day: Day,
 ): boolean {
   return (

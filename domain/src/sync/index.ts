@@ -1,7 +1,21 @@
 import { mixed, type InferType } from 'yup';
-import { instant, record, text, uuid } from '../core/index.ts';
+import { instant, integer, record, text, uuid } from '../core/index.ts';
 import { message } from '../text/index.ts';
 import type { Instant } from '../time/index.ts';
+
+/** What a phone holds for a whole centre. Sent back as `since` and `mark`, the first two fields ask for changes only. */
+export interface Held {
+  as_of: Instant;
+  mark: number;
+  /** Set on a reply that lists only what has changed. */
+  is_partial: boolean;
+}
+
+export const catchUpQuerySchema = record({
+  since: instant(),
+  mark: integer(0, Number.MAX_SAFE_INTEGER),
+});
+export type CatchUpQuery = InferType<typeof catchUpQuerySchema>;
 
 export const newHeldWriteSchema = record({
   id: uuid().required(),

@@ -1,4 +1,4 @@
-import { boolean, type InferType, type Schema } from 'yup';
+import { boolean, type InferType } from 'yup';
 import { amendmentSchema, reasonSchema } from '../amendments/index.ts';
 import {
   bedsideFields,
@@ -9,7 +9,6 @@ import {
   record,
 } from '../core/index.ts';
 import { message } from '../text/index.ts';
-import { minutesBetween, type Instant } from '../time/index.ts';
 import {
   CONSCIOUSNESS_LEVELS,
   MEASURES,
@@ -56,20 +55,6 @@ export const correctedReadingSchema = readingSchema.concat(reasonSchema).shape({
 export const readingCorrectionSchema =
   correctedReadingSchema.concat(amendmentSchema);
 export type ReadingCorrection = InferType<typeof readingCorrectionSchema>;
-
-/** Has a form refuse a future time at once. The server would only say so after the next sync. */
-export function takenBy<Value extends ReadingFields>(
-  now: () => Instant,
-  schema: Schema<Value>,
-): Schema<Value> {
-  return schema.test(
-    'past',
-    ({ taken_at }, { createError }) =>
-      !taken_at ||
-      minutesBetween(now(), taken_at) < 1 ||
-      createError({ path: 'taken_at', message: message('core.inFuture') }),
-  );
-}
 
 export const LONGEST_TREND_DAYS = 365;
 

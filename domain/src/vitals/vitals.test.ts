@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { validate } from '../core/index.ts';
+import { pastOnly, validate } from '../core/index.ts';
 import { translate } from '../text/index.ts';
 import {
   describeConcerns,
@@ -13,7 +13,6 @@ import {
   readingSchema,
   scoreNews2,
   stillAbnormal,
-  takenBy,
 } from './index.ts';
 
 const NOTHING = Object.fromEntries(OBSERVATIONS.map(name => [name, null]));
@@ -72,7 +71,11 @@ describe('the form', () => {
   });
 
   test('refuses a time to come', () => {
-    const schema = takenBy(() => '2027-03-01T00:00:30.000Z', readingSchema);
+    const schema = pastOnly(
+      'taken_at',
+      () => '2027-03-01T00:00:30.000Z',
+      readingSchema,
+    );
     const at = taken_at => faultsOf({ pulse: 70, taken_at }, schema);
     expect(at('2027-03-01T00:00:00Z')).toEqual({});
     expect(at('2027-03-01T00:02:00Z')).toEqual({

@@ -9,35 +9,22 @@ import {
   sourcesOf,
   versionOf,
   type Chart,
-  type ChartQuery,
   type HeldChart,
   type CheckedEntry,
   type LatestGlucose,
   type MarQuery,
   type Period,
 } from '@santun/domain/medication';
-import { addMinutes, dayOf, type Instant } from '@santun/domain/time';
-import {
-  and,
-  between,
-  desc,
-  eq,
-  gte,
-  inArray,
-  isNotNull,
-  not,
-  sql,
-} from 'drizzle-orm';
-import { found, rowsOf } from '../platform/database/queries.ts';
+import type { CatchUpQuery } from '@santun/domain/sync';
+import { dayOf } from '@santun/domain/time';
+import { and, desc, eq, inArray, isNotNull, not } from 'drizzle-orm';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
-import { residentAbsences, residents } from '../residents/residents.tables.ts';
+import { residents } from '../residents/residents.tables.ts';
+import { catchUp } from '../sync/catch-up.ts';
 import { vitalReadings } from '../vitals/vitals.tables.ts';
 import { medications, medicationVersions } from './medication.tables.ts';
 import { lastsUntil, readChart } from './read-chart.ts';
-
-// A readmission is stamped as it begins, and may commit after a read that began later.
-const OVERLAP_MINUTES = 2;
 
 const periodAsked = (
   { now, timezone }: CentreScope,
@@ -49,31 +36,13 @@ export class ChartsService {
   constructor(private readonly residents: ResidentsService) {}
 
   /** What a phone holds or, where that is enough, only the orders that changed since its last reply. */
-  async ofCentre(
-    scope: CentreScope,
-    { since, mark }: ChartQuery,
-  ): Promise<HeldChart> {
-    // Unlike a time, the oldest open transaction cannot be passed by a slow commit.
-    const { oldest, next } = found(
-      await rowsOf<{ oldest: number; next: number }>(
-        scope,
-        sql`select pg_snapshot_xmin(open)::text::float8 as oldest, pg_snapshot_xmax(open)::text::float8 as next
-          from pg_current_snapshot() open`,
-      ),
-    );
-    const is_partial =
-      since != null &&
-      mark != null &&
-      mark <= oldest &&
-      (await this.canCatchUp(scope, since));
-    const only = is_partial
-      ? between(medications.changed_in, mark, next)
-      : undefined;
+  async ofCentre(scope: CentreScope, query: CatchUpQuery): Promise<HeldChart> {
+    const { held, changed } = await catchUp(scope, query);
     const chart = await readChart(scope, roundsPeriod(scope), {
-      only,
+      only: changed(medications),
       withLastGiven: true,
     });
-    return { ...chart, as_of: scope.now, mark: oldest, is_partial };
+    return { ...chart, ...held };
   }
 
   async ofResident(
@@ -148,23 +117,5 @@ export class ChartsService {
       .crossJoinLateral(latest)
       .where(inArray(residents.id, onInsulin));
     return { items: items as LatestGlucose[], next: null };
-  }
-
-  /** A phone starts afresh each day, and after a readmission, which brings back orders that it lacks. */
-  private async canCatchUp(
-    { db, now, timezone }: CentreScope,
-    since: Instant,
-  ): Promise<boolean> {
-    const from = addMinutes(since, -OVERLAP_MINUTES);
-    if (from > now || dayOf(since, timezone) !== dayOf(now, timezone))
-      return false;
-    const readmissions = await db.$count(
-      residentAbsences,
-      and(
-        eq(residentAbsences.kind, 'inactive'),
-        gte(residentAbsences.ends_at, from),
-      ),
-    );
-    return readmissions === 0;
   }
 }

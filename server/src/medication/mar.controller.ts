@@ -2,13 +2,11 @@ import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import type { Page } from '@santun/domain/core';
 import {
   asNeededDoseSchema,
-  chartQuerySchema,
   doseReportSchema,
   effectReportSchema,
   marQuerySchema,
   type AsNeededDose,
   type Chart,
-  type ChartQuery,
   type CheckedEntry,
   type DoseReport,
   type EffectReport,
@@ -16,6 +14,7 @@ import {
   type MarEntry,
   type MarQuery,
 } from '@santun/domain/medication';
+import { catchUpQuerySchema, type CatchUpQuery } from '@santun/domain/sync';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
@@ -54,7 +53,7 @@ export class MarController {
   @Allow('residents.read')
   centreChart(
     @Scope() scope: MemberScope,
-    @Query({ schema: chartQuerySchema }) query: ChartQuery,
+    @Query({ schema: catchUpQuerySchema }) query: CatchUpQuery,
   ): Promise<Chart> {
     return this.charts.ofCentre(scope, query);
   }

@@ -6,9 +6,7 @@ import type {
   InjectionSite,
   Pattern,
 } from '@santun/domain/medication';
-import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   date,
   foreignKey,
@@ -29,10 +27,8 @@ import {
   refersTo,
   refersToMember,
 } from '../centres/centre-owned.ts';
-import { instant } from '../platform/database/columns.ts';
+import { changedIn, instant } from '../platform/database/columns.ts';
 import { residents } from '../residents/residents.tables.ts';
-
-export const THIS_TRANSACTION = sql`pg_current_xact_id()::text::bigint`;
 
 export const medications = pgTable(
   'medications',
@@ -43,9 +39,7 @@ export const medications = pgTable(
     dose_prefix: text().notNull(),
     created_at: instant().notNull(),
     /** The last transaction that wrote to the order or to one of its doses. */
-    changed_in: bigint({ mode: 'number' })
-      .notNull()
-      .$onUpdate(() => THIS_TRANSACTION),
+    changed_in: changedIn,
     /** The last day that has or had doses, so that old orders are passed over by index. */
     last_day: date(),
     stopped_at: instant(),

@@ -6,6 +6,7 @@ import type {
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues, omit, pick, pickBy } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
+import { THIS_TRANSACTION } from '../platform/database/columns.ts';
 import {
   found,
   placeholdersFor,
@@ -17,7 +18,6 @@ import {
   doseRecords,
   medications,
   medicationVersions,
-  THIS_TRANSACTION,
 } from './medication.tables.ts';
 
 const ORDER_FIELDS = [

@@ -4,13 +4,14 @@ import {
   type RecordKind,
 } from '@santun/domain/amendments';
 import type { Resident } from '@santun/domain/residents';
+import { kebabCase } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../components/index.ts';
 import { useQueueWrite } from '../../offline/queue.ts';
 import type { Local, QueuedAmendment } from './withQueued.ts';
 
-/** One note or reading, and how to put it into words. */
+/** One record, and how to put it into words. */
 export interface Amending<Content, Stored extends Amendable<Content>> {
   kind: RecordKind<Content, Stored>;
   resident: Resident;
@@ -36,7 +37,8 @@ export function useAmend<Content, Stored extends Amendable<Content>>({
   const { t } = useTranslation();
   const queueWrite = useQueueWrite();
   const [basis] = useState(basisOf(record));
-  const { topic } = kind;
+  const { topic, tab = topic } = kind;
+  const path = `${kebabCase(topic)}/${record.id}`;
 
   return async ({ id, reason, content, replaces }) => {
     const verb = content ? 'amend' : 'strike';
@@ -53,15 +55,15 @@ export function useAmend<Content, Stored extends Amendable<Content>>({
       kind: `${topic}.${verb}`,
       topic,
       subject: resident.id,
-      url: `/${topic}/${record.id}/${verb}`,
+      url: `/${path}/${verb}`,
       body,
       summary: {
         title: t(`${topic}.writes.${verb}`, { name: resident.name }),
         detail: `${describe(content ?? record)}\n${t('amendments.because', { reason })}`,
       },
       fixLink: content
-        ? `residents/${resident.id}/${topic}/${record.id}/amend?fix=${id}`
-        : `residents/${resident.id}?tab=${topic}`,
+        ? `residents/${resident.id}/${path}/amend?fix=${id}`
+        : `residents/${resident.id}?tab=${tab}`,
     });
     toast(t('common.saved'));
   };

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { differingFrom } from '@santun/domain/amendments';
+import { pastOnly } from '@santun/domain/core';
 import type { Resident } from '@santun/domain/residents';
 import {
   correctedReadingSchema,
   raisesNewConcern,
-  takenBy,
   VITALS,
   type ReadingFields,
   type VitalReading,
@@ -51,7 +51,7 @@ function AmendVitals({
   const form = useForm({
     schema: differingFrom(
       VITALS.contentOf(record),
-      takenBy(() => clock.now(), correctedReadingSchema),
+      pastOnly('taken_at', () => clock.now(), correctedReadingSchema),
     ),
     draft: draftOf(rejectedWrite<ReadingFields>(fix)?.body ?? record),
     onSubmit: async ({ reason, ...content }, id) => {

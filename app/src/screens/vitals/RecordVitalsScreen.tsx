@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { pastOnly } from '@santun/domain/core';
 import type { Resident } from '@santun/domain/residents';
 import {
   needsNurse,
   readingSchema,
-  takenBy,
   type ReadingFields,
 } from '@santun/domain/vitals';
 import { useState, type ReactElement } from 'react';
@@ -33,7 +33,7 @@ function RecordVitals({
   const { spo2_scale } = resident;
   const rejected = rejectedWrite<ReadingFields>(fix);
   const form = useForm({
-    schema: takenBy(() => clock.now(), readingSchema),
+    schema: pastOnly('taken_at', () => clock.now(), readingSchema),
     draft: draftOf({
       ...rejected?.body,
       taken_at: rejected?.body.taken_at ?? rejected?.acted_at,

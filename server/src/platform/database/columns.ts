@@ -1,5 +1,6 @@
 import { toInstant, type Instant } from '@santun/domain/time';
-import { customType } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { bigint, customType } from 'drizzle-orm/pg-core';
 
 const TO_THE_SECOND = '2027-03-01 08:00:00'.length;
 
@@ -18,3 +19,10 @@ export const instant = customType<{ data: Instant; driverData: string }>({
   dataType: () => 'timestamp with time zone',
   fromDriver: readInstant,
 });
+
+export const THIS_TRANSACTION = sql`pg_current_xact_id()::text::bigint`;
+
+/** The last transaction that wrote to a row, by which `catchUp` finds what a phone lacks. */
+export const changedIn = bigint({ mode: 'number' })
+  .notNull()
+  .$onUpdate(() => THIS_TRANSACTION);

@@ -1,0 +1,121 @@
+import {
+  heldSince,
+  LANDMARKS,
+  NO_TARGETS,
+  WEIGHT_HISTORY_DAYS,
+  type CareChart,
+  type CareKind,
+  type HeldCare,
+  type Weighing,
+} from '@santun/domain/daily-care';
+import type { CatchUpQuery } from '@santun/domain/sync';
+import { addHours } from '@santun/domain/time';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  lt,
+  ne,
+  not,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { alias, union } from 'drizzle-orm/pg-core';
+import { groupBy, omit } from 'es-toolkit';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { residents } from '../residents/residents.tables.ts';
+import { catchUp } from '../sync/catch-up.ts';
+import { careEntries, careTargets } from './daily-care.tables.ts';
+import { careOf, readCareEntries } from './read-entries.ts';
+import { readTargets } from './targets.ts';
+
+const latest = alias(careEntries, 'latest');
+
+/** One step down an index for each resident and kind, however long the history. */
+function isLandmark({ db }: CentreScope, residentIds: string[]): SQL {
+  const ofEachKind = Object.entries(LANDMARKS).map(([kind, details]) =>
+    db
+      .select({ id: latest.id })
+      .from(latest)
+      .where(
+        and(
+          eq(latest.resident_id, residents.id),
+          eq(latest.kind, kind as CareKind),
+          inArray(latest.detail, details),
+          not(latest.struck),
+        ),
+      )
+      .orderBy(desc(latest.occurred_at))
+      .limit(1),
+  );
+  return sql`${careEntries.id} = any(array(
+    select unnest(array[${sql.join(ofEachKind, sql`, `)}])
+    from ${residents} where ${inArray(residents.id, residentIds)}))`;
+}
+
+/** What `dailyStatus` needs, for each of these residents. */
+export async function readCareCharts(
+  scope: CentreScope,
+  residentIds: string[],
+): Promise<CareChart[]> {
+  if (residentIds.length === 0) return [];
+  const from = heldSince(scope);
+  const weighedFrom = addHours(scope.now, -24 * WEIGHT_HISTORY_DAYS);
+  const { resident_id, occurred_at, weight_kg } = careEntries;
+  const [targets, recent, older, weighings] = await Promise.all([
+    readTargets(scope, residentIds),
+    readCareEntries(scope, careOf(residentIds, { from })),
+    readCareEntries(
+      scope,
+      and(isLandmark(scope, residentIds), lt(occurred_at, from)),
+    ),
+    scope.db
+      .select({ id: careEntries.id, resident_id, occurred_at, weight_kg })
+      .from(careEntries)
+      .where(
+        and(
+          careOf(residentIds, { from: weighedFrom }),
+          eq(careEntries.kind, 'weight'),
+          not(careEntries.struck),
+        ),
+      )
+      .orderBy(occurred_at, careEntries.sequence),
+  ]);
+  const entriesOf = groupBy([...recent, ...older], row => row.resident_id);
+  const weighingsOf = groupBy(weighings, row => row.resident_id);
+  return residentIds.map(id => ({
+    resident_id: id,
+    targets: targets.get(id) ?? NO_TARGETS,
+    entries: entriesOf[id] ?? [],
+    weighings: (weighingsOf[id] ?? []).map(
+      row => omit(row, ['resident_id']) as Weighing,
+    ),
+  }));
+}
+
+/** Every current resident's chart or, where that is enough, only those that changed since a phone's last reply. */
+export async function readHeldCare(
+  scope: CentreScope,
+  query: CatchUpQuery,
+): Promise<HeldCare> {
+  const { db } = scope;
+  const { held, changed } = await catchUp(scope, query);
+  const wanted = held.is_partial
+    ? await union(
+        db
+          .select({ id: careEntries.resident_id })
+          .from(careEntries)
+          .where(changed(careEntries)),
+        db
+          .select({ id: careTargets.resident_id })
+          .from(careTargets)
+          .where(changed(careTargets)),
+      )
+    : await db
+        .select({ id: residents.id })
+        .from(residents)
+        .where(ne(residents.status, 'inactive'));
+  const ids = wanted.map(({ id }) => id);
+  return { ...held, charts: await readCareCharts(scope, ids) };
+}

@@ -1,0 +1,49 @@
+import type { CareEntry } from '@santun/domain/daily-care';
+import type { Instant } from '@santun/domain/time';
+import {
+  and,
+  desc,
+  getTableColumns,
+  gte,
+  inArray,
+  lt,
+  type SQL,
+} from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import { nameOf } from '../accounts/names.ts';
+import { withAmendments } from '../amendments/amendments.ts';
+import type { CentreScope } from '../platform/database/scope.ts';
+import { careEntries } from './daily-care.tables.ts';
+
+/** Newest first, the struck ones included. */
+export async function readCareEntries(
+  scope: CentreScope,
+  where: SQL | undefined,
+  most?: number,
+): Promise<CareEntry[]> {
+  const query = scope.db
+    .select({
+      ...omit(getTableColumns(careEntries), [
+        'centre_id',
+        'sequence',
+        'changed_in',
+      ]),
+      author_name: nameOf<string>(careEntries.author),
+    })
+    .from(careEntries)
+    .where(where)
+    .orderBy(desc(careEntries.occurred_at), desc(careEntries.sequence));
+  return withAmendments(scope, await (most ? query.limit(most) : query));
+}
+
+/** These residents' entries from one moment up to, but not at, another. Either end may be open. */
+export function careOf(
+  residentIds: string[],
+  { from, until }: { from?: Instant | null; until?: Instant | null } = {},
+): SQL | undefined {
+  return and(
+    inArray(careEntries.resident_id, residentIds),
+    from ? gte(careEntries.occurred_at, from) : undefined,
+    until ? lt(careEntries.occurred_at, until) : undefined,
+  );
+}
