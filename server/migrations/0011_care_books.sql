@@ -37,13 +37,85 @@ CREATE TABLE "care_targets" (
 );
 --> statement-breakpoint
 ALTER TABLE "care_targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "incident_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"incident_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	"told" jsonb NOT NULL,
+	"author" uuid NOT NULL,
+	CONSTRAINT "incident_entries_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "incident_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "incident_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"incident_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "incident_photos_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "incident_photos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"resident_id" uuid,
+	"sequence" bigserial NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"struck" boolean DEFAULT false NOT NULL,
+	"kind" text NOT NULL,
+	"occurred_at" timestamp with time zone NOT NULL,
+	"place" text NOT NULL,
+	"harm" text NOT NULL,
+	"circumstances" text[] NOT NULL,
+	"description" text NOT NULL,
+	"actions" text[] NOT NULL,
+	"action_note" text NOT NULL,
+	"told" jsonb NOT NULL,
+	"author" uuid NOT NULL,
+	"signed_version" integer,
+	CONSTRAINT "incidents_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_targets" ADD CONSTRAINT "care_targets_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_targets" ADD CONSTRAINT "care_targets_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_entries" ADD CONSTRAINT "incident_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_entries" ADD CONSTRAINT "incident_entries_incident_id_fk" FOREIGN KEY ("centre_id","incident_id") REFERENCES "public"."incidents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_entries" ADD CONSTRAINT "incident_entries_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_incident_id_fk" FOREIGN KEY ("centre_id","incident_id") REFERENCES "public"."incidents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_file_id_fk" FOREIGN KEY ("centre_id","file_id") REFERENCES "public"."files"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "care_entries_by_time_index" ON "care_entries" USING btree ("centre_id","resident_id","occurred_at","sequence");--> statement-breakpoint
 CREATE INDEX "care_entries_centre_id_resident_id_kind_occurred_at_index" ON "care_entries" USING btree ("centre_id","resident_id","kind","occurred_at");--> statement-breakpoint
 CREATE INDEX "care_entries_centre_id_changed_in_index" ON "care_entries" USING btree ("centre_id","changed_in");--> statement-breakpoint
+CREATE INDEX "incident_entries_centre_id_incident_id_index" ON "incident_entries" USING btree ("centre_id","incident_id");--> statement-breakpoint
+CREATE INDEX "incident_entries_centre_id_acted_at_index" ON "incident_entries" USING btree ("centre_id","acted_at");--> statement-breakpoint
+CREATE INDEX "incident_photos_centre_id_incident_id_index" ON "incident_photos" USING btree ("centre_id","incident_id");--> statement-breakpoint
+CREATE INDEX "incidents_centre_id_occurred_at_sequence_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence");--> statement-breakpoint
+CREATE INDEX "incidents_centre_id_resident_id_occurred_at_index" ON "incidents" USING btree ("centre_id","resident_id","occurred_at");--> statement-breakpoint
+CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence") WHERE not "incidents"."struck" and "incidents"."signed_version" is distinct from "incidents"."version";--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "care_entries" AS PERMISSIVE FOR ALL TO public USING ("care_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
-CREATE POLICY "current_centre_only" ON "care_targets" AS PERMISSIVE FOR ALL TO public USING ("care_targets"."centre_id" = (select current_centre()));
+CREATE POLICY "current_centre_only" ON "care_targets" AS PERMISSIVE FOR ALL TO public USING ("care_targets"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "incident_entries" AS PERMISSIVE FOR ALL TO public USING ("incident_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "incident_photos" AS PERMISSIVE FOR ALL TO public USING ("incident_photos"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "incidents" AS PERMISSIVE FOR ALL TO public USING ("incidents"."centre_id" = (select current_centre()));

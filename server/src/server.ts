@@ -10,6 +10,7 @@ import { WsAdapter } from '@nestjs/platform-ws';
 import { noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { AppModule } from './app.module.ts';
+import { applyBodyLimits } from './platform/http/body-limits.ts';
 import { BROWSER_BUILD, serveBrowserApp } from './platform/http/browser-app.ts';
 import { addHeaders } from './platform/http/headers.ts';
 import { acceptEmptyJson, schemaPipe } from './platform/http/input.ts';
@@ -86,6 +87,7 @@ export async function createServer(
   await fastify.register(compress, COMPRESSION);
   addHeaders(fastify, settings, clock);
   acceptEmptyJson(app);
+  applyBodyLimits(app);
   await serveBrowserApp(fastify, browserBuild);
   serveOpenApi(app);
   return app.init();

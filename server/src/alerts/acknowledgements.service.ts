@@ -49,15 +49,15 @@ export class AcknowledgementsService {
 
   async responseTo(
     scope: MemberScope,
-    readingId: string,
+    recordId: string,
   ): Promise<AlertResponse> {
     const [alert] = await scope.db
       .select(progressColumns)
       .from(alerts)
       .where(
         and(
-          eq(alerts.subject_id, readingId),
-          eq(alerts.kind, 'vitals_flagged'),
+          eq(alerts.subject_id, recordId),
+          inArray(alerts.kind, ['vitals_flagged', 'incident_reported']),
         ),
       )
       .orderBy(desc(alerts.created_at))

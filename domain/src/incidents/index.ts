@@ -1,0 +1,3 @@
+export * from './incident.ts';
+export * from './schemas.ts';
+export * from './vocabulary.ts';
