@@ -1,5 +1,6 @@
 import {
   DEFAULT_LANGUAGE,
+  DOMAIN_TEXT,
   languageOf,
   message,
   translate,
@@ -14,7 +15,8 @@ import { zh } from './zh/index.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en; domain: typeof DOMAIN_TEXT.en };
+    fallbackNS: 'domain';
   }
 }
 
@@ -23,10 +25,12 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
   resources: {
-    en: { translation: en },
-    ms: { translation: ms },
-    zh: { translation: zh },
+    en: { translation: en, domain: DOMAIN_TEXT.en },
+    ms: { translation: ms, domain: DOMAIN_TEXT.ms },
+    zh: { translation: zh, domain: DOMAIN_TEXT.zh },
   },
+  // Words that printouts share with screens are the domain's.
+  fallbackNS: 'domain',
   initAsync: false,
   interpolation: { escapeValue: false },
 });

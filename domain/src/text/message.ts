@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { createInstance } from 'i18next';
 import { en } from './en/index.ts';
 import type { Language } from './languages.ts';
@@ -24,13 +25,11 @@ export function message(key: MessageKey, values?: MessageValues): Message {
   return { key, values };
 }
 
+export const DOMAIN_TEXT = { en, ms, zh };
+
 const tables = createInstance();
 void tables.init({
-  resources: {
-    en: { translation: en },
-    ms: { translation: ms },
-    zh: { translation: zh },
-  },
+  resources: mapValues(DOMAIN_TEXT, translation => ({ translation })),
   initAsync: false,
   interpolation: { escapeValue: false },
 });

@@ -1,12 +1,6 @@
 export const amendments = {
   history: 'History',
   recorded: 'Recorded',
-  kinds: { correction: 'Amended', strike: 'Entered in error' },
-  because: 'Reason: {{reason}}',
-  before: 'Before this change',
-  syncedLater: 'Synced later: {{when}}',
-  clockSlow: "The phone's clock was {{by}} slow. The time shown is corrected.",
-  clockFast: "The phone's clock was {{by}} fast. The time shown is corrected.",
   amend: 'Amend',
   reason: 'Reason for the change',
   reasonHint: 'The earlier version stays in the history.',

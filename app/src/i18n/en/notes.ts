@@ -5,11 +5,6 @@ export const notes = {
   type: 'Type',
   body: 'Note',
   types: { clinical: 'Clinical', doctor: 'Doctor', discharge: 'Discharge' },
-  titles: {
-    clinical: 'Clinical note',
-    doctor: 'Doctor note',
-    discharge: 'Discharge note',
-  },
   prompts: {
     clinical: 'What you saw, what you did and who you told',
     doctor: "The doctor's name, findings and orders",

@@ -12,8 +12,6 @@ export const vitals = {
   takenEarlier: 'Taken earlier',
   takenAt: 'Taken at',
   taken: 'Taken: {{when}}',
-  flagged: 'Flagged',
-  flags: { low: 'Low', high: 'High' },
   points: 'Score +{{points}}',
   scored: 'Points: {{scored}}.',
   missing: 'Not recorded, so the score may be higher: {{missing}}.',
@@ -27,16 +25,6 @@ export const vitals = {
     resp_rate: 'Respiratory rate',
     temp_c: 'Temperature',
     glucose_mmol: 'Blood glucose',
-  },
-  findings: {
-    systolic: 'BP',
-    pulse: 'Pulse',
-    spo2: 'SpO2',
-    resp_rate: 'Respiration',
-    temp_c: 'Temperature',
-    glucose_mmol: 'Glucose',
-    on_oxygen: 'Oxygen',
-    consciousness: 'Consciousness',
   },
   bloodPressure: 'Blood pressure',
   period: 'Period',
@@ -53,7 +41,6 @@ export const vitals = {
   systolicBand:
     'Systolic above, diastolic below. Normal systolic band: {{low}} to {{high}} {{unit}}',
   chartSummary: '{{sign}} chart. Lowest {{lowest}}, highest {{highest}}.',
-  scale: 'SpO2 scale {{scale}}',
   changeScale: 'Change',
   useScale: 'Use scale {{scale}}',
   scales: {

@@ -3,12 +3,6 @@ import type { amendments as english } from '../en/amendments.ts';
 export const amendments: typeof english = {
   history: 'Sejarah',
   recorded: 'Direkodkan',
-  kinds: { correction: 'Dipinda', strike: 'Tersilap rekod' },
-  because: 'Sebab: {{reason}}',
-  before: 'Sebelum pindaan ini',
-  syncedLater: 'Disegerakkan kemudian: {{when}}',
-  clockSlow: 'Jam telefon lewat {{by}}. Masa yang dipaparkan telah dibetulkan.',
-  clockFast: 'Jam telefon cepat {{by}}. Masa yang dipaparkan telah dibetulkan.',
   amend: 'Pinda',
   reason: 'Sebab pindaan',
   reasonHint: 'Versi terdahulu kekal dalam sejarah.',

@@ -7,11 +7,6 @@ export const notes: typeof english = {
   type: 'Jenis',
   body: 'Nota',
   types: { clinical: 'Klinikal', doctor: 'Doktor', discharge: 'Discaj' },
-  titles: {
-    clinical: 'Nota klinikal',
-    doctor: 'Nota doktor',
-    discharge: 'Nota discaj',
-  },
   prompts: {
     clinical: 'Apa yang anda lihat, tindakan anda dan siapa yang dimaklumkan',
     doctor: 'Nama doktor, dapatan dan arahannya',

@@ -1,12 +1,9 @@
 import type { residents as english } from '../en/residents.ts';
 
 export const residents: typeof english = {
-  resident: 'Penghuni',
   add: 'Tambah penghuni',
   edit: 'Sunting penghuni',
   search: 'Cari nama, bilik atau KP',
-  count_one: '{{count}} penghuni',
-  count_other: '{{count}} penghuni',
   clearFilters: 'Kosongkan penapis',
   none: 'Belum ada penghuni',
   noneHint: 'Mereka akan muncul di sini selepas ditambah oleh pentadbir.',
@@ -15,15 +12,8 @@ export const residents: typeof english = {
   noMatchHint: 'Cuba ejaan lain, atau kosongkan penapis.',
   choose: 'Pilih penghuni',
   chooseHint: 'Rekod mereka akan dibuka di sini.',
-  personal: 'Butiran peribadi',
   stay: 'Penempatan',
   care: 'Jagaan',
-  name: 'Nama penuh',
-  icNo: 'Nombor KP atau pasport',
-  dob: 'Tarikh lahir',
-  gender: 'Jantina',
-  age_one: '{{count}} tahun',
-  age_other: '{{count}} tahun',
   myKadSays: {
     dob: 'Nombor MyKad ini menunjukkan tarikh lahir {{dob}}. Semak kedua-duanya sebelum menyimpan.',
     female:
@@ -31,42 +21,19 @@ export const residents: typeof english = {
     male: 'Ini nombor MyKad lelaki. Semak nombor dan jantina sebelum menyimpan.',
   },
   openRecord: 'Buka rekodnya',
-  status: 'Status',
   ward: 'Wad',
   floor: 'Tingkat',
   room: 'Bilik',
-  floorNamed: 'Tingkat {{floor}}',
   newPlace: { ward: 'Wad baharu', floor: 'Tingkat baharu' },
   chooseFromList: 'Pilih daripada senarai',
   address: 'Alamat rumah',
-  admittedOn: 'Tarikh kemasukan',
-  roomNamed: 'Bilik {{room}}',
-  careStatus: 'Tahap jagaan',
-  allergies: 'Alahan',
   allergiesNotRecorded: 'Alahan tidak direkodkan',
   allergiesHint: 'Nyatakan setiap ubat atau makanan, serta tindak balasnya.',
   noKnownAllergies: 'Tiada alahan yang diketahui',
   editAllergies: 'Sunting alahan',
-  emergencyContact: 'Waris untuk kecemasan',
   emergencyContactHint: 'Nama, hubungan dan nombor telefon',
   call: 'Hubungi {{number}}',
   cannotCall: 'Peranti ini tidak dapat membuat panggilan.',
-  genders: {
-    female: 'Perempuan',
-    male: 'Lelaki',
-  },
-  statuses: {
-    active: 'Aktif',
-    homecare: 'Jagaan di rumah',
-    inactive: 'Tidak aktif',
-    away: 'Keluar sementara',
-  },
-  careStatuses: {
-    independent: 'Berdikari',
-    assisted: 'Dibantu',
-    high_dependency: 'Kebergantungan tinggi',
-    palliative: 'Paliatif',
-  },
   photo: {
     view: 'Lihat gambar',
     change: 'Tukar gambar',
@@ -77,34 +44,15 @@ export const residents: typeof english = {
   medical: {
     title: 'Butiran perubatan',
     edit: 'Sunting butiran perubatan',
-    diagnoses: 'Diagnosis',
-    resuscitation: 'Hasrat resusitasi',
-    wishes: {
-      attempt: 'Lakukan resusitasi',
-      do_not_attempt: 'Jangan lakukan resusitasi',
-    },
     note: 'Tentang keputusan ini',
     noteHint:
       'Siapa yang memutuskan, dan tempat borang bertandatangan disimpan',
   },
-  reasons: {
-    hospital: 'Hospital',
-    home_leave: 'Cuti di rumah',
-    discharged: 'Discaj',
-    transferred: 'Dipindahkan',
-    deceased: 'Meninggal dunia',
-    unstated: 'Dinyahaktifkan',
-  },
   away: {
-    title: 'Keluar sementara',
-    states: { hospital: 'Di hospital', home_leave: 'Bercuti di rumah' },
     mark: 'Rekod keluar',
     marked: 'Direkodkan keluar sementara',
     markBack: 'Rekod kepulangan',
     markedBack: 'Kepulangan direkodkan',
-    reason: 'Sebab',
-    from: 'Masa keluar',
-    backAt: 'Masa pulang',
     note: 'Catatan',
     noteHint: 'Contohnya nama hospital, atau siapa yang menemani',
     dosesHeld: 'Dos ditangguhkan sehingga penghuni pulang.',
@@ -115,7 +63,6 @@ export const residents: typeof english = {
     earlier: 'Lihat yang terdahulu',
   },
   review: {
-    due: 'Ubat perlu disemak',
     hint: 'Pulang: {{when}}. Jururawat perlu menyemak sama ada ubatnya berubah sepanjang ketiadaannya.',
     follows: 'Dos disambung semula, dan jururawat diminta menyemak ubat.',
     confirm: 'Sahkan semakan',
@@ -123,7 +70,6 @@ export const residents: typeof english = {
     statement:
       'Anda mengesahkan bahawa arahan ubat untuk {{name}} sepadan dengan surat discaj dan ubat yang dibawa pulang.',
     done: 'Ya, saya sudah semak',
-    by: 'Ubat disemak oleh {{name}} · {{when}}',
   },
   leaving: {
     deactivateResident: 'Nyahaktifkan penghuni',
@@ -135,14 +81,5 @@ export const residents: typeof english = {
     readmit: 'Masukkan semula',
     wasDeceased:
       'Penghuni ini direkodkan meninggal dunia. Masukkan semula hanya jika rekod itu tersilap.',
-  },
-  tabs: {
-    profile: 'Profil',
-    vitals: 'Vital',
-    mar: 'MAR',
-    notes: 'Nota',
-    plan: 'Pelan jagaan',
-    care: 'Jagaan harian',
-    incidents: 'Insiden',
   },
 };

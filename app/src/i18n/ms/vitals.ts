@@ -15,8 +15,6 @@ export const vitals: typeof english = {
   takenEarlier: 'Diambil lebih awal',
   takenAt: 'Diambil pada',
   taken: 'Diambil: {{when}}',
-  flagged: 'Tidak normal',
-  flags: { low: 'Rendah', high: 'Tinggi' },
   points: 'Skor +{{points}}',
   scored: 'Mata: {{scored}}.',
   missing: 'Tidak direkodkan, jadi skor mungkin lebih tinggi: {{missing}}.',
@@ -30,16 +28,6 @@ export const vitals: typeof english = {
     resp_rate: 'Kadar pernafasan',
     temp_c: 'Suhu',
     glucose_mmol: 'Glukosa darah',
-  },
-  findings: {
-    systolic: 'Tek. darah',
-    pulse: 'Nadi',
-    spo2: 'SpO2',
-    resp_rate: 'Pernafasan',
-    temp_c: 'Suhu',
-    glucose_mmol: 'Glukosa',
-    on_oxygen: 'Oksigen',
-    consciousness: 'Kesedaran',
   },
   bloodPressure: 'Tekanan darah',
   period: 'Tempoh',
@@ -56,7 +44,6 @@ export const vitals: typeof english = {
   systolicBand:
     'Sistolik di atas, diastolik di bawah. Julat sistolik normal: {{low}} hingga {{high}} {{unit}}',
   chartSummary: 'Carta {{sign}}. Terendah {{lowest}}, tertinggi {{highest}}.',
-  scale: 'SpO2 skala {{scale}}',
   changeScale: 'Tukar',
   useScale: 'Guna skala {{scale}}',
   scales: {

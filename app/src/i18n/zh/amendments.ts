@@ -3,12 +3,6 @@ import type { amendments as english } from '../en/amendments.ts';
 export const amendments: typeof english = {
   history: '历史',
   recorded: '已记录',
-  kinds: { correction: '已更正', strike: '误录' },
-  because: '原因：{{reason}}',
-  before: '更正之前',
-  syncedLater: '事后同步：{{when}}',
-  clockSlow: '手机时钟慢了 {{by}}，显示的时间已校正。',
-  clockFast: '手机时钟快了 {{by}}，显示的时间已校正。',
   amend: '更正',
   reason: '更正原因',
   reasonHint: '原来的版本会保留在历史里。',

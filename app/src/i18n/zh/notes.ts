@@ -7,11 +7,6 @@ export const notes: typeof english = {
   type: '类别',
   body: '内容',
   types: { clinical: '临床', doctor: '医生', discharge: '出院' },
-  titles: {
-    clinical: '临床记录',
-    doctor: '医生记录',
-    discharge: '出院记录',
-  },
   prompts: {
     clinical: '看到什么、做了什么、通知了谁',
     doctor: '医生姓名、检查结果和医嘱',

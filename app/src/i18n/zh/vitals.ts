@@ -14,8 +14,6 @@ export const vitals: typeof english = {
   takenEarlier: '较早前测量',
   takenAt: '测量时间',
   taken: '测量：{{when}}',
-  flagged: '异常',
-  flags: { low: '偏低', high: '偏高' },
   points: '评分 +{{points}}',
   scored: '得分项目：{{scored}}。',
   missing: '以下项目未记录，实际评分可能更高：{{missing}}。',
@@ -29,16 +27,6 @@ export const vitals: typeof english = {
     resp_rate: '呼吸频率',
     temp_c: '体温',
     glucose_mmol: '血糖',
-  },
-  findings: {
-    systolic: '血压',
-    pulse: '脉搏',
-    spo2: '血氧',
-    resp_rate: '呼吸',
-    temp_c: '体温',
-    glucose_mmol: '血糖',
-    on_oxygen: '吸氧',
-    consciousness: '意识',
   },
   bloodPressure: '血压',
   period: '期间',
@@ -55,7 +43,6 @@ export const vitals: typeof english = {
   systolicBand:
     '上为收缩压，下为舒张压。收缩压正常范围：{{low}} 至 {{high}} {{unit}}',
   chartSummary: '{{sign}}图表。最低 {{lowest}}，最高 {{highest}}。',
-  scale: 'SpO2 量表 {{scale}}',
   changeScale: '更改',
   useScale: '使用量表 {{scale}}',
   scales: {

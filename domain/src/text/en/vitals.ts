@@ -22,4 +22,17 @@ export const vitals = {
     pain: 'Responds to pain',
     unresponsive: 'Unresponsive',
   },
+  flagged: 'Flagged',
+  flags: { low: 'Low', high: 'High' },
+  findings: {
+    systolic: 'BP',
+    pulse: 'Pulse',
+    spo2: 'SpO2',
+    resp_rate: 'Respiration',
+    temp_c: 'Temperature',
+    glucose_mmol: 'Glucose',
+    on_oxygen: 'Oxygen',
+    consciousness: 'Consciousness',
+  },
+  scale: 'SpO2 scale {{scale}}',
 };

@@ -4,4 +4,7 @@ export const carePlans: typeof english = {
   closed: 'Jururawat telah pun menutup matlamat ini.',
   taskRemoved: 'Jururawat telah mengeluarkan tugas ini daripada pelan jagaan.',
   unknownTask: 'Ada tugas yang disenaraikan dua kali atau milik matlamat lain.',
+  review: 'Semakan {{day}}',
+  outcomes: { achieved: 'Tercapai', discontinued: 'Dihentikan' },
+  untickedBy: 'Tanda dibuang oleh {{name}} · {{when}}',
 };

@@ -24,4 +24,17 @@ export const vitals: typeof english = {
     pain: 'Respons kepada sakit',
     unresponsive: 'Tiada respons',
   },
+  flagged: 'Tidak normal',
+  flags: { low: 'Rendah', high: 'Tinggi' },
+  findings: {
+    systolic: 'Tek. darah',
+    pulse: 'Nadi',
+    spo2: 'SpO2',
+    resp_rate: 'Pernafasan',
+    temp_c: 'Suhu',
+    glucose_mmol: 'Glukosa',
+    on_oxygen: 'Oksigen',
+    consciousness: 'Kesedaran',
+  },
+  scale: 'SpO2 skala {{scale}}',
 };

@@ -4,4 +4,7 @@ export const carePlans: typeof english = {
   closed: '护士已结束这个目标。',
   taskRemoved: '护士已把这项任务从护理计划中移除。',
   unknownTask: '有任务重复，或属于其他目标。',
+  review: '复核：{{day}}',
+  outcomes: { achieved: '已达成', discontinued: '已中止' },
+  untickedBy: '{{name}} 已取消勾选 · {{when}}',
 };

@@ -3,6 +3,7 @@ import { alerts } from './alerts.ts';
 import { amendments } from './amendments.ts';
 import { attendance } from './attendance.ts';
 import { carePlans } from './care-plans.ts';
+import { common } from './common.ts';
 import { controlledDrugs } from './controlled-drugs.ts';
 import { core } from './core.ts';
 import { dailyCare } from './daily-care.ts';
@@ -15,6 +16,7 @@ import { inventory } from './inventory.ts';
 import { leave } from './leave.ts';
 import { medication } from './medication.ts';
 import { messages } from './messages.ts';
+import { notes } from './notes.ts';
 import { payslips } from './payslips.ts';
 import { printouts } from './printouts.ts';
 import { requests } from './requests.ts';
@@ -30,6 +32,7 @@ export const zh = {
   amendments,
   attendance,
   carePlans,
+  common,
   controlledDrugs,
   core,
   dailyCare,
@@ -42,6 +45,7 @@ export const zh = {
   leave,
   medication,
   messages,
+  notes,
   payslips,
   printouts,
   requests,

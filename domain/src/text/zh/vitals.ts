@@ -24,4 +24,17 @@ export const vitals: typeof english = {
     pain: '对疼痛有反应',
     unresponsive: '无反应',
   },
+  flagged: '异常',
+  flags: { low: '偏低', high: '偏高' },
+  findings: {
+    systolic: '血压',
+    pulse: '脉搏',
+    spo2: '血氧',
+    resp_rate: '呼吸',
+    temp_c: '体温',
+    glucose_mmol: '血糖',
+    on_oxygen: '吸氧',
+    consciousness: '意识',
+  },
+  scale: 'SpO2 量表 {{scale}}',
 };

@@ -1,0 +1,5 @@
+export const common = {
+  notRecorded: 'Not recorded',
+  hours: '{{hours}} h',
+  minutes: '{{minutes}} min',
+};

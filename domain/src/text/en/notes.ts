@@ -1,0 +1,7 @@
+export const notes = {
+  titles: {
+    clinical: 'Clinical note',
+    doctor: 'Doctor note',
+    discharge: 'Discharge note',
+  },
+};
