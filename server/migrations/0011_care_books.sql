@@ -1,4 +1,53 @@
 CREATE TYPE "public"."care_kind" AS ENUM('meal', 'drink', 'output', 'bowels', 'turn', 'bath', 'weight');--> statement-breakpoint
+CREATE TABLE "drug_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"register_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"quantity" numeric(15, 3) NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"note" text NOT NULL,
+	"dose_id" uuid,
+	"is_assumed" boolean NOT NULL,
+	"by" uuid NOT NULL,
+	"expected" numeric(15, 3) NOT NULL,
+	"balance" numeric(15, 3) NOT NULL,
+	"needs" text,
+	CONSTRAINT "drug_entries_centre_id_id_unique" UNIQUE("centre_id","id"),
+	CONSTRAINT "drug_entries_quantity_check" CHECK ("drug_entries"."quantity" >= 0)
+);
+--> statement-breakpoint
+ALTER TABLE "drug_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drug_marks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"note" text NOT NULL,
+	"difference" numeric(15, 3),
+	"cause_id" uuid,
+	"by" uuid,
+	CONSTRAINT "drug_marks_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "drug_marks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drug_registers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"opened_at" timestamp with time zone NOT NULL,
+	"is_clear" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "drug_registers_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "drug_registers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "care_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -91,6 +140,18 @@ CREATE TABLE "incidents" (
 );
 --> statement-breakpoint
 ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "dose_records" ADD COLUMN "quantity" numeric(15, 3);--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD COLUMN "stock_unit" text;--> statement-breakpoint
+ALTER TABLE "medication_versions" ADD COLUMN "dose_quantity" numeric(15, 3);--> statement-breakpoint
+ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_register_id_fk" FOREIGN KEY ("centre_id","register_id") REFERENCES "public"."drug_registers"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_marks" ADD CONSTRAINT "drug_marks_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_marks" ADD CONSTRAINT "drug_marks_entry_id_fk" FOREIGN KEY ("centre_id","entry_id") REFERENCES "public"."drug_entries"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_marks" ADD CONSTRAINT "drug_marks_cause_id_fk" FOREIGN KEY ("centre_id","cause_id") REFERENCES "public"."drug_entries"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_marks" ADD CONSTRAINT "drug_marks_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_registers" ADD CONSTRAINT "drug_registers_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_registers" ADD CONSTRAINT "drug_registers_id_fk" FOREIGN KEY ("centre_id","id") REFERENCES "public"."medications"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -105,6 +166,10 @@ ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_file_id_fk" FOREIG
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "drug_entries_centre_id_register_id_at_sequence_index" ON "drug_entries" USING btree ("centre_id","register_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "drug_entries_needs_index" ON "drug_entries" USING btree ("centre_id","register_id","needs","at") WHERE "drug_entries"."needs" is not null;--> statement-breakpoint
+CREATE INDEX "drug_marks_centre_id_entry_id_index" ON "drug_marks" USING btree ("centre_id","entry_id");--> statement-breakpoint
+CREATE INDEX "drug_registers_centre_id_opened_at_id_index" ON "drug_registers" USING btree ("centre_id","opened_at","id");--> statement-breakpoint
 CREATE INDEX "care_entries_by_time_index" ON "care_entries" USING btree ("centre_id","resident_id","occurred_at","sequence");--> statement-breakpoint
 CREATE INDEX "care_entries_centre_id_resident_id_kind_occurred_at_index" ON "care_entries" USING btree ("centre_id","resident_id","kind","occurred_at");--> statement-breakpoint
 CREATE INDEX "care_entries_centre_id_changed_in_index" ON "care_entries" USING btree ("centre_id","changed_in");--> statement-breakpoint
@@ -114,6 +179,9 @@ CREATE INDEX "incident_photos_centre_id_incident_id_index" ON "incident_photos" 
 CREATE INDEX "incidents_centre_id_occurred_at_sequence_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence");--> statement-breakpoint
 CREATE INDEX "incidents_centre_id_resident_id_occurred_at_index" ON "incidents" USING btree ("centre_id","resident_id","occurred_at");--> statement-breakpoint
 CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence") WHERE not "incidents"."struck" and "incidents"."signed_version" is distinct from "incidents"."version";--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "drug_entries" AS PERMISSIVE FOR ALL TO public USING ("drug_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "drug_marks" AS PERMISSIVE FOR ALL TO public USING ("drug_marks"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "drug_registers" AS PERMISSIVE FOR ALL TO public USING ("drug_registers"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "care_entries" AS PERMISSIVE FOR ALL TO public USING ("care_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "care_targets" AS PERMISSIVE FOR ALL TO public USING ("care_targets"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "incident_entries" AS PERMISSIVE FOR ALL TO public USING ("incident_entries"."centre_id" = (select current_centre()));--> statement-breakpoint

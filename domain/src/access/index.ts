@@ -32,6 +32,8 @@ const GRANTS = {
   'printouts.make': NURSES_AND_OFFICE,
   'alerts.acknowledge': ['nurse', 'management'],
   'incidents.signOff': ['nurse', 'management'],
+  'drugs.explain': ['nurse', 'management'],
+  'drugs.witness': [...CARERS, 'management'],
 
   'residents.write': OFFICE,
   'roster.write': OFFICE,

@@ -13,6 +13,7 @@ import {
 } from '../core/index.ts';
 import { message } from '../text/index.ts';
 import { DOSE_OUTCOMES, EFFECTS, INJECTION_SITES } from './dose.ts';
+import { stockQuantity } from './stock.ts';
 
 const REPORTED = [...DOSE_OUTCOMES, 'entered_in_error'] as const;
 
@@ -26,6 +27,7 @@ export const asNeededDoseSchema = record({
   reason: text(500),
   units: decimal(0.5, 300, 1),
   site: choice(INJECTION_SITES),
+  quantity: stockQuantity(),
   /** The version of the order that the person went by. */
   order_version: version().notRequired(),
   override_reason: text(300),

@@ -54,6 +54,8 @@ export interface DoseRecord extends Partial<BedsideTimes> {
   override_reason?: string;
   units?: number;
   site?: InjectionSite;
+  /** The controlled stock that was taken, and thrown away if the dose was not given. */
+  quantity?: number;
   /** Another record of the dose reached the server first, and stands. */
   lost?: boolean;
   /** The record that this one marks as entered in error. */
@@ -78,7 +80,7 @@ export type HeldChart = Chart & Held;
 
 export interface MarEntry extends Pick<
   Prescription,
-  'drug' | 'dose' | 'route' | 'administered_by'
+  'drug' | 'dose' | 'route' | 'administered_by' | 'stock_unit'
 > {
   id: string;
   medication_id: string;

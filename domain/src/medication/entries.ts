@@ -133,6 +133,7 @@ function entryFor(
     dose: version.dose,
     route: version.route,
     administered_by: version.administered_by,
+    stock_unit: currentVersion(order).stock_unit,
     as_needed: version.pattern === 'as_needed',
     scheduled_at: plan.scheduled_at,
     status: standing?.status ?? unrecordedStatus(order, plan, absence, now),

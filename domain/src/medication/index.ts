@@ -12,3 +12,4 @@ export * from './records.ts';
 export * from './rounds.ts';
 export * from './schedule.ts';
 export * from './spacing.ts';
+export * from './stock.ts';

@@ -14,6 +14,7 @@ import {
 import { message } from '../text/index.ts';
 import { weeklyDrugInDoubt } from './cautions.ts';
 import { GIVERS, PATTERNS, type Pattern, type Prescription } from './order.ts';
+import { STOCK_UNITS, stockLevel, stockQuantity } from './stock.ts';
 
 export const MOST_TIMES = 12;
 const MOST_INGREDIENTS = 10;
@@ -74,6 +75,12 @@ export const orderSchema = record({
   indication: onlyFor(['as_needed'], text(150)),
   min_gap_hours: onlyFor(['as_needed'], decimal(0, 168, 2)),
   max_per_day: onlyFor(['as_needed'], integer(1, 24)),
+  stock_unit: choice(STOCK_UNITS).nullable(),
+  dose_quantity: stockQuantity().when('stock_unit', ([unit], quantity) =>
+    unit ? quantity.required() : quantity,
+  ),
+  /** What is in the cupboard as the order goes on the register. */
+  opening_quantity: stockLevel(),
   override_reason: text(300),
 }).transform(withPattern);
 export type OrderFields = InferType<typeof orderSchema>;
@@ -119,5 +126,7 @@ export function prescriptionOf(fields: OrderFields): Prescription {
     indication: fields.indication ?? null,
     min_gap_hours: fields.min_gap_hours ?? null,
     max_per_day: fields.max_per_day ?? null,
+    stock_unit: fields.stock_unit ?? null,
+    dose_quantity: (fields.stock_unit && fields.dose_quantity) ?? null,
   };
 }

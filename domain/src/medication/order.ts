@@ -1,4 +1,5 @@
 import type { Day, Instant, TimeOfDay } from '../time/index.ts';
+import type { StockUnit } from './stock.ts';
 
 export const PATTERNS = [
   'daily',
@@ -33,6 +34,10 @@ export interface Prescription {
   min_gap_hours: number | null;
   /** Doses in any 24 hours. */
   max_per_day: number | null;
+  /** Set for an order that is on the controlled-drug register. */
+  stock_unit: StockUnit | null;
+  /** How much stock one dose usually takes, as the nurse states it. */
+  dose_quantity: number | null;
 }
 
 export interface OrderVersion extends Prescription {

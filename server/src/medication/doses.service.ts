@@ -10,6 +10,7 @@ import {
   recordStruck,
   reportProblems,
   type AsNeededDose,
+  type ChartedOrder,
   type DoseRecord,
   type DoseReport,
   type EffectReport,
@@ -23,6 +24,7 @@ import { pick } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { claimWrite } from '../audit/audit.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
+import { Hook } from '../platform/hook.ts';
 import {
   conflict,
   forbidden,
@@ -41,6 +43,12 @@ type NewRecord = Omit<
   'dose_id' | 'order_version' | 'scheduled_at' | 'by' | 'by_name'
 >;
 
+export interface RecordedDose {
+  /** It holds all of the dose's records, the new one last. */
+  order: ChartedOrder;
+  doseId: string;
+}
+
 function timed(
   scope: MemberScope,
   id: string,
@@ -57,6 +65,9 @@ function timed(
 
 @Injectable()
 export class DosesService {
+  private readonly recorded = new Hook<RecordedDose>();
+  readonly onRecorded = this.recorded.listen;
+
   constructor(private readonly alerts: AlertsService) {}
 
   /** A report that loses is kept, so its 409 is returned and not thrown. */
@@ -160,10 +171,14 @@ export class DosesService {
         ...pick(report, ['given_at', 'override_reason', 'site']),
         units: report.units ?? undefined,
       }),
+      ...(report.status !== 'entered_in_error' && {
+        quantity: report.quantity ?? undefined,
+      }),
       lost: outcome === 'loses',
       strikes: recordStruck(entry.records, report)?.id,
       concerns: concerns.length > 0 ? concerns : undefined,
     });
+    await this.recorded.run(scope, { order: open.order, doseId: entry.id });
     if (concerns.length === 0) return;
     await this.alerts.raise(scope, {
       kind: concerns[0] === 'allergy' ? 'allergy_conflict' : 'dose_conflict',

@@ -18,5 +18,6 @@ import { OrdersService } from './orders.service.ts';
     MissedDosesJob,
     OrdersService,
   ],
+  exports: [DosesService, OrdersService],
 })
 export class MedicationModule {}

@@ -5,6 +5,7 @@ import type {
   Giver,
   InjectionSite,
   Pattern,
+  StockUnit,
 } from '@santun/domain/medication';
 import {
   boolean,
@@ -29,6 +30,9 @@ import {
 } from '../centres/centre-owned.ts';
 import { changedIn, instant } from '../platform/database/columns.ts';
 import { residents } from '../residents/residents.tables.ts';
+
+/** An amount of a controlled drug. */
+export const STOCK = { precision: 15, scale: 3, mode: 'number' } as const;
 
 export const medications = pgTable(
   'medications',
@@ -81,6 +85,8 @@ export const medicationVersions = pgTable(
     indication: text(),
     min_gap_hours: numeric({ precision: 5, scale: 2, mode: 'number' }),
     max_per_day: smallint(),
+    stock_unit: text().$type<StockUnit>(),
+    dose_quantity: numeric(STOCK),
     entered_at: instant().notNull(),
     entered_by: uuid().notNull(),
     replaced_at: instant(),
@@ -111,6 +117,7 @@ export const doseRecords = pgTable(
     override_reason: text(),
     units: numeric({ precision: 4, scale: 1, mode: 'number' }),
     site: text().$type<InjectionSite>(),
+    quantity: numeric(STOCK),
     by: uuid().notNull(),
     lost: boolean().notNull().default(false),
     strikes: uuid(),

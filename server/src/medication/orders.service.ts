@@ -20,6 +20,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { audit, auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
+import { Hook } from '../platform/hook.ts';
 import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
@@ -34,6 +35,13 @@ import { ORDERS_PER_PAGE, readOrders } from './read-orders.ts';
 
 const VERSIONS_SHOWN = 100;
 
+export interface AddedVersion {
+  order: LockedOrder;
+  previous: OrderVersion | undefined;
+  next: OrderVersion;
+  fields: OrderFields;
+}
+
 /** Never before today, nor before a dose that was recorded ahead of its day. */
 function lastDay(
   { now, timezone }: CentreScope,
@@ -46,6 +54,9 @@ function lastDay(
 
 @Injectable()
 export class OrdersService {
+  private readonly versionAdded = new Hook<AddedVersion>();
+  readonly onVersionAdded = this.versionAdded.listen;
+
   constructor(private readonly residents: ResidentsService) {}
 
   async list(
@@ -224,6 +235,7 @@ export class OrdersService {
       last_day,
       override,
     });
+    await this.versionAdded.run(scope, { order, previous, next, fields });
   }
 
   private async update(
