@@ -82,7 +82,7 @@ test('an admin adds a holiday, records an absence across it, and withdraws that'
   await admin.type('Name', 'Cuti Peristiwa');
   await admin.type('Date', '25022027');
   await admin.tap('Save');
-  await admin.sees('Thursday, 25 February');
+  await admin.sees('Thursday 25 February');
   await admin.tap('Next');
   await admin.sees('No holidays for 2028 yet');
   await admin.tap('Back');

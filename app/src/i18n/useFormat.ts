@@ -1,4 +1,9 @@
-import { languageOf } from '@santun/domain/text';
+import {
+  dayWithTime,
+  formatDay,
+  languageOf,
+  type DayStyle,
+} from '@santun/domain/text';
 import {
   dayOf,
   daysBetween,
@@ -6,17 +11,11 @@ import {
   type Day,
   type Instant,
 } from '@santun/domain/time';
-import { format } from 'date-fns/format';
-import { enGB } from 'date-fns/locale/en-GB';
-import { ms } from 'date-fns/locale/ms';
-import { zhCN } from 'date-fns/locale/zh-CN';
-import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../offline/useNow.ts';
 import { useTimezone } from '../redux/hooks.ts';
 
-const LOCALES = { en: enGB, ms, zh: zhCN };
 const NEAR_DAYS = [
   'common.yesterday',
   'common.today',
@@ -28,8 +27,8 @@ const ringgit = new Intl.NumberFormat('en-MY', {
 });
 
 export interface Format {
-  /** 3 Apr 1941, or by a date-fns pattern. */
-  day: (day: Day, pattern?: string) => string;
+  /** 3 Apr 1941, or in another style. */
+  day: (day: Day, style?: DayStyle) => string;
   /** Today, or Mon, 8 Mar. */
   nearDay: (day: Day) => string;
   /** 08:10 */
@@ -47,11 +46,11 @@ export function useFormat(): Format {
   const { t, i18n } = useTranslation();
   const timezone = useTimezone();
   const today = useToday();
-  const locale = LOCALES[languageOf(i18n.language)];
+  const language = languageOf(i18n.language);
 
   return useMemo(() => {
-    const day: Format['day'] = (value, pattern = 'd MMM yyyy') =>
-      format(parseISO(value), pattern, { locale });
+    const day: Format['day'] = (value, style) =>
+      formatDay(value, language, style);
     const time: Format['time'] = instant => timeOf(instant, timezone);
     const nearDay: Format['nearDay'] = value => {
       const word = NEAR_DAYS[daysBetween(today, value) + 1];
@@ -59,7 +58,7 @@ export function useFormat(): Format {
         ? t(word)
         : day(
             value,
-            value.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : undefined,
+            value.slice(0, 4) === today.slice(0, 4) ? 'weekdayDate' : undefined,
           );
     };
     return {
@@ -67,7 +66,7 @@ export function useFormat(): Format {
       nearDay,
       time,
       moment: instant =>
-        `${nearDay(dayOf(instant, timezone))}, ${time(instant)}`,
+        dayWithTime(nearDay(dayOf(instant, timezone)), time(instant), language),
       duration: total => {
         const [hours, minutes] = [
           Math.floor(Math.round(total) / 60),
@@ -81,5 +80,5 @@ export function useFormat(): Format {
       },
       money: amount => `RM\u00a0${ringgit.format(amount)}`,
     };
-  }, [t, locale, timezone, today]);
+  }, [t, language, timezone, today]);
 }

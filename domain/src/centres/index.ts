@@ -20,7 +20,7 @@ export const STATE_NAMES = {
   SWK: 'Sarawak',
   SGR: 'Selangor',
   TRG: 'Terengganu',
-} as const;
+};
 export type StateCode = keyof typeof STATE_NAMES;
 export const STATES = Object.keys(STATE_NAMES) as StateCode[];
 

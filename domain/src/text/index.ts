@@ -1,2 +1,4 @@
+export * from './dates.ts';
 export * from './languages.ts';
 export * from './message.ts';
+export * from './phrases.ts';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { ESCALATION_MINUTES } from '@santun/domain/alerts';
-import { message, translate } from '@santun/domain/text';
+import { listOf, message, translate } from '@santun/domain/text';
 import { and, inArray, isNull, lte } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import type { CentreScope } from '../platform/database/scope.ts';
@@ -69,9 +69,12 @@ export class EscalationService {
     overdue: StoredAlert[],
     { centre, language }: Recipient,
   ): string {
-    const kinds = uniq(overdue.map(({ kind }) => kind))
-      .map(kind => translate(message(`alerts.kinds.${kind}`), language))
-      .join(', ');
+    const kinds = listOf(
+      uniq(overdue.map(({ kind }) => kind)).map(kind =>
+        translate(message(`alerts.kinds.${kind}`), language),
+      ),
+      language,
+    );
     const values = { centre, kinds, minutes: ESCALATION_MINUTES };
     const { publicUrl } = this.settings;
     return compact([

@@ -40,7 +40,7 @@ export function CalendarSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <Stepper
-        label={format.day(month, 'MMMM yyyy')}
+        label={format.day(month, 'monthYear')}
         onStep={step => setMonth(monthStart(month, step))}
       />
       <Column gap={0}>
@@ -53,7 +53,7 @@ export function CalendarSheet({
               centred
               style={styles.weekday}
             >
-              {format.day(day, 'EEE')}
+              {format.day(day, 'weekday')}
             </Typography>
           ))}
         </Row>
@@ -62,7 +62,7 @@ export function CalendarSheet({
             {week.map(day => (
               <Tappable
                 key={day}
-                aria-label={format.day(day, 'd MMMM yyyy')}
+                aria-label={format.day(day, 'longDate')}
                 onPress={() => onPick(day)}
                 style={[styles.day, day === initial && styles.chosen]}
               >
@@ -76,7 +76,7 @@ export function CalendarSheet({
                         : 'muted'
                   }
                 >
-                  {format.day(day, 'd')}
+                  {format.day(day, 'dayOfMonth')}
                 </Typography>
               </Tappable>
             ))}

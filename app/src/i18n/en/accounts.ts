@@ -1,3 +1,5 @@
+import { STATE_NAMES } from '@santun/domain/centres';
+
 export const accounts = {
   welcome: 'Welcome to Santun',
   signInHint: 'Sign in with your staff account',
@@ -97,6 +99,7 @@ export const accounts = {
     noneHint:
       'Ask your administrator to add or reactivate {{email}}. The centre will then appear here.',
   },
+  states: STATE_NAMES,
   centres: {
     title: 'Centres',
     hint: 'The ones that you manage',

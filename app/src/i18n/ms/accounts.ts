@@ -1,3 +1,4 @@
+import { STATE_NAMES } from '@santun/domain/centres';
 import type { accounts as english } from '../en/accounts.ts';
 
 export const accounts: typeof english = {
@@ -100,6 +101,7 @@ export const accounts: typeof english = {
     noneHint:
       'Minta pentadbir anda menambah atau mengaktifkan semula {{email}}. Pusat itu akan muncul di sini.',
   },
+  states: STATE_NAMES,
   centres: {
     title: 'Pusat jagaan',
     hint: 'Yang anda uruskan',

@@ -1,5 +1,4 @@
 import type { Me } from '@santun/domain/accounts';
-import { STATE_NAMES } from '@santun/domain/centres';
 import Building from 'lucide-react-native/icons/building';
 import Check from 'lucide-react-native/icons/check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -61,7 +60,7 @@ function CentreList({ user, currentId, onTap }: ListProps): ReactElement {
             key={centre_id}
             leading={<IconDisc glyph={Building} />}
             title={centre_name}
-            detail={`${t(`common.roles.${role}`)} · ${STATE_NAMES[state]}`}
+            detail={`${t(`common.roles.${role}`)} · ${t(`accounts.states.${state}`)}`}
             trailing={choose.isBusy && centre_id === tappedId && spinner}
             onPress={() => choose.run(centre_id)}
           >

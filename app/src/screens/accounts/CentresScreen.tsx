@@ -1,5 +1,4 @@
 import { can } from '@santun/domain/access';
-import { STATE_NAMES } from '@santun/domain/centres';
 import Building from 'lucide-react-native/icons/building';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +38,7 @@ export function CentresScreen({
               key={id}
               leading={<IconDisc glyph={Building} />}
               title={centre_name}
-              detail={STATE_NAMES[state]}
+              detail={t(`accounts.states.${state}`)}
               onPress={() => navigation.navigate('EditCentre', { id })}
             />
           ))}

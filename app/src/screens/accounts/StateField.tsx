@@ -1,4 +1,4 @@
-import { STATE_NAMES, STATES } from '@santun/domain/centres';
+import { STATES } from '@santun/domain/centres';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function StateField<Draft extends FieldValues>(
       {...field}
       label={t('accounts.centres.state')}
       hint={t('accounts.centres.stateHint')}
-      options={optionsOf(STATES, state => STATE_NAMES[state])}
+      options={optionsOf(STATES, state => t(`accounts.states.${state}`))}
     />
   );
 }

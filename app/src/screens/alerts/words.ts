@@ -19,7 +19,7 @@ function show(value: string, as: ValueFormat, format: Format): string {
     case 'money':
       return format.money(Number(value));
     case 'month':
-      return format.day(value, 'MMMM yyyy');
+      return format.day(value, 'monthYear');
     default:
       return format[as](value);
   }

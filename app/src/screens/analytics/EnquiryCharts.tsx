@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Column, Divider, Typography } from '../../components/index.ts';
 import { formatNumber, formatPercent } from '../../i18n/numbers.ts';
+import { list } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useTheme } from '../../theme/index.ts';
 import { useChartTheme } from '../../theme/useChartTheme.ts';
@@ -88,7 +89,7 @@ export function SourceChart({ report }: Props): ReactElement {
   return (
     <ChartCard
       title={t('analytics.bySource')}
-      figure={leaders.map(bar => bar.label).join(', ')}
+      figure={list(leaders.map(bar => bar.label))}
       caption={t('analytics.bySourceCaption')}
     >
       {width => (
@@ -163,10 +164,10 @@ export function TrendChart({ report }: Props): ReactElement {
   const { tones } = useTheme();
   const bars = report.by_month.map(figures => ({
     ...figures,
-    label: format.day(figures.month, 'MMM'),
+    label: format.day(figures.month, 'month'),
   }));
   const total = sumBy(bars, bar => bar.enquiries);
-  const months = bars.map(({ month }) => format.day(month, 'MMM yyyy'));
+  const months = bars.map(({ month }) => format.day(month, 'shortMonthYear'));
   const isNumbered = bars.length <= MOST_NUMBERED_MONTHS;
   const inWords = bars.map(
     ({ label, admitted, enquiries }) =>

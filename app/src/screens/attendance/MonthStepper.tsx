@@ -15,7 +15,7 @@ export function MonthStepper({ month, onChange }: Props): ReactElement {
   const today = useToday();
   return (
     <Stepper
-      label={format.day(month, 'MMMM yyyy')}
+      label={format.day(month, 'monthYear')}
       isLast={month >= monthStart(today)}
       onStep={direction => onChange(monthStart(month, direction))}
     />

@@ -40,7 +40,7 @@ export function FollowUpPill({
     <StatusPill
       glyph={CalendarClock}
       tone="danger"
-      label={t('enquiries.overdueSince', { day: format.day(due, 'd MMM') })}
+      label={t('enquiries.overdueSince', { day: format.day(due, 'dayMonth') })}
     />
   ) : (
     <StatusPill

@@ -1,8 +1,8 @@
-import { STATE_NAMES } from '@santun/domain/centres';
-import type {
-  Holiday,
-  HolidayList,
-  ObservedHoliday,
+import {
+  holidayName,
+  type Holiday,
+  type HolidayList,
+  type ObservedHoliday,
 } from '@santun/domain/leave';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
@@ -23,6 +23,7 @@ import {
   toast,
   useAction,
 } from '../../components/index.ts';
+import { appLanguage } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useCan, useMember } from '../../redux/hooks.ts';
 import { HolidaySheet } from './HolidaySheet.tsx';
@@ -30,7 +31,7 @@ import { useYearStepper } from './useYearStepper.tsx';
 
 function Unconfirmed({ list }: { list: HolidayList }): ReactElement {
   const { t } = useTranslation();
-  const state = STATE_NAMES[useMember().centre.state];
+  const state = t(`accounts.states.${useMember().centre.state}`);
   const canEdit = useCan('leave.manage');
   const [save] = useSaveHolidaysMutation();
   const confirm = useAction(async () => {
@@ -70,15 +71,15 @@ function HolidayRow({
   const format = useFormat();
   return (
     <ListRow
-      title={holiday.name}
-      detail={format.day(holiday.date, 'EEEE, d MMMM')}
+      title={holidayName(holiday.name, appLanguage())}
+      detail={format.day(holiday.date, 'longWeekdayDate')}
       onPress={onPress}
     >
       {holiday.replaced_on !== null && (
         <StatusPill
           tone="info"
           label={t('leave.replacedOn', {
-            day: format.day(holiday.replaced_on, 'EEE d MMM'),
+            day: format.day(holiday.replaced_on, 'weekdayDate'),
           })}
         />
       )}

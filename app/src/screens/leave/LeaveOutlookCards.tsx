@@ -10,6 +10,7 @@ import {
   Section,
   Typography,
 } from '../../components/index.ts';
+import { list } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { RequestStatusPill } from '../requests/RequestCard.tsx';
@@ -33,7 +34,7 @@ export function LeaveOutlookCards({
             <>
               <Fact
                 label={t('leave.shiftsToCover')}
-                value={rostered_days.map(format.nearDay).join(', ')}
+                value={list(rostered_days.map(format.nearDay))}
               />
               <Button
                 compact

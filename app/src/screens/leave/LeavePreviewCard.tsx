@@ -1,5 +1,6 @@
 import {
   countsCalendarDays,
+  holidayName,
   overlapMessage,
   type LeavePreview,
   type LeaveType,
@@ -16,6 +17,7 @@ import {
   Typography,
 } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
+import { appLanguage, list, paragraph } from '../../i18n/phrases.ts';
 import { useIsOnline } from '../../redux/hooks.ts';
 import { BalancesAfter } from './BalanceMeter.tsx';
 
@@ -32,7 +34,9 @@ function CountCard({
   const explanation = [
     t(`leave.basis.${countsCalendarDays(type) ? 'calendar' : workingDays}`),
     holidays.length > 0 &&
-      t('leave.holidaysLeftOut', { names: holidays.join(', ') }),
+      t('leave.holidaysLeftOut', {
+        names: list(holidays.map(name => holidayName(name, appLanguage()))),
+      }),
     counted_days.length === 0 && t('leave.nothingCounted'),
   ];
   return (
@@ -42,7 +46,7 @@ function CountCard({
           {t('leave.days', { count: counted_days.length })}
         </Typography>
         <Typography variant="caption" ink="muted">
-          {explanation.filter(Boolean).join(' ')}
+          {paragraph(explanation)}
         </Typography>
       </Column>
       {preview.years_without_holidays.map(year => (

@@ -19,6 +19,7 @@ import {
   Section,
   Typography,
 } from '../../components/index.ts';
+import { list } from '../../i18n/phrases.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { useCan } from '../../redux/hooks.ts';
 import { leaveTypeName, useWeekdayName } from './wording.ts';
@@ -35,7 +36,7 @@ function PolicyCards({
       <Section title={t('leave.workingWeek')}>
         <Card>
           <Typography variant="strong">
-            {working_week.map(weekdayName).join(', ')}
+            {list(working_week.map(weekdayName))}
           </Typography>
           <Typography variant="caption" ink="muted">
             {t('leave.workingWeekHint')}

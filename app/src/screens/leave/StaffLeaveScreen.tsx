@@ -14,6 +14,7 @@ import {
   SearchField,
   StatusPill,
 } from '../../components/index.ts';
+import { labelled } from '../../i18n/phrases.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { LeaveRulesButton } from './LeaveRulesScreen.tsx';
 import { useYearStepper } from './useYearStepper.tsx';
@@ -28,7 +29,7 @@ function BalancePill({ balance }: { balance: Balance }): ReactElement {
   return (
     <StatusPill
       tone={left < 0 ? 'warning' : 'neutral'}
-      label={`${leaveTypeName(balance.type)}: ${standing}`}
+      label={labelled(leaveTypeName(balance.type), standing)}
     />
   );
 }

@@ -18,5 +18,5 @@ export function useDayRange(): (range: { from: Day; to: Day }) => string {
 export function useWeekdayName(): (weekday: number) => string {
   const { day } = useFormat();
   const monday = mondayOf(useToday());
-  return weekday => day(addDays(monday, weekday - 1), 'EEEE');
+  return weekday => day(addDays(monday, weekday - 1), 'longWeekday');
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Typography } from '../../components/index.ts';
 import { i18n } from '../../i18n/i18n.ts';
+import { list } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 
 function describeMatch({
@@ -19,7 +20,7 @@ function describeMatch({
 }
 
 function gapsIn(check: AllergyCheck): string[] {
-  const words = check.unrecognisedAllergies.join(', ');
+  const words = list(check.unrecognisedAllergies);
   return [
     words !== '' && i18n.t('medication.allergy.unknownAllergy', { words }),
     check.drugRecognition !== 'known' &&
@@ -81,7 +82,7 @@ export function DuplicateNotice({
   const { t } = useTranslation();
   if (duplicates.length === 0) return null;
   const lines = duplicates.map(({ drug, ingredients }) =>
-    t('medication.duplicateOf', { drug, ingredients: ingredients.join(', ') }),
+    t('medication.duplicateOf', { drug, ingredients: list(ingredients) }),
   );
   return (
     <Notice

@@ -10,6 +10,7 @@ import {
 import { message } from '@santun/domain/text';
 import { addDays } from '@santun/domain/time';
 import { i18n, say } from '../../i18n/i18n.ts';
+import { list } from '../../i18n/phrases.ts';
 import type { Format } from '../../i18n/useFormat.ts';
 
 /** The routes that the form offers. The API takes any text. */
@@ -49,15 +50,15 @@ export function doseAndRoute({
 }
 
 export function weekdayName(weekday: number, format: Format): string {
-  return format.day(addDays(A_SUNDAY, weekday), 'EEE');
+  return format.day(addDays(A_SUNDAY, weekday), 'weekday');
 }
 
 export function scheduleOf(order: Prescription, format: Format): string {
   return i18n.t(`medication.schedules.${order.pattern}`, {
-    times: order.times.join(', '),
-    days: order.weekdays
-      ?.map(weekday => weekdayName(weekday, format))
-      .join(', '),
+    times: list(order.times),
+    days: list(
+      order.weekdays?.map(weekday => weekdayName(weekday, format)) ?? [],
+    ),
     every: order.every_days,
     day: format.day(order.start),
     indication: order.indication,

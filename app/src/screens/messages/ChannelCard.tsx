@@ -14,6 +14,7 @@ import {
   Typography,
 } from '../../components/index.ts';
 import { i18n } from '../../i18n/i18n.ts';
+import { labelled } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { useMember } from '../../redux/hooks.ts';
@@ -65,7 +66,7 @@ export function ChannelCard({ channel, ...card }: Props): ReactElement {
               ink={unread > 0 ? 'ink' : 'muted'}
               numberOfLines={2}
             >
-              {last ? `${author}: ${last.body}` : t('messages.none')}
+              {last ? labelled(author ?? '', last.body) : t('messages.none')}
             </Typography>
             {unread > 0 && (
               <View

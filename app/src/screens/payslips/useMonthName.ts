@@ -3,5 +3,5 @@ import { useFormat } from '../../i18n/useFormat.ts';
 
 export function useMonthName(): (month: Day) => string {
   const format = useFormat();
-  return month => format.day(month, 'MMMM yyyy');
+  return month => format.day(month, 'monthYear');
 }

@@ -8,6 +8,7 @@ import { useAction } from '../../components/index.ts';
 import type { PickedFile } from '../../device/pickedFile.ts';
 import { pickers } from '../../device/pickers';
 import { describeFailure, say } from '../../i18n/i18n.ts';
+import { labelled } from '../../i18n/phrases.ts';
 
 interface PayslipUpload {
   /** Picks one file for this person or, with nobody named, a month's files. */
@@ -49,7 +50,7 @@ export function usePayslipUpload(
       setState({ progress: { done, total: files.length }, rejections: [] });
       const failure = outage ?? (await send(file, userId).catch(failureOf));
       if (!failure) continue;
-      rejections.push(`${file.name}: ${reasonFor(failure)}`);
+      rejections.push(labelled(file.name, reasonFor(failure)));
       // The rest would each wait for their own time-out.
       if (!isRefusal(failure)) outage = failure;
     }

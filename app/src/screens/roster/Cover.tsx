@@ -11,6 +11,7 @@ import {
   Tappable,
   Typography,
 } from '../../components/index.ts';
+import { labelled, list } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 import { space, themedStyles } from '../../theme/index.ts';
@@ -121,9 +122,9 @@ export function NoNurseNotice({ week, staff }: WeekProps): ReactElement | null {
   const lines = CARE_SHIFT_KINDS.flatMap(kind => {
     const days = gaps
       .filter(gap => gap.kind === kind)
-      .map(({ day }) => format.day(day, 'EEE'));
-    const when = days.length === 7 ? t('roster.everyDay') : days.join(', ');
-    return when ? [`${t(`roster.kinds.${kind}`)}: ${when}`] : [];
+      .map(({ day }) => format.day(day, 'weekday'));
+    const when = days.length === 7 ? t('roster.everyDay') : list(days);
+    return when ? [labelled(t(`roster.kinds.${kind}`), when)] : [];
   });
   return (
     <Notice tone="danger" title={t('roster.noNurse')} text={lines.join('\n')} />

@@ -28,7 +28,7 @@ import {
   type Ink,
 } from '../../theme/index.ts';
 import { CELL_RADIUS } from './GridRow.tsx';
-import { hoursOf, joinFacts, LONG_DAY, useShiftWords } from './shiftWords.ts';
+import { hoursOf, joinFacts, useShiftWords } from './shiftWords.ts';
 
 const INKS: Record<ShiftKind | 'leave', Ink> = {
   morning: 'info',
@@ -108,7 +108,7 @@ function Slot({
   const press = {
     'aria-label': joinFacts(
       person.full_name,
-      format.day(day, LONG_DAY),
+      format.day(day, 'longWeekdayDate'),
       t(shift ? `roster.kinds.${shift.kind}` : 'roster.noShift'),
       shift && words.hoursAndWard(shift),
       shift?.published === false && t('roster.draft'),

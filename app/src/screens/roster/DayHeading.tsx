@@ -7,7 +7,7 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { size, themedStyles } from '../../theme/index.ts';
 import { CELL_RADIUS } from './GridRow.tsx';
-import { holidaysOn, joinFacts, LONG_DAY } from './shiftWords.ts';
+import { holidaysOn, joinFacts } from './shiftWords.ts';
 
 interface Props {
   week: RosterWeek;
@@ -22,15 +22,17 @@ export function DayHeading({ week, day, onPress }: Props): ReactElement {
   const holiday = holidaysOn(week, day);
   return (
     <Tappable
-      aria-label={joinFacts(format.day(day, LONG_DAY), holiday)}
+      aria-label={joinFacts(format.day(day, 'longWeekdayDate'), holiday)}
       onPress={onPress}
       style={[styles.heading, isToday && styles.today]}
     >
       <Typography variant="small" ink={isToday ? 'primary' : 'muted'}>
-        {format.day(day, 'EEE')}
+        {format.day(day, 'weekday')}
       </Typography>
       <Row gap={2}>
-        <Typography variant="heading">{format.day(day, 'd')}</Typography>
+        <Typography variant="heading">
+          {format.day(day, 'dayOfMonth')}
+        </Typography>
         {holiday ? <Icon glyph={Flag} size={12} /> : null}
       </Row>
     </Tappable>

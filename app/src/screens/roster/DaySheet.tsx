@@ -27,7 +27,6 @@ import type { WeekProps } from './GridRow.tsx';
 import {
   holidaysOn,
   joinFacts,
-  LONG_DAY,
   SHIFT_GLYPHS,
   useShiftWords,
 } from './shiftWords.ts';
@@ -97,7 +96,7 @@ export function DaySheet({
   });
   return (
     <Sheet
-      title={format.day(day, LONG_DAY)}
+      title={format.day(day, 'longWeekdayDate')}
       subtitle={holidaysOn(week, day)}
       onClose={onClose}
     >

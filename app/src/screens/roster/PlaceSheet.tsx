@@ -27,12 +27,7 @@ import {
 import { describeFailure } from '../../i18n/i18n.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { space, themedStyles } from '../../theme/index.ts';
-import {
-  hoursOf,
-  LONG_DAY,
-  SHIFT_GLYPHS,
-  useShiftWords,
-} from './shiftWords.ts';
+import { hoursOf, SHIFT_GLYPHS, useShiftWords } from './shiftWords.ts';
 import { WardPills } from './WardPills.tsx';
 
 interface Props {
@@ -88,7 +83,7 @@ export function PlaceSheet({
   return (
     <Sheet
       title={full_name}
-      subtitle={format.day(day, LONG_DAY)}
+      subtitle={format.day(day, 'longWeekdayDate')}
       onClose={onClose}
     >
       {leave && <Notice tone="warning" text={words.leave(leave)} />}
@@ -102,7 +97,7 @@ export function PlaceSheet({
               <Pill
                 key={other}
                 role="checkbox"
-                label={format.day(other, 'EEE')}
+                label={format.day(other, 'weekday')}
                 selected={moreDays.includes(other)}
                 onPress={() => setMoreDays(xor(moreDays, [other]))}
               />

@@ -45,7 +45,7 @@ export function RosterScreen({
 
   const stepper = (
     <Stepper
-      label={`${format.day(monday, 'd MMM')} – ${format.day(sunday)}`}
+      label={`${format.day(monday, 'dayMonth')} – ${format.day(sunday)}`}
       onStep={direction =>
         navigation.setParams({ week: addDays(monday, 7 * direction) })
       }

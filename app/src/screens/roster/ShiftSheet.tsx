@@ -33,7 +33,7 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
-import { LONG_DAY, useShiftWords } from './shiftWords.ts';
+import { useShiftWords } from './shiftWords.ts';
 import { useStaffNames } from './useStaffNames.ts';
 import { WardPills } from './WardPills.tsx';
 
@@ -88,7 +88,7 @@ export function ShiftSheet({
   return (
     <FormSheet
       form={form}
-      title={format.day(shift.day, LONG_DAY)}
+      title={format.day(shift.day, 'longWeekdayDate')}
       subtitle={standing}
       onClose={onClose}
     >

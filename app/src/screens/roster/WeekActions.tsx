@@ -19,6 +19,7 @@ import {
   useAction,
   type ButtonProps,
 } from '../../components/index.ts';
+import { paragraph } from '../../i18n/phrases.ts';
 import { space, useIsWide } from '../../theme/index.ts';
 
 /** While a week loads, only its Monday is known. */
@@ -61,7 +62,7 @@ function DraftsButton({
         <ConfirmSheet
           destructive={verb === 'discard'}
           title={t(`roster.${verb}.question`, { count })}
-          text={[caution, t(`roster.${verb}.hint`)].join(' ').trim()}
+          text={paragraph([caution, t(`roster.${verb}.hint`)])}
           confirmLabel={t(`roster.${verb}.action`)}
           onConfirm={settle}
           onClose={() => setIsAsking(false)}

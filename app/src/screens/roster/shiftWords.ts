@@ -1,3 +1,4 @@
+import { holidayName } from '@santun/domain/leave';
 import {
   timesOf,
   type RosterLeave,
@@ -16,6 +17,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import type { Glyph } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
+import { appLanguage } from '../../i18n/phrases.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 
 export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
@@ -24,8 +26,6 @@ export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
   night: Moon,
   office: Briefcase,
 };
-
-export const LONG_DAY = 'EEEE d MMMM';
 
 export function joinFacts(...facts: (string | false | undefined)[]): string {
   return compact(facts).join(' · ');
@@ -37,7 +37,10 @@ export function hoursOf({ start_time, end_time }: ShiftTimes): string {
 
 export function holidaysOn({ holidays }: RosterWeek, day: Day): string {
   return joinFacts(
-    ...holidays.map(holiday => holiday.day === day && holiday.name),
+    ...holidays.map(
+      holiday =>
+        holiday.day === day && holidayName(holiday.name, appLanguage()),
+    ),
   );
 }
 

@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Typography } from '../../components/index.ts';
+import { list } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { RecordSheet } from '../amendments/RecordSheet.tsx';
 import { ReadingValues } from './ReadingCard.tsx';
@@ -19,14 +20,16 @@ import type { LocalReading } from './useVitals.ts';
 function ScoreWorking({ reading }: { reading: Scorable }): ReactElement {
   const { t } = useTranslation();
   const { points } = scoreNews2(reading);
-  const scored = FINDINGS.filter(finding => points[finding])
-    .map(
+  const scored = list(
+    FINDINGS.filter(finding => points[finding]).map(
       finding => `${t(`vitals.findings.${finding}`)}\u00a0+${points[finding]}`,
-    )
-    .join(', ');
-  const missing = FINDINGS.filter(finding => points[finding] === null)
-    .map(finding => t(`vitals.findings.${finding}`))
-    .join(', ');
+    ),
+  );
+  const missing = list(
+    FINDINGS.filter(finding => points[finding] === null).map(finding =>
+      t(`vitals.findings.${finding}`),
+    ),
+  );
   return (
     <Typography variant="caption" ink="muted">
       {[

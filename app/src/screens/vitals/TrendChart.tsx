@@ -47,7 +47,7 @@ function TimeAxis({ from, to }: Span): ReactElement {
       ? format.time(at)
       : format.day(
           dayOf(at, timezone),
-          minutes > 180 * DAY_MINUTES ? 'MMM yyyy' : 'd MMM',
+          minutes > 180 * DAY_MINUTES ? 'shortMonthYear' : 'dayMonth',
         );
   return (
     <Row spread aria-hidden style={styles.axis}>

@@ -29,6 +29,7 @@ import {
   Typography,
   useForm,
 } from '../../../components/index.ts';
+import { list } from '../../../i18n/phrases.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useToday } from '../../../offline/useNow.ts';
 import { useCan, useTimezone } from '../../../redux/hooks.ts';
@@ -197,7 +198,7 @@ export function OrderSheet(props: Props): ReactElement {
       {version.ingredients.length > 0 && (
         <Fact
           label={t('medication.order.ingredients')}
-          value={version.ingredients.join(', ')}
+          value={list(version.ingredients)}
         />
       )}
       <Fact

@@ -1,0 +1,34 @@
+import type { Language } from './languages.ts';
+
+const LATIN = { item: ', ', label: ': ', sentence: ' ', time: ', ' };
+
+/** What goes between the parts. Hermes has no `Intl.ListFormat`. */
+const JOINTS: Record<Language, typeof LATIN> = {
+  en: LATIN,
+  ms: LATIN,
+  zh: { item: '、', label: '：', sentence: '', time: ' ' },
+};
+
+export function listOf(items: readonly string[], language: Language): string {
+  return items.join(JOINTS[language].item);
+}
+
+export function labelled(
+  label: string,
+  value: string | number,
+  language: Language,
+): string {
+  return [label, value].join(JOINTS[language].label);
+}
+
+export function paragraphOf(sentences: string[], language: Language): string {
+  return sentences.join(JOINTS[language].sentence);
+}
+
+export function dayWithTime(
+  day: string,
+  time: string,
+  language: Language,
+): string {
+  return [day, time].join(JOINTS[language].time);
+}
