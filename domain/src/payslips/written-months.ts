@@ -1,20 +1,5 @@
-import type { Day } from '../time/index.ts';
+import { MONTH_NAMES, type Day } from '../time/index.ts';
 
-// In English and in Malay, and whole, so that "Junaidah 27" is not June 2027.
-const MONTH_NAMES = [
-  'jan(?:uar[yi])?',
-  'feb(?:ruar[yi])?',
-  'mar(?:ch)?|mac',
-  'apr(?:il)?',
-  'may|mei',
-  'june?',
-  'jul(?:y|ai)?',
-  'aug(?:ust)?|ogos?',
-  'sep(?:t|tember)?',
-  'o[ck]t(?:ober)?',
-  'nov(?:ember)?',
-  '(?:dec|dis)(?:ember)?',
-];
 const DAY = '[0-3]\\d';
 const GAP = "[-_., ']{0,2}";
 

@@ -6,6 +6,9 @@ const MYKAD = /^(\d\d)(\d\d)(\d\d)(\d\d)(\d{4})$/;
 // A MyKad has no century. In a care home "25" is far likelier 1925 than 2025.
 const YOUNGEST_LIKELY_AGE = 16;
 
+export const latestLikelyBirthYear = (today: Day): number =>
+  Number(today.slice(0, 4)) - YOUNGEST_LIKELY_AGE;
+
 /** The number without the dashes, spaces and case that people type freely. */
 export function bareNumber(typed: string): string {
   return typed.replace(/[\s\-‐-―]/g, '').toUpperCase();
@@ -25,8 +28,8 @@ export interface MyKadFacts {
 export function readMyKad(typed: string, today: Day): MyKadFacts | null {
   const [, year, month, date, , serial] = MYKAD.exec(bareNumber(typed)) ?? [];
   if (!year) return null;
-  const latestYear = Number(today.slice(0, 4)) - YOUNGEST_LIKELY_AGE;
-  const century = 2000 + Number(year) <= latestYear ? '20' : '19';
+  const century =
+    2000 + Number(year) <= latestLikelyBirthYear(today) ? '20' : '19';
   const dob = `${century}${year}-${month}-${date}`;
   return isDay(dob)
     ? { dob, gender: Number(serial) % 2 ? 'male' : 'female' }

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr, memoize } from 'es-toolkit';
 import { bareNumber } from './identity-number.ts';
 import type { Resident } from './resident.ts';
 
@@ -64,7 +64,11 @@ export function placesOf(
 const placeKey = (name: string): string =>
   name.toLowerCase().replace(/\s/g, '');
 
-/** Keeps "ward a" from becoming a second ward beside "Ward A". */
-export function spellingInUse(typed: string, inUse: readonly string[]): string {
-  return inUse.find(name => placeKey(name) === placeKey(typed)) ?? typed;
+/** Keeps "ward a" from becoming a second ward beside "Ward A". The first spelling that it meets stands. */
+export function placeSpeller(
+  inUse: readonly string[],
+): (typed: string) => string {
+  const spell = memoize((typed: string) => typed, { getCacheKey: placeKey });
+  inUse.forEach(name => spell(name));
+  return spell;
 }

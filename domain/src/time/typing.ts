@@ -32,3 +32,19 @@ export function readTime(typed: string): string {
   const time = typed.trim().replace('.', ':').padStart(5, '0');
   return isTimeOfDay(time) ? time : typed;
 }
+
+/** Patterns in English and in Malay, and whole, so that "Junaidah 27" is not June 2027. */
+export const MONTH_NAMES = [
+  'jan(?:uar[yi])?',
+  'feb(?:ruar[yi])?',
+  'mar(?:ch)?|mac',
+  'apr(?:il)?',
+  'may|mei',
+  'june?',
+  'jul(?:y|ai)?',
+  'aug(?:ust)?|ogos?',
+  'sep(?:t|tember)?',
+  'o[ck]t(?:ober)?',
+  'nov(?:ember)?',
+  '(?:dec|dis)(?:ember)?',
+];

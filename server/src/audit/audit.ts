@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { message } from '@santun/domain/text';
 import { and, eq, sql } from 'drizzle-orm';
 import { isEqual, pick, pickBy } from 'es-toolkit';
+import { insertAll } from '../platform/database/insert-all.ts';
 import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { conflict } from '../platform/http/problem.ts';
@@ -35,6 +36,24 @@ export async function audit(
   event: AuditEvent,
 ): Promise<void> {
   await insertEvent(scope).execute({ ...scope, ...event, id: randomUUID() });
+}
+
+export function auditAll(
+  scope: CentreScope,
+  events: AuditEvent[],
+): Promise<void> {
+  return insertAll(
+    scope,
+    auditEvents,
+    events.map(({ action, subjectId, detail }) => ({
+      centre_id: scope.centreId,
+      at: scope.now,
+      actor: scope.userId,
+      action,
+      subject_id: subjectId,
+      detail,
+    })),
+  );
 }
 
 /**

@@ -7,7 +7,6 @@ import {
   Req,
   StreamableFile,
 } from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import {
   downloadQuerySchema,
   viewerQuerySchema,
@@ -21,7 +20,7 @@ import { centreOf } from '../access/access.interceptor.ts';
 import { Gate, type Bearer } from '../access/gate.ts';
 import { Public, Scope, TokenOnly } from '../access/policy.ts';
 import { FilesService } from './files.service.ts';
-import { receive } from './uploads.ts';
+import { receive, TakesFile } from './uploads.ts';
 import { viewerPage } from './viewer.ts';
 
 @Controller('files')
@@ -34,14 +33,7 @@ export class FilesController {
   /** The transaction opens after the last byte, so that a slow phone holds nobody up. */
   @Post()
   @TokenOnly()
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({
-    schema: {
-      type: 'object',
-      required: ['file'],
-      properties: { file: { type: 'string', format: 'binary' } },
-    },
-  })
+  @TakesFile()
   async upload(
     @Scope() bearer: Bearer,
     @Req() request: FastifyRequest,

@@ -1,3 +1,5 @@
+import { applyDecorators } from '@nestjs/common';
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import {
   MAX_FILE_BYTES,
   MAX_FILE_MEGABYTES,
@@ -21,6 +23,19 @@ const refusal = (code: string, reason: Message): Problem =>
 const unreadable = (): never => {
   throw refusal('invalid', message('files.missing'));
 };
+
+/** Describes a route that calls `receive`. */
+export const TakesFile = (): MethodDecorator =>
+  applyDecorators(
+    ApiConsumes('multipart/form-data'),
+    ApiBody({
+      schema: {
+        type: 'object',
+        required: ['file'],
+        properties: { file: { type: 'string', format: 'binary' } },
+      },
+    }),
+  );
 
 /** The bytes of a multipart request's `file`. */
 export async function receive(request: FastifyRequest): Promise<Buffer> {

@@ -15,17 +15,14 @@ import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { products } from './inventory.tables.ts';
 import { LowStockService } from './low-stock.service.ts';
+import { insertProducts, lockCatalogue } from './new-products.ts';
 import { lockProduct, shownTo } from './product-rows.ts';
-import { StockService } from './stock.service.ts';
 
 const PAGE_SIZE = 500;
 
 @Injectable()
 export class ProductsService {
-  constructor(
-    private readonly stock: StockService,
-    private readonly lowStock: LowStockService,
-  ) {}
+  constructor(private readonly lowStock: LowStockService) {}
 
   async list(
     scope: MemberScope,
@@ -52,20 +49,16 @@ export class ProductsService {
 
   async create(
     scope: MemberScope,
-    { id = randomUUID(), qty, ...fields }: NewProduct,
+    { id = randomUUID(), ...fields }: NewProduct,
   ): Promise<Product> {
     const isNew = await claimWrite(scope, id, {
       action: 'product.create',
       subjectId: id,
-      detail: { ...fields, qty },
+      detail: fields,
     });
     if (isNew) {
       await this.checkSku(scope, id, fields.sku);
-      await scope.db
-        .insert(products)
-        .values({ ...fields, id, centre_id: scope.centreId });
-      if (qty > 0)
-        await this.stock.move(scope, id, { reason: 'receive', delta: qty });
+      await insertProducts(scope, [{ ...fields, id }]);
       announce(scope, 'products', id);
     }
     return this.get(scope, id);
@@ -97,11 +90,12 @@ export class ProductsService {
   }
 
   private async checkSku(
-    { db }: MemberScope,
+    scope: MemberScope,
     id: string,
     sku: string,
   ): Promise<void> {
-    const [holder] = await db
+    await lockCatalogue(scope);
+    const [holder] = await scope.db
       .select({ name: products.name })
       .from(products)
       .where(

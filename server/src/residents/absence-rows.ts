@@ -28,7 +28,7 @@ export function notBefore(
 
 export function checkAfterAdmission(
   { now, timezone }: CentreScope,
-  { admitted_on }: Resident,
+  { admitted_on }: Partial<Pick<Resident, 'admitted_on'>>,
   field: string,
   at: Instant,
 ): void {

@@ -1,6 +1,6 @@
 import {
   placesOf,
-  spellingInUse,
+  placeSpeller,
   type Resident,
 } from '@santun/domain/residents';
 import { message } from '@santun/domain/text';
@@ -48,19 +48,34 @@ async function refuseTakenNumber(
   });
 }
 
-async function spellLikeOthers(
+/** Whoever gives out a number or names a ward holds this. */
+export const lockRegister = (scope: CentreScope): Promise<void> =>
+  takeTurn(scope, `register ${scope.centreId}`);
+
+/** Spells wards and floors as the centre's other residents have them. */
+export async function placeFitter(
   { db }: CentreScope,
-  id: string,
-  { ward, floor }: Place,
-): Promise<Place> {
+  ownId?: string,
+): Promise<<Fields extends Place>(fields: Fields) => Fields> {
   const others = await db
     .selectDistinct({ ward: residents.ward, floor: residents.floor })
     .from(residents)
-    .where(ne(residents.id, id));
-  return {
-    ...(ward && { ward: spellingInUse(ward, placesOf(others, 'ward')) }),
-    ...(floor && { floor: spellingInUse(floor, placesOf(others, 'floor')) }),
-  };
+    .where(ownId ? ne(residents.id, ownId) : undefined);
+  const spellWard = placeSpeller(placesOf(others, 'ward'));
+  const spellFloor = placeSpeller(placesOf(others, 'floor'));
+  return fields => ({
+    ...fields,
+    ...(fields.ward && { ward: spellWard(fields.ward) }),
+    ...(fields.floor && { floor: spellFloor(fields.floor) }),
+  });
+}
+
+export function checkBorn(
+  { now, timezone }: CentreScope,
+  { dob }: Entry,
+): void {
+  if (dob && dob > dayOf(now, timezone))
+    throw invalid({ dob: message('core.inFuture') });
 }
 
 /** Checks new or changed fields against the centre's other residents, and returns them as they are to be stored. */
@@ -69,12 +84,11 @@ export async function fitToRegister<Fields extends Entry>(
   id: string,
   fields: Fields,
 ): Promise<Fields> {
-  const { dob, ic_no, enquiry_id, ward, floor } = fields;
-  if (dob && dob > dayOf(scope.now, scope.timezone))
-    throw invalid({ dob: message('core.inFuture') });
+  const { ic_no, enquiry_id, ward, floor } = fields;
+  checkBorn(scope, fields);
   if (!ic_no && !ward && !floor) return fields;
-  await takeTurn(scope, `register ${scope.centreId}`);
+  await lockRegister(scope);
   if (enquiry_id) await refuseSecondAdmission(scope, enquiry_id);
   if (ic_no) await refuseTakenNumber(scope, ic_no);
-  return { ...fields, ...(await spellLikeOthers(scope, id, fields)) };
+  return (await placeFitter(scope, id))(fields);
 }

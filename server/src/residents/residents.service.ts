@@ -11,17 +11,13 @@ import {
 } from '@santun/domain/residents';
 import { and, eq } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
-import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { afterCursor, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
-import {
-  checkVersion,
-  demand,
-  notInFuture,
-  parse,
-} from '../platform/http/problem.ts';
+import { checkVersion, demand, parse } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { AbsencesService } from './absences.service.ts';
+import { insertResidents, withCheckedDates } from './newcomers.ts';
 import { PhotosService } from './photos.service.ts';
 import { fitToRegister } from './register.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';
@@ -76,22 +72,12 @@ export class ResidentsService {
     });
     if (!isNew) return readResident(scope, id);
 
-    const { left_reason, left_at, ...fields } = await fitToRegister(
+    const fields = withCheckedDates(
       scope,
-      id,
-      body,
+      await fitToRegister(scope, id, body),
     );
-    const leaving = fields.status === 'inactive' && {
-      left_reason,
-      left_at: notInFuture(scope, 'left_at', left_at),
-    };
-    const resident = found(
-      await scope.db
-        .insert(residents)
-        .values({ ...fields, ...leaving, id, centre_id: scope.centreId })
-        .returning(),
-    );
-    if (leaving) await this.absences.deactivate(scope, resident, leaving);
+    await insertResidents(scope, [{ ...fields, id }]);
+    const resident = await readResident(scope, id);
     await this.added.run(scope, resident);
     announce(scope, 'residents', id);
     return resident;

@@ -7,7 +7,7 @@ import {
   type MessageValues,
 } from '@santun/domain/text';
 import type { TimesheetRow } from '@santun/domain/timesheets';
-import { stringify } from 'csv-stringify/sync';
+import type { CsvRows } from '../platform/http/csv.ts';
 
 type Column = [heading: string, cell: (row: TimesheetRow) => string | number];
 
@@ -40,20 +40,13 @@ function columnsIn(language: Language): Column[] {
   ];
 }
 
-export function timesheetCsv(rows: TimesheetRow[], language: Language): string {
+export function timesheetCsv(
+  rows: TimesheetRow[],
+  language: Language,
+): CsvRows {
   const columns = columnsIn(language);
-  return stringify(
-    [
-      columns.map(([heading]) => heading),
-      ...rows.map(row => columns.map(([, cell]) => cell(row))),
-    ],
-    {
-      // Without the mark, Excel reads Chinese and Tamil names in the computer's own code page.
-      bom: true,
-      escape_formulas: true,
-      record_delimiter: 'windows',
-      // A spreadsheet may start a new cell, and so a formula, at any of these.
-      quoted_match: /[;\t\n]/,
-    },
-  );
+  return [
+    columns.map(([heading]) => heading),
+    ...rows.map(row => columns.map(([, cell]) => cell(row))),
+  ];
 }

@@ -3,7 +3,7 @@ import {
   Get,
   Headers,
   Query,
-  StreamableFile,
+  type StreamableFile,
 } from '@nestjs/common';
 import { languageOf } from '@santun/domain/text';
 import {
@@ -14,6 +14,7 @@ import {
 } from '@santun/domain/timesheets';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
+import { csvFile } from '../platform/http/csv.ts';
 import { TimesheetsService } from './timesheets.service.ts';
 
 @Controller('timesheet')
@@ -36,14 +37,11 @@ export class TimesheetsController {
     @Query({ schema: timesheetQuerySchema }) { month }: TimesheetQuery,
     @Headers('accept-language') language?: string,
   ): Promise<StreamableFile> {
-    const csv = await this.timesheets.export(
+    const rows = await this.timesheets.export(
       scope,
       month,
       languageOf(language),
     );
-    return new StreamableFile(Buffer.from(csv), {
-      type: 'text/csv; charset=utf-8',
-      disposition: `attachment; filename="${timesheetFileName(month)}"`,
-    });
+    return csvFile(timesheetFileName(month), rows);
   }
 }

@@ -7,6 +7,7 @@ import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
 import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
+import type { CsvRows } from '../platform/http/csv.ts';
 import { approvedClaimTotals } from '../requests/claim-totals.ts';
 import { holidaysBetween } from '../roster/holidays-between.ts';
 import { isPublished, shiftsBetween } from '../roster/shift-queries.ts';
@@ -43,7 +44,7 @@ export class TimesheetsService {
     scope: CentreScope,
     day: Day,
     language: Language,
-  ): Promise<string> {
+  ): Promise<CsvRows> {
     const { month, rows } = await this.get(scope, day);
     await audit(scope, {
       action: 'timesheet.export',

@@ -1,0 +1,56 @@
+import {
+  KEY_FIELDS,
+  type FileColumn,
+  type ListField,
+  type ListName,
+} from '../imports/index.ts';
+import { isFilled, textOf, type SheetRow } from './cells.ts';
+import type { RowCells } from './fields.ts';
+import { excerptOf } from './layout.ts';
+
+// Several columns can feed one of these, as drug and food allergies do.
+const JOINED_FIELDS: ListField[] = [
+  'allergies',
+  'diagnoses',
+  'emergency_contact',
+  'address',
+];
+const TOTAL = /^((grand |sub-?)?total\b|jumlah\b|[总合]计)/i;
+const DASH = /^[-–—]+$/;
+// Here a dash is a value, since the form would not take a blank.
+const DASH_FIELDS: ListField[] = ['ward', 'room', 'unit'];
+
+export interface GatheredRow extends SheetRow {
+  byField: RowCells;
+  /** Fields whose columns disagree. */
+  clashes: ListField[];
+}
+
+export function gather(row: SheetRow, columns: FileColumn[]): GatheredRow {
+  const byField: RowCells = {};
+  const clashes: ListField[] = [];
+  columns.forEach(({ field }, index) => {
+    const cell = row.cells[index] ?? '';
+    const text = textOf(cell);
+    if (!field || !text || (DASH.test(text) && !DASH_FIELDS.includes(field)))
+      return;
+    const earlier = textOf(byField[field]);
+    if (!earlier || earlier === text) byField[field] = cell;
+    else if (JOINED_FIELDS.includes(field))
+      byField[field] = `${earlier}; ${text}`;
+    else clashes.push(field);
+  });
+  return { ...row, byField, clashes };
+}
+
+/** Not so a row with only a running number, or the headings again atop a printed page. */
+export const isRecord = (row: GatheredRow, columns: FileColumn[]): boolean =>
+  Object.keys(row.byField).length > 0 &&
+  columns.some(({ heading }, index) => heading !== excerptOf(row.cells[index]));
+
+export const isTotal = (
+  list: ListName,
+  { cells, byField }: GatheredRow,
+): boolean =>
+  TOTAL.test(textOf(cells.find(isFilled))) &&
+  !(byField.name && byField[KEY_FIELDS[list]]);
