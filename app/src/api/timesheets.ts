@@ -10,18 +10,12 @@ const SOURCES = [
   'workCalendar',
 ] as const;
 
-export const { useTimesheetQuery, useExportTimesheetMutation } =
+export const { useTimesheetQuery } =
   api.injectEndpoints({
     endpoints: build => ({
       timesheet: build.query<Timesheet, Day>({
         query: month => ({ url: '/timesheet', params: { month } }),
         providesTags: SOURCES.flatMap(topic => follows(topic)),
-      }),
-      // A mutation, so that payroll never gets a cached copy and every export is audited.
-      exportTimesheet: build.mutation<string, Day>({
-        query: month => ({ url: '/timesheet/csv', params: { month } }),
-        // Reading a reply as text drops the byte order mark that Excel needs.
-        transformResponse: (csv: string) => csv.replace(/^\ufeff?/, '\ufeff'),
       }),
     }),
   });

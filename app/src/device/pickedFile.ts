@@ -21,7 +21,7 @@ export interface Pickers {
     maxSide: number,
   ): Promise<PickedFile[] | 'refused'>;
   documents(
-    kinds: FileKind[],
+    kinds: (FileKind | 'spreadsheet')[],
     options?: { several: boolean },
   ): Promise<PickedFile[]>;
 }

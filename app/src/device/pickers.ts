@@ -9,7 +9,12 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { PickedFile, Pickers } from './pickedFile.ts';
 
-const DOCUMENT_TYPES = { photo: types.images, pdf: types.pdf };
+const DOCUMENT_TYPES = {
+  photo: types.images,
+  pdf: types.pdf,
+  // Apps give CSV files all sorts of types. The server says what is wrong with any other file.
+  spreadsheet: types.allFiles,
+};
 
 function pickedFile(
   uri: string,

@@ -1,4 +1,4 @@
-import { boolean, type InferType } from 'yup';
+import { array, boolean, type InferType } from 'yup';
 import { choice, integer, record, text } from '../core/index.ts';
 import { PRODUCT_CATEGORIES, type NewProduct } from '../inventory/index.ts';
 import {
@@ -21,6 +21,11 @@ export type Fallbacks = InferType<typeof fallbacksSchema>;
 
 export const takesFallback = (field: ListField): field is keyof Fallbacks =>
   field in fallbacksSchema.fields;
+
+/** The form on which a person matches columns to fields. */
+export const matchesSchema = fallbacksSchema.shape({
+  fields: array(text(40).defined()).required(),
+});
 
 export const importQuerySchema = fallbacksSchema.shape({
   dry_run: boolean(),

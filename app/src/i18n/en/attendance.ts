@@ -68,7 +68,6 @@ export const attendance = {
     undecided_other:
       '{{count}} days of leave are still pending, so they are left out.',
     export: 'Download CSV',
-    exported: 'Saved {{name}}',
     none: 'Nobody worked here this month',
     noneHint: 'Choose a later month.',
   },

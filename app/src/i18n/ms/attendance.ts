@@ -71,7 +71,6 @@ export const attendance: typeof english = {
     undecided_other:
       'Cuti {{count}} hari masih menunggu keputusan, jadi tidak dikira.',
     export: 'Muat turun CSV',
-    exported: '{{name}} disimpan',
     none: 'Tiada sesiapa bekerja di sini pada bulan ini',
     noneHint: 'Pilih bulan yang lebih terkini.',
   },

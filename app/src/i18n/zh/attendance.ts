@@ -66,7 +66,6 @@ export const attendance: typeof english = {
     undecided_one: '{{count}} 天假期仍待审批，未计入。',
     undecided_other: '{{count}} 天假期仍待审批，未计入。',
     export: '下载 CSV',
-    exported: '已保存 {{name}}',
     none: '本月没有人在这里上班',
     noneHint: '请选择之后的月份。',
   },

@@ -3,17 +3,17 @@ import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState } from '../../components/index.ts';
+import { Button, EmptyState, Row } from '../../components/index.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { useCan } from '../../redux/hooks.ts';
+import { ImportButton, SpreadsheetButton } from '../imports/ListActions.tsx';
 
 export function AddProductButton(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Button
-      label={t('inventory.add')}
+    <Row><Button grow label={t('inventory.add')}
       onPress={() => rootNavigation.navigate('AddProduct')}
-    />
+    /><SpreadsheetButton list="products" /></Row>
   );
 }
 
@@ -34,7 +34,6 @@ export function NoProducts({
         why === 'none' && canAdd
           ? 'inventory.noneHintAdd'
           : `inventory.${why}Hint`,
-      )}
-    />
+      )}>{why === 'none' && canAdd && <ImportButton list="products" />}</EmptyState>
   );
 }

@@ -25,6 +25,7 @@ import { rootNavigation } from '../../navigation/routes.ts';
 import { TabScreen } from '../../navigation/TabScreen.tsx';
 import { useCan } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
+import { ImportButton, SpreadsheetButton } from '../imports/ListActions.tsx';
 import { ResidentIdentity, ResidentStatusPills } from './ResidentIdentity.tsx';
 import { usePlaces } from './usePlaces.ts';
 
@@ -99,10 +100,9 @@ export function ResidentList({
       toolbar={<Filters filter={filter} onChange={setFilter} />}
       footer={
         canAdd && (
-          <Button
-            label={t('residents.add')}
+          <Row><Button grow label={t('residents.add')}
             onPress={() => rootNavigation.navigate('AddResident')}
-          />
+          /><SpreadsheetButton list="residents" /></Row>
         )
       }
     >
@@ -146,8 +146,7 @@ export function ResidentList({
             <EmptyState
               glyph={Users}
               title={t('residents.none')}
-              hint={t(canAdd ? 'residents.noneHintAdd' : 'residents.noneHint')}
-            />
+              hint={t(canAdd ? 'residents.noneHintAdd' : 'residents.noneHint')}>{canAdd && <ImportButton list="residents" />}</EmptyState>
           )
         }
       />

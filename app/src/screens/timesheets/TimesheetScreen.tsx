@@ -9,7 +9,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  useExportTimesheetMutation,
   useTimesheetQuery,
 } from '../../api/timesheets.ts';
 import {
@@ -20,26 +19,19 @@ import {
   Row,
   Screen,
   ScrollBody,
-  toast,
-  useAction,
 } from '../../components/index.ts';
-import { saveTextFile } from '../../device/saveFile';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { useIsWide } from '../../theme/index.ts';
 import { MonthStepper } from '../attendance/MonthStepper.tsx';
+import { useCsvDownload } from '../imports/useCsvDownload.ts';
 import { BeforePayroll } from './BeforePayroll.tsx';
 import { TimesheetCard, TimesheetTable } from './TimesheetRows.tsx';
 
 function ExportButton({ month }: { month: Day }): ReactElement {
   const { t } = useTranslation();
-  const [exportTimesheet] = useExportTimesheetMutation();
-  const { run, isBusy } = useAction(async () => {
-    const name = timesheetFileName(month);
-    const text = await exportTimesheet(month).unwrap();
-    if (await saveTextFile({ name, type: 'text/csv', text }))
-      toast(t('attendance.timesheet.exported', { name }));
-  });
+  const { run, isBusy } = useCsvDownload(timesheetFileName(month), {
+ url: '/timesheet/csv', params: { month } });
   return (
     <Button
       compact={useIsWide()}
