@@ -3,8 +3,8 @@ import type {
   ImportReport,
   ListName,
 } from '@santun/domain/imports';
+import { useDispatch } from 'react-redux';
 import type { PickedFile } from '../device/pickedFile.ts';
-import { useAppDispatch } from '../redux/hooks.ts';
 import { api, refreshes } from './api.ts';
 import type { Call } from './baseQuery.ts';
 import { uploadOf } from './files.ts';
@@ -28,7 +28,7 @@ export function useSendList(list: ListName): Pick<LongCall, 'progress'> & {
   send: (file: PickedFile, query: ImportQuery) => Promise<ImportReport>;
 } {
   const { call, progress } = useLongCall();
-  const dispatch = useAppDispatch();
+  const dispatch = useDispatch();
   return {
     progress,
     async send(file, query) {

@@ -10,12 +10,11 @@ const SOURCES = [
   'workCalendar',
 ] as const;
 
-export const { useTimesheetQuery } =
-  api.injectEndpoints({
-    endpoints: build => ({
-      timesheet: build.query<Timesheet, Day>({
-        query: month => ({ url: '/timesheet', params: { month } }),
-        providesTags: SOURCES.flatMap(topic => follows(topic)),
-      }),
+export const { useTimesheetQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    timesheet: build.query<Timesheet, Day>({
+      query: month => ({ url: '/timesheet', params: { month } }),
+      providesTags: SOURCES.flatMap(topic => follows(topic)),
     }),
-  });
+  }),
+});

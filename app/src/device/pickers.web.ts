@@ -1,6 +1,10 @@
 import type { PickedFile, Pickers } from './pickedFile.ts';
 
-const ACCEPTED = { photo: 'image/*', pdf: 'application/pdf', spreadsheet: '.csv,.tsv,.txt,.xlsx,.xlsm,.xls,.ods' };
+const ACCEPTED = {
+  photo: 'image/*',
+  pdf: 'application/pdf',
+  spreadsheet: '.csv,.tsv,.txt,.xlsx,.xlsm,.xls,.ods',
+};
 
 function chooseFiles(
   options: Partial<Pick<HTMLInputElement, 'accept' | 'multiple' | 'capture'>>,

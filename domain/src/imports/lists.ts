@@ -6,7 +6,7 @@ import {
   LEAVING_REASONS,
   RESIDENT_STATUSES,
 } from '../residents/index.ts';
-import { message, type Message } from '../text/index.ts';
+import { message, type Message, type MessageKey } from '../text/index.ts';
 import type { Day } from '../time/index.ts';
 
 export const MAX_IMPORT_ROWS = 20_000;
@@ -55,17 +55,35 @@ export const fieldsShownTo = (role: Role, list: ListName): ListField[] =>
 /** What tells one record from another, whatever its case. */
 export const KEY_FIELDS = { residents: 'ic_no', products: 'sku' } as const;
 
-const CHOICES = {
-  gender: GENDERS,
-  status: RESIDENT_STATUSES,
-  care_status: CARE_STATUSES,
-  left_reason: LEAVING_REASONS,
-  category: PRODUCT_CATEGORIES,
-  discontinued: ['true', 'false'],
-} as const;
-export type ListChoice = (typeof CHOICES)[keyof typeof CHOICES][number];
+interface Choice<Value> {
+  value: Value;
+  label: Message;
+}
 
-export const FIELD_CHOICES: Partial<Record<ListField, readonly ListChoice[]>> =
+const worded = <Value extends string>(
+  values: readonly Value[],
+  keyOf: (value: Value) => MessageKey,
+): Choice<Value>[] =>
+  values.map(value => ({ value, label: message(keyOf(value)) }));
+
+const CHOICES = {
+  gender: worded(GENDERS, value => `residents.genders.${value}`),
+  status: worded(RESIDENT_STATUSES, value => `residents.statuses.${value}`),
+  care_status: worded(
+    CARE_STATUSES,
+    value => `residents.careStatuses.${value}`,
+  ),
+  left_reason: worded(LEAVING_REASONS, value => `residents.reasons.${value}`),
+  category: worded(
+    PRODUCT_CATEGORIES,
+    value => `inventory.categories.${value}`,
+  ),
+  discontinued: worded(['true', 'false'], value => `imports.answers.${value}`),
+};
+export type ListChoice =
+  (typeof CHOICES)[keyof typeof CHOICES][number]['value'];
+
+export const FIELD_CHOICES: Partial<Record<ListField, Choice<ListChoice>[]>> =
   CHOICES;
 
 /** For a row that does not say. The report always tells of their use. */
@@ -87,8 +105,7 @@ export function choiceLabel(
   field: ListField,
   value: string,
 ): Message | undefined {
-  const choice = FIELD_CHOICES[field]?.find(option => option === value);
-  return choice && message(`imports.choices.${choice}`);
+  return FIELD_CHOICES[field]?.find(choice => choice.value === value)?.label;
 }
 
 export const listFileName = (list: ListName, day?: Day): string =>

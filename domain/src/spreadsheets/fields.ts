@@ -60,8 +60,8 @@ function readChoice(
 ): CellReading {
   const value = choiceWritten(field, textOf(cell));
   if (value) return { value };
-  const options = (FIELD_CHOICES[field] ?? []).map(choice =>
-    wordsFor(field, choice, language),
+  const options = (FIELD_CHOICES[field] ?? []).map(({ label }) =>
+    translate(label, language),
   );
   return unreadable(
     message('imports.notChoice', { options: listOf(options, language) }),

@@ -73,30 +73,29 @@ const fold = (words: string): string =>
     .replace(/[^\p{L}\p{N}]/gu, '');
 
 function glossary<Term extends string>(
-  terms: readonly Term[],
-  labelOf: (term: Term) => Message,
+  terms: { value: Term; label: Message }[],
   others: Record<Term, string>,
 ): Map<string, Term> {
-  const spellingsOf = (term: Term): string[] => [
-    term,
-    ...LANGUAGES.map(language => translate(labelOf(term), language)),
-    ...others[term].split(',').filter(Boolean),
-  ];
   return new Map(
-    terms.flatMap(term => spellingsOf(term).map(words => [fold(words), term])),
+    terms.flatMap(({ value, label }) =>
+      [
+        value,
+        ...LANGUAGES.map(language => translate(label, language)),
+        ...others[value].split(',').filter(Boolean),
+      ].map(words => [fold(words), value]),
+    ),
   );
 }
 
 const headingsOf = memoize((list: ListName) =>
-  glossary<ListField>(LIST_FIELDS[list], headingOf, HEADINGS),
+  glossary(
+    LIST_FIELDS[list].map(value => ({ value, label: headingOf(value) })),
+    HEADINGS,
+  ),
 );
 
 const choicesOf = memoize((field: ListField) =>
-  glossary(
-    FIELD_CHOICES[field] ?? [],
-    choice => message(`imports.choices.${choice}`),
-    CHOICES,
-  ),
+  glossary(FIELD_CHOICES[field] ?? [], CHOICES),
 );
 
 /** Also knows "Jantina (L/P)" and "Nama / Name", but not "Wad / Bilik", which names two. */

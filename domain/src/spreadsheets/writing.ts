@@ -18,8 +18,7 @@ export function cellFor(
   if (!value) return '';
   if (field === 'left_at')
     return `${dayOf(value, timezone)} ${timeOf(value, timezone)}`;
-  if (isCost(field))
-    return Number(value).toFixed(2);
+  if (isCost(field)) return Number(value).toFixed(2);
   return keepApostrophe(wordsFor(field, value, language));
 }
 

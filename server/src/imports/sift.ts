@@ -6,7 +6,12 @@ import type {
   RowRemark,
 } from '@santun/domain/imports';
 import { keyOf, type Remark } from '@santun/domain/spreadsheets';
-import { message, translate, type Language, type Message } from '@santun/domain/text';
+import {
+  message,
+  translate,
+  type Language,
+  type Message,
+} from '@santun/domain/text';
 import { identity, sortBy } from 'es-toolkit';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { Problem } from '../platform/http/problem.ts';

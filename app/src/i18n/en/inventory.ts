@@ -51,12 +51,6 @@ export const inventory = {
   recorded: 'Saved. In stock: {{qty}}',
   note: 'Note',
   noteHint: 'Such as a ward or an invoice number. All staff can read it.',
-  categories: {
-    consumable: 'Consumables',
-    drug: 'Drugs',
-    equipment: 'Equipment',
-    food_beverage: 'Food and beverages',
-  },
   reasons: { use: 'Used', receive: 'Received', adjust: 'Adjusted' },
   amounts: {
     use: 'Quantity used',

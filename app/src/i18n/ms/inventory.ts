@@ -56,12 +56,6 @@ export const inventory: typeof english = {
   note: 'Catatan',
   noteHint:
     'Contohnya wad atau nombor invois. Semua kakitangan boleh membacanya.',
-  categories: {
-    consumable: 'Barang guna habis',
-    drug: 'Ubat',
-    equipment: 'Peralatan',
-    food_beverage: 'Makanan dan minuman',
-  },
   reasons: { use: 'Diguna', receive: 'Diterima', adjust: 'Dilaras' },
   amounts: {
     use: 'Kuantiti yang diguna',

@@ -52,12 +52,6 @@ export const inventory: typeof english = {
   recorded: '已保存。现有库存：{{qty}}',
   note: '备注',
   noteHint: '例如病区或发票号码。所有员工都看得到。',
-  categories: {
-    consumable: '消耗品',
-    drug: '药品',
-    equipment: '器材',
-    food_beverage: '食品和饮料',
-  },
   reasons: { use: '使用', receive: '进货', adjust: '盘点调整' },
   amounts: {
     use: '使用数量',

@@ -31,8 +31,17 @@ function Counts({ counts }: ImportReport): ReactElement {
   const { t } = useTranslation();
   return (
     <Row align="stretch">
-      <FigureTile glyph={Plus} tone="success" figure={formatNumber(counts.new)} label={t('imports.new')} />
-      <FigureTile glyph={CopyCheck} figure={formatNumber(counts.existing)} label={t('imports.existing')} />
+      <FigureTile
+        glyph={Plus}
+        tone="success"
+        figure={formatNumber(counts.new)}
+        label={t('imports.new')}
+      />
+      <FigureTile
+        glyph={CopyCheck}
+        figure={formatNumber(counts.existing)}
+        label={t('imports.existing')}
+      />
       <FigureTile
         glyph={CircleAlert}
         tone={counts.errors > 0 ? 'danger' : 'neutral'}
@@ -71,7 +80,12 @@ function ColumnsCard({
         value={listed(leftOut) || t('imports.noneLeftOut')}
         ink={leftOut.length > 0 ? 'warning' : undefined}
       />
-      <Button compact variant="secondary" label={t('imports.changeColumns')} onPress={onChange} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('imports.changeColumns')}
+        onPress={onChange}
+      />
     </Card>
   );
 }
@@ -99,13 +113,17 @@ export function CheckStep({
       footer={
         hasErrors || counts.new === 0 ? (
           <Button
-            label={t(hasErrors ? 'imports.chooseCorrected' : 'imports.anotherFile')}
+            label={t(
+              hasErrors ? 'imports.chooseCorrected' : 'imports.anotherFile',
+            )}
             busy={replacing.isBusy}
             onPress={() => replacing.run()}
           />
         ) : (
           <>
-            {saving.isBusy && <ProgressBar {...progress} label={t('imports.importing')} />}
+            {saving.isBusy && (
+              <ProgressBar {...progress} label={t('imports.importing')} />
+            )}
             <Button
               label={t(`imports.${list}.add`, { count: counts.new })}
               busy={saving.isBusy}
@@ -117,10 +135,25 @@ export function CheckStep({
     >
       <Counts {...report} />
       {hasErrors && <Notice tone="danger" text={t('imports.correctFirst')} />}
-      {!hasErrors && counts.new === 0 && <Notice text={t('imports.nothingNew')} />}
-      <Remarks title={t('imports.toCorrect')} tone="danger" remarks={report.errors} total={counts.errors} />
-      <Remarks title={t('imports.worthChecking')} tone="warning" remarks={report.warnings} total={counts.warnings} />
-      <ColumnsCard report={report} onChange={() => goTo({ ...preview, step: 'columns' })} />
+      {!hasErrors && counts.new === 0 && (
+        <Notice text={t('imports.nothingNew')} />
+      )}
+      <Remarks
+        title={t('imports.toCorrect')}
+        tone="danger"
+        remarks={report.errors}
+        total={counts.errors}
+      />
+      <Remarks
+        title={t('imports.worthChecking')}
+        tone="warning"
+        remarks={report.warnings}
+        total={counts.warnings}
+      />
+      <ColumnsCard
+        report={report}
+        onChange={() => goTo({ ...preview, step: 'columns' })}
+      />
       <ReadRows {...report} />
     </StepScreen>
   );

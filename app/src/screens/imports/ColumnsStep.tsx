@@ -40,13 +40,15 @@ function FallbackField({
   form: Form<Draft>;
   field: keyof Fallbacks;
 }): ReactElement {
-  const { t } = useTranslation();
   const props = { form, name: field, label: say(headingOf(field)) };
   const choices = FIELD_CHOICES[field];
   return choices ? (
     <SelectField
       {...props}
-      options={optionsOf(choices, choice => t(`imports.choices.${choice}`))}
+      options={choices.map(({ value, label }) => ({
+        value,
+        label: say(label),
+      }))}
     />
   ) : (
     <TextField {...props} />

@@ -3,7 +3,12 @@ import type { ImportReport, ListName } from '@santun/domain/imports';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, ScrollBody } from '../../components/index.ts';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScrollBody,
+} from '../../components/index.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { CheckStep } from './CheckStep.tsx';
 import { ColumnsStep } from './ColumnsStep.tsx';

@@ -93,15 +93,27 @@ function useLinesOf(): (row: ReadRow) => (string | undefined)[][] {
   return row =>
     'sku' in row
       ? [
-          [row.sku, t(`inventory.categories.${row.category}`), `${formatNumber(row.qty)} ${row.unit}`],
+          [
+            row.sku,
+            t(`inventory.categories.${row.category}`),
+            `${formatNumber(row.qty)} ${row.unit}`,
+          ],
           [
             labelled(t('inventory.cost'), format.money(row.unit_cost)),
             labelled(t('inventory.price'), format.money(row.unit_price)),
           ],
         ]
       : [
-          [row.ic_no, format.day(row.dob), t(`residents.genders.${row.gender}`)],
-          [t(`residents.statuses.${row.status}`), row.ward, row.room && t('residents.roomNamed', { room: row.room })],
+          [
+            row.ic_no,
+            format.day(row.dob),
+            t(`residents.genders.${row.gender}`),
+          ],
+          [
+            t(`residents.statuses.${row.status}`),
+            row.ward,
+            row.room && t('residents.roomNamed', { room: row.room }),
+          ],
           [
             row.allergies
               ? labelled(t('residents.allergies'), row.allergies)

@@ -43,7 +43,12 @@ export function StepScreen({
         <Row gap={space.sm} align="flex-start">
           {STEPS.map((name, index) => (
             <Column key={name} grow gap={6}>
-              <View style={[styles.bar, index <= STEPS.indexOf(step) && styles.reached]} />
+              <View
+                style={[
+                  styles.bar,
+                  index <= STEPS.indexOf(step) && styles.reached,
+                ]}
+              />
               <Typography variant="label" ink={name === step ? 'ink' : 'muted'}>
                 {t(`imports.steps.${name}`)}
               </Typography>

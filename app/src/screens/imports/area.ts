@@ -1,6 +1,9 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
-import { ImportProductsScreen, ImportResidentsScreen } from './ImportScreen.tsx';
+import {
+  ImportProductsScreen,
+  ImportResidentsScreen,
+} from './ImportScreen.tsx';
 import { SpreadsheetsScreen } from './SpreadsheetsScreen.tsx';
 
 declare module '../../navigation/routes.ts' {

@@ -41,8 +41,15 @@ export function useImport(list: ListName): Importing {
   const { send, progress } = useSendList(list);
   const [stage, goTo] = useState<Stage>({ step: 'file' });
 
-  async function preview(file: PickedFile, query: ImportQuery): Promise<Preview> {
-    return { file, query, report: await send(file, { ...query, dry_run: true }) };
+  async function preview(
+    file: PickedFile,
+    query: ImportQuery,
+  ): Promise<Preview> {
+    return {
+      file,
+      query,
+      report: await send(file, { ...query, dry_run: true }),
+    };
   }
 
   const check: Importing['check'] = async (file, query) =>

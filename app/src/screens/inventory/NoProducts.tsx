@@ -11,9 +11,14 @@ import { ImportButton, SpreadsheetButton } from '../imports/ListActions.tsx';
 export function AddProductButton(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row><Button grow label={t('inventory.add')}
-      onPress={() => rootNavigation.navigate('AddProduct')}
-    /><SpreadsheetButton list="products" /></Row>
+    <Row>
+      <Button
+        grow
+        label={t('inventory.add')}
+        onPress={() => rootNavigation.navigate('AddProduct')}
+      />
+      <SpreadsheetButton list="products" />
+    </Row>
   );
 }
 
@@ -34,6 +39,9 @@ export function NoProducts({
         why === 'none' && canAdd
           ? 'inventory.noneHintAdd'
           : `inventory.${why}Hint`,
-      )}>{why === 'none' && canAdd && <ImportButton list="products" />}</EmptyState>
+      )}
+    >
+      {why === 'none' && canAdd && <ImportButton list="products" />}
+    </EmptyState>
   );
 }

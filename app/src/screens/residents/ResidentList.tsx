@@ -100,9 +100,14 @@ export function ResidentList({
       toolbar={<Filters filter={filter} onChange={setFilter} />}
       footer={
         canAdd && (
-          <Row><Button grow label={t('residents.add')}
-            onPress={() => rootNavigation.navigate('AddResident')}
-          /><SpreadsheetButton list="residents" /></Row>
+          <Row>
+            <Button
+              grow
+              label={t('residents.add')}
+              onPress={() => rootNavigation.navigate('AddResident')}
+            />
+            <SpreadsheetButton list="residents" />
+          </Row>
         )
       }
     >
@@ -146,7 +151,10 @@ export function ResidentList({
             <EmptyState
               glyph={Users}
               title={t('residents.none')}
-              hint={t(canAdd ? 'residents.noneHintAdd' : 'residents.noneHint')}>{canAdd && <ImportButton list="residents" />}</EmptyState>
+              hint={t(canAdd ? 'residents.noneHintAdd' : 'residents.noneHint')}
+            >
+              {canAdd && <ImportButton list="residents" />}
+            </EmptyState>
           )
         }
       />

@@ -8,9 +8,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  useTimesheetQuery,
-} from '../../api/timesheets.ts';
+import { useTimesheetQuery } from '../../api/timesheets.ts';
 import {
   Button,
   CardList,
@@ -31,7 +29,9 @@ import { TimesheetCard, TimesheetTable } from './TimesheetRows.tsx';
 function ExportButton({ month }: { month: Day }): ReactElement {
   const { t } = useTranslation();
   const { run, isBusy } = useCsvDownload(timesheetFileName(month), {
- url: '/timesheet/csv', params: { month } });
+    url: '/timesheet/csv',
+    params: { month },
+  });
   return (
     <Button
       compact={useIsWide()}

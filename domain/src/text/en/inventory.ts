@@ -7,4 +7,10 @@ export const inventory = {
   tooMuch: 'The quantity in stock cannot go above {{max}}.',
   onlyByMovement: 'Record a stock movement to change the quantity.',
   low: '{{name}}: {{qty}} {{unit}} left. The reorder level is {{level}}.',
+  categories: {
+    consumable: 'Consumables',
+    drug: 'Drugs',
+    equipment: 'Equipment',
+    food_beverage: 'Food and beverages',
+  },
 };

@@ -9,4 +9,10 @@ export const inventory: typeof english = {
   tooMuch: 'Kuantiti dalam stok tidak boleh melebihi {{max}}.',
   onlyByMovement: 'Rekodkan pergerakan stok untuk mengubah kuantiti.',
   low: '{{name}} tinggal {{qty}} {{unit}}. Paras pesanan semulanya {{level}}.',
+  categories: {
+    consumable: 'Barang guna habis',
+    drug: 'Ubat',
+    equipment: 'Peralatan',
+    food_beverage: 'Makanan dan minuman',
+  },
 };

@@ -9,4 +9,10 @@ export const inventory: typeof english = {
   tooMuch: '库存数量不能超过 {{max}}。',
   onlyByMovement: '请通过登记出入来更改数量。',
   low: '{{name}}：剩余 {{qty}} {{unit}}，补货线是 {{level}}。',
+  categories: {
+    consumable: '消耗品',
+    drug: '药品',
+    equipment: '器材',
+    food_beverage: '食品和饮料',
+  },
 };
