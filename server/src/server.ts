@@ -9,21 +9,26 @@ import {
 import { WsAdapter } from '@nestjs/platform-ws';
 import { noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { Rates } from './access/rates.ts';
 import { AppModule } from './app.module.ts';
 import { applyBodyLimits } from './platform/http/body-limits.ts';
 import { BROWSER_BUILD, serveBrowserApp } from './platform/http/browser-app.ts';
 import { addHeaders } from './platform/http/headers.ts';
-import { acceptEmptyJson, schemaPipe } from './platform/http/input.ts';
+import {
+  readFrame,
+  readJsonBodies,
+  schemaPipe,
+} from './platform/http/input.ts';
 import { serveOpenApi } from './platform/http/openapi.ts';
 import { ProblemFilter } from './platform/http/problem.filter.ts';
+import { LIMITS } from './platform/limits.ts';
 import type { Log } from './platform/log.ts';
 import {
   PlatformModule,
   type Surroundings,
 } from './platform/platform.module.ts';
 
-const MAX_BODY_BYTES = 256 * 1024;
-const MAX_FRAME_BYTES = 16 * 1024;
+const SOCKET_FAREWELL_MS = 2000;
 // The quickest level already shrinks a list several times over, which weak Wi-Fi needs.
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
@@ -67,7 +72,15 @@ export async function createServer(
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [await PlatformModule.open(surroundings)] },
     new FastifyAdapter({
-      bodyLimit: MAX_BODY_BYTES,
+      bodyLimit: LIMITS.bodyBytes,
+      requestTimeout: LIMITS.requestSeconds * 1000,
+      connectionTimeout: LIMITS.silenceSeconds * 1000,
+      http: {
+        maxHeaderSize: LIMITS.headerBytes,
+        headersTimeout: LIMITS.headerSeconds * 1000,
+      },
+      // The database closes last, so whatever still arrives can be served.
+      return503OnClosing: false,
       trustProxy: settings.trustedProxies,
       frameworkErrors: problems.reply,
     }),
@@ -77,8 +90,11 @@ export async function createServer(
   app.useGlobalPipes(schemaPipe);
   app.useWebSocketAdapter(
     new WsAdapter(app, {
-      maxPayload: MAX_FRAME_BYTES,
+      messageParser: data => readFrame((data as Buffer).toString()),
+      maxPayload: LIMITS.frameBytes,
       maxConcurrentMessages: 1,
+      gracefulShutdown: true,
+      gracePeriod: SOCKET_FAREWELL_MS,
     }),
   );
 
@@ -86,7 +102,8 @@ export async function createServer(
   logRequests(fastify, log);
   await fastify.register(compress, COMPRESSION);
   addHeaders(fastify, settings, clock);
-  acceptEmptyJson(app);
+  fastify.addHook('onRequest', app.get(Rates).countRequest);
+  readJsonBodies(app);
   applyBodyLimits(app);
   await serveBrowserApp(fastify, browserBuild);
   serveOpenApi(app);

@@ -101,8 +101,10 @@ export class ApiClient {
     // A reply without our header is a Wi-Fi portal's or a proxy's, and confirms nothing.
     const serverTime: unknown = response?.headers[SERVER_TIME_HEADER];
     const isOurs = response !== undefined && typeof serverTime === 'string';
-    this.reachability.emit(isOurs);
-    if (!isOurs) throw new ApiError(UNREACHABLE);
+    // With its database away the server can do nothing, so the app works as it does offline.
+    const isServed = isOurs && response.status !== 503;
+    this.reachability.emit(isServed);
+    if (!isServed) throw new ApiError(UNREACHABLE);
     this.clock.learn(serverTime, sentAt);
     return response;
   }

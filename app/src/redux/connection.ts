@@ -20,6 +20,11 @@ function retryNow(): void {
   void queue.flush();
 }
 
+/** A nurse whose app is in the background would not see an alert, so carers must call her. */
+function reportView(): void {
+  live.send({ event: 'in_view', data: AppState.currentState !== 'background' });
+}
+
 async function readServerInfo(): Promise<void> {
   const { data } = await store.dispatch(
     installationApi.endpoints.serverInfo.initiate(undefined, {
@@ -46,10 +51,10 @@ function watchNetwork(serverUrl: string): () => void {
 /** Keeps the socket open and the queue moving for as long as the server can be reached. */
 export function stayConnected(): (() => void)[] {
   let stopWatchingNetwork: (() => void) | undefined;
-  const foreground = AppState.addEventListener(
-    'change',
-    state => state === 'active' && retryNow(),
-  );
+  const foreground = AppState.addEventListener('change', state => {
+    reportView();
+    if (state === 'active') retryNow();
+  });
   return [
     () => foreground.remove(),
     () => stopWatchingNetwork?.(),
@@ -59,7 +64,8 @@ export function stayConnected(): (() => void)[] {
       if (isOnline !== store.getState().status.isOnline)
         store.dispatch(reachabilityChanged(isOnline));
     }),
-    live.frames.listen(() => {
+    live.frames.listen(({ event }) => {
+      if (event === 'ready') reportView();
       if (live.isReady !== store.getState().status.isLive)
         store.dispatch(livenessChanged(live.isReady));
     }),

@@ -41,3 +41,6 @@ export interface Change {
 
 /** The socket's close code for a token that has expired or been ended. */
 export const SOCKET_UNAUTHORISED = 4401;
+
+/** The socket's close code for too many sockets or frames. */
+export const SOCKET_TOO_OFTEN = 4429;

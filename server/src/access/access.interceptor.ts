@@ -12,7 +12,7 @@ import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
 import { Gate, type Bearer } from './gate.ts';
 import { LongRequests, type LongWork } from './long-work.ts';
-import { POLICY, type Policy, type ScopedRequest } from './policy.ts';
+import { POLICY, tokenOf, type Policy, type ScopedRequest } from './policy.ts';
 import { Replays } from './replays.ts';
 
 export function centreOf({ headers }: ScopedRequest): string {
@@ -56,7 +56,7 @@ export class AccessInterceptor implements NestInterceptor {
       request.scope = scope;
       return lastValueFrom(next.handle());
     };
-    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    const token = tokenOf(request);
     if (this.replays.isTicket(token))
       return this.replays.enter(token, policy, handle);
     if (policy.kind === 'public') return handle();

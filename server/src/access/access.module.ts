@@ -3,6 +3,7 @@ import { APP_INTERCEPTOR } from '@nestjs/core';
 import { AccessInterceptor } from './access.interceptor.ts';
 import { Gate } from './gate.ts';
 import { LongRequests } from './long-work.ts';
+import { Rates } from './rates.ts';
 import { Replays } from './replays.ts';
 import { Sockets } from './sockets.gateway.ts';
 
@@ -11,6 +12,7 @@ import { Sockets } from './sockets.gateway.ts';
   providers: [
     Gate,
     LongRequests,
+    Rates,
     Replays,
     Sockets,
     { provide: APP_INTERCEPTOR, useClass: AccessInterceptor },

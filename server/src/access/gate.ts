@@ -7,6 +7,10 @@ import { sql } from 'drizzle-orm';
 import { sessions, type SessionState } from '../accounts/accounts.tables.ts';
 import { Database } from '../platform/database/database.ts';
 import { prepared, rowsOf } from '../platform/database/queries.ts';
+import {
+  rowSecurityBinds,
+  RowSecurityBypassed,
+} from '../platform/database/row-security.ts';
 import type {
   MemberScope,
   Transaction,
@@ -23,6 +27,11 @@ export interface Bearer {
   delivers?: { actedAt: number };
 }
 
+interface Claims {
+  sub: string;
+  sid: string;
+}
+
 // The phone's corrected clock is right only to within a slow reply.
 const CLOCK_SLACK_MS = 30_000;
 
@@ -33,6 +42,7 @@ const enterAsUser = prepared(db =>
       endedAt: sql<Instant | null>`ended_at`.mapWith(sessions.ended_at),
       role: sql<Role | null>`role`,
       timezone: sql<string>`timezone`,
+      isBound: rowSecurityBinds,
     })
     .from(
       sql`enter_as_user(${sql.placeholder('sessionId')}, ${sql.placeholder('userId')}, ${sql.placeholder('centreId')})`,
@@ -60,6 +70,7 @@ async function enter(
     bearer.delivers.actedAt <= Date.parse(entry.endedAt) + CLOCK_SLACK_MS;
   if (!entry || !(entry.state === 'open' || wasQueuedInTime))
     throw notSignedIn();
+  if (!entry.isBound) throw new RowSecurityBypassed();
   return entry;
 }
 
@@ -80,7 +91,7 @@ export class Gate {
     token: string,
     queuedWrite?: Bearer['delivers'],
   ): Promise<Bearer> {
-    const claims = await this.signer.verify<{ sub: string; sid: string }>(
+    const claims = await this.signer.verify<Claims>(
       token,
       queuedWrite ? ['access', 'delivery'] : ['access'],
     );
@@ -90,6 +101,12 @@ export class Gate {
       sessionId: claims.sid,
       delivers: claims.aud === 'delivery' ? queuedWrite : undefined,
     };
+  }
+
+  /** The sign-in that a token was made for, whether or not it is still open. */
+  async signInOf(token: string): Promise<string | undefined> {
+    return (await this.signer.verify<Claims>(token, ['access', 'delivery']))
+      ?.sid;
   }
 
   asUser<Result>(

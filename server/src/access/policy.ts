@@ -57,6 +57,9 @@ export const Allow = (
     ApiExtension('x-roles', rolesWith(permission)),
   );
 
+export const tokenOf = ({ headers }: FastifyRequest): string =>
+  headers.authorization?.replace(/^Bearer /i, '') ?? '';
+
 export type ScopedRequest = FastifyRequest & { scope?: object };
 
 /** Who is calling, and the request's transaction. */

@@ -7,13 +7,20 @@ import {
   type OnGatewayConnection,
 } from '@nestjs/websockets';
 import type { Role } from '@santun/domain/access';
-import { SOCKET_UNAUTHORISED, type Frame } from '@santun/domain/core';
+import {
+  SOCKET_TOO_OFTEN,
+  SOCKET_UNAUTHORISED,
+  type Frame,
+} from '@santun/domain/core';
+import { message } from '@santun/domain/text';
 import type { WebSocket } from 'ws';
 import { Database } from '../platform/database/database.ts';
 import type { Signal } from '../platform/database/scope.ts';
-import { notSignedIn, Problem } from '../platform/http/problem.ts';
+import { notSignedIn, Problem, tooOften } from '../platform/http/problem.ts';
+import { LIMITS } from '../platform/limits.ts';
 import { Log } from '../platform/log.ts';
 import { Gate, ownMemberships, type Bearer } from './gate.ts';
+import { Rates } from './rates.ts';
 
 export const SOCKET_OPTIONS = { path: '/ws' };
 
@@ -25,6 +32,14 @@ export interface Peer {
   /** By centre. */
   roles: Map<string, Role>;
   rooms: Set<string>;
+  /** False while the app is in the background, where nobody sees what arrives. */
+  isInView: boolean;
+}
+
+/** What a client does not read would otherwise pile up in this process. */
+function sendOrDrop(socket: WebSocket, text: string): void {
+  if (socket.bufferedAmount > LIMITS.unreadSocketBytes) socket.terminate();
+  else socket.send(text);
 }
 
 /** Every open socket. One hears only its user's centres, and closes when their access changes. */
@@ -43,6 +58,7 @@ export class Sockets
 
   constructor(
     private readonly gate: Gate,
+    private readonly rates: Rates,
     private readonly log: Log,
     database: Database,
   ) {
@@ -57,11 +73,9 @@ export class Sockets
     socket.on('close', () => this.forget(socket));
     const token =
       new URLSearchParams(request.url?.split('?')[1]).get('token') ?? '';
-    const admission = this.admit(socket, token).catch((error: unknown) => {
-      this.forget(socket);
-      if (!(error instanceof Problem)) this.log.error('socket failed', error);
-      socket.close(error instanceof Problem ? SOCKET_UNAUTHORISED : RECONNECT);
-    });
+    const admission = this.admit(socket, token).catch((error: unknown) =>
+      this.refuse(socket, error),
+    );
     this.admissions.set(socket, admission);
   }
 
@@ -69,6 +83,16 @@ export class Sockets
   @SubscribeMessage('ping')
   answerPing(): Frame {
     return { event: 'pong', data: null };
+  }
+
+  @SubscribeMessage('in_view')
+  async noteView(socket: WebSocket, isInView: unknown): Promise<void> {
+    await this.admissions.get(socket);
+    const peer = this.peers.get(socket);
+    if (!peer || typeof isInView !== 'boolean' || isInView === peer.isInView)
+      return;
+    peer.isInView = isInView;
+    this.emit('cameOrWent', peer);
   }
 
   /** Who is on a socket. A frame may arrive before its token has been checked. */
@@ -93,8 +117,10 @@ export class Sockets
       bearer: await this.gate.identify(token),
       roles: new Map(),
       rooms: new Set(),
+      isInView: true,
     };
     if (socket.readyState !== socket.OPEN) return;
+    this.holdToLimits(socket, peer.bearer);
     // Listed before its centres are read, so that a revocation in between still finds it.
     this.peers.set(socket, peer);
     const memberships = await this.gate.asUser(peer.bearer, ownMemberships);
@@ -102,6 +128,33 @@ export class Sockets
       peer.roles.set(centre_id, role);
     this.emit('cameOrWent', peer);
     socket.send(JSON.stringify({ event: 'ready', data: null } satisfies Frame));
+  }
+
+  private holdToLimits(socket: WebSocket, { userId, sessionId }: Bearer): void {
+    this.rates.requestsBySignIn.spend(sessionId);
+    const own = this.connected().filter(
+      ({ bearer }) => bearer.userId === userId,
+    );
+    if (own.length >= LIMITS.socketsPerPerson)
+      throw tooOften(message('core.tooManyRequests'));
+    const countFrame = (): void => {
+      try {
+        this.rates.framesBySignIn.spend(sessionId);
+      } catch (error) {
+        this.refuse(socket, error);
+      }
+    };
+    socket.on('message', countFrame).on('ping', countFrame);
+  }
+
+  private refuse(socket: WebSocket, error: unknown): void {
+    this.forget(socket);
+    if (error instanceof Problem)
+      return socket.close(
+        error.status === 429 ? SOCKET_TOO_OFTEN : SOCKET_UNAUTHORISED,
+      );
+    this.log.error('socket failed', error);
+    socket.close(RECONNECT);
   }
 
   private forget(socket: WebSocket): void {
@@ -121,7 +174,7 @@ export class Sockets
         (!signal.room || rooms.has(signal.room)) &&
         (signal.userIds?.includes(bearer.userId) ?? true)
       )
-        socket.send(text);
+        sendOrDrop(socket, text);
     }
   }
 

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { message } from '@santun/domain/text';
-import { addMinutes } from '@santun/domain/time';
+import { addMinutes, minutesBetween } from '@santun/domain/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { Database } from '../platform/database/database.ts';
 import { found } from '../platform/database/queries.ts';
-import { Problem } from '../platform/http/problem.ts';
+import { tooOften } from '../platform/http/problem.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { attempts } from './accounts.tables.ts';
 import { fingerprint } from './secrets.ts';
@@ -54,7 +54,7 @@ export class AttemptsService {
         await db
           .delete(attempts)
           .where(and(eq(attempts.key, key), lte(attempts.resets_at, now)));
-        const { count } = found(
+        const { count, resets_at } = found(
           await db
             .insert(attempts)
             .values({
@@ -69,7 +69,10 @@ export class AttemptsService {
             .returning(),
         );
         if (count > most)
-          throw new Problem(429, 'too_often', message('core.tooOften'));
+          throw tooOften(
+            message('core.tooOften'),
+            60 * minutesBetween(now, resets_at),
+          );
       }
     });
   }

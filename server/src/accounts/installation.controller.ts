@@ -1,11 +1,12 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { setupSchema, type Setup } from '@santun/domain/accounts';
 import type { ServerInfo } from '@santun/domain/core';
-import { sql } from 'drizzle-orm';
 import { Public } from '../access/policy.ts';
 import { Database } from '../platform/database/database.ts';
+import { unavailable } from '../platform/http/problem.ts';
 import { Outbox } from '../platform/outbox/outbox.ts';
 import { Settings } from '../platform/settings.ts';
+import { Shutdown } from '../platform/shutdown.ts';
 import { SetupService } from './setup.service.ts';
 
 @Controller()
@@ -15,14 +16,14 @@ export class InstallationController {
     private readonly settings: Settings,
     private readonly outbox: Outbox,
     private readonly setup: SetupService,
+    private readonly shutdown: Shutdown,
   ) {}
 
   @Get('health')
   @Public()
   async health(): Promise<{ status: 'ok' }> {
-    await this.database.transaction(async ({ db }) =>
-      db.execute(sql`select 1`),
-    );
+    if (this.shutdown.hasBegun) throw unavailable();
+    await this.database.check();
     return { status: 'ok' };
   }
 

@@ -18,7 +18,7 @@ const LEASE_MINUTES = 1.5;
 const centresNursedBy = ({ roles }: Peer): string[] =>
   [...roles.keys()].filter(centreId => roles.get(centreId) === 'nurse');
 
-/** Which nurses have the app open. Each replica tells the others through the database. */
+/** Which nurses have the app in view. Each replica tells the others through the database. */
 @Injectable()
 export class PresenceService implements OnModuleDestroy {
   private readonly replicaId = randomUUID();
@@ -64,7 +64,9 @@ export class PresenceService implements OnModuleDestroy {
     if (this.isClosing) return [];
     const nurses = this.sockets
       .connected()
-      .filter(peer => centresNursedBy(peer).includes(centreId));
+      .filter(
+        peer => peer.isInView && centresNursedBy(peer).includes(centreId),
+      );
     return uniq(nurses.map(({ bearer }) => bearer.userId));
   }
 

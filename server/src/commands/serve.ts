@@ -1,10 +1,12 @@
 import { pathToFileURL } from 'node:url';
+import { once } from 'es-toolkit';
 import { SetupService } from '../accounts/setup.service.ts';
 import { keepDailyBackups } from '../backups/daily-backups.ts';
 import { Jobs } from '../platform/jobs.ts';
 import type { PushSender } from '../platform/outbox/senders.ts';
 import type { Surroundings } from '../platform/platform.module.ts';
 import { OperatorError } from '../platform/settings.ts';
+import { Shutdown } from '../platform/shutdown.ts';
 import { createServer } from '../server.ts';
 import { listenForCommands } from './control.ts';
 import { operationsOn } from './operations.ts';
@@ -27,9 +29,7 @@ export async function serve(surroundings: Surroundings): Promise<void> {
   const app = await createServer({ ...surroundings, pushSender });
   const setupToken = await app.get(SetupService).issueLink();
   try {
-    await app
-      .enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true })
-      .listen(port, host);
+    await app.listen(port, host);
   } catch (error) {
     await app.close();
     throw new OperatorError(
@@ -41,6 +41,12 @@ export async function serve(surroundings: Surroundings): Promise<void> {
     await listenForCommands(dataDir, operationsOn(app));
   }
   app.get(Jobs).start();
+  const stop = once(async () => {
+    await app.get(Shutdown).run(app);
+    process.exit(0);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void stop());
 
   const address = publicUrl ?? (await app.getUrl());
   console.log(`Santun is running at ${address}/app/`);

@@ -11,7 +11,7 @@ import { and, eq, inArray, isNull, lt, sum } from 'drizzle-orm';
 import { Database } from '../platform/database/database.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
-import { invalid, notFound, Problem } from '../platform/http/problem.ts';
+import { invalid, notFound, tooOften } from '../platform/http/problem.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { Signer } from '../platform/signer.ts';
 import { fileContent, files } from './files.tables.ts';
@@ -71,7 +71,7 @@ export class FilesService {
         and(eq(files.uploaded_by, scope.userId), isNull(files.attached_to)),
       );
     if (Number(waiting?.size) + content.length > MAX_UNATTACHED_BYTES)
-      throw new Problem(429, 'too_often', message('files.tooManyWaiting'));
+      throw tooOften(message('files.tooManyWaiting'));
     return found(
       await scope.db
         .insert(files)

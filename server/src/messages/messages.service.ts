@@ -14,7 +14,7 @@ import { and, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { found, takeTurn } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
-import { conflict, Problem } from '../platform/http/problem.ts';
+import { conflict, tooOften } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { channels, messages } from './messages.tables.ts';
 
@@ -131,8 +131,7 @@ export class MessagesService {
         gt(messages.sent_at, addMinutes(now, -1)),
       ),
     );
-    if (recent >= MOST_A_MINUTE)
-      throw new Problem(429, 'too_often', message('messages.tooFast'));
+    if (recent >= MOST_A_MINUTE) throw tooOften(message('messages.tooFast'));
   }
 
   private async laterThan(

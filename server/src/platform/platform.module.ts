@@ -10,6 +10,7 @@ import { Log } from './log.ts';
 import { Outbox } from './outbox/outbox.ts';
 import { PUSH_SENDER, type PushSender } from './outbox/senders.ts';
 import { Settings } from './settings.ts';
+import { Shutdown } from './shutdown.ts';
 import { Signer } from './signer.ts';
 
 /** What the server is handed from outside. */
@@ -38,6 +39,7 @@ export class PlatformModule implements OnApplicationShutdown {
       { provide: PUSH_SENDER, useValue: pushSender ?? null },
       Jobs,
       Outbox,
+      Shutdown,
     ];
     return {
       module: PlatformModule,

@@ -31,6 +31,7 @@ const environmentSchema = record({
   SENTRY_DSN: address('SENTRY_DSN'),
   PUSH_SENDER: text(4000),
   TRUSTED_PROXIES: text(2000).default('loopback'),
+  DRAIN_SECONDS: integer(0, 300),
   LOG_LEVEL: choice(LOG_LEVELS).default('info'),
 });
 
@@ -48,6 +49,7 @@ export class Settings {
   readonly sentryDsn?: string;
   readonly pushSenderPath?: string;
   readonly trustedProxies: string;
+  readonly drainSeconds: number;
   readonly logLevel: string;
 
   constructor(environment: NodeJS.ProcessEnv) {
@@ -72,6 +74,8 @@ export class Settings {
     this.sentryDsn = value.SENTRY_DSN;
     this.pushSenderPath = value.PUSH_SENDER;
     this.trustedProxies = value.TRUSTED_PROXIES;
+    // The embedded database has one server, so no balancer needs time to turn elsewhere.
+    this.drainSeconds = value.DRAIN_SECONDS ?? (this.databaseUrl ? 2 : 0);
     this.logLevel = value.LOG_LEVEL;
   }
 }

@@ -16,7 +16,7 @@ import { audit, claimWrite } from '../audit/audit.ts';
 import { centres } from '../centres/centres.tables.ts';
 import { found } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
-import { conflict, demand, Problem } from '../platform/http/problem.ts';
+import { conflict, demand, tooOften } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { Outbox } from '../platform/outbox/outbox.ts';
 import { Settings } from '../platform/settings.ts';
@@ -88,7 +88,7 @@ export class InvitationsService {
     if (!this.outbox.sendsMail)
       throw conflict('no_mail', message('staff.noMail'));
     if (minutesBetween(invitation.sent_at, scope.now) < RESEND_GAP_MINUTES)
-      throw new Problem(429, 'too_often', message('staff.justSent'));
+      throw tooOften(message('staff.justSent'));
     const [code, sending] = freshCode(scope);
     await scope.db
       .update(invitations)

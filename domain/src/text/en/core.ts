@@ -33,5 +33,8 @@ export const core = {
   idReused: 'This id already belongs to another record.',
   tooLarge: 'This is too large to send.',
   tooOften: 'Too many tries. Wait a few minutes and try again.',
+  tooDeep: 'The request is nested too deeply.',
+  tooManyRequests: 'Too many requests. Wait a minute and try again.',
+  unavailable: 'The server is not available just now. Try again shortly.',
   serverFault: 'Something went wrong on the server. Try again.',
 };

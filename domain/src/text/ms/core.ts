@@ -35,5 +35,9 @@ export const core: typeof english = {
   idReused: 'Id ini sudah digunakan oleh rekod lain.',
   tooLarge: 'Terlalu besar untuk dihantar.',
   tooOften: 'Terlalu banyak cubaan. Tunggu beberapa minit dan cuba lagi.',
+  tooDeep: 'Struktur permintaan ini bersarang terlalu dalam.',
+  tooManyRequests: 'Terlalu banyak permintaan. Tunggu seminit dan cuba lagi.',
+  unavailable:
+    'Pelayan tidak tersedia buat masa ini. Cuba lagi sebentar nanti.',
   serverFault: 'Ada masalah pada pelayan. Cuba lagi.',
 };

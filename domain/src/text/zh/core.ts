@@ -35,5 +35,8 @@ export const core: typeof english = {
   idReused: '这个编号已属于另一条记录。',
   tooLarge: '内容太大，无法发送。',
   tooOften: '尝试次数太多，请过几分钟再试。',
+  tooDeep: '请求的嵌套层级太深。',
+  tooManyRequests: '请求太频繁，请过一分钟再试。',
+  unavailable: '服务器暂时无法使用，请稍后再试。',
   serverFault: '服务器出了问题，请重试。',
 };

@@ -7,7 +7,8 @@ import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { MIGRATIONS_FOLDER, type Driver } from './driver.ts';
 import { PostgresDriver } from './postgres-driver.ts';
-import { rowsOf } from './queries.ts';
+import { found, rowsOf } from './queries.ts';
+import { rowSecurityBinds, RowSecurityBypassed } from './row-security.ts';
 import type { CentreScope, Signal, Transaction } from './scope.ts';
 
 const SIGNAL_CHANNEL = 'santun_signals';
@@ -33,17 +34,20 @@ export async function enterAsSystem(
   transaction: Transaction,
   centreId: string,
 ): Promise<CentreScope> {
-  const [centre] = await rowsOf<{ timezone: string }>(
-    transaction,
-    sql`select * from enter_as_system(${centreId})`,
+  const { timezone, bound } = found(
+    await rowsOf<{ timezone: string | null; bound: boolean }>(
+      transaction,
+      sql`select (select timezone from enter_as_system(${centreId}) limit 1), ${rowSecurityBinds} as bound`,
+    ),
   );
+  if (!bound) throw new RowSecurityBypassed();
   const { db, now, signals } = transaction;
   return {
     db,
     now,
     signals,
     centreId,
-    timezone: centre?.timezone ?? DEFAULT_TIMEZONE,
+    timezone: timezone ?? DEFAULT_TIMEZONE,
     userId: null,
   };
 }
@@ -109,6 +113,14 @@ export class Database extends EventEmitter<{ signal: [Signal]; gap: [] }> {
     return this.transaction(async transaction =>
       work(await enterAsSystem(transaction, centreId)),
     );
+  }
+
+  /** Throws unless a request could be served now. */
+  async check(): Promise<void> {
+    const bound = await this.driver.withConnection(connection =>
+      rowsOf(connection, sql`select 1 where ${rowSecurityBinds}`),
+    );
+    if (bound.length === 0) throw new RowSecurityBypassed();
   }
 
   async centreIds(): Promise<string[]> {

@@ -15,6 +15,9 @@ export const RESTRICT_CONNECTION = `
   SET random_page_cost = 1.1;
   SET jit = off`;
 
+/** The database cannot serve for now. Work that had reached its commit may have been kept. */
+export class DatabaseUnavailable extends Error {}
+
 export interface Connection {
   /** The same object for the connection's whole life. */
   db: Db;

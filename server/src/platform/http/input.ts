@@ -4,22 +4,38 @@ import {
   type PipeTransform,
 } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { isUuid } from '@santun/domain/core';
+import { isUuid, type Frame } from '@santun/domain/core';
+import { message } from '@santun/domain/text';
+import { attempt } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { Schema } from 'yup';
-import { notFound, parse } from './problem.ts';
+import { nestsTooDeeply } from '../limits.ts';
+import { notFound, parse, Problem } from './problem.ts';
 
-/** Scripts often name the JSON type on every call, also on one with no body. */
-export function acceptEmptyJson(app: NestFastifyApplication): void {
+const tooDeep = (): Problem =>
+  new Problem(400, 'too_deep', message('core.tooDeep'));
+
+export function readJsonBodies(app: NestFastifyApplication): void {
   const parseJson = app
     .getHttpAdapter()
     .getInstance()
     .getDefaultJsonParser('error', 'error');
-  app.useBodyParser('application/json', {}, (request, body, done) =>
-    body.length > 0
-      ? parseJson(request as FastifyRequest, body.toString(), done)
-      : done(null),
-  );
+  app.useBodyParser('application/json', {}, (request, body, done) => {
+    // Scripts often name the JSON type on every call, also on one with no body.
+    if (body.length === 0) return done(null);
+    return parseJson(
+      request as FastifyRequest,
+      body.toString(),
+      (error, value: unknown) =>
+        done(nestsTooDeeply(value) ? tooDeep() : error, value),
+    );
+  });
+}
+
+/** Nothing for a frame that cannot be read, which is then ignored. */
+export function readFrame(text: string): Frame | undefined {
+  const [, frame] = attempt(() => JSON.parse(text) as Frame | null);
+  return frame && !nestsTooDeeply(frame) ? frame : undefined;
 }
 
 /** Applies the Yup schema named in `@Body({ schema })` or `@Query({ schema })`. */

@@ -13,17 +13,27 @@ import {
 } from '@santun/domain/text';
 import { mapValues } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailable } from '../database/driver.ts';
 import { Log } from '../log.ts';
-import { conflict, notFound, Problem } from './problem.ts';
+import {
+  conflict,
+  notFound,
+  Problem,
+  TryLater,
+  unavailable,
+} from './problem.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const EXCLUSION_VIOLATION = '23P01';
+const DEADLOCK = '40P01';
 
 export function asProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
+  if (error instanceof DatabaseUnavailable) return unavailable();
   // The database holds the invariants, so a lost race surfaces as one of its refusals.
   const sqlState = (error as { cause?: { code?: string } }).cause?.code;
+  if (sqlState === DEADLOCK) return unavailable();
   if (sqlState === FOREIGN_KEY_VIOLATION) return notFound();
   if (sqlState === UNIQUE_VIOLATION || sqlState === EXCLUSION_VIOLATION)
     return conflict('conflict', message('core.clash'));
@@ -74,6 +84,8 @@ export class ProblemFilter implements ExceptionFilter {
         method: request.method,
         route: request.routeOptions.url,
       });
+    if (problem instanceof TryLater)
+      reply.header('retry-after', problem.seconds);
     const language = languageOf(request.headers['accept-language']);
     reply
       .status(problem.status)

@@ -23,6 +23,26 @@ export class Problem extends Error {
   }
 }
 
+/** A refusal that says nothing against the request itself. */
+export class TryLater extends Problem {
+  constructor(
+    status: number,
+    code: string,
+    reason: Message,
+    readonly seconds: number,
+  ) {
+    super(status, code, reason);
+  }
+}
+
+export function tooOften(reason: Message, waitSeconds: number = 60): Problem {
+  return new TryLater(429, 'too_often', reason, Math.ceil(waitSeconds));
+}
+
+export function unavailable(): Problem {
+  return new TryLater(503, 'unavailable', message('core.unavailable'), 2);
+}
+
 export function invalid(fields: FieldProblems): Problem {
   const { '': whole, ...named } = fields;
   return new Problem(400, 'invalid', whole ?? message('core.invalid'), {

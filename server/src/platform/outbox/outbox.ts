@@ -1,6 +1,7 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { addMinutes } from '@santun/domain/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
+import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import { Database } from '../database/database.ts';
 import type { Transaction } from '../database/scope.ts';
@@ -18,7 +19,7 @@ import {
 
 const DEFAULT_LIFE_MINUTES = 3 * 24 * 60;
 const LONGEST_RETRY_MINUTES = 5;
-const SMTP_TIMEOUT_MS = 15_000;
+const SILENCE_MS = 15_000;
 
 type Kind = Delivery['kind'];
 type Waiting = typeof outbox.$inferSelect;
@@ -28,10 +29,7 @@ type Waiting = typeof outbox.$inferSelect;
 export class Outbox implements OnModuleDestroy {
   private readonly smtp?: ReturnType<typeof createTransport>;
   // One line for each kind, so that a dead mail server holds up no push.
-  private readonly lines: Record<Kind, Promise<void>> = {
-    mail: Promise.resolve(),
-    push: Promise.resolve(),
-  };
+  private readonly lines = new Map<Kind, Promise<void>>();
   private isClosing = false;
 
   constructor(
@@ -43,13 +41,17 @@ export class Outbox implements OnModuleDestroy {
   ) {
     if (settings.smtpUrl) {
       const timeouts = {
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS,
+        connectionTimeout: SILENCE_MS,
+        greetingTimeout: SILENCE_MS,
+        socketTimeout: SILENCE_MS,
       };
       this.smtp = createTransport({ url: settings.smtpUrl, ...timeouts });
     }
-    jobs.every('outbox', 0, () => this.flush());
+    // A process with no sender for a kind, such as a backup, leaves it to those that have one.
+    if (this.smtp) this.lines.set('mail', Promise.resolve());
+    if (pushSender) this.lines.set('push', Promise.resolve());
+    for (const kind of this.lines.keys())
+      jobs.every(`send ${kind}`, 0, () => this.flushLine(kind));
     database.on('signal', ({ kind }) => {
       if (kind === 'outbox') void this.flush();
     });
@@ -82,12 +84,7 @@ export class Outbox implements OnModuleDestroy {
 
   /** Resolves when everything that is due has been tried. */
   async flush(): Promise<void> {
-    for (const kind of ['mail', 'push'] as const) {
-      this.lines[kind] = this.lines[kind]
-        .then(() => this.drain(kind))
-        .catch((error: unknown) => this.log.error('outbox unreadable', error));
-    }
-    await Promise.all(Object.values(this.lines));
+    await Promise.all([...this.lines.keys()].map(kind => this.flushLine(kind)));
   }
 
   async onModuleDestroy(): Promise<void> {
@@ -106,6 +103,14 @@ export class Outbox implements OnModuleDestroy {
       .insert(outbox)
       .values(deliveries.map(delivery => ({ delivery, ...times })));
     signals.push({ kind: 'outbox' });
+  }
+
+  private flushLine(kind: Kind): Promise<void> {
+    const line = Promise.resolve(this.lines.get(kind))
+      .then(() => this.drain(kind))
+      .catch((error: unknown) => this.log.error('outbox unreadable', error));
+    this.lines.set(kind, line);
+    return line;
   }
 
   private async drain(kind: Kind): Promise<void> {
@@ -159,7 +164,11 @@ export class Outbox implements OnModuleDestroy {
   }
 
   private async send(delivery: Delivery): Promise<void> {
-    if (delivery.kind === 'push') await this.pushSender?.send(delivery.push);
+    if (delivery.kind === 'push')
+      await withTimeout(
+        async () => this.pushSender?.send(delivery.push),
+        SILENCE_MS,
+      );
     else
       await this.smtp?.sendMail({
         from: this.settings.mailFrom,
