@@ -12,7 +12,12 @@ function needing(program: string, path: string | undefined, project) {
 
 const suite = (name: string, include: string[], setup?: string) => ({
   extends: true,
-  test: { name, include, globalSetup: setup && `server/test/${setup}.ts` },
+  test: {
+    name,
+    include,
+    globalSetup: setup && `server/test/${setup}.ts`,
+    provide: { isJourney: name === 'browser' },
+  },
 });
 
 export default defineConfig({
@@ -42,7 +47,15 @@ export default defineConfig({
       ...needing(
         'PostgreSQL',
         postgresFolder(),
-        suite('postgres', ['server/src/**/*.test.ts'], 'postgres-cluster'),
+        suite(
+          'postgres',
+          [
+            'server/src/**/*.test.ts',
+            'test/faults/{bad-input,kills}.test.ts',
+            'test/replicas/**/*.test.ts',
+          ],
+          'postgres-cluster',
+        ),
       ),
       ...needing(
         'Chromium',

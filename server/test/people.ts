@@ -64,6 +64,28 @@ function actingAt(
   };
 }
 
+/** Signs in as an app does, on any replica or on a server in another process. */
+export async function signIn(
+  url: string,
+  email: string,
+  centreId: string,
+  password = PASSWORD,
+) {
+  const tokens = await ok(
+    apiClient(url).post('/auth/login', { email, password }),
+  );
+  const headers = {
+    authorization: `Bearer ${tokens.access_token}`,
+    'x-centre-id': centreId,
+  };
+  return {
+    tokens,
+    headers,
+    ...apiClient(url, async () => headers),
+    socket: () => openSocket(url, tokens.access_token),
+  };
+}
+
 /** Adds a new person by name, or one who already works at another centre. */
 export async function addMember(
   server: TestServer,

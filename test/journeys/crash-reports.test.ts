@@ -1,7 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   addCentre,
   addResident,
@@ -9,18 +6,8 @@ import {
 } from '../../server/test/index.ts';
 import { startBrowser } from '../support/browser.ts';
 
-/** Stands in for Sentry, which takes envelopes: lines of JSON. */
-const envelopes: string[] = [];
-const sentry = createServer(async (request, response) => {
-  envelopes.push(await text(request));
-  response.setHeader('access-control-allow-origin', '*').end('{}');
-}).listen(0, '127.0.0.1');
-await once(sentry, 'listening');
-afterAll(() => void sentry.close());
-
-const server = await startServer({
-  SENTRY_DSN: `http://key@127.0.0.1:${sentry.address().port}/1`,
-});
+const server = await startServer();
+const envelopes = server.crashReports;
 const browser = await startBrowser(server.url);
 
 const reports = () =>

@@ -1,26 +1,38 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import getPort from 'get-port';
 import { postgresFolder } from './programs.ts';
 
 const NOBODY = 65534;
 
+export interface Cluster {
+  url: string;
+  /** `immediate` is a crash: nothing is flushed, and the next start has to recover. */
+  halt: (mode: 'fast' | 'immediate') => Promise<unknown>;
+  resume: () => Promise<unknown>;
+  /** Synchronous, so that it can run as a process exits. */
+  stop: () => void;
+}
+
 /** A throwaway PostgreSQL cluster on a free port. */
-export async function startPostgres(
-  options: string[] = [],
-): Promise<{ url: string; stop: () => void }> {
+export async function startPostgres(options: string[] = []): Promise<Cluster> {
   const folder = mkdtempSync(join(tmpdir(), 'santun-postgres-'));
   // PostgreSQL refuses to run as root.
   const isRoot = process.getuid?.() === 0;
   if (isRoot) chownSync(folder, NOBODY, NOBODY);
-  const run = (program: string, ...args: string[]): Buffer =>
-    execFileSync(
-      join(postgresFolder() ?? '', program),
-      ['-D', 'data', ...args],
-      { cwd: folder, ...(isRoot && { uid: NOBODY, gid: NOBODY }) },
-    );
+  const command = (
+    program: string,
+    ...args: string[]
+  ): [string, string[], object] => [
+    join(postgresFolder() ?? '', program),
+    ['-D', 'data', ...args],
+    { cwd: folder, ...(isRoot && { uid: NOBODY, gid: NOBODY }) },
+  ];
+  const run = (...words: Parameters<typeof command>): Promise<unknown> =>
+    promisify(execFile)(...command(...words));
 
   const port = await getPort();
   const flags = [
@@ -30,7 +42,7 @@ export async function startPostgres(
     'max_connections=300',
     ...options,
   ];
-  run(
+  await run(
     'initdb',
     '--username=santun',
     '--auth=trust',
@@ -38,18 +50,23 @@ export async function startPostgres(
     '--no-locale',
     '--no-sync',
   );
-  run(
-    'pg_ctl',
-    'start',
-    '--wait',
-    '--log=log',
-    '-o',
-    flags.map(flag => `-c ${flag}`).join(' '),
-  );
+  const resume: Cluster['resume'] = () =>
+    run(
+      'pg_ctl',
+      'start',
+      '--wait',
+      '--log=log',
+      '-o',
+      flags.map(flag => `-c ${flag}`).join(' '),
+    );
+  const halt: Cluster['halt'] = mode => run('pg_ctl', 'stop', `--mode=${mode}`);
+  await resume();
   return {
     url: `postgres://santun@127.0.0.1:${port}/postgres`,
+    halt,
+    resume,
     stop: () => {
-      run('pg_ctl', 'stop', '--mode=immediate');
+      execFileSync(...command('pg_ctl', 'stop', '--mode=immediate'));
       rmSync(folder, { recursive: true });
     },
   };

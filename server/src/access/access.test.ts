@@ -150,6 +150,7 @@ test('logs hold no name, IC number, address or token, even when a query fails', 
   const failure = await server
     .asSystem(ours.id, ({ db }) => db.insert(residents).values(resident))
     .catch(error => error);
+  server.expectFaults();
   server.get(Log).error('a deliberate failure', failure);
   await server.anonymous.get(`/health?token=${await ours.nurse.token()}`);
 
