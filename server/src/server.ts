@@ -8,12 +8,12 @@ import {
 } from '@nestjs/platform-fastify';
 import { WsAdapter } from '@nestjs/platform-ws';
 import { noop } from 'es-toolkit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Rates } from './access/rates.ts';
 import { AppModule } from './app.module.ts';
 import { applyBodyLimits } from './platform/http/body-limits.ts';
 import { BROWSER_BUILD, serveBrowserApp } from './platform/http/browser-app.ts';
-import { addHeaders } from './platform/http/headers.ts';
+import { securityHeaders, stampTime } from './platform/http/headers.ts';
 import {
   readFrame,
   readJsonBodies,
@@ -69,6 +69,7 @@ export async function createServer(
 ): Promise<NestFastifyApplication> {
   const { settings, clock, log } = surroundings;
   const problems = new ProblemFilter(log);
+  const secure = securityHeaders(settings);
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [await PlatformModule.open(surroundings)] },
     new FastifyAdapter({
@@ -82,7 +83,15 @@ export async function createServer(
       // The database closes last, so whatever still arrives can be served.
       return503OnClosing: false,
       trustProxy: settings.trustedProxies,
-      frameworkErrors: problems.reply,
+      // A path that cannot be decoded is answered before any hook runs.
+      frameworkErrors: (
+        error: Error,
+        request: FastifyRequest,
+        reply: FastifyReply,
+      ) =>
+        secure(request, reply, () =>
+          problems.reply(error, request, stampTime(reply, clock)),
+        ),
     }),
     { logger: nestLogger(log), abortOnError: false },
   );
@@ -101,8 +110,12 @@ export async function createServer(
   const fastify = app.getHttpAdapter().getInstance();
   logRequests(fastify, log);
   await fastify.register(compress, COMPRESSION);
-  addHeaders(fastify, settings, clock);
+  fastify.addHook('onRequest', secure);
   fastify.addHook('onRequest', app.get(Rates).countRequest);
+  fastify.addHook('onSend', (_request, reply, _payload, done) => {
+    stampTime(reply, clock);
+    done();
+  });
   readJsonBodies(app);
   applyBodyLimits(app);
   await serveBrowserApp(fastify, browserBuild);

@@ -111,7 +111,7 @@ describe('a santun_app that somebody has altered', async () => {
   test.each([
     ['ROLE santun_app BYPASSRLS', 'ROLE santun_app NOBYPASSRLS'],
     ['ROLE santun_app SUPERUSER', 'ROLE santun_app NOSUPERUSER'],
-    ['GROUP santun ADD USER santun_app', 'GROUP santun DROP USER santun_app'],
+    ['TABLE residents OWNER TO santun_app', 'TABLE residents OWNER TO santun'],
   ])(
     'after ALTER %s, no server starts and a running one serves nothing',
     async (damage, repair) => {
