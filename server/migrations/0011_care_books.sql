@@ -86,6 +86,24 @@ CREATE TABLE "care_targets" (
 );
 --> statement-breakpoint
 ALTER TABLE "care_targets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "handover_signatures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"day" date NOT NULL,
+	"shift" text NOT NULL,
+	"ward" text NOT NULL,
+	"kind" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"seen" text[] NOT NULL,
+	"author" uuid NOT NULL,
+	CONSTRAINT "handover_signatures_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "handover_signatures" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "incident_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -143,6 +161,7 @@ ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "dose_records" ADD COLUMN "quantity" numeric(15, 3);--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD COLUMN "stock_unit" text;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD COLUMN "dose_quantity" numeric(15, 3);--> statement-breakpoint
+ALTER TABLE "notes" ADD COLUMN "for_handover" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_register_id_fk" FOREIGN KEY ("centre_id","register_id") REFERENCES "public"."drug_registers"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -157,6 +176,8 @@ ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_resident_id_fk" FOREIGN 
 ALTER TABLE "care_entries" ADD CONSTRAINT "care_entries_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_targets" ADD CONSTRAINT "care_targets_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_targets" ADD CONSTRAINT "care_targets_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handover_signatures" ADD CONSTRAINT "handover_signatures_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handover_signatures" ADD CONSTRAINT "handover_signatures_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_entries" ADD CONSTRAINT "incident_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_entries" ADD CONSTRAINT "incident_entries_incident_id_fk" FOREIGN KEY ("centre_id","incident_id") REFERENCES "public"."incidents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_entries" ADD CONSTRAINT "incident_entries_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -173,17 +194,22 @@ CREATE INDEX "drug_registers_centre_id_opened_at_id_index" ON "drug_registers" U
 CREATE INDEX "care_entries_by_time_index" ON "care_entries" USING btree ("centre_id","resident_id","occurred_at","sequence");--> statement-breakpoint
 CREATE INDEX "care_entries_centre_id_resident_id_kind_occurred_at_index" ON "care_entries" USING btree ("centre_id","resident_id","kind","occurred_at");--> statement-breakpoint
 CREATE INDEX "care_entries_centre_id_changed_in_index" ON "care_entries" USING btree ("centre_id","changed_in");--> statement-breakpoint
+CREATE INDEX "handover_signatures_centre_id_day_shift_index" ON "handover_signatures" USING btree ("centre_id","day","shift");--> statement-breakpoint
 CREATE INDEX "incident_entries_centre_id_incident_id_index" ON "incident_entries" USING btree ("centre_id","incident_id");--> statement-breakpoint
-CREATE INDEX "incident_entries_centre_id_acted_at_index" ON "incident_entries" USING btree ("centre_id","acted_at");--> statement-breakpoint
+CREATE INDEX "incident_entries_centre_id_synced_at_index" ON "incident_entries" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE INDEX "incident_photos_centre_id_incident_id_index" ON "incident_photos" USING btree ("centre_id","incident_id");--> statement-breakpoint
 CREATE INDEX "incidents_centre_id_occurred_at_sequence_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence");--> statement-breakpoint
 CREATE INDEX "incidents_centre_id_resident_id_occurred_at_index" ON "incidents" USING btree ("centre_id","resident_id","occurred_at");--> statement-breakpoint
+CREATE INDEX "incidents_centre_id_synced_at_index" ON "incidents" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence") WHERE not "incidents"."struck" and "incidents"."signed_version" is distinct from "incidents"."version";--> statement-breakpoint
+CREATE INDEX "amendments_centre_id_synced_at_index" ON "amendments" USING btree ("centre_id","synced_at");--> statement-breakpoint
+CREATE INDEX "notes_centre_id_synced_at_index" ON "notes" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_entries" AS PERMISSIVE FOR ALL TO public USING ("drug_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_marks" AS PERMISSIVE FOR ALL TO public USING ("drug_marks"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_registers" AS PERMISSIVE FOR ALL TO public USING ("drug_registers"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "care_entries" AS PERMISSIVE FOR ALL TO public USING ("care_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "care_targets" AS PERMISSIVE FOR ALL TO public USING ("care_targets"."centre_id" = (select current_centre()));--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "handover_signatures" AS PERMISSIVE FOR ALL TO public USING ("handover_signatures"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "incident_entries" AS PERMISSIVE FOR ALL TO public USING ("incident_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "incident_photos" AS PERMISSIVE FOR ALL TO public USING ("incident_photos"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "incidents" AS PERMISSIVE FOR ALL TO public USING ("incidents"."centre_id" = (select current_centre()));

@@ -7,6 +7,7 @@ const SHOWN_ON_HOME: Topic[] = [
   'channels',
   'enquiries',
   'heldWrites',
+  'incidents',
   'products',
   'requests',
   'residents',

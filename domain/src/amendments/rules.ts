@@ -1,6 +1,6 @@
-import { can, type Role } from '../access/index.ts';
+import { can, type Permission, type Role } from '../access/index.ts';
 import { minutesBetween, type Instant } from '../time/index.ts';
-import type { Amendable } from './amendment.ts';
+import type { KeptRecord } from './amendment.ts';
 import type { AmendmentInput } from './schemas.ts';
 
 const AUTHOR_WINDOW_MINUTES = 120;
@@ -10,10 +10,11 @@ export function mayAmend(
   first: { author: string; acted_at: Instant },
   person: { id: string; role: Role },
   actedAt: Instant,
+  permission: Permission = 'care.record',
 ): boolean {
   if (can(person.role, 'records.correct')) return true;
   return (
-    can(person.role, 'care.record') &&
+    can(person.role, permission) &&
     person.id === first.author &&
     minutesBetween(first.acted_at, actedAt) <= AUTHOR_WINDOW_MINUTES
   );
@@ -22,7 +23,7 @@ export function mayAmend(
 type Basis = Pick<AmendmentInput, 'version' | 'previous_id'>;
 
 /** How an amendment names the state of the record that it was made on. */
-export function basisOf({ version, amendments }: Amendable<unknown>): Basis {
+export function basisOf({ version, amendments }: KeptRecord<unknown>): Basis {
   return { version, previous_id: amendments.at(-1)?.id };
 }
 
@@ -31,7 +32,7 @@ export function basisOf({ version, amendments }: Amendable<unknown>): Basis {
  * server's second. The id of the amendment before tells them apart.
  */
 export function isMadeOn(
-  record: Amendable<unknown>,
+  record: KeptRecord<unknown>,
   { version, previous_id }: Basis,
 ): boolean {
   return (

@@ -15,6 +15,7 @@ export interface Home {
   unread_messages: number;
   low_stock: LowStock;
   held_writes?: number;
+  open_incidents?: number;
   approvals?: PendingApprovals;
   enquiries?: EnquiryCounts;
   team?: { present: number; awaited: number; to_fix: number };

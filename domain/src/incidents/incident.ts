@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit';
-import type { Amendable } from '../amendments/index.ts';
+import { pick, sortBy } from 'es-toolkit';
+import type { KeptRecord, RecordKind } from '../amendments/index.ts';
 import type { BedsideTimes } from '../core/index.ts';
 import { message, type Message } from '../text/index.ts';
 import type { Instant } from '../time/index.ts';
@@ -45,11 +45,7 @@ export interface IncidentPhoto {
   acted_at: Instant;
 }
 
-export interface IncidentReport extends Omit<
-  Amendable<IncidentContent>,
-  'resident_id'
-> {
-  resident_id: string | null;
+export interface IncidentReport extends KeptRecord<IncidentContent> {
   author: string;
   author_name: string;
   /** The version that was last signed off. */
@@ -61,6 +57,29 @@ export interface Incident extends IncidentReport {
   entries: IncidentEntry[];
   photos: IncidentPhoto[];
 }
+
+export const INCIDENTS: RecordKind<IncidentContent, Incident> = {
+  topic: 'incidents',
+  permission: 'incidents.report',
+  authorOf: ({ author, author_name }) => ({
+    id: author,
+    full_name: author_name,
+  }),
+  timeOf: incident => incident.occurred_at,
+  contentOf: source =>
+    pick(source, [
+      'kind',
+      'occurred_at',
+      'place',
+      'harm',
+      'circumstances',
+      'description',
+      'actions',
+      'action_note',
+      'told',
+    ]),
+  corrected: (_incident, content) => content,
+};
 
 export const INCIDENT_STATES = ['open', 'signed_off', 'struck'] as const;
 export type IncidentState = (typeof INCIDENT_STATES)[number];

@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import { boolean, type InferType } from 'yup';
 import type { Permission } from '../access/index.ts';
 import {
   amendmentSchema,
@@ -21,6 +21,8 @@ export type NoteType = (typeof NOTE_TYPES)[number];
 export interface NoteContent {
   type: NoteType;
   body: string;
+  /** Puts it into its shift's handover. */
+  for_handover?: boolean;
 }
 
 export interface Note extends Amendable<NoteContent> {
@@ -34,7 +36,11 @@ export const NOTES: RecordKind<NoteContent, Note> = {
   topic: 'notes',
   authorOf: note => ({ id: note.author, full_name: note.author_name }),
   timeOf: note => note.created_at,
-  contentOf: ({ type, body }) => ({ type, body }),
+  contentOf: ({ type, body, for_handover = false }) => ({
+    type,
+    body,
+    for_handover,
+  }),
   corrected: (_note, content) => content,
 };
 
@@ -45,6 +51,8 @@ export function permissionToWrite(type: NoteType): Permission {
 export const noteSchema = record({
   type: choice(NOTE_TYPES).required(),
   body: text(10_000).required(),
+  // No default: a repeat of a write that an older version audited must still match it.
+  for_handover: boolean(),
 });
 
 export const newNoteSchema = noteSchema.shape(bedsideFields);

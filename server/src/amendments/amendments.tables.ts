@@ -2,6 +2,7 @@ import type { Amendment } from '@santun/domain/amendments';
 import {
   bigserial,
   boolean,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -32,7 +33,7 @@ export const amendments = pgTable(
   {
     ...ownedColumns,
     ...bedsideColumns,
-    /** A note or a reading. */
+    /** A row of any table with `amendableColumns`. */
     record_id: uuid().notNull(),
     /** The version of the record that this replaced. */
     version: integer().notNull(),
@@ -45,5 +46,6 @@ export const amendments = pgTable(
     ...ownedByCentre(table),
     refersToMember(table, table.author),
     unique().on(table.centre_id, table.record_id, table.version),
+    index().on(table.centre_id, table.synced_at),
   ],
 );

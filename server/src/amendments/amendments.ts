@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   isMadeOn,
   mayAmend,
-  type Amendable,
+  type KeptRecord,
   type Amendment,
   type AmendmentInput,
   type RecordKind,
@@ -47,7 +47,15 @@ export async function withAmendments<
   }));
 }
 
-interface Change<Content, Stored extends Amendable<Content>> {
+/** Keeps a record as it is until the transaction ends. */
+export function takeTurnToAmend(
+  scope: CentreScope,
+  recordId: string,
+): Promise<void> {
+  return takeTurn(scope, `amend ${recordId}`);
+}
+
+interface Change<Content, Stored extends KeptRecord<Content>> {
   kind: RecordKind<Content, Stored>;
   table: PgTable & { id: PgColumn };
   recordId: string;
@@ -60,7 +68,7 @@ interface Change<Content, Stored extends Amendable<Content>> {
 /** Corrects or strikes a record. Returns it as it was before, or nothing for a repeat. */
 export async function amend<
   Content extends object,
-  Stored extends Amendable<Content>,
+  Stored extends KeptRecord<Content>,
 >(
   scope: MemberScope,
   { kind, table, recordId, read, input, content }: Change<Content, Stored>,
@@ -70,7 +78,7 @@ export async function amend<
   if (!(await claimWrite(scope, id, { action, subjectId: recordId, detail })))
     return undefined;
 
-  await takeTurn(scope, `amend ${recordId}`);
+  await takeTurnToAmend(scope, recordId);
   const current = await read();
   const before = kind.contentOf(current);
   const times = bedsideTimes(input, scope.now);
@@ -78,7 +86,8 @@ export async function amend<
     author: kind.authorOf(current).id,
     acted_at: current.acted_at,
   };
-  if (!mayAmend(first, { id: scope.userId, role: scope.role }, times.acted_at))
+  const person = { id: scope.userId, role: scope.role };
+  if (!mayAmend(first, person, times.acted_at, kind.permission))
     throw forbidden(message('amendments.nurseOnly'));
   if (!isMadeOn(current, input))
     throw conflict('stale_version', message('core.staleVersion'), { current });
@@ -105,6 +114,6 @@ export async function amend<
       version: current.version + 1,
     })
     .where(eq(table.id, recordId));
-  announce(scope, kind.topic, current.resident_id);
+  announce(scope, kind.topic, current.resident_id ?? undefined);
   return current;
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AttendanceModule } from '../attendance/attendance.module.ts';
 import { EnquiriesModule } from '../enquiries/enquiries.module.ts';
+import { IncidentsModule } from '../incidents/incidents.module.ts';
 import { InventoryModule } from '../inventory/inventory.module.ts';
 import { MessagesModule } from '../messages/messages.module.ts';
 import { RequestsModule } from '../requests/requests.module.ts';
@@ -13,6 +14,7 @@ import { HomeService } from './home.service.ts';
   imports: [
     AttendanceModule,
     EnquiriesModule,
+    IncidentsModule,
     InventoryModule,
     MessagesModule,
     RequestsModule,

@@ -4,6 +4,7 @@ import type { Home } from '@santun/domain/home';
 import { allKeyed, mapValues } from 'es-toolkit';
 import { AttendanceService } from '../attendance/attendance.service.ts';
 import { EnquiryBoardService } from '../enquiries/enquiry-board.service.ts';
+import { IncidentsService } from '../incidents/incidents.service.ts';
 import { LowStockService } from '../inventory/low-stock.service.ts';
 import { ChannelsService } from '../messages/channels.service.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -19,6 +20,7 @@ export class HomeService {
     private readonly channels: ChannelsService,
     private readonly lowStock: LowStockService,
     private readonly heldWrites: HeldWritesService,
+    private readonly incidents: IncidentsService,
     private readonly requests: RequestsService,
     private readonly enquiries: EnquiryBoardService,
   ) {}
@@ -36,6 +38,9 @@ export class HomeService {
       low_stock: this.lowStock.summary(scope),
       held_writes: ifAllowed('records.correct', () =>
         this.heldWrites.count(scope),
+      ),
+      open_incidents: ifAllowed('incidents.signOff', () =>
+        this.incidents.countOpen(scope),
       ),
       approvals: ifAllowed('requests.decide', () =>
         this.requests.pendingApprovals(scope),

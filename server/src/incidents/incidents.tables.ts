@@ -61,6 +61,7 @@ export const incidents = pgTable(
     refersToMember(table, table.author),
     index().on(table.centre_id, table.occurred_at, table.sequence),
     index().on(table.centre_id, table.resident_id, table.occurred_at),
+    index().on(table.centre_id, table.synced_at),
     index('incidents_open_index')
       .on(table.centre_id, table.occurred_at, table.sequence)
       .where(awaitsSignOff(table)),
@@ -84,7 +85,7 @@ export const incidentEntries = pgTable(
     refersTo(table, table.incident_id, incidents),
     refersToMember(table, table.author),
     index().on(table.centre_id, table.incident_id),
-    index().on(table.centre_id, table.acted_at),
+    index().on(table.centre_id, table.synced_at),
   ],
 );
 

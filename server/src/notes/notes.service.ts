@@ -11,9 +11,8 @@ import {
   type NoteCorrection,
   type NoteQuery,
 } from '@santun/domain/notes';
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { nameOf } from '../accounts/names.ts';
-import { amend, withAmendments } from '../amendments/amendments.ts';
+import { and, eq } from 'drizzle-orm';
+import { amend } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
 import { claimWrite } from '../audit/audit.ts';
 import { found, toPage } from '../platform/database/queries.ts';
@@ -22,6 +21,7 @@ import { demand } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { notes } from './notes.tables.ts';
+import { readNotes } from './read-notes.ts';
 
 const PAGE_SIZE = 30;
 
@@ -35,13 +35,14 @@ export class NotesService {
     { type, cursor }: NoteQuery,
   ): Promise<Page<Note>> {
     await this.residents.get(scope, residentId);
-    const rows = await this.select(
+    const rows = await readNotes(
       scope,
       and(
         eq(notes.resident_id, residentId),
         type && eq(notes.type, type),
         olderThan(notes, notes.acted_at, cursor),
       ),
+      PAGE_SIZE + 1,
     );
     return toPage(rows, PAGE_SIZE);
   }
@@ -105,23 +106,6 @@ export class NotesService {
   }
 
   async get(scope: CentreScope, id: string): Promise<Note> {
-    return found(await this.select(scope, eq(notes.id, id)));
-  }
-
-  private async select(
-    scope: CentreScope,
-    where: SQL | undefined,
-  ): Promise<Note[]> {
-    const rows = await scope.db
-      .select({
-        ...getTableColumns(notes),
-        created_at: notes.acted_at,
-        author_name: nameOf<string>(notes.author),
-      })
-      .from(notes)
-      .where(where)
-      .orderBy(desc(notes.acted_at), desc(notes.sequence))
-      .limit(PAGE_SIZE + 1);
-    return withAmendments(scope, rows);
+    return found(await readNotes(scope, eq(notes.id, id)));
   }
 }

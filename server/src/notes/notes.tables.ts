@@ -1,5 +1,12 @@
 import { NOTE_TYPES } from '@santun/domain/notes';
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { amendableColumns } from '../amendments/amendments.tables.ts';
 import {
   ownedByCentre,
@@ -16,6 +23,7 @@ export const notes = pgTable(
     ...amendableColumns,
     type: noteType().notNull(),
     body: text().notNull(),
+    for_handover: boolean().notNull().default(false),
     author: uuid().notNull(),
   },
   table => [
@@ -29,5 +37,6 @@ export const notes = pgTable(
       table.sequence,
     ),
     index().on(table.centre_id, table.resident_id, table.type, table.acted_at),
+    index().on(table.centre_id, table.synced_at),
   ],
 );

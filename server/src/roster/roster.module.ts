@@ -17,5 +17,6 @@ import { ShiftsService } from './shifts.service.ts';
     RosterService,
     ShiftsService,
   ],
+  exports: [PresetsService],
 })
 export class RosterModule {}

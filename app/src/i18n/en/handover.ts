@@ -1,1 +1,80 @@
-export const handover = {};
+export const handover = {
+  title: 'Handover',
+  noWard: 'Homecare',
+  shifts: {
+    morning: 'Morning shift',
+    afternoon: 'Afternoon shift',
+    night: 'Night shift',
+  },
+  waits: 'Handover to read: {{ward}}',
+  give: 'Give handover',
+  given: 'Handover given',
+  givenBy: 'Given by {{name}}',
+  addRemarks: 'Add remarks',
+  remarks: 'Remarks for the next shift',
+  remarksPrompt: 'What to watch for, and what is still to be done',
+  remarksHint:
+    'Everything listed is handed over, so there is no need to repeat it.',
+  underWay: 'This shift is under way. What is recorded appears here.',
+  notGiven: 'No nurse has given this handover. It shows what was recorded.',
+  unsent_one:
+    '{{count}} record on this device is not sent yet, and is not in this handover.',
+  unsent_other:
+    '{{count}} records on this device are not sent yet, and are not in this handover.',
+  offline:
+    'This copy is from {{when}}. You will be told of anything newer once you are online.',
+  acknowledge: 'I have read this',
+  acknowledged: 'Handover acknowledged',
+  unseen_one: '{{count}} new since you read it',
+  unseen_other: '{{count}} new since you read it',
+  marks: {
+    unseen: 'New',
+    afterGiving: 'Since it was given',
+    earlier: 'From an earlier shift',
+  },
+  incoming: 'Next shift',
+  readCount: '{{done}} of {{total}} have read it',
+  nobodyRostered: 'Nobody is rostered here, and nobody has read it.',
+  readers: { read: 'Read', behind: 'Has more to read', unread: 'Not yet' },
+  quiet: 'Nothing to hand over',
+  quietHint:
+    'Flags, missed doses, incidents and notes marked for handover appear here.',
+  onlyCare: 'Nothing else to report',
+  flagged: 'Abnormal vitals',
+  corrected: 'Vitals, since corrected',
+  doses: {
+    missed: 'Missed',
+    refused: 'Refused',
+    held: 'Held',
+    heldAway: 'Held while away',
+    asNeeded: 'Given as needed',
+    given: 'Given',
+    due: 'Due again',
+    cancelled: 'No longer due',
+  },
+  orders: {
+    started: 'New order',
+    changed: 'Order changed',
+    stopped: 'Order stopped',
+  },
+  was: 'Was: {{order}}',
+  presence: {
+    admitted: 'New admission',
+    away: 'Went away',
+    still_away: 'Still away',
+    back: 'Came back',
+    left: 'Left our care',
+  },
+  care: {
+    turn_one: 'Turned once',
+    turn_other: 'Turned {{count}} times',
+    bowels_one: 'Bowels opened once',
+    bowels_other: 'Bowels opened {{count}} times',
+    bath_one: 'Hygiene care once',
+    bath_other: 'Hygiene care {{count}} times',
+  },
+  writes: {
+    remarks: 'Handover of {{ward}}',
+    acknowledgement: 'Reading of the handover of {{ward}}',
+  },
+};

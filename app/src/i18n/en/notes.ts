@@ -2,6 +2,8 @@ export const notes = {
   add: 'Add note',
   amend: 'Amend note',
   saved: 'Note saved',
+  forHandover: 'For handover',
+  forHandoverHint: 'The next shift will see this note.',
   type: 'Type',
   body: 'Note',
   types: { clinical: 'Clinical', doctor: 'Doctor', discharge: 'Discharge' },

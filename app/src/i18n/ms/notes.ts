@@ -4,6 +4,8 @@ export const notes: typeof english = {
   add: 'Tambah nota',
   amend: 'Pinda nota',
   saved: 'Nota disimpan',
+  forHandover: 'Untuk serah tugas',
+  forHandoverHint: 'Syif seterusnya akan melihat nota ini.',
   type: 'Jenis',
   body: 'Nota',
   types: { clinical: 'Klinikal', doctor: 'Doktor', discharge: 'Discaj' },

@@ -4,6 +4,8 @@ export const notes: typeof english = {
   add: '添加记录',
   amend: '更正记录',
   saved: '记录已保存',
+  forHandover: '列入交班',
+  forHandoverHint: '下一班会看到这则记录。',
   type: '类别',
   body: '内容',
   types: { clinical: '临床', doctor: '医生', discharge: '出院' },

@@ -1,4 +1,4 @@
-import type { Amendable } from '@santun/domain/amendments';
+import type { KeptRecord } from '@santun/domain/amendments';
 import Ban from 'lucide-react-native/icons/ban';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ export const struckStyle: TextStyle = { textDecorationLine: 'line-through' };
 export function RecordMarks({
   record: { struck, version, write, refused },
 }: {
-  record: Local<Amendable<unknown>>;
+  record: Local<KeptRecord<unknown>>;
 }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -1,6 +1,6 @@
 import {
   basisOf,
-  type Amendable,
+  type KeptRecord,
   type RecordKind,
 } from '@santun/domain/amendments';
 import type { Resident } from '@santun/domain/residents';
@@ -12,11 +12,14 @@ import { useQueueWrite } from '../../offline/queue.ts';
 import type { Local, QueuedAmendment } from './withQueued.ts';
 
 /** One record, and how to put it into words. */
-export interface Amending<Content, Stored extends Amendable<Content>> {
+export interface Amending<Content, Stored extends KeptRecord<Content>> {
   kind: RecordKind<Content, Stored>;
-  resident: Resident;
+  /** The centre stands in for a record that is about no resident. */
+  resident: Pick<Resident, 'id' | 'name'>;
   record: Local<Stored>;
   describe: (content: Content) => string;
+  /** The app's path to it, if it has a screen of its own. */
+  link?: string;
 }
 
 interface Change<Content> {
@@ -28,11 +31,12 @@ interface Change<Content> {
 }
 
 /** Queues a change to the record as it was when the form opened. */
-export function useAmend<Content, Stored extends Amendable<Content>>({
+export function useAmend<Content, Stored extends KeptRecord<Content>>({
   kind,
   resident,
   record,
   describe,
+  link,
 }: Amending<Content, Stored>): (change: Change<Content>) => Promise<void> {
   const { t } = useTranslation();
   const queueWrite = useQueueWrite();
@@ -62,8 +66,8 @@ export function useAmend<Content, Stored extends Amendable<Content>>({
         detail: `${describe(content ?? record)}\n${t('amendments.because', { reason })}`,
       },
       fixLink: content
-        ? `residents/${resident.id}/${path}/amend?fix=${id}`
-        : `residents/${resident.id}?tab=${tab}`,
+        ? `${link ?? `residents/${resident.id}/${path}`}/amend?fix=${id}`
+        : (link ?? `residents/${resident.id}?tab=${tab}`),
     });
     toast(t('common.saved'));
   };

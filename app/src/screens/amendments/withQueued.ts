@@ -2,6 +2,7 @@ import {
   isMadeOn,
   type Amendable,
   type AmendmentInput,
+  type KeptRecord,
   type RecordKind,
 } from '@santun/domain/amendments';
 import type { BedsideTimes, Page } from '@santun/domain/core';
@@ -18,7 +19,7 @@ export type Local<Stored> = Stored & {
 
 export type QueuedAmendment = AmendmentInput & { record_id: string };
 
-function timesOf(write: QueuedWrite): BedsideTimes {
+export function timesOf(write: QueuedWrite): BedsideTimes {
   const { acted_at, sent_at = acted_at, clock_offset_ms } = write;
   return { acted_at, synced_at: sent_at, clock_offset_ms };
 }
@@ -37,7 +38,7 @@ export function newRecord(
   };
 }
 
-function amended<Content, Stored extends Amendable<Content>>(
+function amended<Content, Stored extends KeptRecord<Content>>(
   kind: RecordKind<Content, Stored>,
   record: Local<Stored>,
   write: QueuedWrite,
@@ -79,7 +80,7 @@ interface Sources<Stored> {
 }
 
 /** The server's records with this phone's new ones and amendments laid over them, newest first. */
-export function withQueued<Content, Stored extends Amendable<Content>>(
+export function withQueued<Content, Stored extends KeptRecord<Content>>(
   kind: RecordKind<Content, Stored>,
   { pages, older = [], writes, recordOf }: Sources<Stored>,
 ): Local<Stored>[] {

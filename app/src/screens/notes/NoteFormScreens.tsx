@@ -21,6 +21,7 @@ import {
   FormScreen,
   Loaded,
   optionsOf,
+  SwitchField,
   TextField,
   toast,
   useForm,
@@ -97,6 +98,12 @@ function NoteForm({
           multiline
           style={{ minHeight: BODY_HEIGHT }}
         />
+        <SwitchField
+          form={form}
+          name="for_handover"
+          label={t('notes.forHandover')}
+          hint={t('notes.forHandoverHint')}
+        />
       </Card>
       {children}
     </FormScreen>
@@ -115,6 +122,7 @@ function AddNote({
   const draft: Draft = {
     type: useFirstType(rejected?.type ?? type),
     body: rejected?.body ?? '',
+    for_handover: rejected?.for_handover ?? false,
     reason: '',
   };
   const form = useForm({
@@ -159,8 +167,8 @@ function AmendNote({
   const form = useForm({
     schema: differingFrom(NOTES.contentOf(record), correctedNoteSchema),
     draft: {
+      ...NOTES.contentOf(start),
       type: useFirstType(start.type),
-      body: start.body,
       reason: start.reason,
     },
     onSubmit: async ({ reason, ...content }, id) => {

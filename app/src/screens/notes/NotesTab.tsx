@@ -73,6 +73,9 @@ function NoteCard({
           tone={TYPE_TONES[note.type]}
           label={t(`notes.types.${note.type}`)}
         />
+        {note.for_handover && (
+          <StatusPill tone="warning" label={t('notes.forHandover')} />
+        )}
         <RecordMarks record={note} />
       </Row>
       <NoteBody note={note} lines={PREVIEW_LINES} />

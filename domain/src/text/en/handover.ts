@@ -1,1 +1,3 @@
-export const handover = {};
+export const handover = {
+  notStarted: 'This shift has not started yet.',
+};

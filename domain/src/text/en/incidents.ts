@@ -1,5 +1,7 @@
 export const incidents = {
   chooseResident: 'Choose the resident.',
+  aboutNobody:
+    'This report names no resident. Strike it through and make a new one.',
   sayWhatHappened: 'Tap what applies above, or say what happened.',
   sayWhatWasDone: 'Tap what was done above, or write it here.',
   sayWhatFollowed: 'Write what happened next, or tap who was told.',

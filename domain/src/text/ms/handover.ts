@@ -1,3 +1,5 @@
 import type { handover as english } from '../en/handover.ts';
 
-export const handover: typeof english = {};
+export const handover: typeof english = {
+  notStarted: 'Syif ini belum bermula.',
+};

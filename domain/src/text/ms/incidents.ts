@@ -2,6 +2,8 @@ import type { incidents as english } from '../en/incidents.ts';
 
 export const incidents: typeof english = {
   chooseResident: 'Pilih penghuni.',
+  aboutNobody:
+    'Laporan ini tidak menamakan penghuni. Batalkannya dan buat laporan baharu.',
   sayWhatHappened:
     'Ketik yang berkenaan di atas, atau nyatakan apa yang berlaku.',
   sayWhatWasDone: 'Ketik tindakan di atas, atau tulis di sini.',

@@ -2,6 +2,7 @@ import type { incidents as english } from '../en/incidents.ts';
 
 export const incidents: typeof english = {
   chooseResident: '请选择住户。',
+  aboutNobody: '这份报告没有指明住户。请把它划掉，再重新通报。',
   sayWhatHappened: '请点选上方适用的项目，或写下事发经过。',
   sayWhatWasDone: '请点选上方已采取的措施，或写在这里。',
   sayWhatFollowed: '请写下后续情况，或点选已通知的对象。',

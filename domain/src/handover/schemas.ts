@@ -1,0 +1,22 @@
+import { array, type InferType } from 'yup';
+import { bedsideFields, choice, day, record, text } from '../core/index.ts';
+import { CARE_SHIFT_KINDS } from '../roster/index.ts';
+
+const MOST_MARKS = 4000;
+
+export const handoverKeySchema = record({
+  day: day().required(),
+  shift: choice(CARE_SHIFT_KINDS).required(),
+  ward: text(200).default(''),
+});
+
+export const remarksSchema = record({ body: text(5000).default('') });
+
+export const acknowledgementSchema = handoverKeySchema.shape({
+  ...bedsideFields,
+  seen: array(text(80).required()).max(MOST_MARKS).default([]),
+});
+export type NewAcknowledgement = InferType<typeof acknowledgementSchema>;
+
+export const newRemarksSchema = acknowledgementSchema.concat(remarksSchema);
+export type NewRemarks = InferType<typeof newRemarksSchema>;

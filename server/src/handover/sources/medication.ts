@@ -1,0 +1,132 @@
+import {
+  chartEntries,
+  concernsOf,
+  isFollowUp,
+  isMissedByClock,
+  missedAt,
+  ON_TIME_MINUTES,
+  periodOf,
+  type ChartedOrder,
+  type Effect,
+  type MarEntry,
+  type Period,
+} from '@santun/domain/medication';
+import type { Span } from '@santun/domain/roster';
+import { addMinutes, dayOf } from '@santun/domain/time';
+import { and, between, inArray, min } from 'drizzle-orm';
+import {
+  doseRecords,
+  medications,
+} from '../../medication/medication.tables.ts';
+import { lastsUntil, readChart } from '../../medication/read-chart.ts';
+import { readOrders } from '../../medication/read-orders.ts';
+import type { CentreScope } from '../../platform/database/scope.ts';
+import { carriedFrom, within, type Candidate, type Source } from './source.ts';
+
+/** The shift and the doses due at its edges, back to the oldest one recorded during it. */
+async function periodAround(
+  { db, timezone }: CentreScope,
+  shift: Span,
+): Promise<Period> {
+  const [oldest] = await db
+    .select({ at: min(doseRecords.scheduled_at) })
+    .from(doseRecords)
+    .where(
+      and(
+        between(
+          doseRecords.day,
+          dayOf(carriedFrom(shift), timezone),
+          dayOf(shift.end, timezone),
+        ),
+        within(shift, doseRecords.synced_at),
+      ),
+    );
+  const from = addMinutes(shift.start, -ON_TIME_MINUTES);
+  return periodOf(
+    oldest?.at && oldest.at < from ? oldest.at : from,
+    addMinutes(shift.end, ON_TIME_MINUTES),
+    timezone,
+  );
+}
+
+function doseOf(entry: MarEntry): Candidate {
+  const { drug, dose, status, as_needed, reason, absence, records } = entry;
+  return {
+    item: {
+      type: 'dose',
+      id: entry.id,
+      revision: `${status}${records.length}`,
+      resident_id: entry.resident_id,
+      at: entry.given_at ?? entry.scheduled_at,
+      by: entry.by_name,
+      struck: as_needed && !entry.by,
+      dose: {
+        drug,
+        dose,
+        status,
+        as_needed,
+        reason,
+        absence,
+        effect: records.filter(isFollowUp).at(-1)?.status as Effect | undefined,
+        concerns: concernsOf(records),
+      },
+    },
+    heard: [
+      ...records.map(({ synced_at, acted_at }) => synced_at ?? acted_at),
+      ...(isMissedByClock(entry) ? [missedAt(entry)] : []),
+    ],
+  };
+}
+
+function changesOf({ id, resident_id, versions }: ChartedOrder): Candidate[] {
+  return versions.map(order => ({
+    item: {
+      type: 'order',
+      id: `${id}/${order.version}`,
+      revision: 1,
+      resident_id,
+      at: order.entered_at,
+      by: order.entered_by_name,
+      change: order.version === 1 ? 'started' : 'changed',
+      order,
+      before: versions.find(({ version }) => version === order.version - 1),
+    },
+  }));
+}
+
+export const dosesAndOrders: Source = async (scope, shift, residentIds) => {
+  const period = await periodAround(scope, shift);
+  const chart = await readChart(scope, period, {
+    only: and(
+      inArray(medications.resident_id, residentIds),
+      lastsUntil(dayOf(period.from, scope.timezone)),
+    ),
+  });
+  const settled = chartEntries(chart, period, scope).filter(
+    ({ by, scheduled_at }) => by || scheduled_at <= scope.now,
+  );
+  return [...chart.orders.flatMap(changesOf), ...settled.map(doseOf)];
+};
+
+export const stoppedOrders: Source = async (scope, shift, residentIds) => {
+  const stopped = await readOrders(
+    scope,
+    and(
+      inArray(medications.resident_id, residentIds),
+      within(shift, medications.stopped_at),
+    ),
+  );
+  return stopped.map(order => ({
+    item: {
+      type: 'order',
+      id: order.id,
+      revision: 1,
+      resident_id: order.resident_id,
+      at: order.stopped_at ?? order.entered_at,
+      by: order.stopped_by_name,
+      change: 'stopped',
+      order,
+      reason: order.stop_reason,
+    },
+  }));
+};

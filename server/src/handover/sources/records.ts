@@ -1,0 +1,167 @@
+import type { KeptRecord, RecordKind } from '@santun/domain/amendments';
+import { DAILY_CARE } from '@santun/domain/daily-care';
+import { WORRYING_CARE, type Happening } from '@santun/domain/handover';
+import { everyoneTold, INCIDENTS } from '@santun/domain/incidents';
+import { NOTES } from '@santun/domain/notes';
+import type { Span } from '@santun/domain/roster';
+import {
+  URGENT_POINTS,
+  VITALS,
+  type VitalReading,
+} from '@santun/domain/vitals';
+import {
+  and,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { amendments } from '../../amendments/amendments.tables.ts';
+import { withAmendments } from '../../amendments/amendments.ts';
+import { careEntries } from '../../daily-care/daily-care.tables.ts';
+import { careOf, readCareEntries } from '../../daily-care/read-entries.ts';
+import {
+  incidentEntries,
+  incidents,
+} from '../../incidents/incidents.tables.ts';
+import { readIncidents } from '../../incidents/read-incidents.ts';
+import { notes } from '../../notes/notes.tables.ts';
+import { readNotes } from '../../notes/read-notes.ts';
+import type { CentreScope } from '../../platform/database/scope.ts';
+import { readingColumns } from '../../vitals/readings.service.ts';
+import { vitalReadings } from '../../vitals/vitals.tables.ts';
+import { carriedFrom, within, type Candidate, type Source } from './source.ts';
+
+// As an array, these few ids become an index key.
+const anyOf = (ids: SQLWrapper): SQL => sql`any(array(${ids}))`;
+
+/** The rows that happened, arrived or were amended during a shift. */
+function touching(
+  { db }: CentreScope,
+  shift: Span,
+  table: Record<'id' | 'synced_at', PgColumn>,
+  time: PgColumn,
+): SQL | undefined {
+  const amended = db
+    .select({ id: amendments.record_id })
+    .from(amendments)
+    .where(within(shift, amendments.synced_at));
+  return or(
+    within(shift, time),
+    within(shift, table.synced_at),
+    eq(table.id, anyOf(amended)),
+  );
+}
+
+function candidateOf<Content, Stored extends KeptRecord<Content>>(
+  kind: RecordKind<Content, Stored>,
+  record: Stored,
+  happening: Happening,
+  additions: { synced_at: string }[] = [],
+): Candidate {
+  return {
+    item: {
+      ...happening,
+      id: record.id,
+      revision: record.version + additions.length,
+      resident_id: record.resident_id,
+      at: kind.timeOf(record),
+      by: kind.authorOf(record).full_name,
+      struck: record.struck,
+    },
+    heard: [record, ...record.amendments, ...additions].map(
+      ({ synced_at }) => synced_at,
+    ),
+  };
+}
+
+export const reportedIncidents: Source = async (scope, shift, residentIds) => {
+  const followedUp = scope.db
+    .select({ id: incidentEntries.incident_id })
+    .from(incidentEntries)
+    .where(within(shift, incidentEntries.synced_at));
+  const reports = await readIncidents(
+    scope,
+    and(
+      or(
+        inArray(incidents.resident_id, residentIds),
+        isNull(incidents.resident_id),
+      ),
+      or(
+        touching(scope, shift, incidents, incidents.occurred_at),
+        eq(incidents.id, anyOf(followedUp)),
+      ),
+    ),
+  );
+  return reports.map(report => {
+    const followUps = report.entries.filter(({ kind }) => kind === 'follow_up');
+    const happening: Happening = {
+      type: 'incident',
+      incident: { ...INCIDENTS.contentOf(report), told: everyoneTold(report) },
+      follow_ups: followUps.flatMap(({ body }) => body || []),
+    };
+    return candidateOf(INCIDENTS, report, happening, followUps);
+  });
+};
+
+export const markedNotes: Source = async (scope, shift, residentIds) => {
+  const found = await readNotes(
+    scope,
+    and(
+      inArray(notes.resident_id, residentIds),
+      or(notes.for_handover, gt(notes.version, 1)),
+      touching(scope, shift, notes, notes.acted_at),
+    ),
+  );
+  return found.map(note =>
+    candidateOf(NOTES, note, { type: 'note', note: NOTES.contentOf(note) }),
+  );
+};
+
+export const flaggedVitals: Source = async (scope, shift, residentIds) => {
+  const { resident_id, taken_at, flagged, news2, version } = vitalReadings;
+  const rows = await scope.db
+    .select(readingColumns)
+    .from(vitalReadings)
+    .where(
+      and(
+        inArray(resident_id, residentIds),
+        within({ ...shift, start: carriedFrom(shift) }, taken_at),
+        or(flagged, gte(news2, URGENT_POINTS), gt(version, 1)),
+        touching(scope, shift, vitalReadings, taken_at),
+      ),
+    );
+  const readings: VitalReading[] = await withAmendments(scope, rows);
+  return readings.map(reading =>
+    candidateOf(VITALS, reading, {
+      type: 'vitals',
+      reading: { ...VITALS.contentOf(reading), spo2_scale: reading.spo2_scale },
+    }),
+  );
+};
+
+export const worryingCare: Source = async (scope, shift, residentIds) => {
+  const entries = await readCareEntries(
+    scope,
+    and(
+      careOf(residentIds, { from: carriedFrom(shift), until: shift.end }),
+      or(
+        inArray(careEntries.detail, WORRYING_CARE),
+        gt(careEntries.version, 1),
+      ),
+      touching(scope, shift, careEntries, careEntries.occurred_at),
+    ),
+  );
+  return entries.map(entry =>
+    candidateOf(DAILY_CARE, entry, {
+      type: 'care',
+      care: DAILY_CARE.contentOf(entry),
+    }),
+  );
+};
