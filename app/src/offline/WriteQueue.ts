@@ -27,6 +27,8 @@ export interface NewWrite<Body extends object = object> {
   fixLink?: string;
   /** The id of a rejected write that this one corrects. */
   replaces?: string;
+  /** The id of a write, perhaps a colleague's, that has to reach the server first. */
+  after?: string;
   url: string;
   body: Body;
   author: { id: string; full_name: string };
@@ -162,6 +164,10 @@ export class WriteQueue {
       const lane = `${write.topic} ${write.subject}`;
       if (this.blocked.has(write.id)) heldUp.add(lane);
       if (heldUp.has(lane) || signedOut.has(write.author.id)) continue;
+      if (
+        this.writes.some(other => other.id === write.after && isWaiting(other))
+      )
+        continue;
       const outcome = await this.send(write);
       const { failure } = outcome;
       if (!failure || isRefusal(failure)) {

@@ -36,14 +36,15 @@ export function awaitsWitness(line: Marked): boolean {
   return needsOne && !verdictOn(line);
 }
 
+/** Nobody witnesses their own word. `actedAt` is for a witness that may predate the line's strike. */
 export function mayWitness(
   line: DrugLine,
   { id, role }: Person,
-  actedAt: Instant,
+  actedAt?: Instant,
 ): boolean {
   const strike = strikeOf(line);
-  const { by } = strike && strike.acted_at <= actedAt ? strike : line;
-  return can(role, 'drugs.witness') && by !== id;
+  const isOfEntry = !strike || (actedAt && actedAt < strike.acted_at);
+  return can(role, 'drugs.witness') && (isOfEntry ? line : strike).by !== id;
 }
 
 /** A dose is put right on the MAR, so that the two cannot disagree. */

@@ -1,4 +1,4 @@
-import { boolean, type InferType } from 'yup';
+import { boolean, type InferType, type Schema } from 'yup';
 import {
   bedsideFields,
   choice,
@@ -30,6 +30,17 @@ export const newDrugEntrySchema = record({
   note: note.when('kind', { is: needsNote, then: own => own.required() }),
 });
 export type NewDrugEntry = InferType<typeof newDrugEntrySchema>;
+
+/** What was found of each drug, by its register's id. An empty box skips that drug. */
+export function cupboardCountSchema(
+  registers: readonly { id: string }[],
+): Schema<Record<string, number | null | undefined>> {
+  return record(
+    Object.fromEntries(registers.map(({ id }) => [id, stockLevel()])),
+  ).test('any', message('controlledDrugs.nothingCounted'), counts =>
+    Object.values(counts).some(count => count != null),
+  );
+}
 
 export const witnessSchema = record({ ...bedsideFields, note });
 export type Witnessing = InferType<typeof witnessSchema>;

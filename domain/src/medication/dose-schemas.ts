@@ -1,4 +1,4 @@
-import type { InferType } from 'yup';
+import { boolean, type InferType } from 'yup';
 import {
   bedsideFields,
   choice,
@@ -47,6 +47,8 @@ export const doseReportSchema = asNeededDoseSchema.shape({
   amends: uuid(),
 });
 export type DoseReport = InferType<typeof doseReportSchema>;
+
+export const doseFormSchema = doseReportSchema.shape({ was_drawn: boolean() });
 
 export const effectReportSchema = record({
   ...bedsideFields,

@@ -85,9 +85,22 @@ export const orderSchema = record({
 }).transform(withPattern);
 export type OrderFields = InferType<typeof orderSchema>;
 
+/** Needed while the form's switch for the register is on, and dropped while it is off. */
+function ifControlled<Field extends Schema>(field: Field): Field {
+  return field.when('is_controlled', ([isOn], own: Schema) =>
+    isOn ? (own.required() as Schema) : (own.strip() as Schema),
+  );
+}
+
 /** The form also has the nurse confirm a weekly medicine that is ordered more often. */
 export const confirmedOrderSchema = orderSchema
-  .shape({ is_rhythm_confirmed: boolean() })
+  .shape({
+    is_rhythm_confirmed: boolean(),
+    is_controlled: boolean(),
+    stock_unit: ifControlled(choice(STOCK_UNITS)),
+    dose_quantity: ifControlled(stockQuantity()),
+    opening_quantity: ifControlled(stockLevel()),
+  })
   .test(
     'rhythm',
     message('medication.confirmRhythm'),

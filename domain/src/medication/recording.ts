@@ -152,8 +152,20 @@ export function judgeReport(
 
 type Account = Pick<
   DoseReport,
-  'status' | 'reason' | 'override_reason' | 'units' | 'site'
-> & { given_at: Instant };
+  'status' | 'reason' | 'override_reason' | 'units' | 'site' | 'quantity'
+> & {
+  given_at: Instant;
+  /** A controlled dose that was not given had been taken out all the same. */
+  was_drawn?: boolean;
+};
+
+export function takesStock(
+  { stock_unit }: MarEntry,
+  { status, was_drawn = false }: Pick<Account, 'status' | 'was_drawn'>,
+): boolean {
+  if (!stock_unit || status === 'entered_in_error') return false;
+  return status === 'given' || was_drawn;
+}
 
 /** What any report lacks before it may stand. */
 export function reportProblems(
@@ -185,6 +197,8 @@ export function bedsideProblems(
   now: Instant,
 ): FieldProblems {
   const problems = reportProblems(dose, account);
+  if (takesStock(dose.entry, account) && !account.quantity)
+    problems.quantity = message('core.required');
   if (account.status !== 'given') return problems;
   if (account.given_at > now) problems.given_at = message('core.inFuture');
   for (const concern of dose.entry.status === 'given'

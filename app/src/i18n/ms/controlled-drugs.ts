@@ -1,3 +1,112 @@
 import type { controlledDrugs as english } from '../en/controlled-drugs.ts';
 
-export const controlledDrugs: typeof english = {};
+export const controlledDrugs: typeof english = {
+  controlled: 'Terkawal',
+  openRegister: 'Buka daftarnya',
+  openMar: 'Buka MAR',
+  lists: { open: 'Terbuka', closed: 'Ditutup' },
+  none: { open: 'Tiada ubat terkawal', closed: 'Tiada daftar yang ditutup' },
+  noneHint: {
+    open: 'Jururawat memasukkan ubat ke dalam daftar melalui borang arahannya.',
+    closed:
+      'Daftar ditutup apabila arahannya tamat dan tiada apa lagi yang perlu diselesaikan.',
+  },
+  choose: 'Pilih ubat',
+  chooseHint: 'Baki dan catatannya dipaparkan di sini.',
+  noEntries: 'Belum ada catatan',
+  noEntriesHint: 'Tambah catatan apabila stok pertama tiba.',
+  partlyLoaded: 'Catatan lama mungkin tiada sehingga sambungan pulih.',
+  leftOver: 'Perlu dipulang atau dilupus',
+  leftOverHint:
+    'Ubat ini tidak lagi diberi. Teruskan mengiranya sehingga bakinya tiada.',
+  balanceOf: 'Baki {{balance}}',
+  balanceAfter: 'Baki selepasnya',
+  oneDose: 'Satu dos',
+  time: 'Masa',
+  note: 'Nota',
+  automatic: 'Dikesan oleh daftar',
+  units: {
+    tablet: 'Tablet',
+    capsule: 'Kapsul',
+    ml: 'mL',
+    patch: 'Tampalan',
+    ampoule: 'Ampul',
+    suppository: 'Supositori',
+  },
+  order: {
+    keep: 'Ubat terkawal',
+    keepHint: 'Menyimpan baki semasa, dengan saksi bagi setiap catatan.',
+    suggestion:
+      'Ubat yang mengandungi {{ingredient}} biasanya dicatat dalam daftar ubat terkawal.',
+    unit: 'Dikira dalam',
+    doseQuantity: 'Biasanya diambil untuk satu dos',
+    doseQuantityHint: 'Pemberi dos mengesahkan atau mengubah kuantiti ini.',
+    opening: 'Dalam almari sekarang',
+    openingHint: 'Masukkan 0 jika stok belum tiba.',
+    recheck:
+      'Ubat atau dosnya telah berubah, jadi semak kuantiti ini. Stok berkekuatan lain memerlukan arahannya sendiri.',
+  },
+  dose: {
+    taken: 'Diambil dari almari',
+    record: 'Rekod sebagai diberi: {{amount}}',
+    wasDrawn: 'Dikeluarkan lalu dibuang',
+    wasDrawnHint: 'Ia dicatat dalam daftar sebagai dibuang.',
+  },
+  movement: {
+    title: 'Tambah catatan',
+    kind: 'Apa yang berlaku',
+    hint: 'Dos dimasukkan dari MAR secara automatik.',
+    earlier: 'Ia berlaku lebih awal',
+    notes: {
+      receipt: 'Diterima daripada',
+      waste: 'Sebab',
+      return: 'Dipulangkan kepada',
+    },
+  },
+  count: {
+    title: 'Kira ubat terkawal',
+    hint: 'Masukkan jumlah yang anda dapati. Biarkan kosong untuk melangkau sesuatu ubat.',
+    dose: 'Dos yang diarahkan: {{dose}}',
+    noWard: 'Tiada wad',
+    saved: 'Kiraan disimpan',
+    allMatch: 'Semua kiraan sepadan dengan daftar',
+    differ_one: '1 kiraan tidak sepadan dengan daftar',
+    differ_other: '{{count}} kiraan tidak sepadan dengan daftar',
+    alerted: 'Jururawat dan pengurusan sedang dimaklumkan.',
+    tellNurse:
+      'Peranti ini di luar talian, jadi catatan terkini mungkin tiada dan belum ada sesiapa dimaklumkan. Beritahu jururawat sekarang.',
+    matches: '{{amount}}, seperti dijangka',
+    done: 'Selesai',
+  },
+  witness: {
+    title: 'Saksikan catatan',
+    hint: 'Sahkan hanya apa yang anda lihat atau kira sendiri',
+    waiting_one: '1 catatan ubat terkawal menunggu saksi',
+    waiting_other: '{{count}} catatan ubat terkawal menunggu saksi',
+    confirm: 'Sahkan',
+    confirmCounts: 'Sahkan kesemua {{total}} kiraan',
+    none: 'Tiada yang menunggu saksi',
+    noneHint: 'Setiap catatan baharu menunggu orang kedua di sini.',
+  },
+  dispute: {
+    action: 'Pertikaikan',
+    title: 'Pertikaikan catatan ini',
+    note: 'Apakah yang anda lihat?',
+    hint: 'Jururawat dan pengurusan akan dimaklumkan.',
+  },
+  strike: {
+    action: 'Betulkan atau batalkan',
+    by: 'Dibatalkan oleh {{name}}',
+    quantity: 'Kuantiti yang betul',
+    hint: 'Biarkan kosong jika seluruh catatan itu silap.',
+  },
+  explain: {
+    waiting: 'Percanggahan ubat terkawal perlu dijelaskan',
+    action: 'Jelaskan percanggahan',
+    note: 'Apa yang didapati, dan apa yang dilakukan',
+    done: 'Percanggahan dijelaskan',
+    arrivedLater: 'Sepadan dengan catatan yang tiba kemudian: {{entry}}',
+    struckLater: 'Sepadan tanpa catatan yang dibatalkan: {{entry}}',
+    nowAgrees: 'Sepadan setelah catatan terdahulu berubah.',
+  },
+};

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useResidentsQuery } from '../../api/residents.ts';
 import { IconDisc, ListRow, type Glyph } from '../../components/index.ts';
 import { useCan } from '../../redux/hooks.ts';
+import { useWaitingRows } from '../controlled-drugs/useWaitingRows.tsx';
 import { FoldedRows } from './Sections.tsx';
 
 type Counted = 'heldWrites' | 'awaited' | 'toFix' | 'overdue';
@@ -24,6 +25,7 @@ export function NeedsAction({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reviewsOrders = useCan('orders.write');
+  const drugRows = useWaitingRows();
   const toReview =
     useResidentsQuery().currentData?.filter(
       ({ review_due_since, status }) =>
@@ -47,6 +49,7 @@ export function NeedsAction({
   const openTeam = (): void =>
     navigation.navigate('Attendance', { tab: 'team' });
   const rows = [
+    ...drugRows,
     counted('heldWrites', FileSearch, held_writes, () =>
       navigation.navigate('HeldWrites'),
     ),

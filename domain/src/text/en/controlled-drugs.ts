@@ -45,6 +45,7 @@ export const controlledDrugs = {
     'The server does not have this entry. Try again once it is on the register.',
   strikeOnMar: 'Amend this dose on the MAR. The register follows it.',
   alreadyStruck: 'This entry has already been struck through.',
+  nothingCounted: 'Enter at least one count.',
   nothingToExplain: 'This entry has nothing left to explain.',
   staysOnRegister:
     'This order has register entries, so it stays on the register in the same unit. Stop it and write a new order instead.',

@@ -47,6 +47,7 @@ export const controlledDrugs: typeof english = {
     'Catatan ini belum ada pada pelayan. Cuba lagi setelah ia masuk ke dalam daftar.',
   strikeOnMar: 'Pinda dos ini pada MAR. Daftar akan mengikutnya.',
   alreadyStruck: 'Catatan ini sudah dibatalkan.',
+  nothingCounted: 'Masukkan sekurang-kurangnya satu kiraan.',
   nothingToExplain: 'Tiada apa lagi yang perlu dijelaskan bagi catatan ini.',
   staysOnRegister:
     'Arahan ini sudah ada catatan daftar, jadi ia kekal dalam daftar dengan unit yang sama. Hentikannya dan tulis arahan baharu.',

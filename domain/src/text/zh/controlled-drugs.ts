@@ -46,6 +46,7 @@ export const controlledDrugs: typeof english = {
   entryAbsent: '服务器上还没有这笔登记。请在它进入登记册后重试。',
   strikeOnMar: '请在给药记录中更正这次给药，登记册会随之更新。',
   alreadyStruck: '这笔登记已被划除。',
+  nothingCounted: '请至少填写一项清点数量。',
   nothingToExplain: '这笔登记已没有需要说明的事项。',
   staysOnRegister:
     '此医嘱已有登记，须以相同单位保留在登记册中。请停止此医嘱并另开新医嘱。',

@@ -1,10 +1,14 @@
+import { describeAmount, usualQuantity } from '@santun/domain/controlled-drugs';
+import { validate } from '@santun/domain/core';
 import {
   alwaysNeedsReason,
   asNeededEntry,
   bedsideProblems,
   DOSE_OUTCOMES,
-  doseReportSchema,
+  doseFormSchema,
   standingRecord,
+  stockQuantity,
+  takesStock,
   versionOf,
   type DoseAtHand,
   type DoseReport,
@@ -39,9 +43,13 @@ import { DoseHeader } from './DoseHeader.tsx';
 import { useRecordDose, type Said } from './doseWrites.ts';
 import { GivingCautions } from './GivingCautions.tsx';
 import { InsulinFields } from './InsulinFields.tsx';
+import { StockFields } from './StockFields.tsx';
 
 export type DoseDraft = Pick<DoseReport, 'status'> &
-  Record<'given_at' | 'reason' | 'override_reason' | 'units' | 'site', string>;
+  Record<
+    'given_at' | 'reason' | 'override_reason' | 'units' | 'site' | 'quantity',
+    string
+  > & { was_drawn: boolean };
 
 export interface DoseSheetProps {
   resident: Resident;
@@ -84,9 +92,15 @@ export function DoseForm({
     override_reason: '',
     units: String(amended?.units ?? ''),
     site: amended?.site ?? '',
+    quantity: String(
+      amended?.quantity ??
+        usualQuantity(source.order, entry.order_version) ??
+        '',
+    ),
+    was_drawn: Boolean(amended?.quantity),
   };
   const form = useForm({
-    schema: doseReportSchema,
+    schema: doseFormSchema,
     draft,
     async onSubmit(report, id) {
       const actedAt = clock.now();
@@ -114,6 +128,9 @@ export function DoseForm({
         reason,
         amends: amended?.id,
         ...(status === 'given' && giving),
+        ...(takesStock(entry, report) && {
+          quantity: report.quantity ?? undefined,
+        }),
       };
       await recordDose(
         id,
@@ -127,7 +144,7 @@ export function DoseForm({
     },
   });
 
-  const { status, given_at, reason } = form.watch();
+  const { status, given_at, reason, quantity } = form.watch();
   const isGiving = status === 'given';
   const givenAt = instantIn(given_at) ?? now;
   const asked = {
@@ -140,10 +157,25 @@ export function DoseForm({
   const statuses: DoseReport['status'][] = amended
     ? [...DOSE_OUTCOMES, 'entered_in_error']
     : [...DOSE_OUTCOMES];
-  const submitLabel =
-    amended || status === 'entered_in_error'
-      ? t('medication.dose.saveChange')
+
+  function submitLabel(): string {
+    if (newer) return t('medication.dose.reportAnyway');
+    if (amended || status === 'entered_in_error')
+      return t('medication.dose.saveChange');
+    // The field may be scrolled out of sight, so the button itself says what it confirms.
+    const taken = validate(stockQuantity().required(), quantity);
+    return isGiving && entry.stock_unit && taken.ok
+      ? t('controlledDrugs.dose.record', {
+          amount: say(describeAmount(taken.value, entry.stock_unit)),
+        })
       : t(`medication.dose.record.${status}`);
+  }
+
+  function followChange(changed: MarEntry): void {
+    const usual = usualQuantity(source.order, changed.order_version);
+    form.setValue('quantity', String(usual ?? ''));
+    setEntry(changed);
+  }
 
   function showTime(): void {
     form.setValue('given_at', now);
@@ -154,7 +186,7 @@ export function DoseForm({
     <FormSheet
       form={form}
       title={t(amended ? 'medication.dose.amend' : 'medication.dose.title')}
-      submitLabel={newer ? t('medication.dose.reportAnyway') : submitLabel}
+      submitLabel={submitLabel()}
       submitVariant={newer ? 'danger' : 'primary'}
       onClose={onClose}
     >
@@ -163,7 +195,7 @@ export function DoseForm({
         <GivingCautions
           dose={dose}
           givenAt={givenAt}
-          onFollowChange={setEntry}
+          onFollowChange={followChange}
         />
       )}
       {!isNewAsNeeded && (
@@ -178,6 +210,9 @@ export function DoseForm({
       )}
       {isGiving && versionOf(source.order, entry.order_version).is_insulin && (
         <InsulinFields form={form} residentId={resident.id} />
+      )}
+      {entry.stock_unit && status !== 'entered_in_error' && (
+        <StockFields form={form} unit={entry.stock_unit} isGiving={isGiving} />
       )}
       {isGiving &&
         (isTimeShown || asked.given_at ? (

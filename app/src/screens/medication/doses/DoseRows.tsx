@@ -26,6 +26,7 @@ import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
 import { useIsOnline } from '../../../redux/hooks.ts';
 import type { Tone } from '../../../theme/index.ts';
+import { ControlledMark } from '../../controlled-drugs/OnTheDose.tsx';
 import { concernName, doseAndRoute, dotted, rivalReport } from '../wording.ts';
 import { useDoseWrites } from './doseWrites.ts';
 
@@ -109,6 +110,7 @@ export function useDoseMarks(entry: MarEntry): ReactNode[] {
         label={t('medication.asNeeded.awaitsFollowUp')}
       />
     ),
+    entry.stock_unit && <ControlledMark key="controlled" entry={entry} />,
     unsynced.length > 0 && <SyncMark key="sync" write={unsynced.at(-1)} />,
   ];
 }

@@ -32,6 +32,7 @@ import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
 import { useCan, useMember, useTimezone } from '../../../redux/hooks.ts';
 import { RecordHistory } from '../../amendments/RecordHistory.tsx';
+import { DoseLines } from '../../controlled-drugs/OnTheDose.tsx';
 import { dotted, recordTitle } from '../wording.ts';
 import { DoseForm, type DoseSheetProps } from './DoseForm.tsx';
 import { DoseHeader } from './DoseHeader.tsx';
@@ -118,6 +119,7 @@ function OpenDose(props: DoseSheetProps): ReactElement {
         <StatusPill {...status} />
         {marks}
       </Row>
+      {entry.stock_unit && <DoseLines entry={entry} />}
       {steps.length > 0 && <RecordHistory steps={steps} />}
       {mayRecord && awaitsFollowUp(entry) && (
         <Button

@@ -18,7 +18,13 @@ const KIND = 'dose.record';
 
 export type Said = Pick<
   DoseRecord,
-  'status' | 'given_at' | 'reason' | 'override_reason' | 'units' | 'site'
+  | 'status'
+  | 'given_at'
+  | 'reason'
+  | 'override_reason'
+  | 'units'
+  | 'site'
+  | 'quantity'
 > & {
   amends?: string;
   allergies_seen?: string;

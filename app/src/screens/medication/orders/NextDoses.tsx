@@ -19,7 +19,12 @@ import type { OrderDraft } from './orderDraft.ts';
 
 const DOSES_SHOWN = 4;
 // The timing can be previewed before the medicine is filled in.
-const ANY_MEDICINE = { drug: '?', dose: '?' };
+const ANY_MEDICINE = {
+  drug: '?',
+  dose: '?',
+  stock_unit: '',
+  dose_quantity: '',
+};
 
 /** What the draft would schedule, beside when the medicine was last given. */
 export function NextDoses({

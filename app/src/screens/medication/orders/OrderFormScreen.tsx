@@ -44,6 +44,7 @@ import { routeName, ROUTES } from '../wording.ts';
 import { DrugField, IngredientsField } from './DrugFields.tsx';
 import { NextDoses } from './NextDoses.tsx';
 import { draftOf } from './orderDraft.ts';
+import { RegisterFields } from './RegisterFields.tsx';
 import { TimingFields } from './TimingFields.tsx';
 
 function OrderForm({
@@ -141,6 +142,7 @@ function OrderForm({
           />
         </Card>
       </Section>
+      <RegisterFields form={form} edited={order} />
       <Section title={t('medication.order.when')}>
         <Card>
           <TimingFields form={form} />

@@ -11,6 +11,7 @@ import {
 import type { Resident } from '@santun/domain/residents';
 import { dayOf, type Instant } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -161,6 +162,10 @@ export function OrderSheet(props: Props): ReactElement {
     onClose();
     navigation.navigate('EditOrder', { id: resident.id, order: order.id });
   }
+  function openRegister(): void {
+    onClose();
+    navigation.navigate('DrugRegister', { id: order.id });
+  }
   return (
     <Sheet
       title={version.drug}
@@ -226,6 +231,14 @@ export function OrderSheet(props: Props): ReactElement {
           variant="secondary"
           label={t('medication.order.override.action')}
           onPress={() => setDecision('override')}
+        />
+      )}
+      {version.stock_unit && (
+        <Button
+          variant="secondary"
+          glyph={LockKeyhole}
+          label={t('controlledDrugs.openRegister')}
+          onPress={openRegister}
         />
       )}
       <OrderHistory order={order} />

@@ -9,6 +9,7 @@ import {
 import type { Resident } from '@santun/domain/residents';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { sortBy } from 'es-toolkit';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -78,6 +79,12 @@ function ActivePills({
       ) : null}
       {giver !== 'staff' && (
         <StatusPill label={t(`medication.givenBy.${giver}`)} />
+      )}
+      {version.stock_unit && (
+        <StatusPill
+          glyph={LockKeyhole}
+          label={t('controlledDrugs.controlled')}
+        />
       )}
       {outcome === 'warning' && (
         <StatusPill

@@ -1,4 +1,9 @@
-import type { Giver, Pattern, Prescription } from '@santun/domain/medication';
+import type {
+  Giver,
+  Pattern,
+  Prescription,
+  StockUnit,
+} from '@santun/domain/medication';
 import type { Day } from '@santun/domain/time';
 
 type Typed =
@@ -12,6 +17,7 @@ type Typed =
   | 'indication'
   | 'min_gap_hours'
   | 'max_per_day'
+  | 'dose_quantity'
   | 'override_reason';
 
 export interface OrderDraft extends Record<Typed, string> {
@@ -22,6 +28,9 @@ export interface OrderDraft extends Record<Typed, string> {
   weekdays: number[];
   /** Answers the question about a weekly medicine. */
   is_rhythm_confirmed: boolean;
+  is_controlled: boolean;
+  stock_unit: StockUnit | '';
+  opening_quantity: string;
 }
 
 export function draftOf(
@@ -48,5 +57,10 @@ export function draftOf(
     max_per_day: typed('max_per_day'),
     override_reason: '',
     is_rhythm_confirmed: false,
+    is_controlled: Boolean(order?.stock_unit),
+    stock_unit: order?.stock_unit ?? '',
+    dose_quantity: typed('dose_quantity'),
+    // A register that is already open takes in nothing more with an edit.
+    opening_quantity: order?.stock_unit ? '0' : '',
   };
 }

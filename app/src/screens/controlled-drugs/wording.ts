@@ -1,0 +1,26 @@
+import {
+  describeAmount,
+  type DrugEntry,
+  type Register,
+} from '@santun/domain/controlled-drugs';
+import { i18n, say } from '../../i18n/i18n.ts';
+import { dotted } from '../medication/wording.ts';
+
+export function amountIn({ unit }: Register, quantity: number): string {
+  return say(describeAmount(quantity, unit));
+}
+
+export function drugOf({ drug, dose }: Register): string {
+  return dotted(drug, dose);
+}
+
+/** Received · 28 tablets */
+export function entryTitle(
+  register: Register,
+  { kind, quantity }: Pick<DrugEntry, 'kind' | 'quantity'>,
+): string {
+  return dotted(
+    i18n.t(`controlledDrugs.kinds.${kind}`),
+    amountIn(register, quantity),
+  );
+}
