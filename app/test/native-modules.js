@@ -19,6 +19,7 @@ jest.mock('@react-native-documents/picker', () => ({
   types: {},
   errorCodes: {},
 }));
+jest.mock('react-native-share', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 
 jest.mock('react-native-keychain', () => {

@@ -1,20 +1,8 @@
+import { initialsOf } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { radius, themedStyles } from '../theme/index.ts';
 import { Typography } from './Typography.tsx';
-
-// "Son of", "daughter of" and titles, which nobody is known by.
-const NOT_NAMES =
-  /^(bin|binti|bt|bte|a\/[lp]|[sd]\/o|anak|hj|hjh|haji|hajah|dato'?|datuk|datin|dr|@)\.?$/i;
-
-function initialsOf(name: string): string {
-  const words = name.split(/\s+/).filter(word => word && !NOT_NAMES.test(word));
-  return words
-    .slice(0, 2)
-    .map(([initial]) => initial)
-    .join('')
-    .toUpperCase();
-}
 
 export function Avatar({
   name,

@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  downloadFile,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -8,21 +9,35 @@ import {
   isErrorWithCode,
   saveDocuments,
 } from '@react-native-documents/picker';
+import { ApiError, UNREACHABLE } from '../api/failure.ts';
 
-export interface TextFile {
+interface NamedFile {
   name: string;
   type: string;
+}
+
+export interface TextFile extends NamedFile {
   text: string;
 }
 
+export interface LinkedFile extends NamedFile {
+  url: string;
+}
+
+export async function download(fromUrl: string, toFile: string): Promise<void> {
+  const result = await downloadFile({ fromUrl, toFile }).promise.catch(
+    () => undefined,
+  );
+  if (result?.statusCode !== 200) throw new ApiError(UNREACHABLE);
+}
+
 /** Asks where to keep the file. False: the person changed their mind. */
-export async function saveTextFile({
-  name,
-  type,
-  text,
-}: TextFile): Promise<boolean> {
+async function save(
+  { name, type }: NamedFile,
+  write: (path: string) => Promise<void>,
+): Promise<boolean> {
   const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, text, 'utf8');
+  await write(path);
   try {
     const [{ error }] = await saveDocuments({
       sourceUris: [encodeURI(`file://${path}`)],
@@ -39,4 +54,12 @@ export async function saveTextFile({
   } finally {
     await unlink(path);
   }
+}
+
+export function saveTextFile(file: TextFile): Promise<boolean> {
+  return save(file, path => writeFile(path, file.text, 'utf8'));
+}
+
+export function saveLinkedFile(file: LinkedFile): Promise<boolean> {
+  return save(file, path => download(file.url, path));
 }

@@ -4,6 +4,8 @@ import { i18n } from './i18n.ts';
 
 export const appLanguage = (): text.Language => text.languageOf(i18n.language);
 
+export const appWords = (): text.Words => text.wordsOf(appLanguage());
+
 export const list = (items: readonly string[]): string =>
   text.listOf(items, appLanguage());
 

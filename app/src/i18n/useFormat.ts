@@ -1,13 +1,12 @@
 import {
   dayWithTime,
-  formatDay,
   languageOf,
-  type DayStyle,
+  voiceOf,
+  type Voice,
 } from '@santun/domain/text';
 import {
   dayOf,
   daysBetween,
-  timeOf,
   type Day,
   type Instant,
 } from '@santun/domain/time';
@@ -26,17 +25,11 @@ const ringgit = new Intl.NumberFormat('en-MY', {
   maximumFractionDigits: 2,
 });
 
-export interface Format {
-  /** 3 Apr 1941, or in another style. */
-  day: (day: Day, style?: DayStyle) => string;
+export interface Format extends Voice {
   /** Today, or Mon, 8 Mar. */
   nearDay: (day: Day) => string;
-  /** 08:10 */
-  time: (instant: Instant) => string;
   /** Today, 08:10 */
   moment: (instant: Instant) => string;
-  /** 12 h 40 min */
-  duration: (minutes: number) => string;
   /** RM 1,250.00 */
   money: (amount: number) => string;
 }
@@ -49,9 +42,8 @@ export function useFormat(): Format {
   const language = languageOf(i18n.language);
 
   return useMemo(() => {
-    const day: Format['day'] = (value, style) =>
-      formatDay(value, language, style);
-    const time: Format['time'] = instant => timeOf(instant, timezone);
+    const voice = voiceOf(language, timezone);
+    const { day, time } = voice;
     const nearDay: Format['nearDay'] = value => {
       const word = NEAR_DAYS[daysBetween(today, value) + 1];
       return word
@@ -62,22 +54,10 @@ export function useFormat(): Format {
           );
     };
     return {
-      day,
+      ...voice,
       nearDay,
-      time,
       moment: instant =>
         dayWithTime(nearDay(dayOf(instant, timezone)), time(instant), language),
-      duration: total => {
-        const [hours, minutes] = [
-          Math.floor(Math.round(total) / 60),
-          Math.round(total) % 60,
-        ];
-        const parts = [
-          hours > 0 && t('common.hours', { hours }),
-          (minutes > 0 || hours === 0) && t('common.minutes', { minutes }),
-        ];
-        return parts.filter(Boolean).join(' ');
-      },
       money: amount => `RM\u00a0${ringgit.format(amount)}`,
     };
   }, [t, language, timezone, today]);

@@ -5,3 +5,4 @@ export * from './identity-number.ts';
 export * from './resident.ts';
 export * from './schemas.ts';
 export * from './search.ts';
+export * from './wording.ts';

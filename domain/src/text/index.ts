@@ -1,4 +1,6 @@
 export * from './dates.ts';
+export * from './initials.ts';
 export * from './languages.ts';
 export * from './message.ts';
 export * from './phrases.ts';
+export * from './voice.ts';

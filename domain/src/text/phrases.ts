@@ -32,3 +32,10 @@ export function dayWithTime(
 ): string {
   return [day, time].join(JOINTS[language].time);
 }
+
+/** Facts in a row, less the blank ones. */
+export function dotted(
+  ...parts: (string | false | null | undefined)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -7,5 +7,6 @@ import { CarePlansService } from './care-plans.service.ts';
   imports: [ResidentsModule],
   controllers: [CarePlansController],
   providers: [CarePlansService],
+  exports: [CarePlansService],
 })
 export class CarePlansModule {}

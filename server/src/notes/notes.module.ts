@@ -7,5 +7,6 @@ import { NotesService } from './notes.service.ts';
   imports: [ResidentsModule],
   controllers: [NotesController],
   providers: [NotesService],
+  exports: [NotesService],
 })
 export class NotesModule {}

@@ -65,6 +65,8 @@ export const medication = {
     note: 'What you observed',
     none: 'No as-needed medication',
     noneHint: "A nurse can add one to this resident's medication schedule.",
+    notBefore: 'Next allowed: {{when}}',
+    awaitsFollowUp: 'Effect not recorded',
   },
   insulin: {
     noGlucose: 'No glucose reading to show',
@@ -74,6 +76,7 @@ export const medication = {
       low: 'Glucose is low: {{value}} mmol/L',
       high: 'Glucose is high: {{value}} mmol/L',
     },
+    units: 'Units',
   },
   allergy: {
     warningFor: 'Allergy warning: {{drug}}',
@@ -82,7 +85,6 @@ export const medication = {
     unknownDrug:
       "Not all of this medicine's ingredients are known. A nurse can name them.",
     overrideReason: 'Reason to go ahead despite the allergy',
-    overriddenPill: 'Allergy overridden',
     review: 'Review order',
     reasons: {
       same_ingredient:

@@ -1,1 +1,25 @@
-export const printouts = {};
+export const printouts = {
+  title: 'Printouts',
+  open: 'Print',
+  ofCentre: 'For a ward or the centre',
+  ofResident: 'For one resident',
+  hints: {
+    transfer_sheet: 'Allergies, medicines and vitals, for the ambulance crew',
+    mar_chart: 'Every dose of a month, with initials and reasons',
+    rounds: "Tomorrow's doses, with boxes to sign",
+    register: 'Who is here, with rooms and contacts',
+    whole_record: 'Everything recorded, amendments included',
+    incident: 'Open the incident, then print it with its photos',
+  },
+  everyone: 'Whole centre',
+  withFormer: 'Include former residents',
+  make: 'Make the PDF',
+  making: 'Making the PDF',
+  failed: 'The PDF was not made',
+  audited: 'Each printout carries your name and is noted in the audit trail.',
+  offline: 'Printouts are made on the server, so they need a connection.',
+  print_one: 'Print {{count}} page',
+  print_other: 'Print {{count}} pages',
+  printOrShare_one: 'Print or share {{count}} page',
+  printOrShare_other: 'Print or share {{count}} pages',
+};

@@ -80,4 +80,5 @@ export const residents = {
     wasDeceased:
       'This resident is recorded as deceased. Readmit them only if that was a mistake.',
   },
+  personal: 'Personal details',
 };

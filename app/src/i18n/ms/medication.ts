@@ -68,6 +68,8 @@ export const medication: typeof english = {
     note: 'Pemerhatian anda',
     none: 'Tiada ubat bila perlu',
     noneHint: 'Jururawat boleh menambahnya dalam jadual ubat penghuni ini.',
+    notBefore: 'Boleh diberi semula: {{when}}',
+    awaitsFollowUp: 'Kesan belum direkod',
   },
   insulin: {
     noGlucose: 'Tiada bacaan glukosa',
@@ -77,6 +79,7 @@ export const medication: typeof english = {
       low: 'Glukosa rendah: {{value}} mmol/L',
       high: 'Glukosa tinggi: {{value}} mmol/L',
     },
+    units: 'Unit',
   },
   allergy: {
     warningFor: 'Amaran alahan: {{drug}}',
@@ -85,7 +88,6 @@ export const medication: typeof english = {
     unknownDrug:
       'Tidak semua bahan ubat ini dikenali. Jururawat boleh menamakannya.',
     overrideReason: 'Sebab diteruskan walaupun ada alahan',
-    overriddenPill: 'Dibenarkan walaupun alah',
     review: 'Semak ubat',
     reasons: {
       same_ingredient:

@@ -82,4 +82,5 @@ export const residents: typeof english = {
     wasDeceased:
       'Penghuni ini direkodkan meninggal dunia. Masukkan semula hanya jika rekod itu tersilap.',
   },
+  personal: 'Butiran peribadi',
 };

@@ -65,6 +65,8 @@ export const medication: typeof english = {
     note: '观察到的情况',
     none: '没有必要时使用的药物',
     noneHint: '护士可将药物加入这位住户的用药安排。',
+    notBefore: '下次最早可给：{{when}}',
+    awaitsFollowUp: '未记录效果',
   },
   insulin: {
     noGlucose: '没有血糖读数',
@@ -74,6 +76,7 @@ export const medication: typeof english = {
       low: '血糖过低：{{value}} mmol/L',
       high: '血糖过高：{{value}} mmol/L',
     },
+    units: '单位数',
   },
   allergy: {
     warningFor: '过敏警告：{{drug}}',
@@ -81,7 +84,6 @@ export const medication: typeof english = {
     unknownAllergy: '过敏史中无法识别的内容：{{words}}。',
     unknownDrug: '此药的成分资料不全，可请护士补上。',
     overrideReason: '有过敏仍要用药的原因',
-    overriddenPill: '已知过敏，仍用药',
     review: '复核医嘱',
     reasons: {
       same_ingredient: '含有 {{ingredient}}，而过敏史中列有 {{allergen}}。',

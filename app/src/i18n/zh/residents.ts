@@ -77,4 +77,5 @@ export const residents: typeof english = {
     readmit: '重新入住',
     wasDeceased: '这位住户已登记为过世。只有登记错误时才可重新入住。',
   },
+  personal: '个人资料',
 };

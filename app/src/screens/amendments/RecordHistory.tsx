@@ -1,14 +1,11 @@
-import { isLargeOffset, type BedsideTimes } from '@santun/domain/core';
-import { minutesBetween } from '@santun/domain/time';
+import { timingNotes } from '@santun/domain/amendments';
+import type { BedsideTimes } from '@santun/domain/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Typography } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
-
-// Any less is the ordinary time that a write takes to arrive.
-const LATE_SYNC_MINUTES = 2;
 
 export interface HistoryStep extends BedsideTimes {
   id: string;
@@ -25,23 +22,21 @@ function Step({ step }: { step: HistoryStep }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { acted_at, synced_at, clock_offset_ms: offset } = step;
+  const { lateSync, wrongClock } = timingNotes(step, format);
   return (
     <Column grow gap={2}>
       <Typography variant="strong">{step.title}</Typography>
       <Typography variant="caption" ink="muted">
-        {`${step.by} · ${format.moment(acted_at)}`}
+        {`${step.by} · ${format.moment(step.acted_at)}`}
       </Typography>
-      {minutesBetween(acted_at, synced_at) >= LATE_SYNC_MINUTES && (
+      {lateSync && (
         <Typography variant="caption" ink="muted">
-          {t('amendments.syncedLater', { when: format.moment(synced_at) })}
+          {lateSync}
         </Typography>
       )}
-      {isLargeOffset(offset) && (
+      {wrongClock && (
         <Typography variant="caption" ink="warning">
-          {t(offset > 0 ? 'amendments.clockSlow' : 'amendments.clockFast', {
-            by: format.duration(Math.abs(offset) / 60_000),
-          })}
+          {wrongClock}
         </Typography>
       )}
       {step.reason ? (

@@ -21,24 +21,34 @@ interface Props {
   title: string;
 }
 
-const useServerUrl = (): string =>
+export const useServerUrl = (): string =>
   useStoreValue(({ device }) => device.serverUrl ?? '');
 
 /** A PDF or a photo that fills a screen and can be zoomed. */
-export function FileView({ reading, title }: Props): ReactElement {
+export function LinkView({
+  link,
+  title,
+}: {
+  link: FileLink;
+  title: string;
+}): ReactElement {
   const { i18n } = useTranslation();
   const serverUrl = useServerUrl();
-  // The first fresh link is kept: another would reload the page, and ask for its password again.
-  const [link, setLink] = useState<FileLink>();
-  if (!link && reading.currentData && !reading.isFetching)
-    setLink(reading.currentData);
-  if (!link) return <Loaded reading={reading}>{() => <Spinner />}</Loaded>;
   return (
     <ServerPage
       title={title}
       url={`${serverUrl}/files/viewer?language=${i18n.language}#${serverUrl}${link.url}`}
     />
   );
+}
+
+export function FileView({ reading, title }: Props): ReactElement {
+  // The first fresh link is kept: another would reload the page, and ask for its password again.
+  const [link, setLink] = useState<FileLink>();
+  if (!link && reading.currentData && !reading.isFetching)
+    setLink(reading.currentData);
+  if (!link) return <Loaded reading={reading}>{() => <Spinner />}</Loaded>;
+  return <LinkView link={link} title={title} />;
 }
 
 /** Has the device's browser download the file, by a fresh link. */

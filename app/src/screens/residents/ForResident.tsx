@@ -14,18 +14,20 @@ import {
 } from '../../components/index.ts';
 import { ResidentIdentity } from './ResidentIdentity.tsx';
 
-function ResidentChooser({
+export function ResidentChooser({
   title,
+  withFormer,
   onChoose,
 }: {
   title: string;
+  withFormer?: boolean;
   onChoose: (id: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
   const reading = useResidentsQuery();
   const [search, setSearch] = useState('');
   const current = filterResidents(reading.currentData ?? [], { search }).filter(
-    ({ status }) => status !== 'inactive',
+    ({ status }) => withFormer || status !== 'inactive',
   );
   return (
     <Screen

@@ -1,5 +1,6 @@
 import {
   allergyState,
+  whereabouts as whereaboutsIn,
   type Resident,
   type ResidentStatus,
 } from '@santun/domain/residents';
@@ -7,7 +8,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoOf } from '../../api/residentPhotos.ts';
 import { Avatar, ListRow, Notice, StatusPill } from '../../components/index.ts';
-import { i18n } from '../../i18n/i18n.ts';
+import { appWords } from '../../i18n/phrases.ts';
 import type { Tone } from '../../theme/index.ts';
 
 const STATUS_TONES: Record<ResidentStatus, Tone> = {
@@ -16,14 +17,8 @@ const STATUS_TONES: Record<ResidentStatus, Tone> = {
   inactive: 'neutral',
 };
 
-/** Where to find someone: their room, or a homecare client's address. */
-export function whereabouts({ status, ward, room, address }: Resident): string {
-  if (status === 'homecare')
-    return address || i18n.t('residents.statuses.homecare');
-  return [ward, room && i18n.t('residents.roomNamed', { room })]
-    .filter(Boolean)
-    .join(' · ');
-}
+export const whereabouts = (resident: Resident): string =>
+  whereaboutsIn(resident, appWords());
 
 export function ResidentStatusPills({
   resident,

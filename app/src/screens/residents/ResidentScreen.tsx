@@ -9,6 +9,7 @@ import { DailyCareTab } from '../daily-care/DailyCareTab.tsx';
 import { IncidentsTab } from '../incidents/IncidentsTab.tsx';
 import { MarTab } from '../medication/MarTab.tsx';
 import { NotesTab } from '../notes/NotesTab.tsx';
+import { ResidentPrintButton } from '../printouts/PrintButton.tsx';
 import { VitalsTab } from '../vitals/VitalsTab.tsx';
 import { ProfileTab } from './ProfileTab.tsx';
 import { whereabouts } from './ResidentIdentity.tsx';
@@ -60,6 +61,7 @@ export function ResidentDetail({
           isPane={isPane}
           title={resident.name}
           subtitle={whereabouts(resident)}
+          actions={<ResidentPrintButton resident={resident} />}
           toolbar={
             <TabStrip
               options={optionsOf(TAB_NAMES, name =>

@@ -104,11 +104,8 @@ export const medication = {
     available: 'Give as needed',
     lastGiven: 'Last given: {{when}} · {{doses}} in 24 hours',
     neverGiven: 'Not given yet',
-    notBefore: 'Next allowed: {{when}}',
-    awaitsFollowUp: 'Effect not recorded',
   },
   insulin: {
-    units: 'Units',
     unitCount_one: '{{count}} unit',
     unitCount_other: '{{count}} units',
     site: 'Injection site',
@@ -126,6 +123,7 @@ export const medication = {
   allergy: {
     warning: 'Allergy warning',
     overridden: 'Overridden by {{name}} ({{when}}): {{reason}}',
+    overriddenPill: 'Allergy overridden',
   },
   order: {
     medicine: 'Medicine',

@@ -18,7 +18,6 @@ export const residents = {
   resident: 'Resident',
   count_one: '{{count}} resident',
   count_other: '{{count}} residents',
-  personal: 'Personal details',
   name: 'Full name',
   icNo: 'IC or passport number',
   dob: 'Date of birth',

@@ -107,11 +107,8 @@ export const medication: typeof english = {
     available: 'Beri bila perlu',
     lastGiven: 'Kali terakhir: {{when}} · {{doses}} dos dalam 24 jam',
     neverGiven: 'Belum pernah diberi',
-    notBefore: 'Boleh diberi semula: {{when}}',
-    awaitsFollowUp: 'Kesan belum direkod',
   },
   insulin: {
-    units: 'Unit',
     unitCount_one: '{{count}} unit',
     unitCount_other: '{{count}} unit',
     site: 'Tempat suntikan',
@@ -129,6 +126,7 @@ export const medication: typeof english = {
   allergy: {
     warning: 'Amaran alahan',
     overridden: 'Dibenarkan oleh {{name}} ({{when}}): {{reason}}',
+    overriddenPill: 'Dibenarkan walaupun alah',
   },
   order: {
     medicine: 'Ubat',

@@ -20,7 +20,6 @@ export const residents: typeof english = {
   resident: 'Penghuni',
   count_one: '{{count}} penghuni',
   count_other: '{{count}} penghuni',
-  personal: 'Butiran peribadi',
   name: 'Nama penuh',
   icNo: 'Nombor KP atau pasport',
   dob: 'Tarikh lahir',

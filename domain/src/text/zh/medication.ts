@@ -104,11 +104,8 @@ export const medication: typeof english = {
     available: '必要时可给',
     lastGiven: '上次给药：{{when}} · 24 小时内 {{doses}} 次',
     neverGiven: '尚未给过',
-    notBefore: '下次最早可给：{{when}}',
-    awaitsFollowUp: '未记录效果',
   },
   insulin: {
-    units: '单位数',
     unitCount_one: '{{count}} 单位',
     unitCount_other: '{{count}} 单位',
     site: '注射部位',
@@ -126,6 +123,7 @@ export const medication: typeof english = {
   allergy: {
     warning: '过敏警告',
     overridden: '{{name}} 决定继续用药（{{when}}）：{{reason}}',
+    overriddenPill: '已知过敏，仍用药',
   },
   order: {
     medicine: '药物',

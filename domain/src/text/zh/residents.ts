@@ -20,7 +20,6 @@ export const residents: typeof english = {
   resident: '住户',
   count_one: '{{count}} 位住户',
   count_other: '{{count}} 位住户',
-  personal: '个人资料',
   name: '全名',
   icNo: '身份证或护照号码',
   dob: '出生日期',

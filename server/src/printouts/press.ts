@@ -1,0 +1,33 @@
+import { MessageChannel } from 'node:worker_threads';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Workers } from '../platform/workers.ts';
+import type { DrawnDocument, PrintedDocument } from './pdf/document.ts';
+import type { DrawingTask } from './pdf/draw.worker.ts';
+
+/** Draws on another thread, which alone loads pdfkit and the fonts. */
+@Injectable()
+export class Press implements OnApplicationShutdown {
+  private readonly workers = new Workers<DrawingTask, DrawnDocument>(
+    'printouts/pdf/draw.worker',
+  );
+
+  async draw(
+    document: PrintedDocument,
+    onPartsDrawn: (count: number) => void,
+  ): Promise<DrawnDocument> {
+    const { port1: heard, port2: progress } = new MessageChannel();
+    heard.on('message', onPartsDrawn);
+    try {
+      return await this.workers.run(
+        { document, progress },
+        { transferList: [progress] },
+      );
+    } finally {
+      heard.close();
+    }
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.workers.close();
+  }
+}
