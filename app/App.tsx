@@ -9,6 +9,7 @@ import { PushContext, type PushService } from './src/device/push.ts';
 import { RootNavigator } from './src/navigation/RootNavigator.tsx';
 import { startApp } from './src/redux/start.ts';
 import { store } from './src/redux/store.ts';
+import { Lockable } from './src/screens/ward-phone/Lockable.tsx';
 import { useTheme } from './src/theme/index.ts';
 
 export interface AppProps {
@@ -24,13 +25,15 @@ export function App({ push }: AppProps): ReactElement {
       <SafeAreaProvider>
         <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
         <Provider store={store}>
-          <PushContext value={push}>
-            <CrashBoundary>
-              <RootNavigator />
-            </CrashBoundary>
-          </PushContext>
+          <Lockable>
+            <PushContext value={push}>
+              <CrashBoundary>
+                <RootNavigator />
+              </CrashBoundary>
+            </PushContext>
+            <Toasts />
+          </Lockable>
         </Provider>
-        <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

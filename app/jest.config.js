@@ -15,7 +15,7 @@ const onPlatform = platform => ({
   transform: { '\\.mjs$': 'babel-jest' },
   // These packages publish ES modules or JSX.
   transformIgnorePatterns: [
-    'node_modules/(?!.*(react-native|@react-navigation|@gorhom|redux|immer|uuid|standard-navigation))',
+    'node_modules/(?!.*(react-native|@react-navigation|@gorhom|@noble|redux|immer|uuid|standard-navigation))',
   ],
 });
 

@@ -147,7 +147,7 @@ export class ApiClient {
       if (failureOf(error).status !== 401) throw error;
       const current = await this.credentials.signInOf(spent.user_id);
       if (current?.refresh_token === spent.refresh_token)
-        await this.credentials.replaceSignIn(null);
+        await this.credentials.endSignIn(spent.user_id);
     }
   }
 }

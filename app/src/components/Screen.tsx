@@ -22,8 +22,11 @@ export const columnStyle = {
   paddingHorizontal: space.gutter,
 } satisfies ViewStyle;
 
-/** What the navigator shows under every header, such as that the phone is offline. */
-export const StatusStripContext = createContext<ReactNode>(null);
+/** What the navigator shows around every header, such as who is signed in and that the phone is offline. */
+export const StatusStripContext = createContext<{
+  above: ReactNode;
+  below: ReactNode;
+} | null>(null);
 
 export interface FrameProps {
   /** Search, filters or tabs, under the title. */
@@ -45,6 +48,7 @@ export function ScreenFrame({
   children,
 }: FrameProps & { header: ReactNode; isAboveTabs?: boolean }): ReactElement {
   const styles = useStyles();
+  const strips = use(StatusStripContext);
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -52,6 +56,7 @@ export function ScreenFrame({
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
       <View style={[styles.header, { paddingTop: top }]}>
+        {strips?.above}
         <Column
           gap={space.sm}
           style={[styles.bar, fullWidth && styles.fullWidth]}
@@ -60,7 +65,7 @@ export function ScreenFrame({
           {toolbar}
         </Column>
       </View>
-      {use(StatusStripContext)}
+      {strips?.below}
       <View style={styles.body}>{children}</View>
       {footer ? <Footer>{footer}</Footer> : null}
       {!isAboveTabs && <View style={[styles.homeBar, { height: bottom }]} />}

@@ -19,6 +19,7 @@ import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Typography } from './Typography.tsx';
+import { CoverContext, Veil } from './Veil.tsx';
 
 /** Text inputs have to tell a sheet about the keyboard. */
 export const InSheetContext = createContext(false);
@@ -70,64 +71,66 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={use(CoverContext) ? undefined : title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.scrim}
-        />
-        <FooterContext value={pinned}>
-          <BottomSheet
-            footerComponent={PinnedFooter}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose={!holdsTyping}
-            enableContentPanningGesture={false}
-            keyboardBlurBehavior="restore"
-            topInset={top + space.section}
-            onClose={onClose}
-            handleComponent={GrabBar}
-            backgroundComponent={null}
-            style={[styles.sheet, { marginHorizontal: sideMargin }]}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <Column
-                gap={space.card}
-                style={[
-                  styles.content,
-                  {
-                    paddingBottom: pinned
-                      ? footerHeight + space.xs
-                      : bottom + space.gutter,
-                  },
-                ]}
-              >
-                <Row style={styles.titleRow}>
-                  <Column grow gap={0}>
-                    <Typography variant="title" role="heading">
-                      {title}
-                    </Typography>
-                    {subtitle ? (
-                      <Typography ink="muted">{subtitle}</Typography>
-                    ) : null}
-                  </Column>
-                  <IconButton
-                    glyph={X}
-                    label={t('common.close')}
-                    onPress={onClose}
-                  />
-                </Row>
-                <InSheetContext value>{children}</InSheetContext>
-              </Column>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </FooterContext>
-      </GestureHandlerRootView>
+      <Veil>
+        <GestureHandlerRootView>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.scrim}
+          />
+          <FooterContext value={pinned}>
+            <BottomSheet
+              footerComponent={PinnedFooter}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              enablePanDownToClose={!holdsTyping}
+              enableContentPanningGesture={false}
+              keyboardBlurBehavior="restore"
+              topInset={top + space.section}
+              onClose={onClose}
+              handleComponent={GrabBar}
+              backgroundComponent={null}
+              style={[styles.sheet, { marginHorizontal: sideMargin }]}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <Column
+                  gap={space.card}
+                  style={[
+                    styles.content,
+                    {
+                      paddingBottom: pinned
+                        ? footerHeight + space.xs
+                        : bottom + space.gutter,
+                    },
+                  ]}
+                >
+                  <Row style={styles.titleRow}>
+                    <Column grow gap={0}>
+                      <Typography variant="title" role="heading">
+                        {title}
+                      </Typography>
+                      {subtitle ? (
+                        <Typography ink="muted">{subtitle}</Typography>
+                      ) : null}
+                    </Column>
+                    <IconButton
+                      glyph={X}
+                      label={t('common.close')}
+                      onPress={onClose}
+                    />
+                  </Row>
+                  <InSheetContext value>{children}</InSheetContext>
+                </Column>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </FooterContext>
+        </GestureHandlerRootView>
+      </Veil>
     </Modal>
   );
 }

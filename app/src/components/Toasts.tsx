@@ -5,6 +5,8 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import { isLocked } from '../redux/lock.ts';
+import { store } from '../redux/store.ts';
 import { radius, space, themedStyles, type Tone } from '../theme/index.ts';
 import { Notice } from './Notice.tsx';
 
@@ -16,6 +18,7 @@ export function toast(
   tone: Tone = 'success',
   onPress?: () => void,
 ): void {
+  if (isLocked(store.getState())) return;
   AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type: 'notice',

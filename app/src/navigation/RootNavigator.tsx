@@ -14,6 +14,7 @@ import { MemberContext, useStoreValue, type Member } from '../redux/hooks.ts';
 import { membershipOf } from '../redux/session.ts';
 import { UrgentStrip } from '../screens/alerts/UrgentStrip.tsx';
 import { SyncStrip } from '../screens/sync/SyncStrip.tsx';
+import { NameStrip } from '../screens/ward-phone/NameStrip.tsx';
 import { useIsWide, useTheme } from '../theme/index.ts';
 import { AREAS, routesFor, shortcutsFor } from './areas.ts';
 import { linkingFor } from './linking.ts';
@@ -24,12 +25,15 @@ import { TabNavigator } from './TabNavigator.tsx';
 const Stack = createNativeStackNavigator();
 // A browser keeps titles in its history, so no resident's name goes there.
 const DOCUMENT_TITLE = { formatter: () => 'Santun' };
-const STRIP = (
-  <>
-    <UrgentStrip />
-    <SyncStrip />
-  </>
-);
+const STRIPS = {
+  above: <NameStrip />,
+  below: (
+    <>
+      <UrgentStrip />
+      <SyncStrip />
+    </>
+  ),
+};
 
 function openTabOf(state: NavigationState | undefined): string {
   const tabs = state?.routes[0]?.state;
@@ -60,7 +64,7 @@ function Screens({
 
   return (
     <ShortcutsContext value={shortcuts}>
-      <StatusStripContext value={member && STRIP}>
+      <StatusStripContext value={member ? STRIPS : null}>
         <NavigationContainer
           ref={rootNavigation}
           theme={theme}

@@ -61,10 +61,25 @@ export async function forgetCached(keys: string[]): Promise<void> {
   );
 }
 
-export async function forgetOldCached(now: Instant): Promise<void> {
-  const keys = (await cacheStorage.getAllKeys()).filter(
+export async function cachedKeys(): Promise<string[]> {
+  return (await cacheStorage.getAllKeys()).filter(
     key => !key.includes(PART_MARK),
   );
+}
+
+/** If both keys hold something, the newer stays. */
+export async function moveCached(from: string, to: string): Promise<void> {
+  const [moved, present] = await Promise.all([
+    readCached(from),
+    readCached(to),
+  ]);
+  if (moved && moved.fetchedAt >= (present?.fetchedAt ?? ''))
+    await writeCached(to, moved);
+  await forgetCached([from]);
+}
+
+export async function forgetOldCached(now: Instant): Promise<void> {
+  const keys = await cachedKeys();
   const heads = Object.entries(await cacheStorage.getMany(keys));
   const old = heads.filter(
     ([, head]) =>

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { client, credentials } from '../api/client.ts';
 import { failureOf } from '../api/failure.ts';
+import { forgiveWrongTries } from '../api/pins.ts';
 import { toast } from '../components/Toasts.tsx';
 import { i18n } from '../i18n/i18n.ts';
 import { deviceChanged } from './device.ts';
@@ -16,7 +17,7 @@ import {
 } from './session.ts';
 import { store } from './store.ts';
 
-const readMe = (userId: string): Promise<Me> =>
+export const readMe = (userId: string): Promise<Me> =>
   client.request({ url: '/me', caller: { userId } });
 
 /** With a temporary password it only keeps the tokens, which can do no more than change it. */
@@ -26,12 +27,11 @@ export async function signIn(data: Login): Promise<SignIn> {
     url: '/auth/login',
     data,
   });
-  const previous = store.getState().session.me;
-  const replaced = previous && (await credentials.signInOf(previous.id));
-  await credentials.replaceSignIn(tokens);
-  if (replaced) endOnServer(replaced);
-  if (!tokens.must_change_password)
-    await changeSession(signedIn(await readMe(tokens.user_id)));
+  if (tokens.must_change_password) await credentials.endSignIn(tokens.user_id);
+  (await credentials.replaceSignIn(tokens)).forEach(endOnServer);
+  if (tokens.must_change_password) return tokens;
+  await changeSession(signedIn(await readMe(tokens.user_id)));
+  await forgiveWrongTries(credentials, tokens.user_id);
   return tokens;
 }
 
@@ -64,10 +64,10 @@ function endOnServer({ refresh_token }: SignIn): void {
 export async function signOut(userId: string): Promise<void> {
   const tokens = await credentials.signInOf(userId);
   if (tokens) {
-    await credentials.replaceSignIn(null);
+    await credentials.endSignIn(userId);
     endOnServer(tokens);
   }
-  store.dispatch(signedOut());
+  if (store.getState().session.me?.id === userId) store.dispatch(signedOut());
 }
 
 export async function refreshProfile(userId: string): Promise<void> {
@@ -101,8 +101,7 @@ export async function chooseCentre(
 
 /** Tokens go first. A queued write is sent only with one, so none can reach another operator. */
 export async function changeServer(serverUrl: string): Promise<void> {
-  await credentials.replaceSignIn(null);
-  await credentials.keepDeliveryTokensOf([]);
+  await credentials.forgetEveryone();
   store.dispatch(deviceChanged({ serverUrl, sentryDsn: null }));
   store.dispatch(api.util.resetApiState());
 }

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { languageOf, type Language } from '@santun/domain/text';
+import { USUAL_IDLE_MINUTES } from '@santun/domain/ward-phone';
 import { fixedServerUrl } from '../device/origin';
 
 /** What belongs to this phone, whoever is signed in. */
@@ -8,6 +9,8 @@ export interface DeviceState {
   serverUrl: string | null;
   sentryDsn: string | null;
   clockOffsetMs: number;
+  /** How long a shared device stays open unused. */
+  idleMinutes: number;
 }
 
 const initialState: DeviceState = {
@@ -15,6 +18,7 @@ const initialState: DeviceState = {
   serverUrl: fixedServerUrl,
   sentryDsn: null,
   clockOffsetMs: 0,
+  idleMinutes: USUAL_IDLE_MINUTES,
 };
 
 export const deviceSlice = createSlice({

@@ -1,15 +1,27 @@
-import { noop } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { client, credentials } from '../api/client.ts';
 import { reportCrash, reportCrashesAs } from '../device/crashReports.ts';
 import { clearCache } from '../offline/cache.ts';
 import { queue } from '../offline/queue.ts';
+import { forgetPersonalLists, keepListsFor } from '../offline/wardLists.ts';
 import { callerOf, membershipOf, signedOut } from './session.ts';
 import { store, watch } from './store.ts';
 
+/** Whoever can come back by PIN, perhaps offline, keeps their lists. */
+async function forgetUnneededLists(): Promise<void> {
+  const { lock, session } = store.getState();
+  await (lock.holders.length > 0
+    ? keepListsFor(compact([session, ...lock.holders].map(callerOf)))
+    : clearCache());
+}
+
 async function forgetLists(centreId: string | undefined): Promise<void> {
   store.dispatch(api.util.resetApiState());
-  await clearCache();
+  await forgetUnneededLists();
+  // A list that is kept may be older than the writes that were sent.
+  const { holders } = store.getState().lock;
+  if (holders.some(holder => holder.centreId === centreId)) return;
   await queue.remove(
     ({ state, centre_id }) => state === 'sent' && centre_id === centreId,
   );
@@ -41,9 +53,24 @@ export function guardPrivacy(): (() => void)[] {
     // A former role's lists may hold what the new one cannot see. With no role,
     // this finishes a sign-out that the app did not live to complete.
     watch(
-      ({ session }) => membershipOf(session)?.role,
-      (role, previous) => {
-        if (!role || previous) clearCache().catch(reportCrash);
+      ({ session }) => ({
+        userId: session.me?.id,
+        role: membershipOf(session)?.role,
+      }),
+      ({ userId, role }, previous) => {
+        if (!role) forgetUnneededLists().catch(reportCrash);
+        else if (userId && userId === previous?.userId && previous.role)
+          forgetPersonalLists(userId).catch(reportCrash);
+      },
+    ),
+    watch(
+      ({ lock }) => lock.holders.map(callerOf),
+      (holders, previous) => {
+        const present = callerOf(store.getState().session);
+        if (!previous) return;
+        if (present)
+          keepListsFor(compact([present, ...holders])).catch(reportCrash);
+        else forgetUnneededLists().catch(reportCrash);
       },
     ),
     watch(

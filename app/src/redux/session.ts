@@ -30,9 +30,14 @@ export const sessionSlice = createSlice({
     }),
     signedIn(state, { payload: me }: PayloadAction<Me>) {
       const [first, ...others] = me.memberships;
+      const isSamePerson = state.me?.id === me.id;
       state.me = me;
+      // A password that only opens the lock leaves the screens behind it as they are.
+      if (isSamePerson && membershipOf(state)) return;
       state.centreId = first && others.length === 0 ? first.centre_id : null;
     },
+    /** A PIN has opened the lock. */
+    resumed: (_state, { payload }: PayloadAction<SessionState>) => payload,
     profileRead(state, { payload: me }: PayloadAction<Me>) {
       if (state.me?.id !== me.id) return;
       state.me = me;
@@ -45,5 +50,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, profileRead, centreChosen, signedOut } =
+export const { signedIn, resumed, profileRead, centreChosen, signedOut } =
   sessionSlice.actions;

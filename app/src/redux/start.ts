@@ -9,10 +9,11 @@ import { keepStateStored, restoreState } from './persistence.ts';
 import { guardPrivacy } from './privacy.ts';
 import { started } from './status.ts';
 import { store, watch } from './store.ts';
+import { guardWardPhone, restoreLock } from './wardPhone.ts';
 
 async function start(): Promise<(() => void)[]> {
   // No screen shows before the queue is read, or a dose already given would look due.
-  await Promise.all([restoreState(), queue.load()]);
+  await Promise.all([restoreState(), restoreLock(), queue.load()]);
   const stops = [
     watch(
       ({ device: { serverUrl, language } }) => ({ serverUrl, language }),
@@ -23,6 +24,7 @@ async function start(): Promise<(() => void)[]> {
     ),
     ...keepStateStored(),
     ...guardPrivacy(),
+    ...guardWardPhone(),
     ...keepReadsFresh(),
     ...stayConnected(),
   ];

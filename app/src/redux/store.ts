@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { deviceSlice } from './device.ts';
+import { lockSlice } from './lock.ts';
 import { sessionSlice } from './session.ts';
 import { statusSlice } from './status.ts';
 import { storedReads } from './storedReads.ts';
@@ -10,6 +11,7 @@ export const store = configureStore({
   reducer: {
     api: api.reducer,
     device: deviceSlice.reducer,
+    lock: lockSlice.reducer,
     session: sessionSlice.reducer,
     status: statusSlice.reducer,
   },

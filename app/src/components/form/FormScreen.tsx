@@ -13,6 +13,7 @@ import { ConfirmSheet } from '../ConfirmSheet.tsx';
 import { Notice } from '../Notice.tsx';
 import { Screen, ScrollBody, type ScreenProps } from '../Screen.tsx';
 import { Sheet, type SheetProps } from '../Sheet.tsx';
+import { useUnsavedTyping } from './unsavedTyping.ts';
 import type { Form } from './useForm.ts';
 
 interface SubmitProps<Draft extends FieldValues> {
@@ -78,6 +79,7 @@ export function FormScreen<Draft extends FieldValues>({
 }: ScreenProps & SubmitProps<Draft>): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
+  useUnsavedTyping(form.holdsTyping);
   usePreventRemove(form.holdsTyping, ({ data }) => setLeaving(data.action));
   return (
     <Screen
@@ -114,6 +116,7 @@ export function FormSheet<Draft extends FieldValues>({
   ...sheet
 }: SheetProps & SubmitProps<Draft>): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
+  useUnsavedTyping(form.holdsTyping);
   return (
     <Sheet
       {...sheet}

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { SheetTextInput } from '../../device/SheetTextInput';
+import { noteUse } from '../../redux/idleLock.ts';
 import {
   radius,
   size,
@@ -70,6 +71,7 @@ export function TextBox({
       <Control
         autoComplete="off"
         placeholderTextColor={useInk('muted')}
+        onChange={noteUse}
         {...input}
         onFocus={event => {
           setIsFocused(true);

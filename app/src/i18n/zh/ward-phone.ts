@@ -1,3 +1,44 @@
 import type { wardPhone as english } from '../en/ward-phone.ts';
 
-export const wardPhone: typeof english = {};
+export const wardPhone: typeof english = {
+  title: 'PIN 码与共用设备',
+  signedInAs: '当前用户：{{name}}',
+  lockAs: '当前用户：{{name}}。锁定或切换用户',
+  lock: '锁定',
+  offer: '同事也用这台设备吗？',
+  offerHint:
+    '设置 PIN 码后，Santun 闲置时会自动锁定。每个人点击自己的名字并输入 PIN 码即可使用，离线也可以。自己专用的设备可以不设。',
+  isOn: '您已在此设备设置 PIN 码',
+  isOnHint:
+    '交给别人之前，请点击任何页面顶部您的名字。登出会从此设备移除您的 PIN 码。',
+  noPinYet: '此设备闲置时会锁定。设置 PIN 码之前，您须联网并输入密码才能解锁。',
+  holders: '在此设有 PIN 码的人',
+  idle: '闲置多久后锁定',
+  idleHint: '在后台超过一分钟，或 Santun 重新启动时，也会锁定。',
+  setPin: '设置 PIN 码',
+  changePin: '更改 PIN 码',
+  yourPin: '您的 PIN 码',
+  newPin: '新 PIN 码',
+  newPinHint: '六位数字。不要用生日或身份证号码的开头。',
+  repeatPin: '再输入一次新 PIN 码',
+  passwordHint: '您的登录密码，用来确认是您本人。',
+  pinSaved: 'PIN 码已保存',
+  signOutRemovesPin:
+    '您的 PIN 码也会移除。如果只是交给同事，点击顶部您的名字即可。',
+  isLocked: 'Santun 已锁定',
+  unlock: '解锁',
+  wrongPin_one: 'PIN 码不正确，还可以试 {{count}} 次。',
+  wrongPin_other: 'PIN 码不正确，还可以试 {{count}} 次。',
+  noTries: 'PIN 码的尝试次数已用完。请联网并输入密码。',
+  noPin: '您在此设备没有 PIN 码。请联网并输入密码。',
+  usePassword: '改用密码',
+  usePin: '改用 PIN 码',
+  tapName: '请点击您的名字',
+  notYou: '不是您？请点击您的名字',
+  someoneElse: '用其他账户登录',
+  offline: '此设备离线。PIN 码照常可用，密码则需要联网。',
+  unsavedForm: '{{name}} 有一份表格尚未保存。切换用户会丢失其内容。',
+  urgent_one: '{{count}} 条临床警报待处理',
+  urgent_other: '{{count}} 条临床警报待处理',
+  urgentHint: '请解锁查看，或通知护士。',
+};

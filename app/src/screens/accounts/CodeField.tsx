@@ -16,8 +16,9 @@ import { space, textStyles } from '../../theme/index.ts';
 /** One unseen input lies over the boxes, so paste, autofill and Backspace all work as usual. */
 export function CodeField<Draft extends FieldValues>({
   length,
+  isSecret,
   ...props
-}: FieldProps<Draft> & { length: number }): ReactElement {
+}: FieldProps<Draft> & { length: number; isSecret?: boolean }): ReactElement {
   const { value, onChange, focusRef, frame } = useField(props);
   const [isFocused, setIsFocused] = useState(false);
   const cursor = Math.min(value.length, length - 1);
@@ -44,7 +45,7 @@ export function CodeField<Draft extends FieldValues>({
                 isFocused={isFocused && index === cursor}
               >
                 <Typography variant="figure" centred style={styles.digit}>
-                  {value[index]}
+                  {isSecret && value[index] ? '•' : value[index]}
                 </Typography>
               </InputFrame>
             </Column>
@@ -60,7 +61,8 @@ export function CodeField<Draft extends FieldValues>({
           autoFocus
           caretHidden
           inputMode="numeric"
-          autoComplete="one-time-code"
+          secureTextEntry={isSecret}
+          autoComplete={isSecret ? 'off' : 'one-time-code'}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>

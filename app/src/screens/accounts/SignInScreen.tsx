@@ -23,6 +23,7 @@ import {
 } from '../../redux/account.ts';
 import { useStoreValue } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
+import { UsePinButton } from '../ward-phone/UsePinButton.tsx';
 import { InvitationButton } from './InvitationButton.tsx';
 import { LanguageSwitch } from './Language.tsx';
 import { NewPasswordCard } from './NewPassword.tsx';
@@ -116,6 +117,7 @@ export function SignInScreen(): ReactElement {
       )}
       <SignInCard key={serverUrl} onTemporary={setTemporary} />
       <Column align="center" gap={space.xs}>
+        <UsePinButton />
         <InvitationButton route="Invitation" />
         <LanguageSwitch />
         {fixedServerUrl === null && (

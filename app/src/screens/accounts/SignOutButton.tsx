@@ -14,6 +14,7 @@ import {
 import { signOut } from '../../redux/account.ts';
 import { useIsOnline } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
+import { useHolder } from '../ward-phone/useHolders.ts';
 import { useUnsentCount } from './useUnsentCount.ts';
 
 export function SignOutButton({
@@ -26,6 +27,7 @@ export function SignOutButton({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const count = useUnsentCount(userId);
+  const hasPin = useHolder(userId) !== undefined;
   const { run, isBusy } = useAction(signOut);
   const [isAsking, setIsAsking] = useState(false);
   const stay = (): void => setIsAsking(false);
@@ -40,6 +42,7 @@ export function SignOutButton({
       {isAsking && (
         <Sheet title={t('accounts.signOut.question')} onClose={stay}>
           <Typography ink="muted">{t('accounts.signOut.hint')}</Typography>
+          {hasPin && <Notice text={t('wardPhone.signOutRemovesPin')} />}
           {count > 0 && (
             <Notice
               title={t('accounts.unsent', { count })}

@@ -12,6 +12,7 @@ import {
   useAction,
 } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
+import { noteUse } from '../../redux/idleLock.ts';
 import {
   radius,
   size,
@@ -42,6 +43,7 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
   const problem = !checked.ok && body.trim() !== '' && checked.problems.body;
 
   function type(text: string): void {
+    noteUse();
     thread.draft = text;
     setBody(text);
   }

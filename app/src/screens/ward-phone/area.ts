@@ -1,3 +1,35 @@
-import type { Area } from '../../navigation/routes.ts';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { rootNavigation, type Area } from '../../navigation/routes.ts';
+import { SetPinScreen } from './SetPinScreen.tsx';
+import { WardPhoneScreen } from './WardPhoneScreen.tsx';
 
-export const wardPhone: Area = { routes: {} };
+declare module '../../navigation/routes.ts' {
+  interface StackParams {
+    WardPhone: undefined;
+    SetPin: undefined;
+  }
+}
+
+export const wardPhone: Area = {
+  routes: {
+    WardPhone: {
+      component: WardPhoneScreen,
+      path: 'shared-device',
+      access: 'own.work',
+    },
+    SetPin: {
+      component: SetPinScreen,
+      path: 'shared-device/pin',
+      access: 'own.work',
+    },
+  },
+  menu: [
+    {
+      group: 'account',
+      label: 'wardPhone.title',
+      glyph: LockKeyhole,
+      permission: 'own.work',
+      open: () => rootNavigation.navigate('WardPhone'),
+    },
+  ],
+};

@@ -5,6 +5,8 @@ export const accounts = {
   setupLinkInvalid:
     'This set-up link has expired or been used. Restart the server for a new one.',
   passwordsDiffer: 'The two passwords differ.',
+  obviousPin: 'This PIN is easy to guess. Avoid runs, repeats and patterns.',
+  pinsDiffer: 'The two PINs differ.',
   notResetCode: 'Enter all six digits.',
   wrongResetCode:
     'This code is wrong or has expired. Check it, or ask for a new one.',

@@ -7,6 +7,9 @@ export const accounts: typeof english = {
   setupLinkInvalid:
     'Pautan persediaan ini telah tamat tempoh atau sudah digunakan. Mulakan semula pelayan untuk pautan baharu.',
   passwordsDiffer: 'Kedua-dua kata laluan tidak sama.',
+  obviousPin:
+    'PIN ini mudah diteka. Elakkan nombor berturutan, berulang atau bercorak.',
+  pinsDiffer: 'Kedua-dua PIN tidak sama.',
   notResetCode: 'Masukkan keenam-enam digit.',
   wrongResetCode:
     'Kod ini salah atau telah tamat tempoh. Semak semula, atau minta kod baharu.',

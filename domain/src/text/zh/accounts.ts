@@ -6,6 +6,8 @@ export const accounts: typeof english = {
   samePassword: '新密码不能与当前密码相同。',
   setupLinkInvalid: '此设置链接已过期或已使用。请重新启动服务器以获取新链接。',
   passwordsDiffer: '两次输入的密码不一致。',
+  obviousPin: '这个 PIN 码太容易猜。请避免连续、重复或有规律的数字。',
+  pinsDiffer: '两次输入的 PIN 码不一致。',
   notResetCode: '请输入完整的六位数字。',
   wrongResetCode: '验证码不正确或已失效。请检查，或重新获取。',
   resetExpired: '这次重设已过期或已使用。请返回并重新获取验证码。',

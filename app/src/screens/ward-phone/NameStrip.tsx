@@ -1,0 +1,62 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon, Row, Tappable, Typography } from '../../components/index.ts';
+import { rootNavigation } from '../../navigation/routes.ts';
+import { useMember } from '../../redux/hooks.ts';
+import { locked } from '../../redux/lock.ts';
+import { store } from '../../redux/store.ts';
+import { space, themedStyles } from '../../theme/index.ts';
+import { useHolder, useIsShared } from './useHolders.ts';
+
+/** Over every header, so that nobody records care under a colleague's name. */
+export function NameStrip(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id, full_name: name } = useMember().user;
+  const hasPin = useHolder(id) !== undefined;
+  const isShared = useIsShared();
+  const ink = hasPin ? 'primary' : 'danger';
+  return (
+    <Tappable
+      aria-label={t(hasPin ? 'wardPhone.lockAs' : 'wardPhone.signedInAs', {
+        name,
+      })}
+      hitSlop={space.sm}
+      onPress={() =>
+        hasPin ? store.dispatch(locked()) : rootNavigation.navigate('WardPhone')
+      }
+    >
+      <Row gap={6} style={[styles.strip, isShared && styles.shared]}>
+        <Icon glyph={UserRound} size={14} />
+        <Typography
+          variant="small"
+          ink="primary"
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {name}
+        </Typography>
+        {isShared && (
+          <>
+            <Icon glyph={LockKeyhole} ink={ink} size={14} />
+            <Typography variant="label" ink={ink}>
+              {t(hasPin ? 'wardPhone.lock' : 'wardPhone.setPin')}
+            </Typography>
+          </>
+        )}
+      </Row>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  strip: {
+    minHeight: 24,
+    paddingHorizontal: space.gutter,
+    backgroundColor: colours.tint,
+  },
+  shared: { minHeight: 32 },
+  name: { flex: 1 },
+}));

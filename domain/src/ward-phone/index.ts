@@ -1,0 +1,2 @@
+export * from './idleness.ts';
+export * from './pins.ts';

@@ -1,0 +1,211 @@
+import { beforeEach, expect, test } from 'vitest';
+import {
+  addCentre,
+  addResident,
+  ok,
+  PASSWORD,
+  startServer,
+} from '../../server/test/index.ts';
+import { addOrder, marOf } from '../../server/test/medication.ts';
+import { startBrowser } from '../support/browser.ts';
+
+const server = await startServer();
+const browser = await startBrowser(server.url);
+
+const PINS = { nurse: '482916', caregiver: '700351' };
+let centre, resident;
+
+beforeEach(async () => {
+  server.clock.set('2027-03-01 07:00');
+  centre = await addCentre(server);
+  resident = await addResident(centre, { allergies: 'NKDA' });
+  for (const drug of ['Amlodipine', 'Metformin'])
+    await addOrder(centre.nurse, resident, { drug });
+  server.clock.set('2027-03-01 08:10');
+});
+
+const nameOf = async role => (await ok(centre[role].get('/me'))).full_name;
+const keychainOf = ({ page }) =>
+  page.evaluate(() => localStorage.getItem('santun.credentials'));
+
+async function setPin(phone, pin: string) {
+  await phone.tap(/^Signed in as/);
+  await phone.tap('Set a PIN');
+  await phone.type('New PIN', pin);
+  await phone.type('New PIN again', pin);
+  await phone.type('Password', PASSWORD);
+  await phone.tap('Save');
+  await phone.sees('Your PIN is set on this device');
+  await phone.tap('Back');
+}
+
+async function nursesPhone() {
+  const phone = await browser.open();
+  await phone.page.clock.install();
+  await phone.page.reload();
+  await phone.signIn(centre.nurse.email);
+  await setPin(phone, PINS.nurse);
+  return phone;
+}
+
+/** Both have a PIN on it, and the caregiver is using it. */
+async function wardPhone() {
+  const phone = await nursesPhone();
+  await phone.tap(/Lock, or change user/);
+  await phone.tap('Sign in as someone else');
+  await phone.signIn(centre.caregiver.email);
+  await setPin(phone, PINS.caregiver);
+  return phone;
+}
+
+async function changeTo(phone, role) {
+  await phone.tap(/Lock, or change user/);
+  await phone.tap(new RegExp(await nameOf(role)));
+  await phone.type('Your PIN', PINS[role]);
+  await phone.seesNo('Santun is locked');
+}
+
+test('two people share a round offline, and each dose arrives under its giver', async () => {
+  const phone = await wardPhone();
+  // Only the caregiver's sign-in ever reads this order.
+  await addOrder(centre.nurse, resident, {
+    drug: 'Lactulose',
+    times: ['08:30'],
+  });
+  await phone.sees('0 of 3 recorded');
+  await phone.page.evaluate(() => navigator.serviceWorker.ready);
+  await phone.setOffline(true);
+  await phone.openTab('Round');
+  await phone.tap(/Amlodipine/);
+  await phone.tap('Record as given');
+
+  await changeTo(phone, 'nurse');
+  await phone.openTab('Round');
+  await phone.sees('1 of 3 recorded');
+  await phone.tap(/Metformin/);
+  await phone.tap('Record as given');
+  await phone.sees('2 of 3 recorded');
+
+  await phone.page.reload();
+  await phone.sees('Santun is locked');
+  await phone.setOffline(false);
+  await expect
+    .poll(async () =>
+      (await marOf(centre.nurse, resident))
+        .filter(({ status }) => status === 'given')
+        .map(({ drug, by }) => [drug, by])
+        .sort(),
+    )
+    .toEqual([
+      ['Amlodipine', centre.caregiver.id],
+      ['Metformin', centre.nurse.id],
+    ]);
+});
+
+test('an idle phone hides an open sheet from eyes, screen readers and keys, and keeps what was typed', async () => {
+  const phone = await nursesPhone();
+  await phone.openTab('Round');
+  await phone.tap(/Amlodipine/);
+  await phone.tap('Change the time or add a reason');
+  await phone.type('Reason', 'Asked for warm water');
+
+  await phone.page.clock.fastForward('03:01');
+  await phone.sees(/has a form open that is not saved/);
+  for (const key of ['Escape', ...Array(8).fill('Tab'), 'x'])
+    await phone.page.keyboard.press(key);
+  await phone.seesNo(/Tan Ah Kow|Amlodipine/);
+  expect(await phone.page.locator('body').ariaSnapshot()).not.toMatch(
+    /Tan Ah Kow|Amlodipine|warm water/,
+  );
+
+  await phone.type('Your PIN', PINS.nurse);
+  expect(await phone.field('Reason').inputValue()).toBe('Asked for warm water');
+
+  await phone.page.clock.setSystemTime(Date.now() - 3_600_000);
+  await phone.sees('Santun is locked');
+  await phone.page.goBack();
+  await phone.sees('Santun is locked');
+  await phone.page.goto(`${server.url}/app/residents/${resident.id}`);
+  await phone.sees('Santun is locked');
+  await phone.seesNo('Tan Ah Kow');
+});
+
+test('wrong PINs are counted across restarts, and after five only the password will do', async () => {
+  const phone = await nursesPhone();
+  expect(await keychainOf(phone)).not.toContain(PINS.nurse);
+  for (const left of [
+    '4 tries',
+    '3 tries',
+    '2 tries',
+    'One try',
+    'No PIN tries',
+  ]) {
+    await phone.page.reload();
+    await phone.type('Your PIN', PINS.caregiver);
+    await phone.sees(left);
+  }
+  await phone.page.reload();
+  await phone.type('Password', PASSWORD);
+  await phone.seesNo('Use my PIN');
+  await phone.tap('Unlock');
+  await phone.tap(/Lock, or change user/);
+  await phone.type('Your PIN', PINS.nurse);
+  await phone.sees('0 of 2 recorded');
+});
+
+test("a locked phone tells of the nurse's urgent alert, and neither it nor the next person sees whom it is about", async () => {
+  const phone = await wardPhone();
+  await changeTo(phone, 'nurse');
+  await phone.tap(/^Alerts/);
+  await phone.tap(/Lock, or change user/);
+  await ok(
+    centre.caregiver.post(`/residents/${resident.id}/vitals`, { spo2: 84 }),
+  );
+  await phone.sees('A clinical alert is waiting');
+  await phone.seesNo(/Tan Ah Kow|84/);
+  await phone.type('Your PIN', PINS.nurse);
+  await phone.sees(/SpO2 84/);
+
+  await phone.setOffline(true);
+  await changeTo(phone, 'caregiver');
+  await phone.sees('This could not be loaded');
+  await phone.seesNo(/SpO2 84/);
+});
+
+test.each([
+  [
+    'is deactivated',
+    ({ id }) =>
+      centre.admin.patch(`/staff/${id}`, { version: 1, active: false }),
+  ],
+  [
+    'changes their password elsewhere',
+    nurse =>
+      nurse.post('/auth/password', {
+        current_password: PASSWORD,
+        new_password: 'three other words',
+      }),
+  ],
+])('someone who %s drops off the phone', async (_case, endAccess) => {
+  const phone = await wardPhone();
+  const name = await nameOf('nurse');
+  await ok(endAccess(centre.nurse));
+  await phone.tap(/Lock, or change user/);
+  await expect
+    .poll(async () => Object.keys(JSON.parse(await keychainOf(phone)).signIns))
+    .toEqual([centre.caregiver.id]);
+  await phone.seesNo(name);
+  await phone.type('Your PIN', PINS.caregiver);
+  await phone.sees('0 of 2 recorded');
+});
+
+test('a sign-in stored by version 0.1 is kept', async () => {
+  const phone = await browser.signedInAs(centre.nurse);
+  const [signIn] = Object.values(JSON.parse(await keychainOf(phone)).signIns);
+  await phone.page.evaluate(
+    old => localStorage.setItem('santun.credentials', old),
+    JSON.stringify({ signIn, deliveryTokens: {} }),
+  );
+  await phone.page.goto(`${server.url}/app/payslips`);
+  await phone.sees('No payslips yet');
+});
