@@ -51,7 +51,7 @@ export default defineConfig({
           'postgres',
           [
             'server/src/**/*.test.ts',
-            'test/faults/{bad-input,kills}.test.ts',
+            'test/faults/{bad-input,every-route,kills}.test.ts',
             'test/replicas/**/*.test.ts',
           ],
           'postgres-cluster',

@@ -42,7 +42,12 @@ function nestLogger(log: Log): LoggerService {
   return {
     log: noop,
     warn: noop,
-    error: (error: unknown) => log.error('framework fault', error),
+    error(error: unknown) {
+      const { code } = Object(error) as NodeJS.ErrnoException;
+      if (String(code).startsWith('WS_ERR_'))
+        log.info('frame refused', { code });
+      else log.error('framework fault', error);
+    },
   };
 }
 

@@ -33,6 +33,7 @@ test(
       await ward.confirmsMore(chance.between(5, 60));
       await kill();
       server = await serve(variables);
+      await ward.refreshTokens();
     }
     await ward.finish();
     await kill();

@@ -108,6 +108,13 @@ export async function startBusyWard(urls: string[], centre) {
         .poll(() => confirmed.length, { interval: 5, timeout: 60_000 })
         .toBeGreaterThanOrEqual(goal);
     },
+    /** A long run outlasts an access token. */
+    async refreshTokens() {
+      for (const { post, tokens, headers } of [...nurses, ...admins]) {
+        Object.assign(tokens, await ok(post('/auth/refresh', tokens)));
+        headers.authorization = `Bearer ${tokens.access_token}`;
+      }
+    },
     async finish() {
       isFinishing = true;
       await Promise.all(writers);

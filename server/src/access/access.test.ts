@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import {
   addCentre,
@@ -18,53 +17,6 @@ const [ours, theirs] = [
   await addCentre(server, 'Pusat Jagaan Damai'),
 ];
 const openApi = await ok(server.anonymous.get('/openapi.json'));
-
-const routes = Object.entries(openApi.paths).flatMap(([pattern, operations]) =>
-  Object.entries(operations).map(([method, operation]) => ({
-    name: `${method} ${pattern}`,
-    access: operation['x-access'],
-    roles: operation['x-roles'],
-    statusFor: async caller =>
-      (
-        await caller.send(
-          method.toUpperCase(),
-          pattern.replace(/{\w+}/g, randomUUID()),
-        )
-      ).status,
-  })),
-);
-
-test('every route declares who may call it', () => {
-  expect(
-    routes.filter(({ access }) => !access).map(({ name }) => name),
-  ).toEqual([]);
-});
-
-test('no route but the public ones answers without a sign-in', async () => {
-  for (const route of routes.filter(({ access }) => access !== 'public')) {
-    expect(await route.statusFor(server.anonymous), route.name).toBe(401);
-  }
-});
-
-test("a centre's routes refuse other centres' managers and roles without the permission", async () => {
-  const outsider = {
-    send: (method, path) =>
-      theirs.management.send(method, path, undefined, {
-        'x-centre-id': ours.id,
-      }),
-  };
-  for (const route of routes.filter(({ access }) => access === 'member')) {
-    expect(await route.statusFor(outsider), route.name).toBe(403);
-    for (const role of ['caregiver', 'nurse', 'admin', 'management'].filter(
-      role => !route.roles.includes(role),
-    )) {
-      expect(
-        await route.statusFor(ours[role]),
-        `${route.name} as ${role}`,
-      ).toBe(403);
-    }
-  }
-});
 
 test('OpenAPI describes bodies by their fields', () => {
   const { schema } =
