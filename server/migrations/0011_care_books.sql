@@ -158,6 +158,7 @@ CREATE TABLE "incidents" (
 );
 --> statement-breakpoint
 ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+DROP INDEX "audit_events_centre_id_subject_id_index";--> statement-breakpoint
 ALTER TABLE "dose_records" ADD COLUMN "quantity" numeric(15, 3);--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD COLUMN "stock_unit" text;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD COLUMN "dose_quantity" numeric(15, 3);--> statement-breakpoint
@@ -203,6 +204,7 @@ CREATE INDEX "incidents_centre_id_resident_id_occurred_at_index" ON "incidents" 
 CREATE INDEX "incidents_centre_id_synced_at_index" ON "incidents" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("centre_id","occurred_at","sequence") WHERE not "incidents"."struck" and "incidents"."signed_version" is distinct from "incidents"."version";--> statement-breakpoint
 CREATE INDEX "amendments_centre_id_synced_at_index" ON "amendments" USING btree ("centre_id","synced_at");--> statement-breakpoint
+CREATE INDEX "audit_events_centre_id_at_id_index" ON "audit_events" USING btree ("centre_id","at","id");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_synced_at_index" ON "notes" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_entries" AS PERMISSIVE FOR ALL TO public USING ("drug_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_marks" AS PERMISSIVE FOR ALL TO public USING ("drug_marks"."centre_id" = (select current_centre()));--> statement-breakpoint

@@ -17,6 +17,6 @@ export const auditEvents = pgTable(
   table => [
     currentCentreOnly(table.centre_id),
     refersToMember(table, table.actor),
-    index().on(table.centre_id, table.subject_id),
+    index().on(table.centre_id, table.at, table.id),
   ],
 );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AuditAction } from '@santun/domain/audit';
 import { message } from '@santun/domain/text';
 import { and, eq, sql } from 'drizzle-orm';
 import { isEqual, pick, pickBy } from 'es-toolkit';
@@ -9,8 +10,7 @@ import { conflict } from '../platform/http/problem.ts';
 import { auditEvents } from './audit.tables.ts';
 
 export interface AuditEvent {
-  /** `noun.verb`, such as `resident.create`. */
-  action: `${string}.${string}`;
+  action: AuditAction;
   subjectId: string;
   detail: object;
 }

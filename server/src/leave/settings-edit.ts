@@ -1,4 +1,4 @@
-import { audit, type AuditEvent } from '../audit/audit.ts';
+import { auditEdit, type AuditEvent } from '../audit/audit.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion } from '../platform/http/problem.ts';
@@ -12,6 +12,11 @@ export async function beginEdit<Settings extends { version: number }>(
   await takeTurn(scope, `leave settings ${scope.centreId}`);
   const current = await read();
   checkVersion(current, event.detail.version);
-  await audit(scope, event);
+  await auditEdit(
+    scope,
+    event.action,
+    { ...current, id: event.subjectId },
+    event.detail,
+  );
   return current;
 }

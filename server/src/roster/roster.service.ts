@@ -162,7 +162,7 @@ export class RosterService {
 
   private async record(
     scope: MemberScope,
-    verb: string,
+    verb: 'copy' | 'publish' | 'discard',
     week: Day,
     changed: Shift[],
   ): Promise<void> {

@@ -105,7 +105,7 @@ export class InvitationsService {
   private async startChange(
     scope: MemberScope,
     id: string,
-    verb: string,
+    verb: 'resend' | 'withdraw',
   ): Promise<InvitationRow> {
     await lockRollAsMember(scope);
     const invitation = found(

@@ -2,6 +2,7 @@ import { accounts } from './accounts.ts';
 import { alerts } from './alerts.ts';
 import { amendments } from './amendments.ts';
 import { attendance } from './attendance.ts';
+import { audit } from './audit.ts';
 import { carePlans } from './care-plans.ts';
 import { common } from './common.ts';
 import { controlledDrugs } from './controlled-drugs.ts';
@@ -31,6 +32,7 @@ export const en = {
   alerts,
   amendments,
   attendance,
+  audit,
   carePlans,
   common,
   controlledDrugs,

@@ -1,0 +1,3 @@
+export * from './actions.ts';
+export * from './facts.ts';
+export * from './search.ts';
