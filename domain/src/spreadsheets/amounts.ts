@@ -33,11 +33,15 @@ export function decimalMarksIn(cells: Cell[]): DecimalMark[] {
   return [...shows('.', ','), ...shows(',', '.')];
 }
 
-function readFigure(figure: string, marks: DecimalMark[]): CellReading {
+function readFigure(
+  figure: string,
+  marks: DecimalMark[],
+): CellReading | undefined {
+  // How the accounting format shows nothing.
+  if (figure === '-') return { value: '0' };
   const byPoint = amountBy('.', figure);
   const byComma = amountBy(',', figure);
-  if (byPoint === undefined && byComma === undefined)
-    return unreadable(message('core.notNumber'));
+  if (byPoint === undefined && byComma === undefined) return undefined;
   if (byPoint === undefined || byComma === undefined || byPoint === byComma)
     return { value: String(byPoint ?? byComma) };
   return marks.length === 1
@@ -50,7 +54,10 @@ function readFigure(figure: string, marks: DecimalMark[]): CellReading {
 export function readMoney(cell: Cell, marks: DecimalMark[]): CellReading {
   if (typeof cell === 'number') return { value: textOf(cell) };
   // Ringgit have two decimal places, so the comma in 1,250 marks thousands.
-  return readFigure(figureIn(cell), marks.length > 0 ? marks : ['.']);
+  return (
+    readFigure(figureIn(cell), marks.length > 0 ? marks : ['.']) ??
+    unreadable(message('imports.notMoney'))
+  );
 }
 
 /** The row's own unit may follow the number. Any other would change its meaning. */
@@ -63,8 +70,10 @@ export function readQuantity(
   const written = figureIn(cell);
   const [, figure = written, word] =
     /^([\d., ]+)(\p{L}.*)$/u.exec(written) ?? [];
-  return readFigure(
-    word === unit.toLowerCase() ? figure.trim() : written,
-    marks.length === 0 && !written.includes(',') ? ['.'] : marks,
+  return (
+    readFigure(
+      word === unit.toLowerCase() ? figure.trim() : written,
+      marks.length === 0 && !written.includes(',') ? ['.'] : marks,
+    ) ?? unreadable(message('core.notNumber'))
   );
 }

@@ -36,7 +36,7 @@ export interface Setting {
 }
 
 const DATE_FIELDS = ['dob', 'admitted_on', 'left_at'] as const;
-const AMOUNT_FIELDS = [
+export const AMOUNT_FIELDS = [
   'qty',
   'reorder_level',
   'unit_cost',

@@ -4,8 +4,9 @@ import {
   type ListField,
   type ListName,
 } from '../imports/index.ts';
+import { message, type Message } from '../text/index.ts';
 import { isFilled, textOf, type SheetRow } from './cells.ts';
-import type { RowCells } from './fields.ts';
+import { AMOUNT_FIELDS, type RowCells } from './fields.ts';
 import { excerptOf } from './layout.ts';
 
 // Several columns can feed one of these, as drug and food allergies do.
@@ -18,7 +19,7 @@ const JOINED_FIELDS: ListField[] = [
 const TOTAL = /^((grand |sub-?)?total\b|jumlah\b|[总合]计)/i;
 const DASH = /^[-–—]+$/;
 // Here a dash is a value, since the form would not take a blank.
-const DASH_FIELDS: ListField[] = ['ward', 'room', 'unit'];
+const DASH_FIELDS: ListField[] = ['ward', 'room', 'unit', ...AMOUNT_FIELDS];
 
 export interface GatheredRow extends SheetRow {
   byField: RowCells;
@@ -54,3 +55,17 @@ export const isTotal = (
 ): boolean =>
   TOTAL.test(textOf(cells.find(isFilled))) &&
   !(byField.name && byField[KEY_FIELDS[list]]);
+
+/** What is wrong with a row as a whole, in which case its cells mean little. */
+export function faultOf(
+  list: ListName,
+  { cells, byField }: GatheredRow,
+  columns: FileColumn[],
+): Message | undefined {
+  // A comma outside quotes has pushed the row's later cells along.
+  if (cells.slice(columns.length).some(isFilled))
+    return message('imports.extraCells');
+  if (!('name' in byField || KEY_FIELDS[list] in byField))
+    return message('imports.notRecord');
+  return undefined;
+}

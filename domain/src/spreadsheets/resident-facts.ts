@@ -34,11 +34,16 @@ function fromLeaving({
   left_reason,
   left_at,
 }: RowReadings): RowReadings {
-  if (!left_reason && !left_at) return {};
-  if (!status) return { status: { value: 'inactive' } };
-  return status.error || status.value === 'inactive'
-    ? {}
-    : { status: unreadable(message('imports.hasLeft')) };
+  const saysLeft = Boolean(left_reason ?? left_at);
+  if (status && status.value !== 'inactive')
+    return saysLeft && !status.error
+      ? { status: unreadable(message('imports.hasLeft')) }
+      : {};
+  if (!status && !saysLeft) return {};
+  return {
+    status: { value: 'inactive' },
+    left_at: left_at ?? { value: '', warning: message('imports.leftToday') },
+  };
 }
 
 /** Adds what one cell of a resident's row says about another. */

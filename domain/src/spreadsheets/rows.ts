@@ -11,11 +11,17 @@ import {
   type ListName,
 } from '../imports/index.ts';
 import { message } from '../text/index.ts';
-import { damageTo, isFilled, unreadable } from './cells.ts';
+import { damageTo, unreadable, type CellReading } from './cells.ts';
 import { fieldReader, wordsFor, type Setting } from './fields.ts';
 import { judge, type Remark } from './judging.ts';
 import { excerptOf, type Table } from './layout.ts';
-import { gather, isRecord, isTotal, type GatheredRow } from './records.ts';
+import {
+  faultOf,
+  gather,
+  isRecord,
+  isTotal,
+  type GatheredRow,
+} from './records.ts';
 import { withResidentFacts, type RowReadings } from './resident-facts.ts';
 
 export interface ReadRow<List extends ListName> {
@@ -35,6 +41,43 @@ export interface ReadList<List extends ListName> {
 export const keyOf = (list: ListName, record: object): string =>
   String((record as Record<string, string>)[KEY_FIELDS[list]]).toLowerCase();
 
+// A blank among stock counts or costs is likelier an oversight, or a failed formula, than a 0.
+const NEVER_BLANK: ListField[] = ['qty', 'unit_cost'];
+
+const fallbackOf = (field: ListField, fallbacks: Fallbacks): string =>
+  (takesFallback(field) && fallbacks[field]) || (FALLBACKS[field] ?? '');
+
+/** What stands in for each field in a row that does not give it. */
+function standIns(
+  list: ListName,
+  matched: Set<ListField | null>,
+  fallbacks: Fallbacks,
+  { language }: Setting,
+): RowReadings {
+  function standIn(field: ListField): CellReading {
+    const value = fallbackOf(field, fallbacks);
+    if (!matched.has(field)) return { value };
+    if (!value || NEVER_BLANK.includes(field)) return { value: '' };
+    const words = wordsFor(field, value, language);
+    return { value, warning: message('imports.blankSo', { value: words }) };
+  }
+  return Object.fromEntries(
+    LIST_FIELDS[list].map(field => [field, standIn(field)]),
+  );
+}
+
+function readingsOf(
+  { byField, clashes }: GatheredRow,
+  readField: ReturnType<typeof fieldReader>,
+): RowReadings {
+  return mapValues(byField, (cell = '', field) => {
+    const fault = clashes.includes(field)
+      ? message('imports.twoValues')
+      : damageTo(cell);
+    return fault ? unreadable(fault) : readField(field, cell, byField);
+  });
+}
+
 /** Turns a table's rows into what the list's form would send, with all that is wrong or doubtful. */
 export function readList<List extends ListName>(
   list: List,
@@ -48,12 +91,13 @@ export function readList<List extends ListName>(
     warnings: [],
     assumed: {},
   };
+  const keyField = KEY_FIELDS[list];
   const matched = new Set(columns.map(({ field }) => field));
-  const fallbackOf = (field: ListField): string | undefined =>
-    (takesFallback(field) && fallbacks[field]) || FALLBACKS[field];
+  const blanks = standIns(list, matched, fallbacks, setting);
   for (const field of LIST_FIELDS[list].filter(name => !matched.has(name))) {
-    if (fallbackOf(field)) read.assumed[field] = fallbackOf(field);
-    if (field === 'name' || field === KEY_FIELDS[list])
+    const value = fallbackOf(field, fallbacks);
+    if (value) read.assumed[field] = value;
+    if (field === 'name' || field === keyField)
       read.errors.push({
         row: header_row ?? 1,
         field,
@@ -69,59 +113,22 @@ export function readList<List extends ListName>(
     records.map(({ byField }) => byField),
     setting,
   );
-
-  function readingsOf({ byField, clashes }: GatheredRow): RowReadings {
-    const written = mapValues(byField, (cell = '', field) => {
-      const fault = clashes.includes(field)
-        ? message('imports.twoValues')
-        : damageTo(cell);
-      return fault ? unreadable(fault) : readField(field, cell, byField);
-    });
-    const readings = withResidentFacts(written, setting);
-    for (const field of LIST_FIELDS[list]) {
-      const value = fallbackOf(field) ?? '';
-      readings[field] ??= {
-        value,
-        warning:
-          value && matched.has(field)
-            ? message('imports.blankSo', {
-                value: wordsFor(field, value, setting.language),
-              })
-            : undefined,
-      };
-    }
-    return readings;
-  }
-
   const firstRows = new Map<string, number>();
-  for (const record of records) {
+
+  function readRecord(record: GatheredRow): void {
     const row = record.number;
-    if (isTotal(list, record)) {
-      read.warnings.push({
-        row,
-        field: null,
-        reason: message('imports.total'),
-      });
-      continue;
-    }
+    const readings = withResidentFacts(readingsOf(record, readField), setting);
     const { entry, errors, warnings } = judge(
       list,
       row,
-      readingsOf(record),
+      { ...blanks, ...readings },
       matched,
     );
-    // A comma outside quotes has pushed the row's later cells along.
-    if (record.cells.slice(columns.length).some(isFilled))
-      errors.unshift({
-        row,
-        field: null,
-        reason: message('imports.extraCells'),
-      });
     const first = entry && firstRows.get(keyOf(list, entry));
     if (first)
       errors.push({
         row,
-        field: KEY_FIELDS[list],
+        field: keyField,
         reason: message('imports.repeated', { row: first }),
       });
     const written = mapValues(record.byField, excerptOf);
@@ -129,9 +136,18 @@ export function readList<List extends ListName>(
       remark.field ? { ...remark, value: written[remark.field] } : remark;
     read.errors.push(...errors.map(quoting));
     read.warnings.push(...warnings.map(quoting));
-    if (!entry || errors.length > 0) continue;
+    if (!entry || errors.length > 0) return;
     firstRows.set(keyOf(list, entry), row);
     read.rows.push({ row, entry, written });
+  }
+
+  for (const record of records) {
+    const whole = { row: record.number, field: null };
+    const reason = faultOf(list, record, columns);
+    if (isTotal(list, record))
+      read.warnings.push({ ...whole, reason: message('imports.total') });
+    else if (reason) read.errors.push({ ...whole, reason });
+    else readRecord(record);
   }
   return read;
 }

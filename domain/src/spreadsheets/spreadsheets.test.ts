@@ -222,6 +222,7 @@ describe('text', () => {
     [{ room: '01-Feb' }, 'room imports.turnedIntoDate'],
     [{ room: new Date('2027-02-01') }, 'room imports.turnedIntoDate'],
     [{ room: '' }, 'room core.required'],
+    [{ name: '', ic: '' }, 'null imports.notRecord'],
     [{ sex: 'X' }, 'gender imports.notChoice'],
     [{ passport: 'B7654321' }, 'ic_no imports.twoValues'],
     [
@@ -259,6 +260,7 @@ describe('amounts', () => {
     ['1.250', '8,20', 1250],
     ['1.250', '8', 1.25],
     ['12 KG', '8', 12],
+    ['-', 'RM -', 0],
   ])('a quantity of %s beside a cost of %s is %s', (qty, cost, expected) => {
     expect(products({ qty, cost }).entries).toMatchObject([{ qty: expected }]);
   });
@@ -268,8 +270,15 @@ describe('amounts', () => {
     ['500 g', 'core.notNumber'],
     ['1,2,3', 'core.notNumber'],
     ['-1', 'core.outOfRange'],
+    ['', 'core.required'],
   ])('a quantity of %s is refused', (qty, error) => {
     expect(products({ qty }).errors).toEqual([`2 qty ${error}`]);
+  });
+
+  test('another currency is refused', () => {
+    expect(products({ cost: '$24.50' }).errors).toEqual([
+      '2 unit_cost imports.notMoney',
+    ]);
   });
 
   test('a blank that becomes 0 is pointed out', () => {

@@ -49,7 +49,8 @@ await ok(
     version: 1,
     pulse: 82,
     spo2: 97,
-    taken_at: reading.taken_at, reason: 'Mistyped',
+    taken_at: reading.taken_at,
+    reason: 'Mistyped',
   }),
 );
 later();

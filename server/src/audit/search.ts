@@ -85,7 +85,10 @@ export async function searchAudit(
 ): Promise<AuditPage> {
   const { resident_id, words = '' } = search;
   const members = await scope.db
-    .select({ id: memberships.user_id, name: nameOf<string>(memberships.user_id) })
+    .select({
+      id: memberships.user_id,
+      name: nameOf<string>(memberships.user_id),
+    })
     .from(memberships);
   const matches = all(
     sql`event.fits`,

@@ -143,6 +143,17 @@ test('opening stock is a movement, and money is exact', async () => {
   expect(await audited(centre, 'stock.move')).toHaveLength(1);
 });
 
+test('a SKU that has lost its zeros does not make a second product', async () => {
+  const { admin } = await addCentre(server);
+  await ok(sendList(admin, 'products', STOCK_LIST));
+  expect(
+    await preview(admin, 'products', STOCK_LIST.replace('0012', '12')),
+  ).toMatchObject({
+    counts: { new: 0 },
+    warnings: [{ row: 3, field: 'sku' }],
+  });
+});
+
 test('a long import reports how many rows it has stored', async () => {
   const { admin } = await addCentre(server);
   const form = new FormData();

@@ -5,7 +5,11 @@ import type {
   ListName,
   RowRemark,
 } from '@santun/domain/imports';
-import { keyOf, type Remark } from '@santun/domain/spreadsheets';
+import {
+  keyOf,
+  type ListRecord,
+  type Remark,
+} from '@santun/domain/spreadsheets';
 import {
   message,
   translate,
@@ -22,6 +26,18 @@ type Sifted<List extends ListName> = Omit<ReadFile<List>, 'rows'> & {
   rows: { entry: ListEntries[List]; exists: boolean }[];
 };
 
+/** A spreadsheet makes 12 of the SKU 0012, so with the same name those are one record. */
+function finderIn(
+  list: ListName,
+  records: ListRecord[],
+): (entry: ListRecord) => ListRecord | undefined {
+  const looseKeyOf = (record: ListRecord): string =>
+    `${keyOf(list, record).replace(/^0+/, '')} ${record.name}`;
+  const exact = new Map(records.map(record => [keyOf(list, record), record]));
+  const loose = new Map(records.map(record => [looseKeyOf(record), record]));
+  return entry => exact.get(keyOf(list, entry)) ?? loose.get(looseKeyOf(entry));
+}
+
 /** Holds a file's rows against what the centre already has. */
 export async function sift<List extends ListName>(
   scope: MemberScope,
@@ -29,8 +45,7 @@ export async function sift<List extends ListName>(
   file: ReadFile<List>,
 ): Promise<Sifted<List>> {
   const store = STORES[list];
-  const records = await store.all(scope);
-  const held = new Map(records.map(record => [keyOf(list, record), record]));
+  const find = finderIn(list, await store.all(scope));
   const fit = (await store.fitter?.(scope)) ?? identity;
   const rows: Sifted<List>['rows'] = [];
   const errors = [...file.errors];
@@ -44,7 +59,7 @@ export async function sift<List extends ListName>(
     });
     try {
       const fitted = fit(entry);
-      const record = held.get(keyOf(list, entry));
+      const record = find(entry);
       rows.push({ entry: fitted, exists: Boolean(record) });
       if (!record) continue;
       const reason = message('imports.differs', { name: String(record.name) });

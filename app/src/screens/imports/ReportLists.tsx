@@ -3,6 +3,7 @@ import {
   type ImportReport,
   type RowRemark,
 } from '@santun/domain/imports';
+import { dotted } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -135,7 +136,7 @@ export function ReadRows({ rows, counts }: ImportReport): ReactElement {
           </Row>
           <Typography variant="caption" ink="muted">
             {linesOf(row)
-              .map(parts => parts.filter(Boolean).join(' · '))
+              .map(parts => dotted(...parts))
               .join('\n')}
           </Typography>
         </Column>

@@ -54,6 +54,10 @@ export const imports = {
   differs:
     '{{name}} is already in Santun with something else here. That record stays as it is.',
   nothingImported: 'Nothing was imported, because the file has errors.',
+  notRecord:
+    'This row has neither a name nor a number. If it is a note or a heading, delete it.',
+  notMoney: 'Enter an amount in ringgit, such as RM 1,250.00.',
+  leftToday: 'With no date of leaving, today is recorded.',
   headings: {
     name: 'Name',
     ic_no: 'IC or passport number',

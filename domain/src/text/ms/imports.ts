@@ -57,6 +57,10 @@ export const imports: typeof english = {
   differs:
     '{{name}} sudah ada dalam Santun dengan maklumat lain di sini. Rekod itu tidak diubah.',
   nothingImported: 'Tiada apa-apa diimport kerana fail ini ada ralat.',
+  notRecord:
+    'Baris ini tiada nama atau nombor. Jika ia nota atau tajuk, padamkannya.',
+  notMoney: 'Masukkan amaun dalam ringgit, seperti RM 1,250.00.',
+  leftToday: 'Tanpa tarikh keluar, tarikh hari ini direkodkan.',
   headings: {
     name: 'Nama',
     ic_no: 'Nombor KP atau pasport',

@@ -41,6 +41,9 @@ export const imports: typeof english = {
   total: '这一行像是合计，因此略过。',
   differs: 'Santun 里已有 {{name}}，但这一项内容不同。原有记录保持不变。',
   nothingImported: '文件有错误，因此没有导入任何内容。',
+  notRecord: '这一行没有名称，也没有号码。如果是备注或标题，请删除。',
+  notMoney: '请输入令吉金额，如 RM 1,250.00。',
+  leftToday: '没有填离院日期，因此记为今天。',
   headings: {
     name: '名称',
     ic_no: '身份证或护照号码',
