@@ -1,9 +1,16 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { size, space, themedStyles } from '../theme/index.ts';
 import type { ChoiceProps } from './Pills.tsx';
 import { Tappable } from './Tappable.tsx';
 import { Typography } from './Typography.tsx';
+
+/** With less of the window than this for each, tabs close up so that all stay in view. */
+const ROOMY_TAB_WIDTH = 80;
+
+/** On two lines: after the first word or, in Chinese, after the first two characters of four. */
+const stacked = (label: string): string =>
+  label.replace(/^(\S+) |^([\u4e00-\u9fff]{2})(?=..)/, '$1$2\n');
 
 /** Tabs within a screen. It belongs last in the screen's `toolbar`. */
 export function TabStrip<Value extends string>({
@@ -12,13 +19,27 @@ export function TabStrip<Value extends string>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTight =
+    useWindowDimensions().width < options.length * ROOMY_TAB_WIDTH;
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Partial<Record<Value, number>>>({});
+  const openStart = starts[value] ?? 0;
+  // Enlarged text can still push tabs off the edge. The one before stays in sight.
+  useEffect(() => {
+    strip.current?.scrollTo({
+      x: Math.max(0, openStart - ROOMY_TAB_WIDTH),
+      animated: false,
+    });
+  }, [openStart]);
+
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={[styles.tabs, isTight && styles.tight]}
     >
       {options.map(option => {
         const isOpen = option.value === value;
@@ -26,12 +47,20 @@ export function TabStrip<Value extends string>({
           <Tappable
             key={option.value}
             role="tab"
+            aria-label={option.label}
             aria-selected={isOpen}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, isOpen && styles.open]}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStarts(known => ({ ...known, [option.value]: layout.x }))
+            }
+            style={[styles.tab, isTight && styles.tight, isOpen && styles.open]}
           >
-            <Typography variant="strong" ink={isOpen ? 'ink' : 'muted'}>
-              {option.label}
+            <Typography
+              centred
+              variant={isTight ? 'label' : 'strong'}
+              ink={isOpen ? 'ink' : 'muted'}
+            >
+              {isTight ? stacked(option.label) : option.label}
             </Typography>
           </Tappable>
         );
@@ -49,6 +78,7 @@ const useStyles = themedStyles(({ colours }) => ({
   tabs: { flexGrow: 1, paddingHorizontal: space.gap },
   tab: {
     flexGrow: 1,
+    minWidth: 44,
     minHeight: size.touch,
     paddingHorizontal: space.sm,
     alignItems: 'center',
@@ -56,5 +86,6 @@ const useStyles = themedStyles(({ colours }) => ({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  tight: { paddingHorizontal: space.xs },
   open: { borderBottomColor: colours.primary },
 }));

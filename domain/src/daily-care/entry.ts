@@ -1,7 +1,7 @@
 import { orderBy, pick, uniqBy } from 'es-toolkit';
 import type { Amendable, RecordKind } from '../amendments/index.ts';
 import { dayOf, type Instant } from '../time/index.ts';
-import type { Meal } from './meals.ts';
+import type { Meal, Sitting } from './meals.ts';
 
 export const CARE_KINDS = [
   'meal',
@@ -93,4 +93,19 @@ export function countedEntries<Entry extends CareEntry>(
     ),
   );
   return standing.filter(entry => counted.has(entry));
+}
+
+/** The record that counts for a sitting's meal, or for its drink. */
+export function recordOfSitting<Entry extends CareEntry>(
+  counted: readonly Entry[],
+  kind: 'meal' | 'drink',
+  { day, meal }: Sitting,
+  timezone: string,
+): Entry | undefined {
+  return counted.find(
+    entry =>
+      entry.kind === kind &&
+      entry.meal === meal &&
+      dayOf(entry.occurred_at, timezone) === day,
+  );
 }

@@ -22,5 +22,5 @@ export function describeCare({
 }
 
 export function describeFluids({ in_ml, out_ml }: FluidTotals): Message {
-  return message('dailyCare.fluids', { in_ml, out_ml });
+  return message('dailyCare.inAndOut', { in_ml, out_ml });
 }

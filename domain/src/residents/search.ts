@@ -1,4 +1,4 @@
-import { deburr, memoize } from 'es-toolkit';
+import { deburr, memoize, sortBy } from 'es-toolkit';
 import { bareNumber } from './identity-number.ts';
 import type { Resident } from './resident.ts';
 
@@ -71,4 +71,19 @@ export function placeSpeller(
   const spell = memoize((typed: string) => typed, { getCacheKey: placeKey });
   inUse.forEach(name => spell(name));
   return spell;
+}
+
+/** The current residents by ward and room, with homecare clients last. */
+export function inWalkingOrder(residents: Resident[]): Resident[] {
+  const keyed = residents
+    .filter(({ status }) => status !== 'inactive')
+    .map(resident => ({
+      resident,
+      key: naturalKey(
+        [resident.status, resident.ward, resident.room, resident.name].join(
+          '\t',
+        ),
+      ),
+    }));
+  return sortBy(keyed, ['key']).map(({ resident }) => resident);
 }

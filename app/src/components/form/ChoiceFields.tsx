@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,12 +16,24 @@ import { InputFrame } from './TextBox.tsx';
 
 type Choice = string | number | boolean;
 
-/** A few options as pills. It takes several when the draft holds an array. */
-export function ChoiceField<Draft extends FieldValues>({
+interface PillsProps<Value> extends Omit<
+  ComponentProps<typeof FieldFrame>,
+  'children'
+> {
+  options: readonly Option<Value>[];
+  /** An array, when several can be chosen. */
+  value: Value | Value[] | undefined;
+  /** Hears the option that was tapped. */
+  onChange: (tapped: Value) => void;
+}
+
+/** A few options as pills, under a label. */
+export function ChoicePills<Value extends Choice>({
   options,
-  ...props
-}: FieldProps<Draft> & { options: readonly Option<Choice>[] }): ReactElement {
-  const { value, onChange, frame } = useField<Draft, Choice | Choice[]>(props);
+  value,
+  onChange,
+  ...frame
+}: PillsProps<Value>): ReactElement {
   const takesSeveral = Array.isArray(value);
   return (
     <FieldFrame {...frame}>
@@ -42,13 +54,29 @@ export function ChoiceField<Draft extends FieldValues>({
                 ? value.includes(option.value)
                 : value === option.value
             }
-            onPress={() =>
-              onChange(takesSeveral ? xor(value, [option.value]) : option.value)
-            }
+            onPress={() => onChange(option.value)}
           />
         ))}
       </Row>
     </FieldFrame>
+  );
+}
+
+/** Pills in a form. It takes several when the draft holds an array. */
+export function ChoiceField<Draft extends FieldValues>({
+  options,
+  ...props
+}: FieldProps<Draft> & { options: readonly Option<Choice>[] }): ReactElement {
+  const { value, onChange, frame } = useField<Draft, Choice | Choice[]>(props);
+  return (
+    <ChoicePills
+      {...frame}
+      options={options}
+      value={value}
+      onChange={tapped =>
+        onChange(Array.isArray(value) ? xor(value, [tapped]) : tapped)
+      }
+    />
   );
 }
 

@@ -17,6 +17,7 @@ import { useCan, useMember, useTimezone } from '../../redux/hooks.ts';
 import { space, useIsWide } from '../../theme/index.ts';
 import { PushRefusedBanner } from '../alerts/PushRefusedBanner.tsx';
 import { ClockCard } from '../attendance/ClockCard.tsx';
+import { TurnsDue } from '../daily-care/TurnsDue.tsx';
 import { Figures } from './Figures.tsx';
 import { NeedsAction } from './NeedsAction.tsx';
 import { QuickActions } from './QuickActions.tsx';
@@ -62,6 +63,7 @@ export function HomeScreen(): ReactElement {
             {!isCarer && figures}
             {home && <NeedsAction home={home} />}
             <Rounds />
+            {isCarer && <TurnsDue />}
             {home && <AbnormalVitals home={home} />}
           </Column>
           <Column grow={isWide} gap={space.gutter}>

@@ -16,7 +16,7 @@ interface Props {
 const FOLDED_ROWS = 4;
 
 /** The first few of a list, with the way to the rest. */
-function Excerpt({
+export function Excerpt({
   title,
   total,
   onViewAll,

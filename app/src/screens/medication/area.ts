@@ -1,6 +1,7 @@
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 import Pill from 'lucide-react-native/icons/pill';
 import Tablets from 'lucide-react-native/icons/tablets';
+import { HELD_POLLING } from '../../api/heldQuery.ts';
 import {
   useHeldChartQuery,
   useLatestGlucoseQuery,
@@ -23,13 +24,10 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-// The socket brings changes as they happen. This is for a network that blocks it.
-const POLLING = { pollingInterval: 60_000 };
-
 /** Holds what every round needs on the phone, whether or not its screen was ever opened. */
 function KeepChart(): null {
-  useHeldChartQuery(undefined, POLLING);
-  useLatestGlucoseQuery(undefined, POLLING);
+  useHeldChartQuery(undefined, HELD_POLLING);
+  useLatestGlucoseQuery(undefined, HELD_POLLING);
   return null;
 }
 

@@ -9,9 +9,9 @@ import {
   type MarEntry,
   type RoundSummary,
 } from '@santun/domain/medication';
-import { naturalKey, type Resident } from '@santun/domain/residents';
+import { inWalkingOrder, type Resident } from '@santun/domain/residents';
 import { addMinutes, type Instant } from '@santun/domain/time';
-import { groupBy, partition, sortBy } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { clock } from '../../api/client.ts';
 import type { Reading } from '../../api/reading.ts';
@@ -47,20 +47,6 @@ export interface WardRound {
 
 const placeOf = ({ status, ward }: Resident): string =>
   status === 'homecare' ? HOMECARE : ward;
-
-function inWalkingOrder(residents: Resident[]): Resident[] {
-  const keyed = residents
-    .filter(({ status }) => status !== 'inactive')
-    .map(resident => ({
-      resident,
-      key: naturalKey(
-        [resident.status, resident.ward, resident.room, resident.name].join(
-          '\t',
-        ),
-      ),
-    }));
-  return sortBy(keyed, ['key']).map(({ resident }) => resident);
-}
 
 /** One that is finished while the screen is open stays put, or the next would slide under the thumb. */
 function wasUnfinished({ entries }: Stop, since: Instant): boolean {

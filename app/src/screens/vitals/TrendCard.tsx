@@ -18,10 +18,11 @@ import {
   Spinner,
   Typography,
 } from '../../components/index.ts';
+import { CHART_HEIGHT } from '../../components/TimeChart.tsx';
 import { useNow } from '../../offline/useNow.ts';
 import { space } from '../../theme/index.ts';
 import { PartialListNotice } from '../amendments/PartialListNotice.tsx';
-import { CHART_HEIGHT, TrendChart } from './TrendChart.tsx';
+import { TrendChart } from './TrendChart.tsx';
 import { counts, type LocalReading } from './useVitals.ts';
 
 const PERIOD_DAYS = { day: 1, week: 7, month: 30, quarter: 90, year: 365 };

@@ -2,7 +2,7 @@ export const dailyCare = {
   limitTooLow: 'The limit cannot be below the target.',
   ml: '{{value}} ml',
   kg: '{{value}} kg',
-  fluids: 'Fluids in {{in_ml}} ml, out {{out_ml}} ml',
+  inAndOut: 'Fluids in {{in_ml}} ml, out {{out_ml}} ml',
   kinds: {
     meal: 'Meal',
     drink: 'Drink',

@@ -4,7 +4,7 @@ export const dailyCare: typeof english = {
   limitTooLow: 'Had tidak boleh kurang daripada sasaran.',
   ml: '{{value}} ml',
   kg: '{{value}} kg',
-  fluids: 'Cecair masuk {{in_ml}} ml, keluar {{out_ml}} ml',
+  inAndOut: 'Cecair masuk {{in_ml}} ml, keluar {{out_ml}} ml',
   kinds: {
     meal: 'Makan',
     drink: 'Minum',

@@ -4,7 +4,7 @@ export const dailyCare: typeof english = {
   limitTooLow: '上限不能低于目标。',
   ml: '{{value}} ml',
   kg: '{{value}} kg',
-  fluids: '入量 {{in_ml}} ml，出量 {{out_ml}} ml',
+  inAndOut: '入量 {{in_ml}} ml，出量 {{out_ml}} ml',
   kinds: {
     meal: '用餐',
     drink: '饮水',
