@@ -130,6 +130,33 @@ test('an idle phone hides an open sheet from eyes, screen readers and keys, and 
   await phone.seesNo('Tan Ah Kow');
 });
 
+test('a minute in the background locks it, and a device with no PIN never locks', async () => {
+  const phone = await nursesPhone();
+  const becomes = state =>
+    phone.page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await becomes('hidden');
+  await phone.page.clock.fastForward('01:01');
+  await becomes('visible');
+  await phone.type('Your PIN', PINS.nurse);
+
+  await phone.openTab('More');
+  await phone.tap('PIN and shared device');
+  await phone.tap('Sign out');
+  await phone.sees('Your PIN is removed too');
+  await phone.tap('Sign out');
+  await phone.signIn(centre.nurse.email);
+  await phone.sees('0 of 2 recorded');
+  await phone.page.clock.fastForward('11:00');
+  await phone.openTab('Residents');
+  await phone.seesNo('Santun is locked');
+});
+
 test('wrong PINs are counted across restarts, and after five only the password will do', async () => {
   const phone = await nursesPhone();
   expect(await keychainOf(phone)).not.toContain(PINS.nurse);
@@ -170,6 +197,10 @@ test("a locked phone tells of the nurse's urgent alert, and neither it nor the n
   await changeTo(phone, 'caregiver');
   await phone.sees('This could not be loaded');
   await phone.seesNo(/SpO2 84/);
+
+  await phone.setOffline(false);
+  await phone.tap(/Lock, or change user/);
+  await phone.sees('A clinical alert is waiting');
 });
 
 test.each([

@@ -106,8 +106,12 @@ export function guardWardPhone(): (() => void)[] {
       () => void credentials.holders().then(showHolders, reportCrash),
     ),
     watch(
-      ({ status, lock }) => [status.isOnline, lock.isClosed],
-      ([isOnline]) => isOnline && reviewHolders(),
+      ({ status }) => status.isOnline,
+      isOnline => isOnline && reviewHolders(),
+    ),
+    watch(
+      ({ lock }) => lock.isClosed,
+      (_isClosed, wasClosed) => wasClosed === false && reviewHolders(),
     ),
     watch(
       ({ session, device }) => ({ ...session, language: device.language }),

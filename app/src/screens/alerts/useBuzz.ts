@@ -5,7 +5,7 @@ import {
   useAlertSummaryQuery,
 } from '../../api/alerts.ts';
 
-const URGENT_BUZZ_MS = [0, 400, 200, 400];
+export const URGENT_BUZZ_MS = [0, 400, 200, 400];
 
 /** Returns what buzzes for a clinical alert, and buzzes for any raised while the phone was out of reach. */
 export function useBuzz(): (alertId: string) => void {

@@ -45,7 +45,7 @@ export function RosterScreen({
 
   const stepper = (
     <Stepper
-      label={`${format.day(monday, 'dayMonth')} – ${format.day(sunday)}`}
+      label={`${format.day(monday, 'rangeStart')} – ${format.day(sunday, 'rangeEnd')}`}
       onStep={direction =>
         navigation.setParams({ week: addDays(monday, 7 * direction) })
       }

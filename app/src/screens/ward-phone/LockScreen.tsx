@@ -1,11 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { compact, sortBy, uniqBy } from 'es-toolkit';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAlertSummaryQuery } from '../../api/alerts.ts';
 import { hasUnsavedTyping } from '../../components/form/unsavedTyping.ts';
 import {
   Button,
@@ -20,21 +18,7 @@ import { makeWayForNewcomer } from '../../redux/wardPhone.ts';
 import { space, themedStyles } from '../../theme/index.ts';
 import { PersonRow } from './PersonRow.tsx';
 import { UnlockCard } from './UnlockCard.tsx';
-
-/** Says only how many there are: a visitor may be reading. */
-function UrgentNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const centreId = useStoreValue(({ session }) => session.centreId);
-  const count = useAlertSummaryQuery(centreId ? undefined : skipToken)
-    .currentData?.urgent.length;
-  return count ? (
-    <Notice
-      tone="danger"
-      title={t('wardPhone.urgent', { count })}
-      text={t('wardPhone.urgentHint')}
-    />
-  ) : null;
-}
+import { UrgentNotice } from './UrgentNotice.tsx';
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
@@ -94,6 +78,8 @@ export function LockScreen(): ReactElement {
           variant="plain"
           glyph={UserRoundPlus}
           label={t('wardPhone.someoneElse')}
+          // It would close the last person's screens for a sign-in that cannot succeed.
+          disabled={!isOnline && last !== null}
           busy={newcomer.isBusy}
           onPress={() => newcomer.run()}
         />

@@ -1,4 +1,4 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
 import { SetPinScreen } from './SetPinScreen.tsx';
 import { WardPhoneScreen } from './WardPhoneScreen.tsx';
@@ -27,7 +27,7 @@ export const wardPhone: Area = {
     {
       group: 'account',
       label: 'wardPhone.title',
-      glyph: LockKeyhole,
+      glyph: Smartphone,
       permission: 'own.work',
       open: () => rootNavigation.navigate('WardPhone'),
     },
