@@ -16,6 +16,8 @@ import { Emitter } from './Emitter.ts';
 import { ApiError, failureOf, NO_CREDENTIALS, UNREACHABLE } from './failure.ts';
 
 export const TIMEOUT_MS = 15_000;
+// The largest file on slow Wi-Fi needs far longer than an ordinary call.
+export const UPLOAD_TIMEOUT_MS = 120_000;
 const MOST_TOKENS_TRIED = 3;
 
 export interface Caller {

@@ -8,11 +8,9 @@ import type { AxiosRequestConfig } from 'axios';
 import type { PickedFile } from '../device/pickedFile.ts';
 import { say } from '../i18n/i18n.ts';
 import { useMember } from '../redux/hooks.ts';
+import { UPLOAD_TIMEOUT_MS } from './ApiClient.ts';
 import { client } from './client.ts';
 import { ApiError } from './failure.ts';
-
-// The largest file on slow Wi-Fi needs far longer than an ordinary call.
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Spread into a query for a `FileLink`, which expires and so is never kept. */
 export const forFileLink = {

@@ -1,14 +1,16 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Topic } from '@santun/domain/core';
 import { addHours, type Instant } from '@santun/domain/time';
-import { sortBy } from 'es-toolkit';
+import { difference, sortBy } from 'es-toolkit';
 import type { ApiClient } from '../api/ApiClient.ts';
 import { Backoff } from '../api/Backoff.ts';
 import { Emitter } from '../api/Emitter.ts';
 import { failureOf, isRefusal, type Failure } from '../api/failure.ts';
+import { isPartKey, partKeys, partsOf } from './attachments.ts';
 import { BlockedWrites } from './BlockedWrites.ts';
 import type { CorrectedClock } from './CorrectedClock.ts';
 import { deliver } from './deliver.ts';
+import { oneAtATime } from './oneAtATime.ts';
 
 // As long as the phone holds doses for: until then a cached list may predate the write.
 const SENT_KEPT_HOURS = 72;
@@ -31,6 +33,8 @@ export interface NewWrite<Body extends object = object> {
   after?: string;
   url: string;
   body: Body;
+  /** A file in base64. It is stored apart, and sent in a line of its own that holds up no record. */
+  attachment?: string;
   author: { id: string; full_name: string };
   centre_id: string;
 }
@@ -39,8 +43,9 @@ export interface NewWrite<Body extends object = object> {
 export interface QueuedWrite<
   Body extends object = object,
   Reply = unknown,
-> extends NewWrite<Body> {
+> extends Omit<NewWrite<Body>, 'attachment'> {
   format: 1;
+  attachment_length?: number;
   sequence: number;
   acted_at: Instant;
   clock_offset_ms: number;
@@ -55,10 +60,12 @@ export interface QueuedWrite<
 
 export type QueueStorage = Pick<
   AsyncStorage,
-  'getAllKeys' | 'getMany' | 'setItem' | 'removeMany'
+  'getAllKeys' | 'getMany' | 'setItem' | 'setMany' | 'removeMany'
 >;
 
 const isWaiting = ({ state }: QueuedWrite): boolean => state === 'waiting';
+const isUpload = (write: QueuedWrite): boolean =>
+  Boolean(write.attachment_length);
 
 /**
  * Bedside writes, stored before they are sent and until the server has them.
@@ -74,8 +81,6 @@ export class WriteQueue {
   private readonly backoff = new Backoff();
   private readonly blocked: BlockedWrites;
   private storing: Promise<unknown> = Promise.resolve();
-  private sending: Promise<void> = Promise.resolve();
-  private isPassWaiting = false;
 
   constructor(
     private readonly storage: QueueStorage,
@@ -87,8 +92,9 @@ export class WriteQueue {
 
   load(): Promise<void> {
     return this.change(async () => {
+      const keys = await this.storage.getAllKeys();
       const stored = await this.storage.getMany(
-        await this.storage.getAllKeys(),
+        keys.filter(key => !isPartKey(key)),
       );
       return Object.values(stored).flatMap(json =>
         json ? [JSON.parse(json) as QueuedWrite] : [],
@@ -97,20 +103,24 @@ export class WriteQueue {
   }
 
   /** Resolves once the write is in storage. It does not wait for the network. */
-  async add(write: NewWrite): Promise<void> {
+  async add({ attachment, ...write }: NewWrite): Promise<void> {
     const times = {
       acted_at: this.clock.now(),
       clock_offset_ms: this.clock.offsetMs,
     };
     await this.change(async () => {
       if (this.writes.some(({ id }) => id === write.id)) return this.writes;
-      return this.store({
-        ...write,
-        ...times,
-        format: 1,
-        sequence: (this.writes.at(-1)?.sequence ?? 0) + 1,
-        state: 'waiting',
-      });
+      return this.store(
+        {
+          ...write,
+          ...times,
+          format: 1,
+          sequence: (this.writes.at(-1)?.sequence ?? 0) + 1,
+          state: 'waiting',
+          attachment_length: attachment?.length,
+        },
+        attachment,
+      );
     });
     await this.remove(({ id }) => id === write.replaces);
     void this.flush();
@@ -124,43 +134,53 @@ export class WriteQueue {
     await this.flush();
   }
 
+  async attachmentOf(write: QueuedWrite): Promise<string> {
+    const keys = partKeys(write);
+    const parts = await this.storage.getMany(keys);
+    return keys.map(key => parts[key]).join('');
+  }
+
   remove(matches: (write: QueuedWrite) => boolean): Promise<void> {
     return this.change(async () => {
       // A write that can still be sent is never removed, whoever asks.
-      const ids = this.writes
-        .filter(
-          write => (!isWaiting(write) || write.needs_sign_in) && matches(write),
-        )
-        .map(({ id }) => id);
-      if (ids.length === 0) return this.writes;
-      await this.storage.removeMany(ids);
+      const gone = this.writes.filter(
+        write => (!isWaiting(write) || write.needs_sign_in) && matches(write),
+      );
+      if (gone.length === 0) return this.writes;
+      await this.storage.removeMany(
+        gone.flatMap(write => [write.id, ...partKeys(write)]),
+      );
       this.stored.emit();
-      return this.writes.filter(({ id }) => !ids.includes(id));
+      return difference(this.writes, gone);
     });
   }
 
   /** Tries every waiting write, and schedules another try if any is left. */
-  readonly flush = (): Promise<void> => {
-    if (this.isPassWaiting) return this.sending;
-    this.isPassWaiting = true;
-    return (this.sending = this.sending.then(async () => {
-      this.isPassWaiting = false;
-      // If storage fails, the write is still waiting, and is sent again harmlessly.
-      await this.sendWaiting().catch(() => undefined);
-      if (this.writes.some(isWaiting))
-        this.backoff.schedule(() => void this.flush());
-      else this.backoff.reset();
-    }));
-  };
+  readonly flush = oneAtATime(async () => {
+    await this.pass(write => !isUpload(write));
+    if (this.writes.filter(isWaiting).some(isUpload)) void this.flushUploads();
+  });
+
+  private readonly flushUploads = oneAtATime(() => this.pass(isUpload));
 
   stop(): void {
     this.backoff.reset();
   }
 
-  private async sendWaiting(): Promise<void> {
+  private async pass(isInLine: (write: QueuedWrite) => boolean): Promise<void> {
+    // If storage fails, the write is still waiting, and is sent again harmlessly.
+    await this.sendWaiting(isInLine).catch(() => undefined);
+    if (this.writes.some(isWaiting))
+      this.backoff.schedule(() => void this.flush());
+    else this.backoff.reset();
+  }
+
+  private async sendWaiting(
+    isInLine: (write: QueuedWrite) => boolean,
+  ): Promise<void> {
     const heldUp = new Set<string>();
     const signedOut = new Set<string>();
-    for (const write of this.writes.filter(isWaiting)) {
+    for (const write of this.writes.filter(isWaiting).filter(isInLine)) {
       const lane = `${write.topic} ${write.subject}`;
       if (this.blocked.has(write.id)) heldUp.add(lane);
       if (heldUp.has(lane) || signedOut.has(write.author.id)) continue;
@@ -191,15 +211,30 @@ export class WriteQueue {
   private async send(write: QueuedWrite): Promise<QueuedWrite> {
     const tried = { ...write, needs_sign_in: undefined };
     try {
-      const reply = await deliver(this.client, write);
+      const reply = await deliver(
+        this.client,
+        write,
+        isUpload(write) ? await this.attachmentOf(write) : undefined,
+      );
       return { ...tried, state: 'sent', sent_at: this.clock.now(), reply };
     } catch (error) {
       return { ...tried, state: 'rejected', failure: failureOf(error) };
     }
   }
 
-  private async store(write: QueuedWrite): Promise<QueuedWrite[]> {
-    await this.storage.setItem(write.id, JSON.stringify(write));
+  private async store(
+    write: QueuedWrite,
+    attachment?: string,
+  ): Promise<QueuedWrite[]> {
+    const json = JSON.stringify(write);
+    if (attachment)
+      await this.storage.setMany({
+        ...partsOf(write, attachment),
+        [write.id]: json,
+      });
+    else await this.storage.setItem(write.id, json);
+    if (isUpload(write) && write.state === 'sent')
+      await this.storage.removeMany(partKeys(write));
     this.stored.emit();
     return [...this.writes.filter(({ id }) => id !== write.id), write];
   }

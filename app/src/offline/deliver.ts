@@ -1,5 +1,5 @@
 import type { NewHeldWrite } from '@santun/domain/sync';
-import type { ApiClient } from '../api/ApiClient.ts';
+import { UPLOAD_TIMEOUT_MS, type ApiClient } from '../api/ApiClient.ts';
 import { failureOf } from '../api/failure.ts';
 import type { QueuedWrite } from './WriteQueue.ts';
 
@@ -7,15 +7,17 @@ import type { QueuedWrite } from './WriteQueue.ts';
 export async function deliver(
   client: ApiClient,
   write: QueuedWrite,
+  attachment?: string,
 ): Promise<object> {
   const { id, url, summary, acted_at, clock_offset_ms, author, centre_id } =
     write;
-  const body = { ...write.body, id, acted_at, clock_offset_ms };
+  const body = { ...write.body, id, acted_at, clock_offset_ms, attachment };
   const post = (path: string, data: object): Promise<object> =>
     client.request({
       method: 'POST',
       url: path,
       data,
+      timeout: attachment ? UPLOAD_TIMEOUT_MS : undefined,
       caller: { userId: author.id, centreId: centre_id, isQueued: true },
     });
   try {

@@ -1,7 +1,7 @@
 import { unionBy } from 'es-toolkit';
 import type { Instant } from '../time/index.ts';
 import type { Handover, Signature } from './handover.ts';
-import { markOf } from './items.ts';
+import { markOf, type HandoverItem } from './items.ts';
 
 export function remarksOf({
   signatures,
@@ -63,4 +63,24 @@ export function readersOf(handover: Handover): Reader[] {
     ...person,
     ...progressOf(handover, person.id),
   }));
+}
+
+export type Novelty = 'unseen' | 'afterGiving' | 'earlier';
+
+/** Why each item, by its id, may be news to someone who thinks that they know this shift. */
+export function noveltyOf(
+  handover: Handover,
+  userId: string,
+): Record<string, Novelty | undefined> {
+  const unseen = new Set(progressOf(handover, userId).unseen);
+  const remarks = remarksOf(handover);
+  const given = new Set(remarks.flatMap(({ seen }) => seen));
+  function judge(item: HandoverItem): Novelty | undefined {
+    if (unseen.has(markOf(item))) return 'unseen';
+    if (remarks.length > 0 && !given.has(markOf(item))) return 'afterGiving';
+    return item.at < handover.start && item.type !== 'presence'
+      ? 'earlier'
+      : undefined;
+  }
+  return Object.fromEntries(handover.items.map(item => [item.id, judge(item)]));
 }

@@ -17,7 +17,8 @@ import {
   uuid,
 } from '../core/index.ts';
 import { message, type MessageKey } from '../text/index.ts';
-import { INCIDENT_STATES } from './incident.ts';
+import { minutesBetween, type Instant } from '../time/index.ts';
+import { INCIDENT_STATES, type Telling } from './incident.ts';
 import {
   ACTIONS,
   CIRCUMSTANCES,
@@ -74,6 +75,25 @@ const told = array(
 )
   .max(20)
   .default([]);
+
+/** As `pastOnly`, for the times at which people were told. */
+export function toldInPast<Value extends { told: Telling[] }>(
+  now: () => Instant,
+  schema: Schema<Value>,
+): Schema<Value> {
+  return schema.test('told', (value, { createError }) => {
+    const index = value.told.findIndex(
+      ({ at }) => minutesBetween(now(), at) >= 1,
+    );
+    return (
+      index < 0 ||
+      createError({
+        path: `told[${index}].at`,
+        message: message('core.inFuture'),
+      })
+    );
+  });
+}
 
 export const incidentSchema = record({
   kind: choice(INCIDENT_KINDS).required(message('core.choose')),

@@ -119,7 +119,7 @@ describe('what it holds', () => {
     await note(tan, 'Clinic at ten');
     during('02:30');
     await ok(
-      nurse.patch(`/medications/${laxative.id}`, {
+      nurse.put(`/medications/${laxative.id}`, {
         ...orderFields({ drug: 'Lactulose', dose: '10 mg' }),
         version: 1,
       }),

@@ -19,7 +19,7 @@ export const alerts = {
     waitingHint: 'Nobody has acknowledged it yet. If you are worried, call.',
     offline: 'This device is offline, so it cannot reach the nurses.',
     noNurse: 'No nurse on duty has the app open.',
-    unanswered: 'Nobody has acknowledged this reading.',
+    unanswered: 'Nobody has acknowledged this alert.',
   },
   settings: {
     title: 'Notifications',

@@ -22,6 +22,7 @@ export const common = {
   openCalendar: 'Open the calendar',
   previous: 'Previous',
   next: 'Next',
+  step: 'Step {{number}} of {{total}}: {{name}}',
   showPassword: 'Show what is typed',
   hidePassword: 'Hide what is typed',
   unreachable: "Can't reach server. Check the connection and try again.",

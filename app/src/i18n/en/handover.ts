@@ -1,6 +1,5 @@
 export const handover = {
   title: 'Handover',
-  noWard: 'Homecare',
   shifts: {
     morning: 'Morning shift',
     afternoon: 'Afternoon shift',
@@ -39,19 +38,10 @@ export const handover = {
   quiet: 'Nothing to hand over',
   quietHint:
     'Flags, missed doses, incidents and notes marked for handover appear here.',
-  onlyCare: 'Nothing else to report',
   flagged: 'Abnormal vitals',
   corrected: 'Vitals, since corrected',
-  doses: {
-    missed: 'Missed',
-    refused: 'Refused',
-    held: 'Held',
-    heldAway: 'Held while away',
-    asNeeded: 'Given as needed',
-    given: 'Given',
-    due: 'Due again',
-    cancelled: 'No longer due',
-  },
+  heldAway: 'Held while away',
+  asNeeded: 'Given as needed',
   orders: {
     started: 'New order',
     changed: 'Order changed',

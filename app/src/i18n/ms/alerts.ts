@@ -22,7 +22,7 @@ export const alerts: typeof english = {
     offline:
       'Peranti ini di luar talian dan tidak dapat menghubungi jururawat.',
     noNurse: 'Tiada jururawat bertugas yang sedang membuka aplikasi.',
-    unanswered: 'Belum ada yang mengakui terima bacaan ini.',
+    unanswered: 'Belum ada yang mengakui terima amaran ini.',
   },
   settings: {
     title: 'Pemberitahuan',

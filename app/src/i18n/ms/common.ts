@@ -24,6 +24,7 @@ export const common: typeof english = {
   openCalendar: 'Buka kalendar',
   previous: 'Sebelumnya',
   next: 'Seterusnya',
+  step: 'Langkah {{number}} daripada {{total}}: {{name}}',
   showPassword: 'Tunjukkan yang ditaip',
   hidePassword: 'Sembunyikan yang ditaip',
   unreachable: 'Pelayan tidak dapat dihubungi. Semak sambungan dan cuba lagi.',

@@ -2,7 +2,6 @@ import type { handover as english } from '../en/handover.ts';
 
 export const handover: typeof english = {
   title: 'Serah tugas',
-  noWard: 'Jagaan di rumah',
   shifts: {
     morning: 'Syif pagi',
     afternoon: 'Syif petang',
@@ -47,20 +46,11 @@ export const handover: typeof english = {
   },
   quiet: 'Tiada apa untuk diserahkan',
   quietHint:
-    'Bacaan tidak normal, dos tertinggal, insiden dan nota untuk serah tugas akan muncul di sini.',
-  onlyCare: 'Tiada perkara lain untuk dilaporkan',
+    'Bacaan tidak normal, dos terlepas, insiden dan nota untuk serah tugas akan muncul di sini.',
   flagged: 'Tanda vital tidak normal',
   corrected: 'Tanda vital, sudah dibetulkan',
-  doses: {
-    missed: 'Tertinggal',
-    refused: 'Enggan',
-    held: 'Ditangguhkan',
-    heldAway: 'Ditangguhkan semasa tiada',
-    asNeeded: 'Diberi bila perlu',
-    given: 'Diberi',
-    due: 'Perlu diberi semula',
-    cancelled: 'Tidak perlu diberi lagi',
-  },
+  heldAway: 'Ditangguh semasa tiada',
+  asNeeded: 'Diberi bila perlu',
   orders: {
     started: 'Arahan ubat baharu',
     changed: 'Arahan ubat diubah',

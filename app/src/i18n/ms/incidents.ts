@@ -6,10 +6,9 @@ export const incidents: typeof english = {
   report: 'Lapor insiden',
   amend: 'Pinda laporan',
   send: 'Hantar laporan',
-  step: 'Langkah {{number}} daripada {{total}}: {{name}}',
   steps: {
     kind: 'Apa yang berlaku',
-    resident: 'Siapa',
+    where: 'Tempat dan masa',
     details: 'Butiran',
     response: 'Tindakan',
   },
@@ -21,10 +20,7 @@ export const incidents: typeof english = {
   },
   helpFirst: 'Jika ada yang cedera, bantu mereka dan panggil jururawat dahulu.',
   noResident: 'Tiada penghuni terlibat',
-  atCentre: 'Di pusat',
-  justNow: 'Baru sahaja',
   ago: '{{duration}} lalu',
-  otherTime: 'Masa lain',
   descriptionPrompt:
     'Apa yang dilihat atau diberitahu, dan sebarang kecederaan',
   actionNote: 'Tindakan lain',
@@ -37,7 +33,6 @@ export const incidents: typeof english = {
   photosHint: 'Foto dihantar selepas laporan, dan tidak melambatkannya.',
   photosOffline:
     'Foto yang sudah dihantar dipaparkan apabila anda dalam talian.',
-  followUps: 'Susulan',
   noFollowUps:
     'Catat di sini apa yang berlaku seterusnya, dan siapa lagi yang dimaklumkan.',
   addFollowUp: 'Tambah susulan',

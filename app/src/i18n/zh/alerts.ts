@@ -21,7 +21,7 @@ export const alerts: typeof english = {
     waitingHint: '还没有人确认。如果不放心，请直接呼叫。',
     offline: '此设备离线，无法通知护士。',
     noNurse: '值班护士都没有开着应用。',
-    unanswered: '还没有人确认这次读数。',
+    unanswered: '还没有人确认这则警报。',
   },
   settings: {
     title: '通知',

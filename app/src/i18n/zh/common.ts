@@ -24,6 +24,7 @@ export const common: typeof english = {
   openCalendar: '打开日历',
   previous: '上一个',
   next: '下一个',
+  step: '第 {{number}} 步，共 {{total}} 步：{{name}}',
   showPassword: '显示输入的内容',
   hidePassword: '隐藏输入的内容',
   unreachable: '无法连接服务器。请检查网络后重试。',

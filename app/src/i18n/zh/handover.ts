@@ -2,7 +2,6 @@ import type { handover as english } from '../en/handover.ts';
 
 export const handover: typeof english = {
   title: '交班',
-  noWard: '居家护理',
   shifts: { morning: '早班', afternoon: '午班', night: '夜班' },
   waits: '待阅读的交班：{{ward}}',
   give: '完成交班',
@@ -28,19 +27,10 @@ export const handover: typeof english = {
   readers: { read: '已读', behind: '有新内容未读', unread: '未读' },
   quiet: '没有需要交班的事项',
   quietHint: '异常体征、漏服、事故和列入交班的记录会显示在这里。',
-  onlyCare: '没有其他事项',
   flagged: '生命体征异常',
   corrected: '生命体征（已更正）',
-  doses: {
-    missed: '漏服',
-    refused: '拒服',
-    held: '暂停',
-    heldAway: '外出期间暂停',
-    asNeeded: '必要时给药',
-    given: '已给药',
-    due: '重新待给药',
-    cancelled: '无需再给药',
-  },
+  heldAway: '外出期间暂停',
+  asNeeded: '必要时给药',
   orders: { started: '新医嘱', changed: '医嘱已更改', stopped: '医嘱已停止' },
   was: '原为：{{order}}',
   presence: {

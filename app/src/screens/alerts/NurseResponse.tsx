@@ -37,7 +37,7 @@ interface Props {
   queued: boolean;
 }
 
-/** Tells whoever recorded a flagged reading whether a nurse has it, or to call one. */
+/** Tells whoever recorded a flagged reading or an incident whether a nurse has it, or to call one. */
 export function NurseResponse({
   readingId,
   queued,

@@ -12,19 +12,23 @@ import { useResidentsQuery } from '../../api/residents.ts';
 import { IconDisc, ListRow, type Glyph } from '../../components/index.ts';
 import { useCan } from '../../redux/hooks.ts';
 import { useWaitingRows } from '../controlled-drugs/useWaitingRows.tsx';
+import { useWaitingHandovers } from '../handover/useHandovers.ts';
+import { WaitingRow } from '../handover/WaitingRow.tsx';
+import { OpenIncidentsRow } from '../incidents/OpenIncidentsRow.tsx';
 import { FoldedRows } from './Sections.tsx';
 
 type Counted = 'heldWrites' | 'awaited' | 'toFix' | 'overdue';
 
 /** What waits for this role and has no section of its own. */
 export function NeedsAction({
-  home: { held_writes, team, enquiries },
+  home: { held_writes, open_incidents, team, enquiries },
 }: {
   home: Home;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reviewsOrders = useCan('orders.write');
+  const handovers = useWaitingHandovers();
   const drugRows = useWaitingRows();
   const toReview =
     useResidentsQuery().currentData?.filter(
@@ -49,6 +53,12 @@ export function NeedsAction({
   const openTeam = (): void =>
     navigation.navigate('Attendance', { tab: 'team' });
   const rows = [
+    ...handovers.map(handover => (
+      <WaitingRow key={handover.start + handover.ward} handover={handover} />
+    )),
+    open_incidents ? (
+      <OpenIncidentsRow key="incidents" count={open_incidents} />
+    ) : null,
     ...drugRows,
     counted('heldWrites', FileSearch, held_writes, () =>
       navigation.navigate('HeldWrites'),

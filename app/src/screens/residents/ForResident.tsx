@@ -17,10 +17,12 @@ import { ResidentIdentity } from './ResidentIdentity.tsx';
 export function ResidentChooser({
   title,
   withFormer,
+  header,
   onChoose,
 }: {
   title: string;
   withFormer?: boolean;
+  header?: ReactNode;
   onChoose: (id: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +46,7 @@ export function ResidentChooser({
       <CardList
         reading={reading}
         items={current}
+        header={header}
         renderItem={resident => (
           <Card onPress={() => onChoose(resident.id)}>
             <ResidentIdentity resident={resident} />
