@@ -22,7 +22,7 @@ export async function readPdf(bytes: ArrayBuffer | Buffer) {
       .map(({ str }) => str)
       .join(' ')
       .replace(/\s+/g, ' ');
-    pages.push({ width, height, pieces, text, source: page });
+    pages.push({ width, height, pieces, text });
   }
   return { pages, text: pages.map(({ text }) => text).join(' ') };
 }

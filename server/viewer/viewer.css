@@ -21,8 +21,7 @@
 }
 
 body {
-  max-width: 760px;
-  margin: 0 auto;
+  margin: 0;
   padding: 12px;
   background: var(--canvas);
   color: var(--ink);
@@ -36,12 +35,20 @@ p {
   text-align: center;
 }
 
-canvas,
 img {
   display: block;
   width: 100%;
-  margin-bottom: 12px;
+}
+
+main > * {
+  max-width: 760px;
+  margin: 0 auto 12px;
   outline: 1px solid var(--outline);
+  background: var(--surface);
+}
+
+.wide {
+  max-width: 1075px;
 }
 
 form:not([hidden]) {

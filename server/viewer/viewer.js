@@ -1,4 +1,4 @@
-/* global document, location, Image */
+/* global document, location, Image, IntersectionObserver */
 
 // Sharp enough to zoom into, within the canvas memory that a phone allows.
 const PAGE_PIXELS = 4_000_000;
@@ -9,6 +9,11 @@ const asset = path => new URL(`../${path}`, import.meta.url).href;
 
 function show(state) {
   for (const id of STATES) element(id).hidden = id !== state;
+}
+
+function showFailure({ name }) {
+  const isDamaged = ['InvalidPDFException', 'EncodingError'].includes(name);
+  show(isDamaged ? 'damaged' : 'failed');
 }
 
 function askPassword(tryPassword, wasWrong) {
@@ -22,18 +27,17 @@ function askPassword(tryPassword, wasWrong) {
   };
 }
 
-async function addPicture(picture, alt) {
+async function imageOf(picture, alt) {
   const image = Object.assign(new Image(), {
     src: URL.createObjectURL(picture),
     alt,
   });
   await image.decode();
-  element('pages').append(image);
-  show('pages');
+  return image;
 }
 
 // A page is shown as an image, because a browser drops thin strokes when it shrinks a canvas.
-async function addPage(page) {
+async function drawPage(page) {
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({
     scale: Math.sqrt(PAGE_PIXELS / (width * height)),
@@ -46,7 +50,36 @@ async function addPage(page) {
   // Safari frees a canvas's memory only when it has no size.
   canvas.width = 0;
   const { items } = await page.getTextContent();
-  await addPicture(picture, items.map(({ str }) => str).join(' '));
+  page.cleanup();
+  return imageOf(picture, items.map(({ str }) => str).join(' '));
+}
+
+let drawing = Promise.resolve();
+
+/** A page holds its image only while it is near the screen: a home's charts would fill a phone's memory. */
+function addPage(page) {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const place = document.createElement('div');
+  place.className = width > height ? 'page wide' : 'page';
+  place.style.aspectRatio = `${width} / ${height}`;
+  element('pages').append(place);
+
+  let isNear = false;
+  async function update() {
+    const image = place.firstChild;
+    if (isNear && !image) place.append(await drawPage(page));
+    if (!isNear && image) {
+      URL.revokeObjectURL(image.src);
+      image.remove();
+    }
+  }
+  new IntersectionObserver(
+    changes => {
+      isNear = changes.at(-1).isIntersecting;
+      drawing = drawing.then(update).catch(showFailure);
+    },
+    { root: document, rootMargin: '150% 0px' },
+  ).observe(place);
 }
 
 async function showPdf(file) {
@@ -68,22 +101,16 @@ async function showPdf(file) {
     );
   const pdf = await opening.promise;
   for (let number = 1; number <= pdf.numPages; number++)
-    await addPage(await pdf.getPage(number));
+    addPage(await pdf.getPage(number));
 }
 
 async function openLink() {
   const response = await fetch(location.hash.slice(1), { mode: 'same-origin' });
   if (!response.ok) return show('failed');
   const file = await response.blob();
-  await (file.type === 'application/pdf'
-    ? showPdf(file)
-    : addPicture(file, document.title));
+  if (file.type === 'application/pdf') await showPdf(file);
+  else element('pages').append(await imageOf(file, document.title));
+  show('pages');
 }
 
-openLink().catch(({ name }) =>
-  show(
-    ['InvalidPDFException', 'EncodingError'].includes(name)
-      ? 'damaged'
-      : 'failed',
-  ),
-);
+openLink().catch(showFailure);

@@ -7,6 +7,5 @@ import { CarePlansService } from './care-plans.service.ts';
   imports: [ResidentsModule],
   controllers: [CarePlansController],
   providers: [CarePlansService],
-  exports: [CarePlansService],
 })
 export class CarePlansModule {}

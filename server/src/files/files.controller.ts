@@ -5,6 +5,7 @@ import {
   Post,
   Query,
   Req,
+  Res,
   StreamableFile,
 } from '@nestjs/common';
 import {
@@ -15,13 +16,18 @@ import {
   type ViewerQuery,
 } from '@santun/domain/files';
 import { languageOf } from '@santun/domain/text';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { centreOf } from '../access/access.interceptor.ts';
 import { Gate, type Bearer } from '../access/gate.ts';
 import { Public, Scope, TokenOnly } from '../access/policy.ts';
 import { FilesService } from './files.service.ts';
 import { receive, TakesFile } from './uploads.ts';
 import { viewerPage } from './viewer.ts';
+
+const DOWNLOAD_POLICY = "sandbox; default-src 'none'";
+// A browser's own PDF viewer counts as an object with inline styles.
+const SHOWN_POLICY =
+  "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'";
 
 @Controller('files')
 export class FilesController {
@@ -47,17 +53,24 @@ export class FilesController {
     });
   }
 
-  /** A download, and sandboxed, so that a browser never runs an upload as one of our pages. */
+  /** An upload is a download, and sandboxed, so that a browser never runs it as one of our pages. */
   @Get('content')
   @Public()
-  @Header('content-security-policy', "sandbox; default-src 'none'")
   async download(
     @Query({ schema: downloadQuerySchema }) { token }: DownloadQuery,
+    @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<StreamableFile> {
-    const { content, media_type, saveAs } = await this.files.open(token);
+    const { content, media_type, saveAs, isOurOwn } =
+      await this.files.open(token);
+    const [disposition, policy] = isOurOwn
+      ? ['inline', SHOWN_POLICY]
+      : ['attachment', DOWNLOAD_POLICY];
+    reply.header('content-security-policy', policy);
     return new StreamableFile(content, {
       type: media_type,
-      disposition: saveAs ? `attachment; filename="${saveAs}"` : 'attachment',
+      disposition: saveAs
+        ? `${disposition}; filename="${saveAs}"`
+        : disposition,
     });
   }
 

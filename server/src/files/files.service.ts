@@ -27,6 +27,8 @@ interface LinkClaims {
   fileId: string;
   centreId: string;
   saveAs?: string;
+  /** The server wrote it, so it is safe for a browser to show. */
+  isOurOwn?: boolean;
 }
 
 interface FileContent {
@@ -117,11 +119,12 @@ export class FilesService {
     { db, centreId }: CentreScope,
     fileId: string,
     saveAs?: string,
+    origin?: Pick<LinkClaims, 'isOurOwn'>,
   ): Promise<FileLink> {
     const { kind } = found(
       await db.select(summary).from(files).where(eq(files.id, fileId)),
     );
-    const claims: LinkClaims = { fileId, centreId, saveAs };
+    const claims: LinkClaims = { fileId, centreId, saveAs, ...origin };
     const token = await this.signer.sign('file', claims, LINK_MINUTES);
     return { kind, url: `/files/content?token=${token}` };
   }

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { CarePlansModule } from '../care-plans/care-plans.module.ts';
 import { FilesModule } from '../files/files.module.ts';
 import { NotesModule } from '../notes/notes.module.ts';
 import { ResidentsModule } from '../residents/residents.module.ts';
@@ -10,13 +9,7 @@ import { PrintoutsService } from './printouts.service.ts';
 import { Sources } from './sources.ts';
 
 @Module({
-  imports: [
-    CarePlansModule,
-    FilesModule,
-    NotesModule,
-    ResidentsModule,
-    VitalsModule,
-  ],
+  imports: [FilesModule, NotesModule, ResidentsModule, VitalsModule],
   controllers: [PrintoutsController],
   providers: [Press, PrintoutsService, Sources],
 })

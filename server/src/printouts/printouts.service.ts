@@ -62,7 +62,7 @@ export class PrintoutsService {
           ),
         ),
     );
-    return this.files.link(scope, id, saveAs);
+    return this.files.link(scope, id, saveAs, { isOurOwn: true });
   }
 
   private async print(

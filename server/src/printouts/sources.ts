@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { CarePlansService } from '../care-plans/care-plans.service.ts';
 import { FilesService } from '../files/files.service.ts';
 import { NotesService } from '../notes/notes.service.ts';
 import { AbsencesService } from '../residents/absences.service.ts';
@@ -10,7 +9,6 @@ import { ReadingsService } from '../vitals/readings.service.ts';
 export class Sources {
   constructor(
     readonly absences: AbsencesService,
-    readonly carePlans: CarePlansService,
     readonly files: FilesService,
     readonly notes: NotesService,
     readonly readings: ReadingsService,

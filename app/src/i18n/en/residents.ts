@@ -19,12 +19,8 @@ export const residents = {
     male: "This MyKad number is a man's. Check it and the gender before saving.",
   },
   openRecord: 'Open their record',
-  ward: 'Ward',
-  floor: 'Floor',
-  room: 'Room',
   newPlace: { ward: 'New ward', floor: 'New floor' },
   chooseFromList: 'Choose from the list',
-  address: 'Home address',
   allergiesNotRecorded: 'Allergies not recorded',
   allergiesHint: 'Name each medicine or food, with the reaction.',
   noKnownAllergies: 'No known allergies',
@@ -42,7 +38,6 @@ export const residents = {
   medical: {
     title: 'Medical details',
     edit: 'Edit medical details',
-    note: 'About this decision',
     noteHint: 'Who decided, and where the signed form is kept',
   },
   away: {
@@ -72,8 +67,6 @@ export const residents = {
   leaving: {
     deactivateResident: 'Deactivate resident',
     deactivate: 'Deactivate',
-    reason: 'Reason for leaving',
-    at: 'Left at',
     hint: 'Later doses are cancelled. The record is kept, and notes can still be added.',
     readmitResident: 'Readmit resident',
     readmit: 'Readmit',

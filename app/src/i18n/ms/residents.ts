@@ -21,12 +21,8 @@ export const residents: typeof english = {
     male: 'Ini nombor MyKad lelaki. Semak nombor dan jantina sebelum menyimpan.',
   },
   openRecord: 'Buka rekodnya',
-  ward: 'Wad',
-  floor: 'Tingkat',
-  room: 'Bilik',
   newPlace: { ward: 'Wad baharu', floor: 'Tingkat baharu' },
   chooseFromList: 'Pilih daripada senarai',
-  address: 'Alamat rumah',
   allergiesNotRecorded: 'Alahan tidak direkodkan',
   allergiesHint: 'Nyatakan setiap ubat atau makanan, serta tindak balasnya.',
   noKnownAllergies: 'Tiada alahan yang diketahui',
@@ -44,7 +40,6 @@ export const residents: typeof english = {
   medical: {
     title: 'Butiran perubatan',
     edit: 'Sunting butiran perubatan',
-    note: 'Tentang keputusan ini',
     noteHint:
       'Siapa yang memutuskan, dan tempat borang bertandatangan disimpan',
   },
@@ -74,8 +69,6 @@ export const residents: typeof english = {
   leaving: {
     deactivateResident: 'Nyahaktifkan penghuni',
     deactivate: 'Nyahaktifkan',
-    reason: 'Sebab jagaan tamat',
-    at: 'Masa jagaan tamat',
     hint: 'Dos selepas itu dibatalkan. Rekod disimpan, dan nota masih boleh ditambah.',
     readmitResident: 'Masukkan semula penghuni',
     readmit: 'Masukkan semula',

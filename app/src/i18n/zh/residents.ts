@@ -20,12 +20,8 @@ export const residents: typeof english = {
     male: '这个大马卡号码属于男性。请核对号码和性别后再保存。',
   },
   openRecord: '打开其档案',
-  ward: '病区',
-  floor: '楼层',
-  room: '房号',
   newPlace: { ward: '新病区', floor: '新楼层' },
   chooseFromList: '从列表中选择',
-  address: '住家地址',
   allergiesNotRecorded: '过敏史未记录',
   allergiesHint: '请列出每种药物或食物及其反应。药名请用英文，以便自动核对。',
   noKnownAllergies: '无已知过敏',
@@ -43,7 +39,6 @@ export const residents: typeof english = {
   medical: {
     title: '医疗资料',
     edit: '编辑医疗资料',
-    note: '关于这项决定',
     noteHint: '由谁决定，以及已签署的表格存放在哪里',
   },
   away: {
@@ -70,8 +65,6 @@ export const residents: typeof english = {
   leaving: {
     deactivateResident: '为住户办理离院',
     deactivate: '办理离院',
-    reason: '离院原因',
-    at: '离院时间',
     hint: '之后的给药会取消。档案会保留，仍可添加记录。',
     readmitResident: '让住户重新入住',
     readmit: '重新入住',

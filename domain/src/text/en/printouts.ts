@@ -76,7 +76,6 @@ export const printouts = {
     outOfReach: 'Choose today or one of the next {{days}} days.',
   },
   plan: {
-    task: 'Task',
     done: 'Done',
     undone: 'Marked as not done',
     removed: 'Removed from the plan',

@@ -54,6 +54,7 @@ export const residents = {
       attempt: 'Attempt resuscitation',
       do_not_attempt: 'Do not resuscitate',
     },
+    note: 'About this decision',
   },
   reasons: {
     hospital: 'Hospital',
@@ -82,5 +83,13 @@ export const residents = {
     plan: 'Care plan',
     care: 'Daily care',
     incidents: 'Incidents',
+  },
+  ward: 'Ward',
+  floor: 'Floor',
+  room: 'Room',
+  address: 'Home address',
+  leaving: {
+    at: 'Left at',
+    reason: 'Reason for leaving',
   },
 };

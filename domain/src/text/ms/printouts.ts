@@ -80,7 +80,6 @@ export const printouts: typeof english = {
       'Pilih hari ini atau salah satu daripada {{days}} hari berikutnya.',
   },
   plan: {
-    task: 'Tugasan',
     done: 'Selesai',
     undone: 'Ditanda belum selesai',
     removed: 'Dikeluarkan daripada pelan',

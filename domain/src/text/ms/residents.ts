@@ -56,6 +56,7 @@ export const residents: typeof english = {
       attempt: 'Lakukan resusitasi',
       do_not_attempt: 'Jangan lakukan resusitasi',
     },
+    note: 'Tentang keputusan ini',
   },
   reasons: {
     hospital: 'Hospital',
@@ -84,5 +85,13 @@ export const residents: typeof english = {
     plan: 'Pelan jagaan',
     care: 'Jagaan harian',
     incidents: 'Insiden',
+  },
+  ward: 'Wad',
+  floor: 'Tingkat',
+  room: 'Bilik',
+  address: 'Alamat rumah',
+  leaving: {
+    at: 'Masa jagaan tamat',
+    reason: 'Sebab jagaan tamat',
   },
 };

@@ -83,7 +83,6 @@ export const printouts: typeof english = {
     outOfReach: '请选择今天或之后 {{days}} 天内的一天。',
   },
   plan: {
-    task: '任务',
     done: '已完成',
     undone: '已标为未完成',
     removed: '已从计划中移除',

@@ -56,6 +56,7 @@ export const residents: typeof english = {
       attempt: '施行心肺复苏',
       do_not_attempt: '不施行心肺复苏（DNR）',
     },
+    note: '关于这项决定',
   },
   reasons: {
     hospital: '送院',
@@ -84,5 +85,13 @@ export const residents: typeof english = {
     plan: '护理计划',
     care: '日常护理',
     incidents: '事故',
+  },
+  ward: '病区',
+  floor: '楼层',
+  room: '房号',
+  address: '住家地址',
+  leaving: {
+    at: '离院时间',
+    reason: '离院原因',
   },
 };

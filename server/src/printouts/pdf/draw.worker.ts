@@ -59,7 +59,7 @@ class Drawing {
       const titles = leftAndRight(
         { text, size: 13, bold: true },
         { text: centreName, size: 10 },
-        width / 3,
+        width * 0.38,
       );
       return this.measure([titles, ...header], width);
     };

@@ -3,6 +3,9 @@ import { LineBreaker } from 'linebreak';
 import { fontFile } from './fonts.ts';
 import { charactersOf, printable, runsOf, type Run } from './runs.ts';
 
+// "5 mg", "mg/mL" and a phone number are misread when a line ends inside them.
+const BINDS = /(\d ?|\/)$/;
+
 export interface Type {
   size: number;
   bold?: boolean;
@@ -34,11 +37,14 @@ export class Typesetter {
 
   private breakUp(paragraph: string, type: Type, width: number): string[] {
     const widthOf = (text: string): number => this.set(text, type).width;
-    const pieces = [...new LineBreaker(paragraph)].flatMap(({ substring }) =>
-      widthOf(substring.trimEnd()) > width
-        ? charactersOf(substring)
-        : substring,
-    );
+    const pieces: string[] = [];
+    for (const { substring } of new LineBreaker(paragraph)) {
+      const last = pieces.at(-1) ?? '';
+      if (BINDS.test(last) && widthOf(last + substring) <= width)
+        pieces.splice(-1, 1, last + substring);
+      else if (widthOf(substring.trimEnd()) <= width) pieces.push(substring);
+      else pieces.push(...charactersOf(substring));
+    }
     const lines: string[] = [];
     let line = '';
     let used = 0;

@@ -81,7 +81,11 @@ function lastOmission(
       (scheduled_at <= p.now && status !== 'due' && status !== 'cancelled'),
   );
   if (!entry || entry.status === 'given') return undefined;
-  const status = p.say(`medication.statuses.${entry.status}`);
+  const status = p.say(
+    entry.absence === 'away' && !entry.by
+      ? 'medication.heldAway'
+      : `medication.statuses.${entry.status}`,
+  );
   return small(
     dotted(p.labelled(status, p.moment(entry.scheduled_at)), entry.reason),
   );
@@ -122,7 +126,7 @@ export async function currentMedicines(
       ),
       cell(
         scheduleOf(version, p),
-        small(directionsOf(p, version)),
+        directionsOf(p, version),
         stopped && strong(stopped),
         because(p, stops[order.id]?.reason),
       ),

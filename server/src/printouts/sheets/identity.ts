@@ -54,7 +54,7 @@ export function statusOf(p: Printing, resident: Resident): string {
     : p.say(`residents.statuses.${status}`);
 }
 
-export const orNotRecorded = (p: Printing, text: string | null): string =>
+export const orNotRecorded = (p: Printing, text?: string | null): string =>
   text || p.say('common.notRecorded');
 
 export function nameCell(p: Printing, resident: Resident, size: number): Cell {

@@ -155,23 +155,24 @@ function bandsOf(
       start <= monthEnd(firstDay) &&
       (end ?? firstDay) >= firstDay;
     if (!wasInForce && own.length === 0) return [];
-    const span = dotted(
+    const began =
       entered_at >= from &&
-        p.say('printouts.mar.from', { when: p.moment(entered_at) }),
+      p.say('printouts.mar.from', { when: p.moment(entered_at) });
+    const ended =
       endedAt &&
-        endedAt < until &&
-        p.labelled(
-          p.say(`medication.order.${replacedAt ? 'changed' : 'stopped'}`),
-          p.moment(endedAt),
-        ),
-    );
+      endedAt < until &&
+      p.labelled(
+        p.say(`medication.order.${replacedAt ? 'changed' : 'stopped'}`),
+        p.moment(endedAt),
+      );
     return {
       lead: cell(
         strong(version.drug, 8),
         { text: doseAndRoute(version, p), size: 7.5 },
         version.pattern !== 'daily' && scheduleOf(version, p),
         directionsOf(p, version),
-        span && strong(span, 6.5),
+        began && { text: began, muted: true },
+        ended && strong(ended),
       ),
       rows: rowsOf(p, version, own, days, marks),
     };
@@ -196,7 +197,7 @@ export function marGrid(
   if (bands.length === 0)
     return factTable(undefined, 1, [cell(p.say('printouts.mar.noOrders'))]);
   const dayHeading = (day: Day): Cell => ({
-    ...centred(strong(String(Number(day.slice(8))), 7.5), {
+    ...centred(strong(p.day(day, 'dayOfMonth'), 7.5), {
       text: p.day(day, 'weekday'),
       size: TINY,
     }),

@@ -1,6 +1,5 @@
 import {
   allergyStanding,
-  doseAndRoute,
   orderInFull,
   type Order,
   type OrderVersion,
@@ -116,14 +115,16 @@ export function orderChanges(
       [p.say('medication.order.medicine'), 0],
       [p.say('printouts.by'), 160],
     ],
-    rows: sortBy(events, ['at']).map(({ at, what, version, reason, by }) => [
-      cell(p.moment(at)),
-      cell(strong(what)),
-      cell(
-        dotted(orderInFull(version, p), directionsOf(p, version)),
-        because(p, reason),
-      ),
-      cell(by),
-    ]),
+    rows: sortBy(events, ['at', ({ version }) => version.drug]).map(
+      ({ at, what, version, reason, by }) => [
+        cell(p.moment(at)),
+        cell(strong(what)),
+        cell(
+          dotted(orderInFull(version, p), directionsOf(p, version)),
+          because(p, reason),
+        ),
+        cell(by),
+      ],
+    ),
   });
 }

@@ -73,16 +73,22 @@ function medicineCell(
   return cell(
     strong(version.drug),
     doseAndRoute(version, p),
-    small(directionsOf(p, version)),
+    directionsOf(p, version),
     allergyWarning(p, order, allergies, version),
   );
 }
 
-function boxesToSign(p: Printing, { is_insulin }: OrderVersion): Cell[] {
+function boxesToSign(
+  p: Printing,
+  { is_insulin, stock_unit }: OrderVersion,
+): Cell[] {
   return [
     cell(),
     cell(),
-    cell(is_insulin && small(p.say('printouts.rounds.insulin'))),
+    cell(
+      is_insulin && small(p.say('printouts.rounds.insulin')),
+      stock_unit && small(p.say('printouts.rounds.witness')),
+    ),
   ];
 }
 

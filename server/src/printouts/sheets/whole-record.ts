@@ -1,6 +1,5 @@
-import type { NoteContent } from '@santun/domain/notes';
 import type { Resident } from '@santun/domain/residents';
-import { dotted, type MessageKey } from '@santun/domain/text';
+import type { MessageKey } from '@santun/domain/text';
 import { eq } from 'drizzle-orm';
 import { incidents } from '../../incidents/incidents.tables.ts';
 import { readIncidents } from '../../incidents/read-incidents.ts';
@@ -8,15 +7,18 @@ import { medications } from '../../medication/medication.tables.ts';
 import { readResident } from '../../residents/resident-rows.ts';
 import type { Part, Table } from '../pdf/document.ts';
 import { absenceTables } from './absences.ts';
+import { carePlanHistory } from './care-plans.ts';
+import { drugRegisters } from './controlled-drugs.ts';
 import { currentMedicines } from './current-medicines.ts';
 import { dailyCareHistory } from './daily-care.ts';
-import { withHistory } from './history.ts';
 import { identityStrip, profileTables } from './identity.ts';
 import { incidentPart } from './incident-report.ts';
 import { chartPart, readMonth } from './mar-chart.ts';
 import { monthsSinceFirst } from './months.ts';
+import { noteHistory } from './notes.ts';
 import { inSteps, readHistory, type Printing, type Sheet } from './printing.ts';
-import { cell, fact, factTable, listTable, small } from './tables.ts';
+import { profileChanges } from './profile-changes.ts';
+import { fact, factTable } from './tables.ts';
 import { vitalsHistory } from './vitals.ts';
 
 type Reader<Item> = (p: Printing, resident: Resident) => Promise<Item[]>;
@@ -26,29 +28,6 @@ interface Section {
   /** None, when nothing is recorded. */
   parts: Reader<Part>;
 }
-
-const noteHistory: Reader<Table> = async (p, { id }) => {
-  const notes = await readHistory(p, (scope, query) =>
-    p.sources.notes.list(scope, id, query),
-  );
-  return listTable({
-    columns: [
-      [p.say('printouts.when'), 124],
-      [p.say('printouts.record'), 0],
-    ],
-    rows: notes.map(note => [
-      cell(
-        p.moment(note.created_at),
-        small(dotted(p.say(`notes.titles.${note.type}`), note.author_name)),
-      ),
-      cell(
-        ...withHistory<NoteContent>(p, note, ({ type, body }) =>
-          dotted(type !== note.type && p.say(`notes.titles.${type}`), body),
-        ),
-      ),
-    ]),
-  });
-};
 
 const incidentParts: Reader<Part> = async (p, resident) => {
   const newestFirst = await p.read(scope =>
@@ -86,10 +65,12 @@ const sectionOf = (name: MessageKey, read: Reader<Table>): Section => ({
 });
 
 const SECTIONS: Section[] = [
+  sectionOf('residents.tabs.plan', carePlanHistory),
   sectionOf('residents.tabs.notes', noteHistory),
   sectionOf('residents.tabs.vitals', vitalsHistory),
   sectionOf('residents.tabs.care', dailyCareHistory),
   { name: 'residents.tabs.incidents', parts: incidentParts },
+  sectionOf('controlledDrugs.title', drugRegisters),
   { name: 'printouts.mar.title', parts: chartParts },
 ];
 
@@ -120,6 +101,7 @@ export const wholeRecord: Sheet = async (p, { resident_id = '' }) => {
       contents,
       ...absenceTables(p, absences),
       ...(await currentMedicines(p, resident)),
+      ...(await profileChanges(p, resident)),
     ],
   };
   return {
