@@ -81,7 +81,7 @@ test('SpO2 89 is saved as flagged, and a nurse on shift gets a push and acknowle
   await nurse.seesNo(/^Acknowledge$/);
 });
 
-test('offline, or with no nurse connected, the recorder is told to call one', async () => {
+test("offline, or with the app in no nurse's view, the recorder is told to call one", async () => {
   const carer = await browser.signedInAs(centre.caregiver, vitalsTab);
   await carer.sees('No vitals yet');
   await carer.setOffline(true);
@@ -91,7 +91,20 @@ test('offline, or with no nurse connected, the recorder is told to call one', as
 
   await carer.setOffline(false);
   await carer.sees('No nurse on duty has the app open');
-  await centre.nurse.socket();
+  const nurse = await browser.signedInAs(centre.nurse);
+  await carer.sees('The nurses have been alerted');
+
+  const setVisibility = value =>
+    nurse.page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  await setVisibility('hidden');
+  await carer.sees('No nurse on duty has the app open');
+  await setVisibility('visible');
   await carer.sees('The nurses have been alerted');
 });
 

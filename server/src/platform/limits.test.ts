@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { HttpAdapterHost } from '@nestjs/core';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import {
   addCentre,
@@ -11,6 +12,7 @@ import {
 } from '../../test/index.ts';
 import { useUp } from '../../test/rates.ts';
 import { Rates } from '../access/rates.ts';
+import { Database } from './database/database.ts';
 import { LIMITS } from './limits.ts';
 
 const server = await startServer();
@@ -41,6 +43,15 @@ describe('a request', () => {
     expect((await nurse.send('GET', '/me', undefined, { more })).status).toBe(
       431,
     );
+  });
+
+  test("that is too slow is left to Node's own deadlines", () => {
+    const { headersTimeout, requestTimeout, timeout } = server
+      .get(HttpAdapterHost)
+      .httpAdapter.getHttpServer();
+    expect([headersTimeout, requestTimeout, timeout]).toEqual([
+      30_000, 300_000, 120_000,
+    ]);
   });
 
   test('that stalls holds no database connection, however many do', async () => {
@@ -109,6 +120,22 @@ describe('a socket is closed', () => {
       .toBe(LIMITS.framesAMinutePerSignIn);
     socket.send('ping');
     expect(await socket.closed).toBe(4429);
+  });
+
+  test('when it falls too far behind with reading', async () => {
+    const socket = await admin.socket();
+    const frame = { event: 'bulk', data: 'x'.repeat(LIMITS.unreadSocketBytes) };
+    // The client shares this thread, so it reads nothing until the loop ends.
+    for (let count = 0; count < 40; count++)
+      server
+        .get(Database)
+        .emit('signal', {
+          kind: 'frame',
+          centreId: admin.centreId,
+          userIds: [admin.id],
+          frame,
+        });
+    expect(await socket.closed).toBe(1006);
   });
 
   test('when its person already has too many', async () => {

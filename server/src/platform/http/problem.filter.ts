@@ -79,7 +79,7 @@ export class ProblemFilter implements ExceptionFilter {
     reply: FastifyReply,
   ): void => {
     const problem = asProblem(error);
-    if (problem.status >= 500)
+    if (problem.status >= 500 && problem !== error)
       this.log.error('request failed', error, {
         method: request.method,
         route: request.routeOptions.url,
