@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { validate as isRfcUuid } from 'uuid';
 import { describe, expect, test } from 'vitest';
 import {
@@ -172,6 +173,38 @@ describe('the schedule', () => {
       eachDay('2027-03-01', '2027-03-03').map(day => timesOn(order, day)),
     ).toEqual([['16:00', '22:00'], ['08:00', '16:00'], times]);
     expect(nextDoses(order.versions, 1, timezone)).toEqual([at('02 08:00')]);
+  });
+
+  test.each([
+    [{ '21:30': '22:00' }, ['01 22:00', '02 22:00']],
+    [{ '22:30': '22:00' }, ['02 00:00', '02 22:00']],
+    [{ '22:30': '22:00', '22:40': '21:00' }, ['02 00:00', '02 21:00']],
+    [{ '22:30': '22:00', '22:40': '23:00' }, ['01 23:00', '02 23:00']],
+    [{ '22:30': '22:00', '22:40': '00:00' }, ['02 00:00', '03 00:00']],
+    [{ '21:30': '22:00', '22:40': '21:00' }, ['01 22:00', '02 21:00']],
+  ])(
+    '00:00, moved as in %o, still gives one dose that night',
+    (moves, doses) => {
+      const order = orderOf(
+        { times: ['00:00'] },
+        mapValues(moves, time => ({ times: [time] })),
+      );
+      const scheduled = eachDay('2027-03-01', '2027-03-03')
+        .flatMap(day => entriesOn(order, { day }))
+        .map(({ scheduled_at }) => scheduled_at);
+      expect(scheduled.slice(0, 2)).toEqual(doses.map(at));
+      expect(nextDoses(order.versions, 1, timezone)).toEqual([
+        scheduled.find(time => time > order.versions.at(-1).entered_at),
+      ]);
+    },
+  );
+
+  test('dropping 02:00 beside a 22:00 that has passed drops it that night', () => {
+    const order = orderOf(
+      { times: ['22:00', '02:00'] },
+      { '22:30': { times: ['22:00'] } },
+    );
+    expect(timesOn(order, '2027-03-02')).toEqual(['22:00']);
   });
 
   test('each entry keeps the dose that it was for', () => {

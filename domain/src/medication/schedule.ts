@@ -16,7 +16,7 @@ import {
   type OrderVersion,
   type Prescription,
 } from './order.ts';
-import { minuteOfDay, SAME_NIGHT_MINUTES, slotsFor } from './slots.ts';
+import { minuteOfDay, movesToEve, SAME_NIGHT_MINUTES, slotsFor } from './slots.ts';
 
 /** The present, on a centre's clock. A server scope is one. */
 export interface Moment {
@@ -54,8 +54,38 @@ export function fallsOn(
   );
 }
 
+const timeOfSlot = (
+  { times, slots }: OrderVersion,
+  slot: number,
+): TimeOfDay | undefined => times[slots.indexOf(slot)];
+
 export function slotsOf(versions: readonly OrderVersion[]): number[] {
   return uniq(versions.flatMap(({ slots }) => slots));
+}
+
+/** True when the newest version moved a small-hours dose to a time on its eve that had already passed. */
+function movedToPassedEve(
+  versions: OrderVersion[],
+  day: Day,
+  slot: number,
+  timezone: string,
+): boolean {
+  const newest = currentVersion({ versions });
+  const former = currentVersion({
+    versions: versions.filter(({ slots }) => slots.includes(slot)),
+  });
+  const from = timeOfSlot(former, slot) as TimeOfDay;
+  return newest.times.some((to, index) => {
+    const newSlot = newest.slots[index] as number;
+    if (!movesToEve({ from, to }) || former.slots.includes(newSlot))
+      return false;
+    const eve = addDays(day, -1);
+    return (
+      fallsOn(newest, eve) &&
+      day <= (newest.end ?? day) &&
+      !followVersions(versions, eve, newSlot, timezone)
+    );
+  });
 }
 
 function followVersions(
@@ -65,10 +95,18 @@ function followVersions(
   timezone: string,
 ): PlannedDose | undefined {
   let plan: PlannedDose | undefined;
-  for (const version of versions) {
+  for (const [index, version] of versions.entries()) {
     const standing = plan?.isWithdrawn ? undefined : plan;
     if (standing && standing.scheduled_at <= version.entered_at) break;
-    const time = version.times[version.slots.indexOf(slot)];
+    const time = timeOfSlot(version, slot);
+    if (
+      standing &&
+      !time &&
+      movedToPassedEve(versions.slice(0, index + 1), day, slot, timezone)
+    ) {
+      plan = { ...standing, version };
+      continue;
+    }
     if (!time || !fallsOn(version, day)) {
       plan &&= { ...plan, isWithdrawn: true };
       continue;
@@ -133,8 +171,9 @@ export function nextDoses(
   const doses: Instant[] = [];
   for (let ahead = 0; ahead < PREVIEW_DAYS && doses.length < count; ahead++) {
     const day = addDays(firstDay, ahead);
-    if (!fallsOn(newest, day)) continue;
-    for (const slot of newest.slots) {
+    // The coming night may keep a dose on a day, and in a slot, that the newest version lacks.
+    if (ahead > 1 && !fallsOn(newest, day)) continue;
+    for (const slot of slotsOf(versions)) {
       const plan = planDose(versions, { day, slot }, timezone);
       if (plan?.version === newest && !plan.isWithdrawn)
         doses.push(plan.scheduled_at);

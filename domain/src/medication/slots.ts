@@ -21,6 +21,10 @@ const shiftOf = ({ from, to }: Move): number =>
 const crossesMidnight = (shift: number): boolean =>
   DAY_MINUTES - shift < SAME_NIGHT_MINUTES;
 
+/** True for a move such as 00:00 to 22:00, which brings a dose forward into the evening before. */
+export const movesToEve = (move: Move): boolean =>
+  crossesMidnight(shiftOf(move));
+
 function distanceOf(move: Move): number {
   const shift = Math.abs(shiftOf(move));
   return crossesMidnight(shift) ? DAY_MINUTES - shift : shift;
@@ -58,7 +62,7 @@ export function slotsFor(
     const slot = previous.slots[previous.times.indexOf(move.from)];
     if (slot === undefined || kept.has(move.to) || !free.delete(slot)) continue;
     // From 00:00 back to 22:00, tonight's dose joins a day whose slot is already used.
-    kept.set(move.to, crossesMidnight(shiftOf(move)) ? undefined : slot);
+    kept.set(move.to, movesToEve(move) ? undefined : slot);
   }
   const spare = [...free];
   return times.map(time => kept.get(time) ?? (spare.shift() as number));
