@@ -3,12 +3,17 @@ import { api, follows, refreshes } from './api.ts';
 
 export const {
   useHeldWritesQuery,
+  useDeclinedWritesQuery,
   useAcceptHeldWriteMutation,
   useDeclineHeldWriteMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     heldWrites: build.query<HeldWrite[], void>({
       query: () => ({ url: '/held-writes', allPages: true }),
+      providesTags: follows('heldWrites'),
+    }),
+    declinedWrites: build.query<string[], void>({
+      query: () => ({ url: '/held-writes/declined', allPages: true }),
       providesTags: follows('heldWrites'),
     }),
     acceptHeldWrite: build.mutation<HeldWrite, string>({

@@ -33,7 +33,7 @@ export type NewHeldWrite = InferType<typeof newHeldWriteSchema>;
 export const declineSchema = record({ reason: text(500).required() });
 export type Decline = InferType<typeof declineSchema>;
 
-/** A queued write that arrived after its author had been deactivated. */
+/** A queued write that arrived after its author had been deactivated, or given another role. */
 export interface HeldWrite {
   id: string;
   author_name: string;

@@ -48,6 +48,12 @@ export class HeldWritesController {
     return this.heldWrites.list(scope, query);
   }
 
+  @Get('declined')
+  @Allow('own.work')
+  declined(@Scope() scope: MemberScope): Promise<Page<string>> {
+    return this.heldWrites.declined(scope);
+  }
+
   @Post(':id/accept')
   @HttpCode(200)
   @Allow('records.correct')

@@ -2,18 +2,18 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@santun/domain/core';
 import type { HeldWrite, NewHeldWrite } from '@santun/domain/sync';
 import { message } from '@santun/domain/text';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { Replays } from '../access/replays.ts';
 import { nameOf } from '../accounts/names.ts';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { audit } from '../audit/audit.ts';
-import { memberships } from '../centres/centres.tables.ts';
 import { enterAsSystem } from '../platform/database/database.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import type { MemberScope, UserScope } from '../platform/database/scope.ts';
 import { forbidden, Problem } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { formerPost } from './former-post.ts';
 import { heldWrites } from './sync.tables.ts';
 
 const PAGE_SIZE = 200;
@@ -49,12 +49,8 @@ export class HeldWritesService {
     const author = caller.userId;
     const scope = await enterAsSystem(caller, write.centre_id);
     const { db, now } = scope;
-    const [member] = await db
-      .select({ role: memberships.role, name: nameOf<string>(author) })
-      .from(memberships)
-      .where(
-        and(eq(memberships.user_id, author), eq(memberships.active, false)),
-      );
+    const actedAt = acted_at < now ? acted_at : now;
+    const member = await formerPost(scope, author, actedAt);
     if (!member) throw forbidden(message('core.notMember'));
     if (
       (await db.$count(heldWrites, eq(heldWrites.author, author))) >=
@@ -67,7 +63,7 @@ export class HeldWritesService {
       .values({
         ...write,
         ...summary,
-        acted_at: acted_at < now ? acted_at : now,
+        acted_at: actedAt,
         author,
         author_role: member.role,
       })
@@ -101,6 +97,17 @@ export class HeldWritesService {
       .orderBy(heldWrites.acted_at, heldWrites.id)
       .limit(PAGE_SIZE + 1);
     return toPage(rows, PAGE_SIZE);
+  }
+
+  /** Only their ids, so that any phone can stop showing the ones that it sent. */
+  async declined({ db }: MemberScope): Promise<Page<string>> {
+    const rows = await db
+      .select({ id: heldWrites.id })
+      .from(heldWrites)
+      .where(eq(heldWrites.state, 'declined'))
+      .orderBy(desc(heldWrites.acted_at))
+      .limit(MOST_PER_AUTHOR);
+    return { items: rows.map(({ id }) => id), next: null };
   }
 
   async count({ db }: MemberScope): Promise<number> {

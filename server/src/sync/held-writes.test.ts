@@ -111,6 +111,22 @@ describe("a deactivated author's write", () => {
   });
 });
 
+test('a write by a caregiver who has since been made an admin is reviewed too', async () => {
+  const promoted = await addMember(server, centre.id, 'caregiver', 'Wong Li');
+  const { id, write, charted } = await heldNote();
+  expect((await promoted.post('/held-writes', write)).status).toBe(403);
+  await ok(
+    centre.management.patch(`/staff/${promoted.id}`, {
+      version: 1,
+      role: 'admin',
+    }),
+  );
+  expect((await promoted.post(write.url, write.body)).status).toBe(403);
+  await ok(promoted.post('/held-writes', write));
+  await ok(centre.nurse.post(`/held-writes/${id}/accept`));
+  expect(await charted()).toMatchObject([{ id, author: promoted.id }]);
+});
+
 test('someone who never worked at the centre cannot leave a write there', async () => {
   const { nurse: stranger } = await addCentre(server, 'Elsewhere');
   expect(

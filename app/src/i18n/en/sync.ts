@@ -25,10 +25,10 @@ export const sync = {
   discardHint: 'It is removed from this device, and cannot be brought back.',
   toReview: 'Records to review',
   toReviewHint:
-    "These reached the server after their author's access had ended. Accepting one puts it on the chart under the author's name.",
+    "These reached the server after their author's access had ended or changed. Accepting one puts it on the chart under the author's name.",
   noneToReview: 'Nothing to review',
   noneToReviewHint:
-    "Records that arrive after their author's access has ended wait here for a nurse.",
+    "Records that arrive after their author's access has ended or changed wait here for a nurse.",
   accept: 'Accept',
   accepted: 'Added to the chart',
   decline: 'Decline',

@@ -29,10 +29,10 @@ export const sync: typeof english = {
   discardHint: 'Ia dipadam daripada peranti ini dan tidak dapat dikembalikan.',
   toReview: 'Rekod untuk disemak',
   toReviewHint:
-    'Rekod ini sampai ke pelayan selepas akses pencatatnya ditamatkan. Jika diterima, ia masuk ke rekod penghuni atas nama pencatatnya.',
+    'Rekod ini sampai ke pelayan selepas akses pencatatnya ditamatkan atau diubah. Jika diterima, ia masuk ke rekod penghuni atas nama pencatatnya.',
   noneToReview: 'Tiada apa untuk disemak',
   noneToReviewHint:
-    'Rekod yang tiba selepas akses pencatatnya ditamatkan menunggu jururawat di sini.',
+    'Rekod yang tiba selepas akses pencatatnya ditamatkan atau diubah menunggu jururawat di sini.',
   accept: 'Terima',
   accepted: 'Dimasukkan ke rekod penghuni',
   decline: 'Tolak',

@@ -24,9 +24,10 @@ export const sync: typeof english = {
   discardHint: '它会从此设备删除，无法恢复。',
   toReview: '待复核的记录',
   toReviewHint:
-    '这些记录送达时，记录人已被停用。接受后，会以记录人的名义写入住户档案。',
+    '这些记录送达时，记录人已被停用或更改角色。接受后，会以记录人的名义写入住户档案。',
   noneToReview: '没有待复核的记录',
-  noneToReviewHint: '记录人被停用后才送达的记录，会在这里等待护士复核。',
+  noneToReviewHint:
+    '记录人被停用或更改角色后才送达的记录，会在这里等待护士复核。',
   accept: '接受',
   accepted: '已写入住户档案',
   decline: '不接受',

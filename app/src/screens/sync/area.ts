@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import { useEffect } from 'react';
+import { useDeclinedWritesQuery } from '../../api/sync.ts';
 import { toast } from '../../components/index.ts';
 import { describeFailure } from '../../i18n/i18n.ts';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
@@ -19,7 +20,7 @@ declare module '../../navigation/routes.ts' {
 const openUnsent = (): void => rootNavigation.navigate('Unsent');
 
 /** The screen said "saved" long ago, so a rejection has to interrupt. */
-function TellOfRejections(): null {
+function useTellOfRejections(): void {
   const centreId = useMember().centre.centre_id;
   useEffect(
     () =>
@@ -29,6 +30,19 @@ function TellOfRejections(): null {
       }),
     [centreId],
   );
+}
+
+/** A write that was left for review counts as sent, and would go on showing as recorded. */
+function useForgetDeclined(): void {
+  const declined = useDeclinedWritesQuery().currentData;
+  useEffect(() => {
+    if (declined) void queue.remove(({ id }) => declined.includes(id));
+  }, [declined]);
+}
+
+function FollowWrites(): null {
+  useTellOfRejections();
+  useForgetDeclined();
   return null;
 }
 
@@ -57,5 +71,5 @@ export const sync: Area = {
       open: () => rootNavigation.navigate('HeldWrites'),
     },
   ],
-  Background: TellOfRejections,
+  Background: FollowWrites,
 };

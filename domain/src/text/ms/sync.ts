@@ -1,5 +1,5 @@
 import type { sync as english } from '../en/sync.ts';
 
 export const sync: typeof english = {
-  held: 'Rekod oleh {{name}} tiba selepas aksesnya ditamatkan. Rekod itu tidak masuk ke carta sehingga diterima oleh jururawat.',
+  held: 'Rekod oleh {{name}} tiba selepas aksesnya ditamatkan atau diubah. Rekod itu tidak masuk ke carta sehingga diterima oleh jururawat.',
 };
