@@ -50,14 +50,14 @@ export class EntriesService {
     registerId: string,
     { id = randomUUID(), ...body }: NewDrugEntry,
   ): Promise<DrugLine> {
+    const order = await lockOrder(scope, registerId);
     const isNew = await claimWrite(scope, id, {
       action: 'drugEntry.create',
       subjectId: registerId,
-      detail: body,
+      detail: { ...body, resident_id: order.resident_id },
     });
     if (isNew) {
       notInFuture(scope, 'at', body.at);
-      const order = await lockOrder(scope, registerId);
       const register = await readRegister(scope, registerId);
       const signature = signatureOf(scope, order, { ...body, id });
       await this.ledger.post(
@@ -141,13 +141,13 @@ export class EntriesService {
     judge: (line: DrugLine, signature: Signature) => Postings,
   ): Promise<StoredLine> {
     const { register_id } = await readLine(scope, entryId);
+    const order = await lockOrder(scope, register_id);
     const isNew = await claimWrite(scope, id, {
       action: `drugEntry.${verb}`,
       subjectId: register_id,
-      detail: { ...body, entry_id: entryId },
+      detail: { ...body, entry_id: entryId, resident_id: order.resident_id },
     });
     if (isNew) {
-      const order = await lockOrder(scope, register_id);
       // Read again, now that nobody else can be marking it.
       const postings = judge(
         await readLine(scope, entryId),

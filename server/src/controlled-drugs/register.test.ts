@@ -15,7 +15,7 @@ import {
   linesOf,
   MORPHINE,
 } from '../../test/controlled-drugs.ts';
-import { addOrder } from '../../test/medication.ts';
+import { addOrder, alertsAbout } from '../../test/medication.ts';
 import { readResidentRegisters } from './read-registers.ts';
 
 const server = await startServer();
@@ -218,6 +218,9 @@ describe('a count that differs', () => {
       'witness',
     );
     expect((await mark(nurse, 'explain', count)).body.code).toBe('explained');
+    expect(await alertsAbout(nurse, order.id)).toMatchObject([
+      { acknowledged_at: server.clock.now() },
+    ]);
   });
 
   test('is not cleared by striking it through', async () => {

@@ -19,6 +19,7 @@ export const controlledDrugs = {
     'This is no longer being given. Keep counting it until what is left has gone.',
   balanceOf: 'Balance {{balance}}',
   balanceAfter: 'Balance after',
+  doseOf: 'Dose {{dose}}',
   oneDose: 'One dose takes',
   time: 'Time',
   note: 'Note',
@@ -60,7 +61,6 @@ export const controlledDrugs = {
   count: {
     title: 'Count controlled drugs',
     hint: 'Enter what you find. Leave a box empty to skip that drug.',
-    dose: 'Ordered dose: {{dose}}',
     noWard: 'No ward',
     saved: 'Count saved',
     allMatch: 'Every count matches the register',
@@ -74,7 +74,7 @@ export const controlledDrugs = {
   },
   witness: {
     title: 'Witness entries',
-    hint: 'Confirm only what you saw or counted yourself',
+    hint: 'Confirm only what you saw or counted yourself.',
     waiting_one: '1 controlled-drug entry awaits a witness',
     waiting_other: '{{count}} controlled-drug entries await a witness',
     confirm: 'Confirm',

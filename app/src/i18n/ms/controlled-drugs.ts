@@ -21,6 +21,7 @@ export const controlledDrugs: typeof english = {
     'Ubat ini tidak lagi diberi. Teruskan mengiranya sehingga bakinya tiada.',
   balanceOf: 'Baki {{balance}}',
   balanceAfter: 'Baki selepasnya',
+  doseOf: 'Dos {{dose}}',
   oneDose: 'Satu dos',
   time: 'Masa',
   note: 'Nota',
@@ -66,7 +67,6 @@ export const controlledDrugs: typeof english = {
   count: {
     title: 'Kira ubat terkawal',
     hint: 'Masukkan jumlah yang anda dapati. Biarkan kosong untuk melangkau sesuatu ubat.',
-    dose: 'Dos yang diarahkan: {{dose}}',
     noWard: 'Tiada wad',
     saved: 'Kiraan disimpan',
     allMatch: 'Semua kiraan sepadan dengan daftar',
@@ -80,7 +80,7 @@ export const controlledDrugs: typeof english = {
   },
   witness: {
     title: 'Saksikan catatan',
-    hint: 'Sahkan hanya apa yang anda lihat atau kira sendiri',
+    hint: 'Sahkan hanya apa yang anda lihat atau kira sendiri.',
     waiting_one: '1 catatan ubat terkawal menunggu saksi',
     waiting_other: '{{count}} catatan ubat terkawal menunggu saksi',
     confirm: 'Sahkan',

@@ -19,6 +19,7 @@ export const controlledDrugs: typeof english = {
   leftOverHint: '此药已不再使用。余量处理完之前，请继续清点。',
   balanceOf: '结存 {{balance}}',
   balanceAfter: '登记后结存',
+  doseOf: '剂量 {{dose}}',
   oneDose: '每次用量',
   time: '时间',
   note: '备注',
@@ -58,7 +59,6 @@ export const controlledDrugs: typeof english = {
   count: {
     title: '清点管制药物',
     hint: '请填写实际点到的数量。留空即跳过该药物。',
-    dose: '医嘱剂量：{{dose}}',
     noWard: '无病区',
     saved: '清点已保存',
     allMatch: '所有清点结果均与登记册相符',
@@ -72,7 +72,7 @@ export const controlledDrugs: typeof english = {
   },
   witness: {
     title: '见证登记',
-    hint: '只确认您亲眼看到或亲自清点的内容',
+    hint: '只确认您亲眼看到或亲自清点的内容。',
     waiting_one: '1 笔管制药物登记待见证',
     waiting_other: '{{count}} 笔管制药物登记待见证',
     confirm: '确认',

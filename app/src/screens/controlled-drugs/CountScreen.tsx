@@ -32,11 +32,10 @@ import {
   useForm,
 } from '../../components/index.ts';
 import { useIsOnline } from '../../redux/hooks.ts';
-import { dotted } from '../medication/wording.ts';
 import { useDrugWriter } from './drugWrites.ts';
 import { QuantityField } from './QuantityField.tsx';
 import { linesWhere, useCupboard, type PlacedLine } from './useRegisters.ts';
-import { amountIn, drugOf } from './wording.ts';
+import { amountIn, orderOf } from './wording.ts';
 
 function useByWard(registers: LinedRegister[]): [string, LinedRegister[]][] {
   const { t } = useTranslation();
@@ -93,8 +92,7 @@ function CountForm({
                 form={form}
                 name={register.id}
                 unit={register.unit}
-                label={dotted(register.drug, register.resident_name)}
-                hint={t('controlledDrugs.count.dose', { dose: register.dose })}
+                label={`${register.drug}\n${orderOf(register)}`}
                 onChangeText={() => {
                   countedAt.current[register.id] = clock.now();
                 }}
@@ -144,8 +142,8 @@ function CountResult({ counts }: { counts: PlacedLine[] }): ReactElement {
             return (
               <ListRow
                 key={line.id}
-                title={drugOf(register)}
-                detail={register.resident_name}
+                title={register.drug}
+                detail={orderOf(register)}
                 onPress={() =>
                   navigation.navigate('DrugRegister', { id: register.id })
                 }

@@ -34,7 +34,7 @@ import { ResidentAvatar } from '../residents/ResidentIdentity.tsx';
 import { RegisterDetail } from './RegisterScreen.tsx';
 import { linesWhere, useCupboard } from './useRegisters.ts';
 import { AwaitingRow } from './useWaitingRows.tsx';
-import { drugOf } from './wording.ts';
+import { orderOf } from './wording.ts';
 
 const LISTS = ['open', 'closed'] as const;
 
@@ -46,8 +46,8 @@ function RegisterRow({ register }: { register: LinedRegister }): ReactElement {
   return (
     <ListRow
       leading={resident && <ResidentAvatar resident={resident} size={48} />}
-      title={drugOf(register)}
-      detail={register.resident_name}
+      title={register.drug}
+      detail={orderOf(register)}
     >
       {lines.some(isQueried) && (
         <StatusPill

@@ -34,7 +34,7 @@ import { LineRow } from './LineRow.tsx';
 import { LineSheet } from './LineSheet.tsx';
 import { MovementSheet } from './MovementSheet.tsx';
 import { useWithQueued } from './useRegisters.ts';
-import { amountIn, drugOf } from './wording.ts';
+import { amountIn, orderOf } from './wording.ts';
 
 function Standing({
   register,
@@ -114,8 +114,8 @@ export function RegisterDetail({
       {register => (
         <Screen
           isPane={isPane}
-          title={drugOf(register)}
-          subtitle={register.resident_name}
+          title={register.drug}
+          subtitle={orderOf(register)}
           footer={
             mayRecord && (
               <Button

@@ -14,11 +14,12 @@ import {
   EmptyState,
   ListRow,
   Screen,
+  Typography,
 } from '../../components/index.ts';
 import { linesWhere, useCupboard } from './useRegisters.ts';
 import { useWitnessing } from './WitnessButtons.tsx';
 import { WitnessCard } from './WitnessCard.tsx';
-import { drugOf } from './wording.ts';
+import { orderOf } from './wording.ts';
 
 export function WitnessScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,6 @@ export function WitnessScreen(): ReactElement {
   return (
     <Screen
       title={t('controlledDrugs.witness.title')}
-      subtitle={t('controlledDrugs.witness.hint')}
       footer={
         counts.length > 1 && (
           <Button
@@ -52,16 +52,20 @@ export function WitnessScreen(): ReactElement {
       <CardList
         reading={reading}
         items={listed}
+        header={
+          listed.length > 0 && (
+            <Typography ink="muted">
+              {t('controlledDrugs.witness.hint')}
+            </Typography>
+          )
+        }
         renderItem={({ register, line }) => (
           <WitnessCard
             register={register}
             line={line}
             heading={
               <>
-                <ListRow
-                  title={drugOf(register)}
-                  detail={register.resident_name}
-                />
+                <ListRow title={register.drug} detail={orderOf(register)} />
                 <Divider />
               </>
             }

@@ -10,8 +10,9 @@ export function amountIn({ unit }: Register, quantity: number): string {
   return say(describeAmount(quantity, unit));
 }
 
-export function drugOf({ drug, dose }: Register): string {
-  return dotted(drug, dose);
+/** Whose stock it is, and the dose, which tells two orders of one drug apart. */
+export function orderOf({ resident_name, dose }: Register): string {
+  return dotted(resident_name, i18n.t('controlledDrugs.doseOf', { dose }));
 }
 
 /** Received · 28 tablets */
