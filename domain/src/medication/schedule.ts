@@ -16,7 +16,12 @@ import {
   type OrderVersion,
   type Prescription,
 } from './order.ts';
-import { minuteOfDay, movesToEve, SAME_NIGHT_MINUTES, slotsFor } from './slots.ts';
+import {
+  minuteOfDay,
+  movesToEve,
+  SAME_NIGHT_MINUTES,
+  slotsFor,
+} from './slots.ts';
 
 /** The present, on a centre's clock. A server scope is one. */
 export interface Moment {
