@@ -3,6 +3,9 @@ import { UPLOAD_TIMEOUT_MS, type ApiClient } from '../api/ApiClient.ts';
 import { failureOf } from '../api/failure.ts';
 import type { QueuedWrite } from './WriteQueue.ts';
 
+const isBarred = (error: unknown): boolean =>
+  ['not_a_member', 'forbidden'].includes(failureOf(error).code);
+
 /** Posts a write as its author, at its centre, and resolves to the reply. */
 export async function deliver(
   client: ApiClient,
@@ -23,9 +26,12 @@ export async function deliver(
   try {
     return await post(url, body);
   } catch (error) {
-    if (failureOf(error).code !== 'not_a_member') throw error;
-    // The care was still given, so a deactivated author's record goes to a nurse.
+    if (!isBarred(error)) throw error;
+    // The care was still given, so a record whose author has lost their role goes to a nurse.
     const held: NewHeldWrite = { id, acted_at, centre_id, url, summary, body };
-    return post('/held-writes', held);
+    return post('/held-writes', held).catch((refusal: unknown) => {
+      // If they have lost nothing, the first refusal is the one that says why.
+      throw isBarred(refusal) ? error : refusal;
+    });
   }
 }
