@@ -14,6 +14,7 @@ import {
 } from '../../server/test/index.ts';
 import { addOrder, marOf } from '../../server/test/medication.ts';
 import { startBrowser } from '../support/browser.ts';
+import { setPin } from '../support/ward-phone.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
@@ -72,29 +73,33 @@ test('a nurse is prompted to put morphine on the register, and a dose refused af
 
 test("the next user of a phone witnesses a colleague's unsent dose offline, and the witness waits for it", async () => {
   const order = await stocked();
-  const phone = await browser.signedInAs(centre.caregiver, '', {
+  const phone = await browser.signedInAs(centre.nurse, '', {
     serviceWorkers: 'block',
   });
-  await phone.page.route('**/mar/*/records', route => route.abort());
+  await setPin(phone, '482916');
+  await phone.tap(/Lock, or change user/);
+  await phone.tap('Sign in as someone else');
+  await phone.signIn(centre.caregiver.email);
+  await setPin(phone, '700351');
+  await phone.sees('0 of 1 recorded');
+  await phone.setOffline(true);
   await phone.openTab('Round');
   await phone.tap(/^Morphine/);
   await phone.tap('Record as given: 1 tablet');
   await phone.sees('Awaiting witness');
 
-  await phone.openTab('More');
-  await phone.tap('Settings');
-  await phone.tap('Sign out');
-  await phone.sees('Sign out?');
-  await phone.tap('Sign out');
-  await phone.signIn(centre.nurse.email);
+  await phone.tap(/Lock, or change user/);
+  await phone.tap(/Kavitha Raman/);
+  await phone.type('Your PIN', '482916');
+  await phone.seesNo('Santun is locked');
+  await phone.openTab('Home');
   await phone.tap('1 controlled-drug entry awaits a witness');
   await phone.sees('Dose given · 1 tablet');
-  await phone.setOffline(true);
   await phone.tap('Confirm');
   await phone.sees('Witnessed by Kavitha Raman');
 
+  // The dose meets a fault at its first try, so a witness that did not wait would overtake it.
   let tries = 0;
-  await phone.page.unrouteAll();
   await phone.page.route('**/mar/*/records', async route => {
     if (++tries > 1) return route.continue();
     const response = await route.fetch({ url: `${server.url}/health` });

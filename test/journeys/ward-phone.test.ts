@@ -8,6 +8,7 @@ import {
 } from '../../server/test/index.ts';
 import { addOrder, marOf } from '../../server/test/medication.ts';
 import { startBrowser } from '../support/browser.ts';
+import { setPin } from '../support/ward-phone.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
@@ -27,17 +28,6 @@ beforeEach(async () => {
 const nameOf = async role => (await ok(centre[role].get('/me'))).full_name;
 const keychainOf = ({ page }) =>
   page.evaluate(() => localStorage.getItem('santun.credentials'));
-
-async function setPin(phone, pin: string) {
-  await phone.tap(/^Signed in as/);
-  await phone.tap('Set a PIN');
-  await phone.type('New PIN', pin);
-  await phone.type('New PIN again', pin);
-  await phone.type('Password', PASSWORD);
-  await phone.tap('Save');
-  await phone.sees('Your PIN is set on this device');
-  await phone.tap('Back');
-}
 
 async function nursesPhone() {
   const phone = await browser.open();
