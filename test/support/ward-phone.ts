@@ -10,4 +10,3 @@ export async function setPin(phone, pin: string) {
   await phone.sees('Your PIN is set on this device');
   await phone.tap('Back');
 }
-
