@@ -9,6 +9,7 @@ import {
   verdictOn,
   type DrugLine,
 } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +28,6 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useQueuedWrites } from '../../offline/queue.ts';
 import type { Tone } from '../../theme/index.ts';
 import { struckStyle } from '../amendments/RecordMarks.tsx';
-import { dotted } from '../medication/wording.ts';
 import type { PlacedLine } from './useRegisters.ts';
 import { entryTitle } from './wording.ts';
 

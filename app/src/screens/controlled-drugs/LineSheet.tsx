@@ -5,6 +5,7 @@ import {
   mayStrike,
   strikeOf,
 } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import { dayOf } from '@santun/domain/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ import {
   RecordHistory,
   type HistoryStep,
 } from '../amendments/RecordHistory.tsx';
-import { dotted } from '../medication/wording.ts';
 import { LineMarks, QueryNotices } from './LineRow.tsx';
 import { ExplanationForm, StrikeForm } from './RemarkForms.tsx';
 import type { PlacedLine } from './useRegisters.ts';

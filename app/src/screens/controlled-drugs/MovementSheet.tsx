@@ -6,6 +6,7 @@ import {
   type Register,
 } from '@santun/domain/controlled-drugs';
 import { pastOnly } from '@santun/domain/core';
+import { dotted } from '@santun/domain/text';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,6 @@ import {
   toast,
   useForm,
 } from '../../components/index.ts';
-import { dotted } from '../medication/wording.ts';
 import { useDrugWriter } from './drugWrites.ts';
 import { QuantityField } from './QuantityField.tsx';
 import { entryTitle } from './wording.ts';

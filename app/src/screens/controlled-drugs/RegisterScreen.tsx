@@ -3,6 +3,7 @@ import {
   isQueried,
   type LinedRegister,
 } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -29,7 +30,6 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useCan } from '../../redux/hooks.ts';
-import { dotted } from '../medication/wording.ts';
 import { LineRow } from './LineRow.tsx';
 import { LineSheet } from './LineSheet.tsx';
 import { MovementSheet } from './MovementSheet.tsx';

@@ -3,6 +3,7 @@ import {
   explanationSchema,
   strikeSchema,
 } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExplainDrugEntryMutation } from '../../api/controlled-drugs.ts';
@@ -12,7 +13,6 @@ import {
   toast,
   useForm,
 } from '../../components/index.ts';
-import { dotted } from '../medication/wording.ts';
 import { useDrugWriter } from './drugWrites.ts';
 import { QueryNotices, useReconciliation } from './LineRow.tsx';
 import { QuantityField } from './QuantityField.tsx';

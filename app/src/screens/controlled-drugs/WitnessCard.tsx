@@ -1,10 +1,10 @@
 import { strikeOf } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Notice, Typography } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { struckStyle } from '../amendments/RecordMarks.tsx';
-import { dotted } from '../medication/wording.ts';
 import { LineMarks } from './LineRow.tsx';
 import type { PlacedLine } from './useRegisters.ts';
 import { WitnessButtons } from './WitnessButtons.tsx';

@@ -9,10 +9,10 @@ import {
   type Stated,
   type Strike,
 } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import { useTranslation } from 'react-i18next';
 import { useQueueWrite } from '../../offline/queue.ts';
 import type { NewWrite, QueuedWrite } from '../../offline/WriteQueue.ts';
-import { dotted } from '../medication/wording.ts';
 import { entryTitle } from './wording.ts';
 
 export interface Remark extends Pick<Strike, 'note' | 'quantity'> {

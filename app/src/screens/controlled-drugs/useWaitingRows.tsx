@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { awaitsWitness, isQueried } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc, ListRow } from '../../components/index.ts';
 import { useCan } from '../../redux/hooks.ts';
-import { dotted } from '../medication/wording.ts';
 import { linesWhere, useCupboard } from './useRegisters.ts';
 
 export function AwaitingRow({ count }: { count: number }): ReactElement {

@@ -3,8 +3,8 @@ import {
   type DrugEntry,
   type Register,
 } from '@santun/domain/controlled-drugs';
+import { dotted } from '@santun/domain/text';
 import { i18n, say } from '../../i18n/i18n.ts';
-import { dotted } from '../medication/wording.ts';
 
 export function amountIn({ unit }: Register, quantity: number): string {
   return say(describeAmount(quantity, unit));
