@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { dueDaysUpTo, repeatFrom } from '@santun/domain/care-plans';
 import type { CareStatus } from '@santun/domain/residents';
-import { addDays } from '@santun/domain/time';
+import { addDays, daysBetween } from '@santun/domain/time';
 import {
   carePlans,
   careTasks,
+  careTaskTicks,
 } from '@santun/server/care-plans/care-plans.tables';
 import type { SampleHome } from './home.ts';
 
@@ -47,6 +49,21 @@ const SETTLING: Goal = [
   'Put up photographs from home',
 ];
 
+/** One repeating task for each of these goals. */
+const ROUTINES = new Map<
+  Goal,
+  [title: string, Parameters<typeof repeatFrom>[0]]
+>([
+  [WALKING, ['Ten minutes of leg exercises', { pattern: 'daily' }]],
+  [SKIN, ['Check heels, hips and back', { pattern: 'daily' }]],
+  [
+    COMPANY,
+    ['Join the singing group', { pattern: 'weekdays', weekdays: [2, 5] }],
+  ],
+  [COMFORT, ['Telephone the family', { pattern: 'interval', every_days: 3 }]],
+]);
+const ROUTINE_DAYS = 10;
+
 const GOALS: Record<CareStatus, Goal[]> = {
   independent: [COMPANY],
   assisted: [WALKING, EATING],
@@ -59,6 +76,7 @@ export async function addCarePlans(home: SampleHome): Promise<void> {
   const centre_id = home.centre.id;
   const plans: (typeof carePlans.$inferInsert)[] = [];
   const tasks: (typeof careTasks.$inferInsert)[] = [];
+  const ticks: (typeof careTaskTicks.$inferInsert)[] = [];
   const current = home.residents.filter(({ status }) => status !== 'inactive');
 
   for (const resident of current) {
@@ -97,8 +115,47 @@ export async function addCarePlans(home: SampleHome): Promise<void> {
             ),
           }),
         });
+
+      const routine = ROUTINES.get(entry);
+      if (!routine) continue;
+      const task_id = randomUUID();
+      const repeat = repeatFrom(routine[1], addDays(today, -ROUTINE_DAYS));
+      const done = dueDaysUpTo(repeat, addDays(today, -1), ROUTINE_DAYS)
+        .filter(() => chance.happens(0.85))
+        .map(due_on => {
+          const at = home.at(daysBetween(due_on, today), '10:40');
+          const author = chance.pick(home.everyone('caregiver')).id;
+          return {
+            id: randomUUID(),
+            centre_id,
+            task_id,
+            due_on,
+            done: true,
+            author,
+            acted_at: at,
+            synced_at: at,
+          };
+        });
+      const [last] = done;
+      ticks.push(...done);
+      tasks.push({
+        id: task_id,
+        centre_id,
+        plan_id: id,
+        position: titles.length,
+        title: routine[0],
+        repeat,
+        ...(last && {
+          due_on: last.due_on,
+          done: true,
+          tick_id: last.id,
+          ticked_by: last.author,
+          ticked_at: last.acted_at,
+        }),
+      });
     }
   }
   await home.scope.db.insert(carePlans).values(plans);
   await home.scope.db.insert(careTasks).values(tasks);
+  await home.scope.db.insert(careTaskTicks).values(ticks);
 }

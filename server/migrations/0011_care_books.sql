@@ -1,4 +1,19 @@
 CREATE TYPE "public"."care_kind" AS ENUM('meal', 'drink', 'output', 'bowels', 'turn', 'bath', 'weight');--> statement-breakpoint
+CREATE TABLE "care_task_ticks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"centre_id" uuid NOT NULL,
+	"acted_at" timestamp with time zone NOT NULL,
+	"synced_at" timestamp with time zone NOT NULL,
+	"clock_offset_ms" bigint DEFAULT 0 NOT NULL,
+	"task_id" uuid NOT NULL,
+	"due_on" date NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"done" boolean NOT NULL,
+	"author" uuid NOT NULL,
+	CONSTRAINT "care_task_ticks_centre_id_id_unique" UNIQUE("centre_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "care_task_ticks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "drug_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -159,10 +174,15 @@ CREATE TABLE "incidents" (
 --> statement-breakpoint
 ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 DROP INDEX "audit_events_centre_id_subject_id_index";--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD COLUMN "repeat" jsonb;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD COLUMN "due_on" date;--> statement-breakpoint
 ALTER TABLE "dose_records" ADD COLUMN "quantity" numeric(15, 3);--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD COLUMN "stock_unit" text;--> statement-breakpoint
 ALTER TABLE "medication_versions" ADD COLUMN "dose_quantity" numeric(15, 3);--> statement-breakpoint
 ALTER TABLE "notes" ADD COLUMN "for_handover" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "care_task_ticks" ADD CONSTRAINT "care_task_ticks_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_task_ticks" ADD CONSTRAINT "care_task_ticks_task_id_fk" FOREIGN KEY ("centre_id","task_id") REFERENCES "public"."care_tasks"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_task_ticks" ADD CONSTRAINT "care_task_ticks_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_register_id_fk" FOREIGN KEY ("centre_id","register_id") REFERENCES "public"."drug_registers"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_entries" ADD CONSTRAINT "drug_entries_by_fk" FOREIGN KEY ("centre_id","by") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -188,6 +208,7 @@ ALTER TABLE "incident_photos" ADD CONSTRAINT "incident_photos_file_id_fk" FOREIG
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_resident_id_fk" FOREIGN KEY ("centre_id","resident_id") REFERENCES "public"."residents"("centre_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_author_fk" FOREIGN KEY ("centre_id","author") REFERENCES "public"."memberships"("centre_id","user_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "care_task_ticks_centre_id_task_id_due_on_index" ON "care_task_ticks" USING btree ("centre_id","task_id","due_on");--> statement-breakpoint
 CREATE INDEX "drug_entries_centre_id_register_id_at_sequence_index" ON "drug_entries" USING btree ("centre_id","register_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "drug_entries_needs_index" ON "drug_entries" USING btree ("centre_id","register_id","needs","at") WHERE "drug_entries"."needs" is not null;--> statement-breakpoint
 CREATE INDEX "drug_marks_centre_id_entry_id_index" ON "drug_marks" USING btree ("centre_id","entry_id");--> statement-breakpoint
@@ -206,6 +227,7 @@ CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("centre_id","occ
 CREATE INDEX "amendments_centre_id_synced_at_index" ON "amendments" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_at_id_index" ON "audit_events" USING btree ("centre_id","at","id");--> statement-breakpoint
 CREATE INDEX "notes_centre_id_synced_at_index" ON "notes" USING btree ("centre_id","synced_at");--> statement-breakpoint
+CREATE POLICY "current_centre_only" ON "care_task_ticks" AS PERMISSIVE FOR ALL TO public USING ("care_task_ticks"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_entries" AS PERMISSIVE FOR ALL TO public USING ("drug_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_marks" AS PERMISSIVE FOR ALL TO public USING ("drug_marks"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_registers" AS PERMISSIVE FOR ALL TO public USING ("drug_registers"."centre_id" = (select current_centre()));--> statement-breakpoint

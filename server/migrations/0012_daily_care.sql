@@ -5,3 +5,5 @@ GRANT UPDATE (
   version, struck, changed_in, kind, occurred_at, meal, detail, volume_ml,
   weight_kg, remark
 ) ON care_entries TO santun_app;
+--> statement-breakpoint
+REVOKE UPDATE ON care_task_ticks FROM santun_app;

@@ -1,13 +1,16 @@
 import type {
   CarePlan,
   CarePlanEdit,
+  DatedTick,
   NewCarePlan,
+  TickQuery,
 } from '@santun/domain/care-plans';
 import { api, follows, refreshes } from './api.ts';
 
 export const {
   useCarePlansQuery,
   useOpenGoalsQuery,
+  useTaskTicksQuery,
   useAddCarePlanMutation,
   useEditCarePlanMutation,
 } = api.injectEndpoints({
@@ -24,6 +27,14 @@ export const {
       query: () => ({ url: '/care-plans', allPages: true }),
       // An id that no tick names: only edits, which refresh the whole topic, fetch it again.
       providesTags: follows('carePlans', 'open'),
+    }),
+    taskTicks: build.query<DatedTick[], TickQuery & { id: string }>({
+      query: ({ id, ...params }) => ({
+        url: `/care-tasks/${id}/ticks`,
+        params,
+        allPages: true,
+      }),
+      providesTags: follows('carePlans'),
     }),
     addCarePlan: build.mutation<CarePlan, NewCarePlan & { residentId: string }>(
       {

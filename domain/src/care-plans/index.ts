@@ -1,2 +1,3 @@
 export * from './plan.ts';
+export * from './repeats.ts';
 export * from './schemas.ts';

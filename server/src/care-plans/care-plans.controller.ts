@@ -2,11 +2,14 @@ import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import {
   carePlanEditSchema,
   newCarePlanSchema,
+  tickQuerySchema,
   tickSchema,
   type CarePlan,
   type CarePlanEdit,
+  type DatedTick,
   type NewCarePlan,
   type Tick,
+  type TickQuery,
 } from '@santun/domain/care-plans';
 import {
   pageQuerySchema,
@@ -59,6 +62,16 @@ export class CarePlansController {
     @Body({ schema: carePlanEditSchema }) body: CarePlanEdit,
   ): Promise<CarePlan> {
     return this.plans.edit(scope, id, body);
+  }
+
+  @Get('care-tasks/:id/ticks')
+  @Allow('residents.read')
+  history(
+    @Scope() scope: MemberScope,
+    @PathId() taskId: string,
+    @Query({ schema: tickQuerySchema }) query: TickQuery,
+  ): Promise<Page<DatedTick>> {
+    return this.plans.history(scope, taskId, query);
   }
 
   @Post('care-tasks/:id/ticks')

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
-  effectOfTick,
+  planAt,
   type CarePlan,
   type CarePlanEdit,
+  type DatedTick,
   type NewCarePlan,
   type Tick,
+  type TickQuery,
 } from '@santun/domain/care-plans';
 import { bedsideTimes, type Page, type PageQuery } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { and, eq, inArray, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, ne, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import {
@@ -23,8 +25,9 @@ import { checkVersion, conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
-import { carePlans, careTasks } from './care-plans.tables.ts';
+import { carePlans, careTasks, careTaskTicks } from './care-plans.tables.ts';
 import { setTasks, tasksOf } from './tasks.ts';
+import { readTicks, storeTick } from './ticks.ts';
 
 const PAGE_SIZE = 500;
 
@@ -106,10 +109,7 @@ export class CarePlansService {
     taskId: string,
     { id = randomUUID(), ...tick }: Tick,
   ): Promise<CarePlan> {
-    const isTask = eq(careTasks.id, taskId);
-    const { plan_id } = found(
-      await scope.db.select().from(careTasks).where(isTask),
-    );
+    const plan_id = await this.planOfTask(scope, taskId);
     const current = await this.lock(scope, plan_id);
     const isNew = await claimWrite(scope, id, {
       action: 'careTask.tick',
@@ -126,24 +126,30 @@ export class CarePlansService {
       });
     if (current.closed_at && current.closed_at <= acted_at)
       throw conflict('goal_closed', message('carePlans.closed'), { current });
-    const effect = effectOfTick(task, tick);
+    const effect = await storeTick(scope, task, { ...tick, id });
     if (effect === 'stale')
       throw conflict('stale_version', message('core.staleVersion'), {
         current,
       });
     if (effect === 'redundant') return current;
 
-    await scope.db
-      .update(careTasks)
-      .set({
-        done: tick.done,
-        tick_id: id,
-        ticked_by: scope.userId,
-        ticked_at: acted_at,
-      })
-      .where(isTask);
     announce(scope, 'carePlans', current.resident_id);
     return this.get(scope, plan_id);
+  }
+
+  async history(
+    scope: CentreScope,
+    taskId: string,
+    { from }: TickQuery,
+  ): Promise<Page<DatedTick>> {
+    await this.planOfTask(scope, taskId);
+    const days = from ? gte(careTaskTicks.due_on, from) : undefined;
+    return { items: await readTicks(scope, [taskId], days), next: null };
+  }
+
+  private async planOfTask({ db }: CentreScope, id: string): Promise<string> {
+    return found(await db.select().from(careTasks).where(eq(careTasks.id, id)))
+      .plan_id;
   }
 
   private async page(
@@ -180,6 +186,8 @@ export class CarePlansService {
       plans.map(({ id }) => id),
     );
     const byPlan = groupBy(tasks, ({ plan_id }) => plan_id);
-    return plans.map(plan => ({ ...plan, tasks: byPlan[plan.id] ?? [] }));
+    return plans.map(plan =>
+      planAt({ ...plan, tasks: byPlan[plan.id] ?? [] }, scope),
+    );
   }
 }

@@ -1,10 +1,11 @@
-import { GOAL_OUTCOMES } from '@santun/domain/care-plans';
+import { GOAL_OUTCOMES, type Repeat } from '@santun/domain/care-plans';
 import {
   bigserial,
   boolean,
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   smallint,
@@ -12,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import {
+  bedsideColumns,
   ownedByCentre,
   ownedColumns,
   refersTo,
@@ -51,6 +53,9 @@ export const careTasks = pgTable(
     title: text().notNull(),
     /** A task that a nurse takes out keeps its row, and so its last tick. */
     removed: boolean().notNull().default(false),
+    repeat: jsonb().$type<Repeat>(),
+    /** The day that the tick below is for, if the task repeats. */
+    due_on: date(),
     done: boolean().notNull().default(false),
     tick_id: uuid(),
     ticked_by: uuid(),
@@ -61,5 +66,25 @@ export const careTasks = pgTable(
     refersTo(table, table.plan_id, carePlans),
     refersToMember(table, table.ticked_by),
     index().on(table.centre_id, table.plan_id),
+  ],
+);
+
+/** Every tick and untick of a repeating task. The last of a day stands. */
+export const careTaskTicks = pgTable(
+  'care_task_ticks',
+  {
+    ...ownedColumns,
+    ...bedsideColumns,
+    task_id: uuid().notNull(),
+    due_on: date().notNull(),
+    sequence: bigserial({ mode: 'number' }),
+    done: boolean().notNull(),
+    author: uuid().notNull(),
+  },
+  table => [
+    ...ownedByCentre(table),
+    refersTo(table, table.task_id, careTasks),
+    refersToMember(table, table.author),
+    index().on(table.centre_id, table.task_id, table.due_on),
   ],
 );

@@ -1,5 +1,10 @@
-import type { CarePlanFields, CareTask } from '@santun/domain/care-plans';
+import {
+  repeatFrom,
+  type CarePlanFields,
+  type CareTask,
+} from '@santun/domain/care-plans';
 import { message } from '@santun/domain/text';
+import { dayOf } from '@santun/domain/time';
 import { and, getTableColumns, inArray, not, sql } from 'drizzle-orm';
 import { compact, difference, omit } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
@@ -23,7 +28,7 @@ export function tasksOf(
 
 /** Makes these a goal's tasks, in this order. It never touches a tick. */
 export async function setTasks(
-  { db, centreId }: CentreScope,
+  { db, centreId, now, timezone }: CentreScope,
   plan: { id: string; tasks: CareTask[] },
   tasks: NonNullable<CarePlanFields['tasks']>,
 ): Promise<void> {
@@ -42,15 +47,26 @@ export async function setTasks(
     await db
       .insert(careTasks)
       .values(
-        tasks.map((task, position) => ({
-          ...task,
-          position,
-          centre_id: centreId,
-          plan_id: plan.id,
-        })),
+        tasks.map(({ repeat, ...task }, position) => {
+          const former = plan.tasks.find(({ id }) => id === task.id)?.repeat;
+          return {
+            ...task,
+            repeat:
+              repeat === undefined
+                ? former
+                : repeat && repeatFrom(repeat, dayOf(now, timezone), former),
+            position,
+            centre_id: centreId,
+            plan_id: plan.id,
+          };
+        }),
       )
       .onConflictDoUpdate({
         target: careTasks.id,
-        set: { title: sql`excluded.title`, position: sql`excluded.position` },
+        set: {
+          title: sql`excluded.title`,
+          position: sql`excluded.position`,
+          repeat: sql`excluded.repeat`,
+        },
       });
 }

@@ -22,6 +22,7 @@ import { useQueueWrite } from '../../offline/queue.ts';
 import { useCan } from '../../redux/hooks.ts';
 import { GoalActions } from './GoalActions.tsx';
 import { GoalCard, TaskProgress } from './GoalCard.tsx';
+import { TaskHistorySheet } from './TaskHistorySheet.tsx';
 import {
   TICK_KIND,
   tickUrl,
@@ -40,7 +41,11 @@ function useToggleTask(resident: Resident): (task: LocalTask) => Promise<void> {
       topic: 'carePlans',
       subject: resident.id,
       url: tickUrl(task),
-      body: { done: !task.done, previous_id: task.tick_id },
+      body: {
+        done: !task.done,
+        due_on: task.due_on,
+        previous_id: task.tick_id,
+      },
       summary: {
         title: t(
           task.done ? 'carePlans.writes.untick' : 'carePlans.writes.tick',
@@ -72,6 +77,22 @@ export function CarePlanTab({
   const [unticking, setUnticking] = useState<CareTask>();
   const onTask = (task: CareTask): void =>
     task.done ? setUnticking(task) : tick.run(task);
+  const [historyId, setHistoryId] = useState<string>();
+  const historyTask = records
+    .flatMap(({ tasks }) => tasks)
+    .find(({ id }) => id === historyId);
+  const untickQuestion = unticking && (
+    <ConfirmSheet
+      title={t('carePlans.untickTitle')}
+      text={t('carePlans.untickHint', {
+        task: unticking.title,
+        name: unticking.ticked_by_name,
+      })}
+      confirmLabel={t('carePlans.untick')}
+      onConfirm={() => toggle(unticking)}
+      onClose={() => setUnticking(undefined)}
+    />
+  );
 
   return (
     <>
@@ -81,6 +102,7 @@ export function CarePlanTab({
         renderItem={plan => (
           <GoalCard
             plan={plan}
+            onHistory={setHistoryId}
             onTask={canTick && !plan.outcome ? onTask : undefined}
           >
             {canEdit && <GoalActions key={plan.id} plan={plan} />}
@@ -130,17 +152,17 @@ export function CarePlanTab({
           />
         </Footer>
       )}
-      {unticking && (
-        <ConfirmSheet
-          title={t('carePlans.untickTitle')}
-          text={t('carePlans.untickHint', {
-            task: unticking.title,
-            name: unticking.ticked_by_name,
-          })}
-          confirmLabel={t('carePlans.untick')}
-          onConfirm={() => toggle(unticking)}
-          onClose={() => setUnticking(undefined)}
-        />
+      {historyTask?.repeat ? (
+        <TaskHistorySheet
+          task={historyTask}
+          repeat={historyTask.repeat}
+          onTask={canTick && !showsClosed ? onTask : undefined}
+          onClose={() => setHistoryId(undefined)}
+        >
+          {untickQuestion}
+        </TaskHistorySheet>
+      ) : (
+        untickQuestion
       )}
     </>
   );

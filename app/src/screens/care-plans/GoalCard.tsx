@@ -1,15 +1,19 @@
 import {
+  describeRepeat,
   isReviewOverdue,
   progressOf,
   type CareTask,
 } from '@santun/domain/care-plans';
+import { dotted } from '@santun/domain/text';
 import { dayOf } from '@santun/domain/time';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import History from 'lucide-react-native/icons/history';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
   Column,
+  IconButton,
   ProgressBar,
   Row,
   StatusPill,
@@ -64,15 +68,48 @@ function GoalStatus({ plan }: { plan: LocalPlan }): ReactElement {
   );
 }
 
+function TaskDue({
+  task: { repeat, due_on, done, is_upcoming },
+}: {
+  task: CareTask;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  if (!repeat || !due_on) return null;
+  const state = is_upcoming ? 'upcoming' : due_on < today ? 'late' : 'today';
+  return (
+    <Typography
+      variant="small"
+      ink={!done && state === 'late' ? 'warning' : 'muted'}
+    >
+      {dotted(
+        describeRepeat(repeat, format),
+        !done &&
+          t(`carePlans.due.${state}`, {
+            day: format.day(due_on, 'weekdayDate'),
+          }),
+      )}
+    </Typography>
+  );
+}
+
 interface Props {
   plan: LocalPlan;
   /** Left out when its tasks cannot be ticked. */
   onTask?: (task: CareTask) => void;
+  onHistory: (taskId: string) => void;
   /** A nurse's buttons. */
   children?: ReactNode;
 }
 
-export function GoalCard({ plan, onTask, children }: Props): ReactElement {
+export function GoalCard({
+  plan,
+  onTask,
+  onHistory,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card>
       <Column gap={6} align="flex-start">
@@ -84,11 +121,26 @@ export function GoalCard({ plan, onTask, children }: Props): ReactElement {
       <TaskProgress tasks={plan.tasks} />
       <Column gap={0}>
         {plan.tasks.map(task => (
-          <TaskRow
-            key={task.id}
-            task={task}
-            onPress={onTask && (() => onTask(task))}
-          />
+          <Row key={task.id} gap={0}>
+            <Column grow>
+              <TaskRow
+                task={task}
+                onPress={
+                  onTask && !task.is_upcoming ? () => onTask(task) : undefined
+                }
+              >
+                <TaskDue task={task} />
+              </TaskRow>
+            </Column>
+            {task.repeat && (
+              <IconButton
+                filled
+                glyph={History}
+                label={t('carePlans.historyOf', { task: task.title })}
+                onPress={() => onHistory(task.id)}
+              />
+            )}
+          </Row>
         ))}
       </Column>
       {children}

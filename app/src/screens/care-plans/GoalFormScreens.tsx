@@ -1,84 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  carePlanSchema,
-  MOST_TASKS,
-  type CarePlan,
-} from '@santun/domain/care-plans';
+import { carePlanSchema, type CarePlan } from '@santun/domain/care-plans';
 import type { Resident } from '@santun/domain/residents';
 import { addDays } from '@santun/domain/time';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   useAddCarePlanMutation,
   useEditCarePlanMutation,
 } from '../../api/care-plans.ts';
 import {
-  Button,
   Card,
   DayField,
   FormScreen,
-  IconButton,
   Loaded,
   Section,
   TextField,
   toast,
   useEditForm,
-  type Form,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { recordIn } from '../amendments/recordIn.ts';
 import { ForResident } from '../residents/ForResident.tsx';
+import { taskDraftOf, TaskFields, type GoalDraft } from './TaskFields.tsx';
 import { useCarePlans } from './useCarePlans.ts';
 
 const USUAL_REVIEW_DAYS = 30;
-
-interface Draft {
-  goal: string;
-  review_date: string;
-  tasks: { id: string; title: string }[];
-}
-
-const NEW_TASK = { id: '', title: '' };
-
-function TaskFields({ form }: { form: Form<Draft> }): ReactElement {
-  const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({
-    control: form.control,
-    name: 'tasks',
-  });
-  return (
-    <Card>
-      {fields.map((field, index) => (
-        <TextField
-          key={field.id}
-          form={form}
-          name={`tasks.${index}.title`}
-          label={t('carePlans.task', { number: index + 1 })}
-          accessory={
-            <IconButton
-              glyph={X}
-              label={t('carePlans.removeTask', { number: index + 1 })}
-              onPress={() => remove(index)}
-            />
-          }
-        />
-      ))}
-      {fields.length < MOST_TASKS && (
-        <Button
-          compact
-          variant="secondary"
-          glyph={Plus}
-          label={t('carePlans.addTask')}
-          onPress={() => append(NEW_TASK)}
-        />
-      )}
-    </Card>
-  );
-}
 
 function GoalForm({
   resident,
@@ -95,12 +42,10 @@ function GoalForm({
   const form = useEditForm({
     schema: carePlanSchema,
     record: plan,
-    draftOf: (stored): Draft => ({
+    draftOf: (stored): GoalDraft => ({
       goal: stored?.goal ?? '',
       review_date: stored?.review_date ?? addDays(today, USUAL_REVIEW_DAYS),
-      tasks: stored?.tasks.map(({ id, title }) => ({ id, title })) ?? [
-        NEW_TASK,
-      ],
+      tasks: stored?.tasks.map(taskDraftOf) ?? [taskDraftOf({})],
     }),
     onSubmit: async (fields, id, base) => {
       await (

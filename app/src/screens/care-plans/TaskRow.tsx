@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -18,9 +18,18 @@ interface Props {
   task: LocalTask;
   /** Left out for someone who may only read. */
   onPress?: () => void;
+  /** In place of the task's own. */
+  title?: string;
+  /** When it is due. */
+  children?: ReactNode;
 }
 
-export function TaskRow({ task, onPress }: Props): ReactElement {
+export function TaskRow({
+  task,
+  onPress,
+  title = task.title,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -36,7 +45,8 @@ export function TaskRow({ task, onPress }: Props): ReactElement {
         {task.done && <Icon glyph={Check} ink="onPrimary" size={16} />}
       </View>
       <Column grow gap={2} align="flex-start">
-        <Typography>{task.title}</Typography>
+        <Typography>{title}</Typography>
+        {children}
         {task.ticked_at !== null && (
           <Typography variant="small" ink="muted">
             {t(task.done ? 'carePlans.tickedBy' : 'carePlans.untickedBy', {

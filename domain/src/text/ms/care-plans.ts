@@ -5,6 +5,11 @@ export const carePlans: typeof english = {
   taskRemoved: 'Jururawat telah mengeluarkan tugas ini daripada pelan jagaan.',
   unknownTask: 'Ada tugas yang disenaraikan dua kali atau milik matlamat lain.',
   review: 'Semakan {{day}}',
+  repeats: {
+    daily: 'Setiap hari',
+    weekdays: 'Setiap {{days}}',
+    interval: 'Setiap {{every}} hari',
+  },
   outcomes: { achieved: 'Tercapai', discontinued: 'Dihentikan' },
   untickedBy: 'Tanda dibuang oleh {{name}} · {{when}}',
 };
