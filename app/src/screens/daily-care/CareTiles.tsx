@@ -3,7 +3,9 @@ import {
   type CareConcern,
   type CareKind,
 } from '@santun/domain/daily-care';
+import { dotted } from '@santun/domain/text';
 import { dayOf, type Instant } from '@santun/domain/time';
+import { compact } from 'es-toolkit';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +21,6 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useNow } from '../../offline/useNow.ts';
 import { useCan, useTimezone } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
-import { dotted } from '../medication/wording.ts';
 import { TargetsSheet } from './TargetsSheet.tsx';
 import type { Care } from './useDailyCare.ts';
 import {
@@ -112,14 +113,14 @@ function TargetsTile({ care }: { care: Care }): ReactElement {
   const canSet = useCan('carePlans.write');
   const [isSetting, setIsSetting] = useState(false);
   const { turn_every_hours, fluid_target_ml, fluid_limit_ml } = care.targets;
-  const label = dotted(
+  const label = compact([
     turn_every_hours !== null &&
       t('dailyCare.targets.turning', { hours: turn_every_hours }),
     fluid_target_ml !== null &&
       t('dailyCare.targets.atLeast', { volume: ml(fluid_target_ml) }),
     fluid_limit_ml !== null &&
       t('dailyCare.targets.atMost', { volume: ml(fluid_limit_ml) }),
-  );
+  ]).join('\n');
   return (
     <>
       <Tile

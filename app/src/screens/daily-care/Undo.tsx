@@ -3,7 +3,7 @@ import type { Resident } from '@santun/domain/residents';
 import { minutesBetween, type Instant } from '@santun/domain/time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import {
@@ -23,6 +23,7 @@ import type { Care } from './useDailyCare.ts';
 import { careInBrief } from './wording.ts';
 
 const FRESH_MINUTES = 10;
+const STRAY_TAP_MS = 600;
 
 /** So recent that one tap may take an entry back. Later it takes a reason. */
 export function isFresh(at: Instant, now: Instant): boolean {
@@ -44,6 +45,12 @@ export function UndoButton({
     record: entry,
     describe: careInBrief,
   });
+  // It can appear where Save was, under the last of several quick taps.
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsReady(true), STRAY_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const undo = useAction(async () => {
     await amend({ id: newId(), reason: t('dailyCare.undoReason') });
     toast(t('dailyCare.undone'));
@@ -53,6 +60,7 @@ export function UndoButton({
       compact
       variant="plain"
       glyph={Undo2}
+      disabled={!isReady}
       label={t('dailyCare.undo')}
       aria-label={t('dailyCare.undoWhat', { what: careInBrief(entry) })}
       onPress={() => undo.run()}

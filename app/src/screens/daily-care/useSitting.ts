@@ -1,10 +1,10 @@
 import { recentSittings, type Sitting } from '@santun/domain/daily-care';
+import { dotted } from '@santun/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChoiceProps } from '../../components/index.ts';
 import { useNow, useToday } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
-import { dotted } from '../medication/wording.ts';
 import { mealName } from './wording.ts';
 
 const idOf = ({ day, meal }: Sitting): string => `${day} ${meal}`;

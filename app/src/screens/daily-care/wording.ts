@@ -9,6 +9,7 @@ import {
   type Meal,
   type NextTurn,
 } from '@santun/domain/daily-care';
+import { dotted } from '@santun/domain/text';
 import { minutesBetween, type Instant } from '@santun/domain/time';
 import Bed from 'lucide-react-native/icons/bed';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -21,7 +22,6 @@ import type { Glyph } from '../../components/index.ts';
 import { i18n, say } from '../../i18n/i18n.ts';
 import type { Format } from '../../i18n/useFormat.ts';
 import type { Tone } from '../../theme/index.ts';
-import { dotted } from '../medication/wording.ts';
 import type { Care } from './useDailyCare.ts';
 
 export const KIND_GLYPHS: Record<CareKind, Glyph> = {

@@ -1,4 +1,5 @@
 import type { Resident } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
@@ -14,7 +15,6 @@ import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
 import { useCan, useMember } from '../../../redux/hooks.ts';
 import { radius, size, space, themedStyles } from '../../../theme/index.ts';
-import { dotted } from '../../medication/wording.ts';
 import type { LocalEntry } from '../localCare.ts';
 import { isFresh, UndoButton } from '../Undo.tsx';
 import { useRecordCare, type NewCare } from '../useRecordCare.ts';

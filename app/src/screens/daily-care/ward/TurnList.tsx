@@ -1,4 +1,5 @@
 import { CARE_DETAILS } from '@santun/domain/daily-care';
+import { dotted } from '@santun/domain/text';
 import { memoize, sortBy } from 'es-toolkit';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,6 @@ import {
 } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
-import { dotted } from '../../medication/wording.ts';
 import { ResidentIdentity } from '../../residents/ResidentIdentity.tsx';
 import { isFresh } from '../Undo.tsx';
 import type { Care } from '../useDailyCare.ts';
@@ -28,6 +28,8 @@ const TurnCard = memo(function TurnCard({
   const format = useFormat();
   const now = useNow();
   const lastTry = counted.find(({ kind }) => kind === 'turn');
+  const justNow =
+    lastTry && isFresh(lastTry.occurred_at, now) ? lastTry : undefined;
   return (
     <Card>
       <Column gap={0}>
@@ -40,13 +42,11 @@ const TurnCard = memo(function TurnCard({
             last.turn?.detail
               ? dotted(
                   detailName(last.turn.detail),
-                  format.moment(last.turn.occurred_at),
+                  last.turn !== justNow && format.moment(last.turn.occurred_at),
                 )
               : t('dailyCare.turns.never')
           }
-          standing={
-            lastTry && isFresh(lastTry.occurred_at, now) ? lastTry : undefined
-          }
+          standing={justNow}
           choices={CARE_DETAILS.turn.map(detail => ({
             face: t(`dailyCare.ward.brief.${detail}`),
             label: detailName(detail),
