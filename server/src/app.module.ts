@@ -5,6 +5,7 @@ import { AlertsModule } from './alerts/alerts.module.ts';
 import { AnalyticsModule } from './analytics/analytics.module.ts';
 import { AttendanceModule } from './attendance/attendance.module.ts';
 import { AuditModule } from './audit/audit.module.ts';
+import { BackupsModule } from './backups/backups.module.ts';
 import { CarePlansModule } from './care-plans/care-plans.module.ts';
 import { CentresModule } from './centres/centres.module.ts';
 import { ControlledDrugsModule } from './controlled-drugs/controlled-drugs.module.ts';
@@ -38,6 +39,7 @@ import { VitalsModule } from './vitals/vitals.module.ts';
     AnalyticsModule,
     AttendanceModule,
     AuditModule,
+    BackupsModule,
     CarePlansModule,
     CentresModule,
     ControlledDrugsModule,

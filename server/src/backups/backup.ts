@@ -1,10 +1,10 @@
-import { open, rename, rm } from 'node:fs/promises';
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { Connection, Driver } from '../platform/database/driver.ts';
 import { rowsOf } from '../platform/database/queries.ts';
+import { OperatorError } from '../platform/settings.ts';
 import {
   BACKUP_FORMAT,
   migrationCount,
@@ -17,23 +17,24 @@ import {
 const line = (kind: LineKind, value: unknown): string =>
   `${kind} ${JSON.stringify(value)}\n`;
 
-// JSON leaves Unicode's two line separators bare, and Node's line reader may split at them.
-const oneLine = (json: string): string =>
-  json.replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
-
-/** A table that holds files is read a few rows at a time, as each can be megabytes. */
+/** A table that holds files is read one row at a time, as each can be megabytes. */
 async function batchSize(owner: Connection, table: string): Promise<number> {
   const binary = await rowsOf(
     owner,
     sql`select from pg_attribute where attrelid = quote_ident(${table})::regclass and atttypid = 'bytea'::regtype`,
   );
-  return binary.length > 0 ? 4 : 2000;
+  return binary.length > 0 ? 1 : 1000;
 }
 
 async function* linesOf(owner: Connection): AsyncGenerator<string> {
+  const migrations = await migrationCount(owner);
+  if (migrations === 0)
+    throw new OperatorError(
+      'Santun has never run on this database. Set DATA_DIR or DATABASE_URL as for the server.',
+    );
   yield line('santun', {
     format: BACKUP_FORMAT,
-    migrations: await migrationCount(owner),
+    migrations,
   } satisfies BackupHeader);
   let rows = 0;
   for (const table of await tableNames(owner)) {
@@ -50,7 +51,7 @@ async function* linesOf(owner: Connection): AsyncGenerator<string> {
       (batch = await rowsOf<{ json: string }>(owner, fetchBatch)).length > 0;
       rows += batch.length
     ) {
-      yield batch.map(({ json }) => `row ${oneLine(json)}\n`).join('');
+      yield batch.map(({ json }) => `row ${json}\n`).join('');
     }
     await owner.run('CLOSE backup_rows');
   }
@@ -68,7 +69,8 @@ export function writeBackup(
   return driver.withOwner(async owner => {
     // With row security off, an account that it would bind fails instead of saving empty tables.
     await owner.run(
-      'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; SET LOCAL row_security = off',
+      `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY;
+      SET LOCAL row_security = off; SET LOCAL TIME ZONE 'UTC'`,
     );
     try {
       await pipeline(linesOf(owner), createGzip(), destination);
@@ -76,19 +78,4 @@ export function writeBackup(
       await owner.run('ROLLBACK');
     }
   });
-}
-
-/** The file gets its name only once it is whole and on disk. */
-export async function saveWhole(
-  file: string,
-  write: (destination: Writable & { bytesWritten: number }) => Promise<void>,
-): Promise<void> {
-  const partial = `${file}.partial`;
-  const handle = await open(partial, 'w', 0o600);
-  try {
-    await write(handle.createWriteStream({ flush: true }));
-    await rename(partial, file);
-  } finally {
-    await rm(partial, { force: true });
-  }
 }

@@ -35,6 +35,8 @@ export async function tableNames(owner: Connection): Promise<string[]> {
 }
 
 export async function migrationCount(owner: Connection): Promise<number> {
+  const journals = sql`select from pg_tables where schemaname = 'drizzle'`;
+  if ((await rowsOf(owner, journals)).length === 0) return 0;
   return found(
     await rowsOf<{ count: number }>(
       owner,

@@ -1,7 +1,9 @@
+import { createRequire } from 'node:module';
 import { Clock } from '../platform/clock.ts';
 import { Log } from '../platform/log.ts';
 import type { Surroundings } from '../platform/platform.module.ts';
 import { OperatorError, Settings } from '../platform/settings.ts';
+import { isForOperator } from './operations.ts';
 import { serve } from './serve.ts';
 import { backup, password, restore } from './upkeep.ts';
 
@@ -34,6 +36,10 @@ const COMMANDS: Command[] = [
   },
 ];
 
+const { version } = createRequire(import.meta.url)('../../../package.json') as {
+  version: string;
+};
+
 const USAGE = [
   'Usage:',
   ...COMMANDS.map(
@@ -45,6 +51,7 @@ const USAGE = [
 async function main([name, ...operands]: string[]): Promise<void> {
   if (name === 'help' || [name, ...operands].includes('--help'))
     return console.log(USAGE);
+  if (name === '--version') return console.log(version);
   const command = COMMANDS.find(candidate => candidate.name === name);
   if (!command || operands.length !== (command.operand ? 1 : 0))
     throw new OperatorError(USAGE);
@@ -56,9 +63,8 @@ async function main([name, ...operands]: string[]): Promise<void> {
 }
 
 // Node's own report would print the error's message, which may quote stored data.
-process.on('uncaughtException', (error: NodeJS.ErrnoException) => {
-  if (error instanceof OperatorError || error.syscall)
-    console.error(error.message);
+process.on('uncaughtException', error => {
+  if (isForOperator(error)) console.error(error.message);
   else new Log('error').error('stopped by a fault', error);
   process.exit(1);
 });

@@ -3,8 +3,13 @@ import type { INestApplication } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/accounts.tables.ts';
 import { PasswordsService } from '../accounts/passwords.service.ts';
-import { writeBackup } from '../backups/backup.ts';
+import { LiveBackups } from '../backups/live-backups.ts';
 import { Database } from '../platform/database/database.ts';
+import { OperatorError } from '../platform/settings.ts';
+
+/** Any other error's message may quote stored data. */
+export const isForOperator = (error: NodeJS.ErrnoException): boolean =>
+  error instanceof OperatorError || error.syscall !== undefined;
 
 /** What an operator's command can do to a database, whichever process has it open. */
 export interface Operations {
@@ -16,7 +21,7 @@ export interface Operations {
 export function operationsOn(app: INestApplication): Operations {
   const database = app.get(Database);
   return {
-    backUp: destination => writeBackup(database.driver, destination),
+    backUp: destination => app.get(LiveBackups).write(destination),
     setPassword: (email, passwordHash) =>
       database.transaction(async transaction => {
         const [user] = await transaction.db
