@@ -2,9 +2,16 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 
+const BUILT = [process.execPath, 'server/bin/santun.js'];
+
 /** Runs the built `santun` command as an operator would. */
-export function santun(args: string[], variables, input = '') {
-  const child = spawn(process.execPath, ['server/bin/santun.js', ...args], {
+export function santun(
+  args: string[],
+  variables,
+  input = '',
+  [node, bin] = BUILT,
+) {
+  const child = spawn(node, [bin, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...variables },
   });
   const output = { stdout: '', stderr: '' };
@@ -21,8 +28,8 @@ export function santun(args: string[], variables, input = '') {
 }
 
 /** `santun serve` in a process of its own, once it has printed its address. */
-export async function serve(variables) {
-  const server = santun(['serve'], variables);
+export async function serve(variables, program = BUILT) {
+  const server = santun(['serve'], variables, '', program);
   await expect
     .poll(() => server.output.stdout + server.output.stderr, {
       timeout: 90_000,

@@ -14,9 +14,12 @@ const http = getAdapter('http');
  * The app's real client and queue with no screens, on storage that outlives a
  * restart and a network whose every request meets the fate that the test gives it.
  */
-export function simulatedPhone(serverUrl: string) {
-  const disk = new Map<string, string>();
-  let keychain = null;
+export function simulatedPhone(
+  serverUrl: string,
+  stored = { disk: {}, keychain: null },
+) {
+  const disk = new Map<string, string>(Object.entries(stored.disk));
+  let { keychain } = stored;
   let runs = 0;
 
   function launch() {
@@ -69,6 +72,7 @@ export function simulatedPhone(serverUrl: string) {
   const phone = {
     ...launch(),
     disk,
+    stored: () => ({ keychain, disk: Object.fromEntries(disk) }),
     requests: [] as string[],
     fateOf: (() => 'delivered') as (config) => Fate,
     async restart() {

@@ -1,16 +1,19 @@
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { addSampleHomes } from '../../../dev/sample/index.ts';
+import { fixtureOf, rowsIn } from '../../../test/stored-data/fixture.ts';
 import { emptyDatabase, startServer } from '../../test/index.ts';
 import { Database, openDriver } from '../platform/database/database.ts';
 import { rowsOf } from '../platform/database/queries.ts';
 import { Log } from '../platform/log.ts';
 import { Settings } from '../platform/settings.ts';
-import { saveWhole, writeBackup } from './backup.ts';
+import { writeBackup } from './backup.ts';
 import { tableNames } from './format.ts';
 import { restoreBackup } from './restore.ts';
+import { saveWhole } from './save-whole.ts';
 
 const server = await startServer();
 
@@ -28,12 +31,17 @@ const contentsOf = driver =>
     return contents;
   });
 
-async function copyOf(source, variables) {
-  const file = join(variables.DATA_DIR, 'copy.santun');
+async function driverFor(variables) {
   const target = await openDriver(new Settings(variables), server.get(Log));
   onTestFinished(() =>
     target.close().then(() => rm(variables.DATA_DIR, { recursive: true })),
   );
+  return target;
+}
+
+async function copyOf(source, variables) {
+  const file = join(variables.DATA_DIR, 'copy.santun');
+  const target = await driverFor(variables);
   await saveWhole(file, destination => writeBackup(source, destination));
   await restoreBackup(target, file);
   return target;
@@ -58,3 +66,26 @@ test(
     ).toEqual(original);
   },
 );
+
+test('a backup from a newer version is refused', async () => {
+  const file = join(server.variables.DATA_DIR, 'newer.santun');
+  const lines = 'santun {"format":1,"migrations":9999}\nend {"rows":0}\n';
+  await writeFile(file, gzipSync(lines));
+  await expect(
+    restoreBackup(server.get(Database).driver, file),
+  ).rejects.toThrow('newer Santun');
+});
+
+test('a restore that is cut short leaves no row, and can be run again', async () => {
+  const { backup } = fixtureOf('0.1.0');
+  const target = await driverFor(await emptyDatabase());
+  const failHalfway = (done: number, rows: number) => {
+    if (done > rows / 2) throw new Error('Cut short');
+  };
+  await expect(restoreBackup(target, backup, failHalfway)).rejects.toThrow(
+    'Cut short',
+  );
+  expect(Object.values(await rowsIn(target)).flat()).toEqual([]);
+  await restoreBackup(target, backup);
+  expect((await rowsIn(target)).centres).toHaveLength(2);
+});
