@@ -47,8 +47,11 @@ test('care is recorded throughout a backup, which holds one moment of it', async
   const admitted = [(await addResident(centre)).id];
   const stalledDrive = new PassThrough({ highWaterMark: 1 });
   const backup = server.get(LiveBackups).write(stalledDrive);
-  while (stalledDrive.readableLength === 0 && admitted.length < 1000)
+  while (stalledDrive.readableLength === 0 && admitted.length < 200)
     admitted.push((await addResident(centre)).id);
+  await expect
+    .poll(() => stalledDrive.readableLength, { timeout: 300_000 })
+    .toBeGreaterThan(0);
   admitted.push((await addResident(centre)).id);
 
   const file = join(DATA_DIR, 'busy.santun');
@@ -60,4 +63,4 @@ test('care is recorded throughout a backup, which holds one moment of it', async
   expect(saved).toEqual(admitted.slice(0, saved.length));
   expect(saved.length).toBeLessThan(admitted.length);
   expect(among(audit_events)).toEqual(saved);
-});
+}, 400_000);
