@@ -1,3 +1,4 @@
+import { describeAmount } from '@santun/domain/controlled-drugs';
 import {
   isFollowUp,
   isOvertaken,
@@ -8,6 +9,7 @@ import {
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import { dayOf } from '@santun/domain/time';
+import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useQueuedWrites, useQueueWrite } from '../../../offline/queue.ts';
 import type { QueuedWrite } from '../../../offline/WriteQueue.ts';
@@ -72,6 +74,9 @@ export function useRecordDose(
         detail: dotted(
           `${drug} ${dose} (${format.time(scheduled_at)})`,
           recordTitle(said, format),
+          entry.stock_unit &&
+            said.quantity !== undefined &&
+            say(describeAmount(said.quantity, entry.stock_unit)),
           said.reason,
           said.override_reason,
         ),
