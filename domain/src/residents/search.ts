@@ -73,10 +73,9 @@ export function placeSpeller(
   return spell;
 }
 
-/** The current residents by ward and room, with homecare clients last. */
-export function inWalkingOrder(residents: Resident[]): Resident[] {
+/** By ward and room, with homecare clients and then former residents last. */
+export function byRoom(residents: Resident[]): Resident[] {
   const keyed = residents
-    .filter(({ status }) => status !== 'inactive')
     .map(resident => ({
       resident,
       key: naturalKey(
@@ -86,4 +85,9 @@ export function inWalkingOrder(residents: Resident[]): Resident[] {
       ),
     }));
   return sortBy(keyed, ['key']).map(({ resident }) => resident);
+}
+
+/** The current residents, as a carer comes to them. */
+export function inWalkingOrder(residents: Resident[]): Resident[] {
+  return byRoom(residents.filter(({ status }) => status !== 'inactive'));
 }

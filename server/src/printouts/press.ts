@@ -9,6 +9,8 @@ import type { DrawingTask } from './pdf/draw.worker.ts';
 export class Press implements OnApplicationShutdown {
   private readonly workers = new Workers<DrawingTask, DrawnDocument>(
     'printouts/pdf/draw.worker',
+    // V8 sizes its heap by the limit, and would otherwise keep hundreds of megabytes of garbage.
+    { resourceLimits: { maxOldGenerationSizeMb: 512 } },
   );
 
   async draw(

@@ -20,6 +20,9 @@ const A4 = { short: 595.28, long: 841.89 };
 const MARGIN = 30;
 const FOOT_MARGIN = 16;
 const ABOVE_FOOT = 6;
+const WIDEST_COUNT = 888;
+
+type DrawPage = (number: number, total: number) => void;
 
 export interface DrawingTask {
   document: PrintedDocument;
@@ -47,15 +50,13 @@ class Drawing {
     this.painter = new Painter(pdf);
   }
 
-  addPart({ isLandscape, title, header, tables }: Part): void {
+  /** Returns a function that draws each of the part's pages. */
+  layOut({ isLandscape, title, header, tables }: Part): DrawPage[] {
     const { centreName, parts } = this.document;
-    const [width, height] = isLandscape
-      ? [A4.long, A4.short]
-      : [A4.short, A4.long];
+    const [width, height] = isLandscape ? [A4.long, A4.short] : [A4.short, A4.long];
     // One resident's chart is often taken out of the ward's, and must still show that it is whole.
     const head = (page: number, pages: number): MeasuredTable[] => {
-      const text =
-        parts.length > 1 && pages > 1 ? `${title} (${page}/${pages})` : title;
+      const text = parts.length > 1 && pages > 1 ? `${title} (${page}/${pages})` : title;
       const titles = leftAndRight(
         { text, size: 13, bold: true },
         { text: centreName, size: 10 },
@@ -63,29 +64,15 @@ class Drawing {
       );
       return this.measure([titles, ...header], width);
     };
-    const top = MARGIN + sumBy(head(888, 888), tableHeight);
-    const bottom = FOOT_MARGIN + sumBy(this.foot(width, 1, 1), tableHeight);
-    const pages = paginate(
-      this.measure(tables, width),
-      height - top - bottom - ABOVE_FOOT,
-    );
-    for (const [index, bands] of pages.entries()) {
+    const top = MARGIN + sumBy(head(WIDEST_COUNT, WIDEST_COUNT), tableHeight);
+    const bottom = height - FOOT_MARGIN - sumBy(this.foot(width, 1, 1), tableHeight);
+    const pages = paginate(this.measure(tables, width), bottom - top - ABOVE_FOOT);
+    return pages.map((bands, index) => (number, total) => {
       this.pdf.addPage({ size: [width, height], margin: 0 });
       this.paint(head(index + 1, pages.length), MARGIN);
       this.painter.paint(bands, MARGIN, top);
-    }
-  }
-
-  /** Returns how many there are. */
-  numberPages(): number {
-    const { count } = this.pdf.bufferedPageRange();
-    for (let index = 0; index < count; index++) {
-      this.pdf.switchToPage(index);
-      const { width, height } = this.pdf.page;
-      const foot = this.foot(width, index + 1, count);
-      this.paint(foot, height - FOOT_MARGIN - sumBy(foot, tableHeight));
-    }
-    return count;
+      this.paint(this.foot(width, number, total), bottom);
+    });
   }
 
   private foot(width: number, page: number, pages: number): MeasuredTable[] {
@@ -120,19 +107,20 @@ export default async function draw({
   const { title, language, centreName, parts } = document;
   const pdf = new PDFDocument({
     autoFirstPage: false,
-    bufferPages: true,
     lang: language,
     displayTitle: true,
     info: { Title: title, Author: centreName, Creator: 'Santun' },
   });
   const drawing = new Drawing(pdf, document);
   const unreadable = translate(message('printouts.photoUnreadable'), language);
+  for (const part of parts) await preparePhotos(part, unreadable);
+  // Laying out twice costs less than holding every page until the last is numbered.
+  const pages = sumBy(parts, part => drawing.layOut(part).length);
+  let number = 0;
   for (const [index, part] of parts.entries()) {
-    await preparePhotos(part, unreadable);
-    drawing.addPart(part);
+    for (const drawPage of drawing.layOut(part)) drawPage(++number, pages);
     progress.postMessage(index + 1);
   }
-  const pages = drawing.numberPages();
   pdf.end();
   return { pdf: await buffer(pdf), pages };
 }

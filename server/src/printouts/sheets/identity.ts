@@ -1,12 +1,11 @@
 import {
   ageOf,
-  naturalKey,
+  byRoom,
   whereabouts,
   type Resident,
 } from '@santun/domain/residents';
 import { dotted } from '@santun/domain/text';
 import { and, eq, type SQL } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
 import { residents } from '../../residents/residents.tables.ts';
 import type { Cell, Table } from '../pdf/document.ts';
 import type { Printing } from './printing.ts';
@@ -14,7 +13,6 @@ import { cell, fact, factTable, oneLine, strong, tableOf } from './tables.ts';
 
 const PHOTO_SIZE = 84;
 
-/** In walking order, with homecare clients last. */
 export async function readResidents(
   { read }: Printing,
   ward: string | undefined,
@@ -26,12 +24,7 @@ export async function readResidents(
       .from(residents)
       .where(and(which, ward ? eq(residents.ward, ward) : undefined)),
   );
-  return sortBy(chosen, [
-    ({ status }) => status === 'homecare',
-    resident => naturalKey(resident.ward),
-    ({ room }) => naturalKey(room),
-    'name',
-  ]);
+  return byRoom(chosen);
 }
 
 export function birthOf(p: Printing, resident: Resident): string {
