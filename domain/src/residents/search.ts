@@ -75,15 +75,12 @@ export function placeSpeller(
 
 /** By ward and room, with homecare clients and then former residents last. */
 export function byRoom(residents: Resident[]): Resident[] {
-  const keyed = residents
-    .map(resident => ({
-      resident,
-      key: naturalKey(
-        [resident.status, resident.ward, resident.room, resident.name].join(
-          '\t',
-        ),
-      ),
-    }));
+  const keyed = residents.map(resident => ({
+    resident,
+    key: naturalKey(
+      [resident.status, resident.ward, resident.room, resident.name].join('\t'),
+    ),
+  }));
   return sortBy(keyed, ['key']).map(({ resident }) => resident);
 }
 

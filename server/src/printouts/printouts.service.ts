@@ -5,7 +5,7 @@ import type {
   PrintoutKind,
   PrintoutRequest,
 } from '@santun/domain/printouts';
-import { voiceOf } from '@santun/domain/text';
+import { message, voiceOf } from '@santun/domain/text';
 import { dayOf, timeOf } from '@santun/domain/time';
 import { and, eq, like, sql } from 'drizzle-orm';
 import { kebabCase, Mutex } from 'es-toolkit';
@@ -17,6 +17,7 @@ import { centres } from '../centres/centres.tables.ts';
 import { FilesService } from '../files/files.service.ts';
 import { found } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
+import { tooOften } from '../platform/http/problem.ts';
 import { Press } from './press.ts';
 import type { Printing } from './sheets/printing.ts';
 import { Sources } from './sources.ts';
@@ -27,6 +28,7 @@ const BULKY: PrintoutKind[] = [
   'register',
   'whole_record',
 ];
+const MOST_IN_LINE = 10;
 // Reading takes the first half of the progress bar, and drawing the second.
 const HALF = 50;
 
@@ -34,6 +36,7 @@ const HALF = 50;
 export class PrintoutsService {
   // Bulky printouts take turns, which bounds memory and keeps a thread free for an ambulance's.
   private readonly turn = new Mutex();
+  private inLine = 0;
 
   constructor(
     private readonly press: Press,
@@ -44,8 +47,15 @@ export class PrintoutsService {
   async make(work: LongWork, request: PrintoutRequest): Promise<Printout> {
     await work.report(0, 2 * HALF);
     if (!BULKY.includes(request.kind)) return this.print(work, request);
+    if (this.inLine >= MOST_IN_LINE) throw tooOften(message('printouts.busy'));
+    this.inLine++;
     await this.turn.acquire();
-    return this.print(work, request).finally(() => this.turn.release());
+    try {
+      return await this.print(work, request);
+    } finally {
+      this.inLine--;
+      this.turn.release();
+    }
   }
 
   /** Only for whoever made it, so that every reader is in the audit trail. */

@@ -44,6 +44,10 @@ export function PrintoutsScreen({
                 onPress={() => navigation.navigate('Printout', { kind })}
               />
             ))}
+            <KindRow
+              kind="incident"
+              onPress={() => navigation.navigate('Incidents')}
+            />
           </RowGroup>
         </Section>
         <Typography variant="caption" ink="muted" centred>

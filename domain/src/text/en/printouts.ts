@@ -9,6 +9,7 @@ export const printouts = {
   },
   nobody: 'Nobody was in care here in that month.',
   tooMany: 'One file holds at most {{max}} charts. Print one ward at a time.',
+  busy: 'The server is making many printouts. Try again in a minute.',
   page: 'Page {{page}} of {{pages}}',
   printedBy: 'Confidential · Printed from Santun by {{name}} · {{when}}',
   photoUnreadable: 'This photo could not be read.',

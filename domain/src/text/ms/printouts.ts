@@ -12,6 +12,7 @@ export const printouts: typeof english = {
   nobody: 'Tiada sesiapa dalam jagaan di sini pada bulan itu.',
   tooMany:
     'Satu fail memuatkan paling banyak {{max}} carta. Cetak satu wad pada satu masa.',
+  busy: 'Pelayan sedang menyediakan banyak cetakan. Cuba lagi sebentar nanti.',
   page: 'Halaman {{page}} daripada {{pages}}',
   printedBy: 'Sulit · Dicetak daripada Santun oleh {{name}} · {{when}}',
   photoUnreadable: 'Foto ini tidak dapat dibaca.',

@@ -11,6 +11,7 @@ export const printouts: typeof english = {
   },
   nobody: '该月这里没有住户。',
   tooMany: '一个文件最多包含 {{max}} 份记录表。请按病区分别打印。',
+  busy: '服务器正在生成多份文件。请一分钟后再试。',
   page: '第 {{page}} 页，共 {{pages}} 页',
   printedBy: '机密 · 由 {{name}} 从 Santun 打印 · {{when}}',
   photoUnreadable: '无法读取这张照片。',

@@ -53,10 +53,13 @@ class Drawing {
   /** Returns a function that draws each of the part's pages. */
   layOut({ isLandscape, title, header, tables }: Part): DrawPage[] {
     const { centreName, parts } = this.document;
-    const [width, height] = isLandscape ? [A4.long, A4.short] : [A4.short, A4.long];
+    const [width, height] = isLandscape
+      ? [A4.long, A4.short]
+      : [A4.short, A4.long];
     // One resident's chart is often taken out of the ward's, and must still show that it is whole.
     const head = (page: number, pages: number): MeasuredTable[] => {
-      const text = parts.length > 1 && pages > 1 ? `${title} (${page}/${pages})` : title;
+      const text =
+        parts.length > 1 && pages > 1 ? `${title} (${page}/${pages})` : title;
       const titles = leftAndRight(
         { text, size: 13, bold: true },
         { text: centreName, size: 10 },
@@ -65,8 +68,12 @@ class Drawing {
       return this.measure([titles, ...header], width);
     };
     const top = MARGIN + sumBy(head(WIDEST_COUNT, WIDEST_COUNT), tableHeight);
-    const bottom = height - FOOT_MARGIN - sumBy(this.foot(width, 1, 1), tableHeight);
-    const pages = paginate(this.measure(tables, width), bottom - top - ABOVE_FOOT);
+    const bottom =
+      height - FOOT_MARGIN - sumBy(this.foot(width, 1, 1), tableHeight);
+    const pages = paginate(
+      this.measure(tables, width),
+      bottom - top - ABOVE_FOOT,
+    );
     return pages.map((bands, index) => (number, total) => {
       this.pdf.addPage({ size: [width, height], margin: 0 });
       this.paint(head(index + 1, pages.length), MARGIN);

@@ -24,7 +24,12 @@ const numberOf = (point: string): string =>
 /** A character that no font has prints as its Unicode number, which can be looked up. A box could not. */
 export function printable(typed: string): string {
   if (PLAIN.test(typed)) return typed;
-  return charactersOf(typed.normalize().replace(/[^\S\n\u00a0]/g, ' '))
+  // A pasted direction mark could turn 10 into 01.
+  const text = typed
+    .normalize()
+    .replace(/\p{Bidi_Control}/gu, '')
+    .replace(/[^\S\n\u00a0]/g, ' ');
+  return charactersOf(text)
     .map(character =>
       character === '\n' || familyFor(character)
         ? character
@@ -36,7 +41,8 @@ export function printable(typed: string): string {
 /** One printable line's runs, from left to right. */
 export function runsOf(line: string): Run[] {
   if (PLAIN.test(line)) return [{ text: line, family: 'Inter' }];
-  const embedding = bidi.getEmbeddingLevels(line, 'ltr');
+  // A dot between facts counts as a letter, or Jawi would draw the next fact's number to its left.
+  const embedding = bidi.getEmbeddingLevels(line.replaceAll('·', 'a'), 'ltr');
   const runs: (Run & { index: number; level: number })[] = [];
   for (const { segment, index } of graphemes.segment(line)) {
     const family = familyFor(segment) ?? 'Inter';

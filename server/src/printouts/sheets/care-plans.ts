@@ -1,11 +1,27 @@
+import { describeRepeat, type TickState } from '@santun/domain/care-plans';
 import type { Resident } from '@santun/domain/residents';
 import { dotted } from '@santun/domain/text';
+import type { Day } from '@santun/domain/time';
 import { eq, getTableColumns } from 'drizzle-orm';
 import { nameOf } from '../../accounts/names.ts';
 import { carePlans, careTasks } from '../../care-plans/care-plans.tables.ts';
-import type { Band, Table } from '../pdf/document.ts';
+import { readTicks } from '../../care-plans/ticks.ts';
+import type { Band, Cell, Table } from '../pdf/document.ts';
 import type { Printing } from './printing.ts';
 import { cell, oneLine, small, strong } from './tables.ts';
+
+function tickRow(
+  p: Printing,
+  tick: TickState & { due_on: Day | null },
+): Cell[] {
+  const { due_on, done, ticked_by_name, ticked_at } = tick;
+  if (!ticked_at) return [cell(), cell(p.say('printouts.nothingRecorded'))];
+  const state = p.say(`printouts.plan.${done ? 'done' : 'undone'}`);
+  return [
+    cell(due_on && p.day(due_on)),
+    cell(dotted(state, ticked_by_name, p.moment(ticked_at))),
+  ];
+}
 
 async function taskBands(p: Printing, planId: string): Promise<Band[]> {
   // Unlike the screens, this reads the tasks that were taken out as well.
@@ -13,28 +29,31 @@ async function taskBands(p: Printing, planId: string): Promise<Band[]> {
     db
       .select({
         ...getTableColumns(careTasks),
-        name: nameOf<string | null>(careTasks.ticked_by),
+        ticked_by_name: nameOf<string | null>(careTasks.ticked_by),
       })
       .from(careTasks)
       .where(eq(careTasks.plan_id, planId))
       .orderBy(careTasks.removed, careTasks.position),
   );
-  return tasks.map(({ title, removed, done, ticked_at, name }) => ({
-    lead: cell(title, removed && small(p.say('printouts.plan.removed'))),
-    rows: [
-      [
-        cell(
-          ticked_at
-            ? dotted(
-                p.say(`printouts.plan.${done ? 'done' : 'undone'}`),
-                name,
-                p.moment(ticked_at),
-              )
-            : p.say('printouts.nothingRecorded'),
-        ),
-      ],
-    ],
-  }));
+  const ticks = await p.read(scope =>
+    readTicks(
+      scope,
+      tasks.map(({ id }) => id),
+    ),
+  );
+  return tasks.map(task => {
+    const { id, title, repeat, removed, due_on, ticked_at } = task;
+    const dated = ticks.filter(({ task_id }) => task_id === id).reverse();
+    const undated = dated.length === 0 || (ticked_at && !due_on) ? [task] : [];
+    return {
+      lead: cell(
+        title,
+        small(repeat && describeRepeat(repeat, p)),
+        removed && small(p.say('printouts.plan.removed')),
+      ),
+      rows: [...dated, ...undated].map(tick => tickRow(p, tick)),
+    };
+  });
 }
 
 export async function carePlanHistory(
@@ -60,9 +79,9 @@ export async function carePlanHistory(
     const bands = await taskBands(p, id);
     tables.push({
       look: 'ruled',
-      widths: [0, 0],
+      widths: [190, 80, 0],
       head: [
-        [{ ...cell(strong(oneLine(goal), 10), state), span: 2, fill: 'light' }],
+        [{ ...cell(strong(oneLine(goal), 10), state), span: 3, fill: 'light' }],
       ],
       bands: bands.length > 0 ? bands : [{ rows: [] }],
     });

@@ -180,14 +180,18 @@ test('the whole record holds every area, past the first page of each list, with 
   const plan = await add('care-plans', {
     goal: 'Walk with a frame',
     review_date: '2027-04-01',
-    tasks: [{ title: 'Order the frame' }],
+    tasks: [
+      { title: 'Order the frame' },
+      { title: 'Walk to lunch', repeat: { pattern: 'daily' } },
+    ],
   });
-  await ok(
-    caregiver.post(`/care-tasks/${plan.tasks[0].id}/ticks`, {
-      id: randomUUID(),
-      done: true,
-    }),
-  );
+  for (const { id } of plan.tasks)
+    await ok(
+      caregiver.post(`/care-tasks/${id}/ticks`, {
+        id: randomUUID(),
+        done: true,
+      }),
+    );
   await ok(nurse.patch(`/care-plans/${plan.id}`, { version: 1, tasks: [] }));
   const order = await addOrder(nurse, resident, {
     drug: 'Morphine',
@@ -212,6 +216,7 @@ test('the whole record holds every area, past the first page of each list, with 
     'Pulse 72/min',
     'Water · 200 ml',
     'Order the frame Removed from the plan Done · Siti Aminah',
+    'Walk to lunch Every day Removed from the plan 1 Mar 2027 Done',
     'Awaiting witness 1 tablet 19 tablets',
     'Slipped by the sink',
     'Hospital Ampang',
