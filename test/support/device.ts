@@ -43,6 +43,9 @@ export function simulatedPhone(
         Object.fromEntries(keys.map(key => [key, disk.get(key)])),
       ),
       setItem: whileAlive((key, value) => disk.set(key, value)),
+      setMany: whileAlive(entries =>
+        Object.entries(entries).forEach(entry => disk.set(...entry)),
+      ),
       removeMany: whileAlive(keys => keys.forEach(key => disk.delete(key))),
     };
     client.configure(serverUrl, 'en');
