@@ -3,7 +3,7 @@ import { cachedKeys, forgetCached, moveCached } from './cache.ts';
 
 // Reads whose reply is the same for every member of a centre. Any other is personal.
 const WARD_URL =
-  /^\/residents$|^(\/residents\/[^/]+)?\/(mar|medications|vitals|notes|care-plans|daily-care|drug-registers|incidents)(\/|$)/;
+  /^\/(residents|handover)$|^(\/residents\/[^/]+)?\/(mar|medications|vitals|notes|care-plans|daily-care|drug-registers|incidents)(\/|$)/;
 
 interface StoredList {
   key: string;
