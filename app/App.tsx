@@ -10,7 +10,7 @@ import { RootNavigator } from './src/navigation/RootNavigator.tsx';
 import { startApp } from './src/redux/start.ts';
 import { store } from './src/redux/store.ts';
 import { Lockable } from './src/screens/ward-phone/Lockable.tsx';
-import { useTheme } from './src/theme/index.ts';
+import { ThemeContext, useDeviceTheme } from './src/theme/index.ts';
 
 export interface AppProps {
   /** The operator's push integration, if they have one. */
@@ -18,22 +18,24 @@ export interface AppProps {
 }
 
 export function App({ push }: AppProps): ReactElement {
-  const { isDark } = useTheme();
+  const theme = useDeviceTheme();
   useEffect(startApp, []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-        <Provider store={store}>
-          <Lockable>
-            <PushContext value={push}>
-              <CrashBoundary>
-                <RootNavigator />
-              </CrashBoundary>
-            </PushContext>
-            <Toasts />
-          </Lockable>
-        </Provider>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        <ThemeContext value={theme}>
+          <Provider store={store}>
+            <Lockable>
+              <PushContext value={push}>
+                <CrashBoundary>
+                  <RootNavigator />
+                </CrashBoundary>
+              </PushContext>
+              <Toasts />
+            </Lockable>
+          </Provider>
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

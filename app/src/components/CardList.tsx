@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dimensions, FlatList, StyleSheet, View } from 'react-native';
 import type { Reading } from '../api/reading.ts';
 import { space } from '../theme/index.ts';
 import { Column } from './Layout.tsx';
@@ -14,28 +15,45 @@ interface Props<Item> {
   };
   /** Shown even when the read has failed, as they may be writes that wait in the queue. */
   items: readonly Item[];
+  /** While this stays the same function, only rows whose item has changed are drawn again. */
   renderItem: (item: Item) => ReactNode;
+  /** Roughly. The first frame draws only the rows that fill the window. */
+  rowHeight?: number;
   header?: ReactNode;
   empty: ReactNode;
 }
+
+const idOf = ({ id }: { id: string }): string => id;
+
+function ItemRow<Item>({
+  item,
+  renderItem,
+}: { item: Item } & Pick<Props<Item>, 'renderItem'>): ReactElement {
+  return <View style={styles.row}>{renderItem(item)}</View>;
+}
+
+const KeptRow = memo(ItemRow) as typeof ItemRow;
 
 /** A screen's long list, with its loading, failed, empty and out-of-date states. */
 export function CardList<Item extends { id: string }>({
   reading,
   items,
   renderItem,
+  rowHeight = 110,
   header,
   empty,
 }: Props<Item>): ReactElement {
+  const { language } = useTranslation().i18n;
   return (
     <FlatList
+      key={language}
       data={items}
-      keyExtractor={({ id }) => id}
-      initialNumToRender={8}
-      windowSize={5}
-      renderItem={({ item }) => (
-        <View style={styles.row}>{renderItem(item)}</View>
+      keyExtractor={idOf}
+      initialNumToRender={Math.round(
+        Dimensions.get('window').height / rowHeight,
       )}
+      windowSize={5}
+      renderItem={({ item }) => <KeptRow item={item} renderItem={renderItem} />}
       ListHeaderComponent={
         <Column style={styles.header}>
           <ReadingAge reading={reading} />

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   radius,
@@ -12,7 +12,7 @@ import {
 
 export type Glyph = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   ink = 'primary',
   size = sizes.icon,
@@ -26,7 +26,7 @@ export function Icon({
       <Drawing color={useInk(ink)} size={size} />
     </View>
   );
-}
+});
 
 /** An icon in a tinted circle. */
 export function IconDisc({

@@ -1,13 +1,28 @@
+import { memoize } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type FlexAlignType,
+  type ViewProps,
+} from 'react-native';
 import { space, useTheme } from '../theme/index.ts';
 
 interface Props extends ViewProps {
   gap?: number;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
-  align?: ViewStyle['alignItems'];
+  align?: FlexAlignType;
 }
+
+// In a browser, a style from a sheet is a class; any other is converted at every render.
+const spacedBy = memoize(
+  (gap: number) =>
+    StyleSheet.create({ box: { rowGap: gap, columnGap: gap } }).box,
+);
+const alignedTo = memoize(
+  (alignItems: FlexAlignType) => StyleSheet.create({ box: { alignItems } }).box,
+);
 
 export function Column({
   gap = space.gap,
@@ -20,8 +35,9 @@ export function Column({
     <View
       {...props}
       style={[
-        { rowGap: gap, columnGap: gap, alignItems: align },
-        grow && { flex: 1 },
+        spacedBy(gap),
+        align && alignedTo(align),
+        grow && styles.grow,
         style,
       ]}
     />
@@ -39,12 +55,7 @@ export function Row({
     <Column
       {...props}
       align={align}
-      style={[
-        { flexDirection: 'row' },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }
@@ -54,3 +65,10 @@ export function Divider(): ReactElement {
     <View style={{ height: 1, backgroundColor: useTheme().colours.hairline }} />
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -6,6 +6,7 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import {
   createContext,
+  memo,
   use,
   useState,
   type ReactElement,
@@ -15,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
@@ -24,8 +26,10 @@ import { CoverContext, Veil } from './Veil.tsx';
 /** Text inputs have to tell a sheet about the keyboard. */
 export const InSheetContext = createContext(false);
 
-// The library takes a component for its footer, and would remount a new one at each render.
-const FooterContext = createContext<ReactNode>(null);
+// Handed past the library's components, which are costly to draw again at each key press.
+const PartsContext = createContext<{ body?: ReactNode; pinned?: ReactNode }>(
+  {},
+);
 
 export interface SheetProps {
   title: string;
@@ -49,11 +53,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const sideMargin = Math.max(
-    0,
-    (useWindowDimensions().width - size.sheet) / 2,
-  );
+  const { bottom } = useSafeAreaInsets();
+  const close = useLatestCallback(onClose);
   const [footerHeight, setFooterHeight] = useState<number>(
     size.control + 2 * space.gap,
   );
@@ -66,6 +67,30 @@ export function Sheet({
       {footer}
     </Column>
   ) : null;
+  const body = (
+    <Column
+      gap={space.card}
+      style={[
+        styles.content,
+        {
+          paddingBottom: pinned
+            ? footerHeight + space.xs
+            : bottom + space.gutter,
+        },
+      ]}
+    >
+      <Row style={styles.titleRow}>
+        <Column grow gap={0}>
+          <Typography variant="title" role="heading">
+            {title}
+          </Typography>
+          {subtitle ? <Typography ink="muted">{subtitle}</Typography> : null}
+        </Column>
+        <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      <InSheetContext value>{children}</InSheetContext>
+    </Column>
+  );
   return (
     <Modal
       transparent
@@ -82,61 +107,55 @@ export function Sheet({
             onPress={onClose}
             style={styles.scrim}
           />
-          <FooterContext value={pinned}>
-            <BottomSheet
-              footerComponent={PinnedFooter}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              enablePanDownToClose={!holdsTyping}
-              enableContentPanningGesture={false}
-              keyboardBlurBehavior="restore"
-              topInset={top + space.section}
-              onClose={onClose}
-              handleComponent={GrabBar}
-              backgroundComponent={null}
-              style={[styles.sheet, { marginHorizontal: sideMargin }]}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <Column
-                  gap={space.card}
-                  style={[
-                    styles.content,
-                    {
-                      paddingBottom: pinned
-                        ? footerHeight + space.xs
-                        : bottom + space.gutter,
-                    },
-                  ]}
-                >
-                  <Row style={styles.titleRow}>
-                    <Column grow gap={0}>
-                      <Typography variant="title" role="heading">
-                        {title}
-                      </Typography>
-                      {subtitle ? (
-                        <Typography ink="muted">{subtitle}</Typography>
-                      ) : null}
-                    </Column>
-                    <IconButton
-                      glyph={X}
-                      label={t('common.close')}
-                      onPress={onClose}
-                    />
-                  </Row>
-                  <InSheetContext value>{children}</InSheetContext>
-                </Column>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </FooterContext>
+          <PartsContext value={{ body, pinned }}>
+            <Panel holdsTyping={holdsTyping} onClose={close} />
+          </PartsContext>
         </GestureHandlerRootView>
       </Veil>
     </Modal>
   );
 }
 
+const Panel = memo(function Panel({
+  holdsTyping,
+  onClose,
+}: Pick<SheetProps, 'holdsTyping' | 'onClose'>): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const sideMargin = Math.max(
+    0,
+    (useWindowDimensions().width - size.sheet) / 2,
+  );
+  return (
+    <BottomSheet
+      footerComponent={PinnedFooter}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose={!holdsTyping}
+      enableContentPanningGesture={false}
+      keyboardBlurBehavior="restore"
+      topInset={top + space.section}
+      onClose={onClose}
+      handleComponent={GrabBar}
+      backgroundComponent={null}
+      style={[styles.sheet, { marginHorizontal: sideMargin }]}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Body />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+});
+
+function Body(): ReactNode {
+  return use(PartsContext).body;
+}
+
 function PinnedFooter(props: BottomSheetFooterProps): ReactElement {
-  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+  return (
+    <BottomSheetFooter {...props}>{use(PartsContext).pinned}</BottomSheetFooter>
+  );
 }
 
 function GrabBar(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   textStyles,
   useInk,
@@ -25,11 +25,18 @@ export function Typography({
     <Text
       {...props}
       style={[
-        textStyles[variant],
-        { color, flexShrink: 1 },
-        centred && { textAlign: 'center' },
+        styles[variant],
+        styles.text,
+        { color },
+        centred && styles.centred,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  text: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});

@@ -2,10 +2,9 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Breakdown } from '../components/CrashBoundary.tsx';
 import { StatusStripContext } from '../components/index.ts';
@@ -19,8 +18,7 @@ import { useIsWide, useTheme } from '../theme/index.ts';
 import { AREAS, routesFor, shortcutsFor } from './areas.ts';
 import { linkingFor } from './linking.ts';
 import { rootNavigation, ShortcutsContext, type Stage } from './routes.ts';
-import { TabBar } from './TabBar.tsx';
-import { TabNavigator } from './TabNavigator.tsx';
+import { Rail, TabNavigator } from './TabNavigator.tsx';
 
 const Stack = createNativeStackNavigator();
 // A browser keeps titles in its history, so no resident's name goes there.
@@ -35,11 +33,6 @@ const STRIPS = {
   ),
 };
 
-function openTabOf(state: NavigationState | undefined): string {
-  const tabs = state?.routes[0]?.state;
-  return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
-}
-
 function Screens({
   stage,
   member,
@@ -49,7 +42,6 @@ function Screens({
 }): ReactElement {
   const { isDark, colours } = useTheme();
   const isWide = useIsWide();
-  const [openTab, setOpenTab] = useState<string>();
   const role = member?.centre.role;
   const routes = useMemo(() => routesFor(stage, role), [stage, role]);
   const linking = useMemo(() => linkingFor(routes, role), [routes, role]);
@@ -59,8 +51,6 @@ function Screens({
     () => ({ ...base, colors: { ...base.colors, background: colours.canvas } }),
     [base, colours],
   );
-  const noteOpenTab = (): void =>
-    setOpenTab(openTabOf(rootNavigation.getRootState()));
 
   return (
     <ShortcutsContext value={shortcuts}>
@@ -70,8 +60,6 @@ function Screens({
           theme={theme}
           linking={linking}
           documentTitle={DOCUMENT_TITLE}
-          onReady={noteOpenTab}
-          onStateChange={noteOpenTab}
         >
           {member &&
             AREAS.map(
@@ -79,7 +67,7 @@ function Screens({
                 Background && <Background key={index} />,
             )}
           <View style={styles.frame}>
-            {member && isWide && <TabBar isRail openTab={openTab} />}
+            {member && isWide && <Rail />}
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               {member && <Stack.Screen name="Tabs" component={TabNavigator} />}
               {routes.map(({ name, component }) => (

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { radius, space, themedStyles } from '../theme/index.ts';
 import { rootNavigation } from './routes.ts';
 import { tabsFor, type Tab } from './tabs.ts';
 
-function TabButton({
+const TabButton = memo(function TabButton({
   tab: { name, glyph },
   isOpen,
   isRail,
@@ -45,7 +45,7 @@ function TabButton({
       </Typography>
     </Tappable>
   );
-}
+});
 
 /** The role's tabs around a raised "+": along the bottom, or as a rail on a wide screen. */
 export function TabBar({

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useMember } from '../redux/hooks.ts';
 import { useIsWide } from '../theme/index.ts';
-import type { TabParams } from './routes.ts';
+import { rootNavigation, type TabParams } from './routes.ts';
 import { TabBar } from './TabBar.tsx';
 import { tabsFor } from './tabs.ts';
 
@@ -23,5 +23,27 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>
+  );
+}
+
+function followNavigation(onChange: () => void): () => void {
+  const stops = [
+    rootNavigation.addListener('ready', onChange),
+    rootNavigation.addListener('state', onChange),
+  ];
+  return () => stops.forEach(stop => stop());
+}
+
+function openTab(): string {
+  const tabs = rootNavigation.isReady()
+    ? rootNavigation.getRootState()?.routes[0]?.state
+    : undefined;
+  return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
+}
+
+/** The tabs of a wide screen, which stay beside whatever is opened over them. */
+export function Rail(): ReactElement {
+  return (
+    <TabBar isRail openTab={useSyncExternalStore(followNavigation, openTab)} />
   );
 }

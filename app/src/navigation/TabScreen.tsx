@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -17,21 +17,21 @@ import { AlertsButton } from '../screens/alerts/AlertsButton.tsx';
 import { MessagesButton } from '../screens/messages/MessagesButton.tsx';
 import { size, space, useIsWide } from '../theme/index.ts';
 
-/** A tab's own screen. Its header holds the centre switcher, messages and alerts. */
-export function TabScreen({
-  title,
-  overline,
-  leading,
-  ...frame
-}: FrameProps & {
+interface HeaderProps {
   title: string;
   overline?: string;
   leading?: ReactNode;
-}): ReactElement {
+}
+
+const TabHeader = memo(function TabHeader({
+  title,
+  overline,
+  leading,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const centre = useMember().centre.centre_name;
-  const header = (
+  return (
     <Row gap={10} style={styles.header}>
       {leading}
       <Column grow gap={0}>
@@ -64,7 +64,22 @@ export function TabScreen({
       </Row>
     </Row>
   );
-  return <ScreenFrame {...frame} header={header} isAboveTabs={!useIsWide()} />;
+});
+
+/** A tab's own screen. Its header holds the centre switcher, messages and alerts. */
+export function TabScreen({
+  title,
+  overline,
+  leading,
+  ...frame
+}: FrameProps & HeaderProps): ReactElement {
+  return (
+    <ScreenFrame
+      {...frame}
+      header={<TabHeader title={title} overline={overline} leading={leading} />}
+      isAboveTabs={!useIsWide()}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

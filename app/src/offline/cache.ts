@@ -28,11 +28,13 @@ const escapeSurrogates = (json: string): string =>
   );
 
 export async function readCached(key: string): Promise<Cached | undefined> {
-  const head = await cacheStorage.getItem(key);
+  // Most values have one part, which then takes one trip to storage.
+  let stored = await cacheStorage.getMany([key, partKey(key, 0)]);
+  const head = stored[key];
   if (!head) return undefined;
   const { fetchedAt, parts } = JSON.parse(head) as Head;
   const keys = range(parts).map(index => partKey(key, index));
-  const stored = await cacheStorage.getMany(keys);
+  if (parts > 1) stored = await cacheStorage.getMany(keys);
   return {
     fetchedAt,
     value: JSON.parse(keys.map(part => stored[part]).join('')),

@@ -1,7 +1,9 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { client, clock } from '../api/client.ts';
 import { queueStorage } from '../device/storage.ts';
 import { useMember } from '../redux/hooks.ts';
+import { useScreenSubscription } from './useScreenSubscription.ts';
 import { WriteQueue, type NewWrite, type QueuedWrite } from './WriteQueue.ts';
 
 export const queue = new WriteQueue(queueStorage, client, clock);
@@ -25,20 +27,21 @@ export function useQueueWrite(): (
  */
 export function useQueuedWrites<Body extends object, Reply = unknown>(
   kind?: string,
+  only?: (write: QueuedWrite<Body, Reply>) => boolean,
 ): QueuedWrite<Body, Reply>[] {
   const { centre_id } = useMember().centre;
-  const writes = useSyncExternalStore(
-    queue.changes.listen,
-    () => queue.writes,
-  ) as QueuedWrite<Body, Reply>[];
-  return useMemo(
-    () =>
-      writes.filter(
-        write =>
-          write.centre_id === centre_id && (!kind || write.kind === kind),
-      ),
-    [writes, centre_id, kind],
-  );
+  // Kept while it is right, so that other writes draw nothing again.
+  const chosen = useRef<QueuedWrite<Body, Reply>[]>([]);
+  return useSyncExternalStore(useScreenSubscription(queue.changes), () => {
+    const writes = (queue.writes as QueuedWrite<Body, Reply>[]).filter(
+      write =>
+        write.centre_id === centre_id &&
+        (!kind || write.kind === kind) &&
+        (!only || only(write)),
+    );
+    if (!shallowEqual(writes, chosen.current)) chosen.current = writes;
+    return chosen.current;
+  });
 }
 
 /** For a form opened by a `fixLink`: the write whose values it starts from, and then `replaces`. */

@@ -3,6 +3,7 @@ import { reportCrash } from '../device/crashReports.ts';
 import { i18n } from '../i18n/i18n.ts';
 import { forgetOldCached } from '../offline/cache.ts';
 import { queue } from '../offline/queue.ts';
+import { keepTicking } from '../offline/useNow.ts';
 import { stayConnected } from './connection.ts';
 import { keepReadsFresh } from './freshness.ts';
 import { keepStateStored, restoreState } from './persistence.ts';
@@ -25,6 +26,7 @@ async function start(): Promise<(() => void)[]> {
     ...keepStateStored(),
     ...guardPrivacy(),
     ...guardWardPhone(),
+    ...keepTicking(),
     ...keepReadsFresh(),
     ...stayConnected(),
   ];

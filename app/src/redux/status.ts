@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  prepareAutoBatched,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Instant } from '@santun/domain/time';
 
 interface StatusState {
@@ -9,6 +13,11 @@ interface StatusState {
   isLive: boolean;
   /** When each read last came from the server, by `readKey`. */
   fetchedAt: Record<string, Instant>;
+}
+
+interface DatedRead {
+  key: string;
+  fetchedAt: Instant;
 }
 
 const initialState: StatusState = {
@@ -41,11 +50,12 @@ export const statusSlice = createSlice({
     livenessChanged(state, { payload }: PayloadAction<boolean>) {
       state.isLive = payload;
     },
-    readDated(
-      state,
-      { payload }: PayloadAction<{ key: string; fetchedAt: Instant }>,
-    ) {
-      state.fetchedAt[payload.key] = payload.fetchedAt;
+    readDated: {
+      // Drawn in the same frame as the read itself.
+      prepare: prepareAutoBatched<DatedRead>(),
+      reducer(state, { payload }: PayloadAction<DatedRead>) {
+        state.fetchedAt[payload.key] = payload.fetchedAt;
+      },
     },
   },
 });

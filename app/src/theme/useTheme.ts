@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { size } from './metrics.ts';
 import {
@@ -9,8 +10,15 @@ import {
   type Tone,
 } from './palettes.ts';
 
-export function useTheme(): Theme {
+// Asked of the device once, since every listener of its own has a cost.
+export const ThemeContext = createContext(lightTheme);
+
+export function useDeviceTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 /** A colour for text or an icon: one of the palette's, or a status tone's. */

@@ -3,11 +3,13 @@ import type { Chart, HeldChart, MarEntry } from './dose.ts';
 import { entriesOf, type DoseSource, type Period } from './entries.ts';
 import type { Moment } from './schedule.ts';
 
+const NEVER_AWAY: DoseSource['absences'] = [];
+
 export function sourcesOf({ orders, absences }: Chart): DoseSource[] {
   const byResident = groupBy(absences, ({ resident_id }) => resident_id);
   return orders.map(order => ({
     order,
-    absences: byResident[order.resident_id] ?? [],
+    absences: byResident[order.resident_id] ?? NEVER_AWAY,
   }));
 }
 

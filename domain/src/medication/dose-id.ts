@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { v5 } from 'uuid';
 import { addDays, daysBetween, isDay, type Day } from '../time/index.ts';
 
@@ -20,16 +21,16 @@ export interface DoseKey {
 const hex = (value: number, digits: number): string =>
   value.toString(16).padStart(digits, '0');
 
+const digitsOfDay = memoize((day: Day) =>
+  hex(daysBetween(FIRST_DAY, day), DAY_DIGITS),
+);
+
 export function dosePrefixOf(orderId: string): string {
   return v5(orderId, NAMESPACE).slice(0, PREFIX_LENGTH);
 }
 
 export function doseId({ prefix, day, slot }: DoseKey): string {
-  return (
-    prefix +
-    hex(daysBetween(FIRST_DAY, day), DAY_DIGITS) +
-    hex(slot, SLOT_DIGITS)
-  );
+  return prefix + digitsOfDay(day) + hex(slot, SLOT_DIGITS);
 }
 
 export function readDoseId(id: string): DoseKey | undefined {

@@ -89,15 +89,16 @@ function unrecordedStatus(
   absence: MarEntry['absence'],
   now: Instant,
 ): DoseStatus {
-  const deadline = missedAt(plan);
   if (
     plan.isWithdrawn ||
     absence === 'inactive' ||
-    (stopped_at && stopped_at < deadline)
+    (stopped_at && stopped_at < missedAt(plan))
   )
     return 'cancelled';
   if (absence === 'away') return 'held';
-  return now >= deadline && plan.version.administered_by === 'staff'
+  return now > plan.scheduled_at &&
+    now >= missedAt(plan) &&
+    plan.version.administered_by === 'staff'
     ? 'missed'
     : 'due';
 }

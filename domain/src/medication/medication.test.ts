@@ -301,10 +301,13 @@ describe('rounds', () => {
 
   test('an overdue, a due and the next round are pressing', () => {
     const order = orderOf({ times: ['08:00', '12:00', '18:00', '22:00'] });
-    const rounds = summariseRounds(entriesOn(order, { now: '11:30' }), {
-      now: at('11:30'),
-      timezone,
-    });
+    const rounds = summariseRounds(
+      [{ entries: entriesOn(order, { now: '11:30' }) }],
+      {
+        now: at('11:30'),
+        timezone,
+      },
+    );
     expect(pressingRounds(rounds)).toMatchObject([
       { name: 'morning', state: 'overdue', missed: 1, recorded: 0 },
       { name: 'midday', state: 'due' },
@@ -317,7 +320,15 @@ describe('rounds', () => {
     const moment = { now: at('02 00:10'), timezone };
     const rounds = () =>
       summariseRounds(
-        entriesOf({ order, absences: [] }, roundsPeriod(moment), moment),
+        [
+          {
+            entries: entriesOf(
+              { order, absences: [] },
+              roundsPeriod(moment),
+              moment,
+            ),
+          },
+        ],
         moment,
       );
     expect(currentRound(rounds(), moment.now)).toMatchObject({

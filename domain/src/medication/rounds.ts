@@ -1,4 +1,4 @@
-import { groupBy, memoize, sortBy } from 'es-toolkit';
+import { groupBy, memoize, sortBy, sumBy } from 'es-toolkit';
 import {
   addDays,
   addHours,
@@ -57,16 +57,16 @@ export function roundOf(scheduledAt: Instant, timezone: string): Round {
   return roundFinder(timezone)(scheduledAt);
 }
 
-export function byRound(
-  entries: readonly MarEntry[],
+export function byRound<Entry extends { scheduled_at: Instant }>(
+  entries: readonly Entry[],
   timezone: string,
-): { round: Round; entries: MarEntry[] }[] {
+): { round: Round; entries: Entry[] }[] {
   const groups = Object.values(
     groupBy(entries, ({ scheduled_at }) => roundOf(scheduled_at, timezone).id),
   );
   return sortBy(
     groups.map(group => ({
-      round: roundOf((group[0] as MarEntry).scheduled_at, timezone),
+      round: roundOf((group[0] as Entry).scheduled_at, timezone),
       entries: group,
     })),
     [({ round }) => round.id],
@@ -100,33 +100,64 @@ export function isMissedByClock({ status, by }: MarEntry): boolean {
   return status === 'missed' && !by;
 }
 
+/** An order, or a resident, with its doses. */
+type WithEntries = { entries: readonly MarEntry[] };
+
+interface Tally {
+  scheduled_at: Instant;
+  total: number;
+  waiting: number;
+  missed: number;
+}
+
+/** One pass, since a large home has tens of thousands of doses and few dose times. */
+function tallyByTime(holders: readonly WithEntries[]): Tally[] {
+  const tallies = new Map<Instant, Tally>();
+  for (const { entries } of holders)
+    for (const entry of entries) {
+      if (!isRoundWork(entry)) continue;
+      const { scheduled_at, status } = entry;
+      let tally = tallies.get(scheduled_at);
+      if (!tally) {
+        tally = { scheduled_at, total: 0, waiting: 0, missed: 0 };
+        tallies.set(scheduled_at, tally);
+      }
+      tally.total++;
+      if (status === 'due') tally.waiting++;
+      if (isMissedByClock(entry)) tally.missed++;
+    }
+  return sortBy([...tallies.values()], ['scheduled_at']);
+}
+
 export function summariseRounds(
-  entries: readonly MarEntry[],
+  holders: readonly WithEntries[],
   { now, timezone }: Moment,
 ): RoundSummary[] {
   const givableUntil = addMinutes(now, ON_TIME_MINUTES);
   let hasNext = false;
-  return byRound(entries.filter(isRoundWork), timezone).map(
-    ({ round, entries: doses }) => {
-      const times = [
-        ...new Set(doses.map(({ scheduled_at }) => scheduled_at)),
-      ].sort();
-      const waiting = doses.filter(({ status }) => status === 'due');
-      const missed = doses.filter(isMissedByClock).length;
+  return byRound(tallyByTime(holders), timezone).map(
+    ({ round, entries: times }) => {
+      const total = sumBy(times, time => time.total);
+      const waiting = sumBy(times, time => time.waiting);
+      const missed = sumBy(times, time => time.missed);
       let state: RoundSummary['state'] = missed > 0 ? 'overdue' : 'done';
-      if (waiting.some(({ scheduled_at }) => scheduled_at <= givableUntil))
+      if (
+        times.some(
+          time => time.waiting > 0 && time.scheduled_at <= givableUntil,
+        )
+      )
         state = 'due';
-      else if (waiting.length > 0 && missed === 0) {
+      else if (waiting > 0 && missed === 0) {
         state = hasNext ? 'later' : 'next';
         hasNext = true;
       }
       return {
         ...round,
         state,
-        first_at: times[0] as Instant,
-        last_at: times.at(-1) as Instant,
-        total: doses.length,
-        recorded: doses.length - waiting.length - missed,
+        first_at: (times[0] as Tally).scheduled_at,
+        last_at: (times.at(-1) as Tally).scheduled_at,
+        total,
+        recorded: total - waiting - missed,
         missed,
       };
     },

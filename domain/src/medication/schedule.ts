@@ -6,6 +6,7 @@ import {
   daysBetween,
   instantAt,
   minutesBetween,
+  startOfMinute,
   weekdayOf,
   type Day,
   type Instant,
@@ -117,7 +118,7 @@ function followVersions(
       continue;
     }
     const scheduled_at = instantOf(`${day} ${time} ${timezone}`);
-    if (minutesBetween(scheduled_at, version.entered_at) < 1)
+    if (scheduled_at >= startOfMinute(version.entered_at))
       plan = { scheduled_at, version, isWithdrawn: false };
     // Moved to a time that has passed: today's dose keeps its time rather than vanish.
     else if (standing) plan = { ...standing, version };

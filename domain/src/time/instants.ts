@@ -24,6 +24,10 @@ export function addHours(instant: Instant, hours: number): Instant {
   return addMinutes(instant, hours * 60);
 }
 
+export function startOfMinute(instant: Instant): Instant {
+  return `${instant.slice(0, 16)}:00.000Z`;
+}
+
 /** Negative when `to` is the earlier, and not rounded. */
 export function minutesBetween(from: Instant, to: Instant): number {
   return (Date.parse(to) - Date.parse(from)) / MINUTE_MS;

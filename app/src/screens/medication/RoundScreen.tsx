@@ -1,9 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import {
-  inMarOrder,
-  type MarEntry,
-  type RoundSummary,
-} from '@santun/domain/medication';
+import type { MarEntry, RoundSummary } from '@santun/domain/medication';
 import { filterResidents, placesOf } from '@santun/domain/residents';
 import PillGlyph from 'lucide-react-native/icons/pill';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -36,15 +32,15 @@ import { TabScreen } from '../../navigation/TabScreen.tsx';
 import { useToday } from '../../offline/useNow.ts';
 import { useCan } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
-import { ResidentIdentity } from '../residents/ResidentIdentity.tsx';
-import { DoseRows } from './doses/DoseRows.tsx';
 import { DoseSheet } from './doses/DoseSheet.tsx';
 import { RoundRows } from './RoundRows.tsx';
-import { FOLLOW_UPS, HOMECARE, useRound } from './useRound.ts';
+import { RoundStop } from './RoundStop.tsx';
+import { FOLLOW_UPS, HOMECARE, useRound, type Stop } from './useRound.ts';
 import { dotted, roundEnd, roundName } from './wording.ts';
 
 // A shorter round is quicker to scroll than to search.
 const STOPS_WORTH_SEARCHING = 15;
+const STOP_HEIGHT = 200;
 
 function RoundProgress({ round }: { round: RoundSummary }): ReactElement {
   const { t } = useTranslation();
@@ -125,10 +121,17 @@ function Round({
     ...(followUps > 0 ? [followUpOption] : []),
   ];
 
-  function openDose(entry: MarEntry): void {
-    setChosenId(shownId);
-    setTapped(entry);
-  }
+  const openDose = useCallback(
+    (entry: MarEntry) => {
+      setChosenId(shownId);
+      setTapped(entry);
+    },
+    [shownId],
+  );
+  const renderStop = useCallback(
+    (stop: Stop) => <RoundStop stop={stop} onTap={openDose} />,
+    [openDose],
+  );
 
   const toolbar = (
     <>
@@ -180,15 +183,8 @@ function Round({
             )}
           </>
         }
-        renderItem={({ resident, sources, entries }) => (
-          <DoseRows
-            heading={<ResidentIdentity resident={resident} />}
-            resident={resident}
-            sources={sources}
-            entries={inMarOrder(entries)}
-            onTap={openDose}
-          />
-        )}
+        renderItem={renderStop}
+        rowHeight={STOP_HEIGHT}
         empty={
           found ? (
             <EmptyState

@@ -15,8 +15,9 @@ import {
   type RoundSummary,
 } from '@santun/domain/medication';
 import type { Instant } from '@santun/domain/time';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, isEqual, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useHeldChartQuery } from '../../api/medication.ts';
 import type { Reading } from '../../api/reading.ts';
 import { useResidentsQuery } from '../../api/residents.ts';
@@ -33,7 +34,8 @@ export interface OrderDoses extends DoseSource {
 }
 
 interface Derived {
-  inputs: string;
+  period: Period;
+  writes: DoseWrite[] | undefined;
   validFrom: Instant;
   /** When its next dose becomes missed. */
   validUntil: Instant | undefined;
@@ -45,33 +47,33 @@ const derived = new WeakMap<ChartedOrder, Derived>();
 
 function derive(
   { order, absences }: DoseSource,
-  writes: DoseWrite[],
+  writes: DoseWrite[] | undefined,
   period: Period,
   moment: Moment,
 ): OrderDoses {
   const { now } = moment;
-  const inputs = [
-    period.from,
-    period.until,
-    ...absences.map(({ starts_at, ends_at }) => starts_at + ends_at),
-    ...writes.map(({ id, state }) => id + state),
-  ].join();
   const known = derived.get(order);
   if (
-    known?.inputs === inputs &&
+    known?.period.from === period.from &&
+    known.period.until === period.until &&
+    shallowEqual(known.writes, writes) &&
+    isEqual(known.doses.absences, absences) &&
     known.validFrom <= now &&
     (!known.validUntil || now < known.validUntil)
   )
     return known.doses;
 
-  const source = { order: withWrites(order, writes), absences };
+  const source = {
+    order: writes ? withWrites(order, writes) : order,
+    absences,
+  };
   const entries = entriesOf(source, period, moment);
   const next = sortBy(entries, ['scheduled_at']).find(
     entry => entry.status === 'due' && missedAt(entry) > now,
   );
   const validUntil = next && missedAt(next);
   const doses = { ...source, entries };
-  derived.set(order, { inputs, validFrom: now, validUntil, doses });
+  derived.set(order, { period, writes, validFrom: now, validUntil, doses });
   return doses;
 }
 
@@ -84,6 +86,13 @@ export function useDoses(
   const writes = useDoseWrites();
   const now = useNow();
   const timezone = useTimezone();
+  const sources = useMemo(
+    () =>
+      (chart ? sourcesOf(chart) : []).filter(
+        ({ order }) => !residentId || order.resident_id === residentId,
+      ),
+    [chart, residentId],
+  );
   return useMemo(() => {
     if (!chart) return [];
     // The chart knows nothing of earlier doses, which would wrongly read as missed.
@@ -95,15 +104,13 @@ export function useDoses(
       ({ state, body }) => state !== 'sent' || body.scheduled_at >= chart.from,
     );
     const writesTo = groupBy(recent, ({ body }) => body.medication_id);
-    return sourcesOf(chart)
-      .filter(({ order }) => !residentId || order.resident_id === residentId)
-      .map(source =>
-        derive(source, writesTo[source.order.id] ?? [], known, {
-          now,
-          timezone,
-        }),
-      );
-  }, [chart, period, residentId, writes, now, timezone]);
+    return sources.map(source =>
+      derive(source, writesTo[source.order.id] ?? [], known, {
+        now,
+        timezone,
+      }),
+    );
+  }, [chart, sources, period, writes, now, timezone]);
 }
 
 /** From what the phone holds: one resident's doses, or everyone's. */
@@ -139,9 +146,7 @@ export function usePressingRounds(): RoundSummary[] | undefined {
         ?.filter(({ status }) => status === 'inactive')
         .map(({ id }) => id),
     );
-    const doses = orders.flatMap(({ order, entries }) =>
-      gone.has(order.resident_id) ? [] : entries,
-    );
+    const doses = orders.filter(({ order }) => !gone.has(order.resident_id));
     return pressingRounds(summariseRounds(doses, { now, timezone }));
   }, [orders, residents, now, timezone]);
   return reading.currentData && rounds;

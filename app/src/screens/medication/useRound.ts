@@ -11,7 +11,7 @@ import {
 } from '@santun/domain/medication';
 import { inWalkingOrder, type Resident } from '@santun/domain/residents';
 import { addMinutes, type Instant } from '@santun/domain/time';
-import { groupBy, partition } from 'es-toolkit';
+import { flatMap, groupBy, partition, sumBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 import { clock } from '../../api/client.ts';
 import type { Reading } from '../../api/reading.ts';
@@ -86,12 +86,14 @@ export function useRound(
           id: resident.id,
           resident,
           sources,
-          entries: sources.flatMap(({ entries }) => entries),
+          entries: flatMap(sources, ({ entries }) => entries),
         };
       });
-    const entries = everyone.flatMap(stop => stop.entries);
-    const rounds = summariseRounds(entries, { now, timezone });
-    const followUps = entries.filter(awaitsFollowUp).length;
+    const rounds = summariseRounds(everyone, { now, timezone });
+    const followUps = sumBy(
+      everyone,
+      ({ entries }) => entries.filter(awaitsFollowUp).length,
+    );
     const isChoiceOffered =
       chosenId === FOLLOW_UPS
         ? followUps > 0

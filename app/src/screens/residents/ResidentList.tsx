@@ -7,7 +7,13 @@ import {
 import { partition } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResidentsQuery } from '../../api/residents.ts';
 import {
@@ -93,6 +99,16 @@ export function ResidentList({
       ).flat(),
     [everyone, applied],
   );
+  const renderResident = useCallback(
+    (resident: Resident) => (
+      <Card selected={resident.id === openId} onPress={() => onOpen(resident)}>
+        <ResidentIdentity resident={resident}>
+          <ResidentStatusPills resident={resident} />
+        </ResidentIdentity>
+      </Card>
+    ),
+    [openId, onOpen],
+  );
 
   return (
     <TabScreen
@@ -123,16 +139,8 @@ export function ResidentList({
             </Typography>
           )
         }
-        renderItem={resident => (
-          <Card
-            selected={resident.id === openId}
-            onPress={() => onOpen(resident)}
-          >
-            <ResidentIdentity resident={resident}>
-              <ResidentStatusPills resident={resident} />
-            </ResidentIdentity>
-          </Card>
-        )}
+        renderItem={renderResident}
+        rowHeight={130}
         empty={
           everyone?.length ? (
             <EmptyState

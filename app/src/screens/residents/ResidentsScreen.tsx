@@ -11,18 +11,14 @@ import { ResidentDetail } from './ResidentScreen.tsx';
 
 type Props = BottomTabScreenProps<TabParams, 'Residents'>;
 
+const openResident = ({ id }: { id: string }): void =>
+  rootNavigation.navigate('Resident', { id });
+
 export function ResidentsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Props['navigation']>();
   const { id, tab } = useRoute<Props['route']>().params ?? {};
-  if (!useIsWide())
-    return (
-      <ResidentList
-        onOpen={resident =>
-          rootNavigation.navigate('Resident', { id: resident.id })
-        }
-      />
-    );
+  if (!useIsWide()) return <ResidentList onOpen={openResident} />;
   return (
     <Panes
       list={

@@ -14,7 +14,12 @@ import {
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import {
+  memo,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ListRow,
@@ -74,7 +79,7 @@ export function useDoseMarks(entry: MarEntry): ReactNode[] {
   const { t } = useTranslation();
   const format = useFormat();
   const { records, given_at } = entry;
-  const unsynced = useDoseWrites().filter(
+  const unsynced = useDoseWrites(
     ({ id, state }) =>
       state !== 'sent' &&
       records.some(record => record.id === id && !record.synced_at),
@@ -115,14 +120,13 @@ export function useDoseMarks(entry: MarEntry): ReactNode[] {
   ];
 }
 
-function DoseRow({
+const DoseRow = memo(function DoseRow({
   entry,
   order,
   allergies,
-  onPress,
-}: Pick<DoseAtHand, 'entry' | 'order' | 'allergies'> & {
-  onPress: () => void;
-}): ReactElement {
+  onTap,
+}: Pick<DoseAtHand, 'entry' | 'order' | 'allergies'> &
+  Pick<Props, 'onTap'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const status = useStatusPill(entry);
@@ -138,7 +142,7 @@ function DoseRow({
         doseAndRoute(entry),
       )}
       trailing={isShort && <StatusPill {...status} />}
-      onPress={onPress}
+      onPress={() => onTap(entry)}
     >
       {!isShort && <StatusPill {...status} />}
       {marks}
@@ -154,7 +158,7 @@ function DoseRow({
       {change && <StatusPill tone="warning" label={concernName(change)} />}
     </ListRow>
   );
-}
+});
 
 interface Props {
   resident: Resident;
@@ -186,7 +190,7 @@ export function DoseRows({
               entry={entry}
               order={source.order}
               allergies={resident.allergies}
-              onPress={() => onTap(entry)}
+              onTap={onTap}
             />
           )
         );

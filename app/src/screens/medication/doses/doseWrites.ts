@@ -40,8 +40,10 @@ export type DoseWrite = QueuedWrite<
     }
 >;
 
-export function useDoseWrites(): DoseWrite[] {
-  return useQueuedWrites(KIND);
+export function useDoseWrites(
+  only?: (write: DoseWrite) => boolean,
+): DoseWrite[] {
+  return useQueuedWrites(KIND, only);
 }
 
 function urlFor(id: string, entry: MarEntry, said: Said): string {

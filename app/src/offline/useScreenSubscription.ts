@@ -1,0 +1,32 @@
+import { NavigationContext } from '@react-navigation/native';
+import { throttle } from 'es-toolkit';
+import { use, useCallback } from 'react';
+import type { Emitter } from '../api/Emitter.ts';
+
+const COVERED_DELAY_MS = 400;
+
+/**
+ * The screen in sight hears of a change at the next frame, together with whatever
+ * else the same tap brought about. One out of sight hears later, or when it is shown.
+ */
+export function useScreenSubscription<Value>(
+  changes: Emitter<Value>,
+): (onChange: () => void) => () => void {
+  const screen = use(NavigationContext);
+  return useCallback(
+    onChange => {
+      const later = throttle(onChange, COVERED_DELAY_MS, {
+        edges: ['trailing'],
+      });
+      const stops = [
+        () => later.cancel(),
+        changes.listen(() =>
+          screen?.isFocused() ? requestAnimationFrame(onChange) : later(),
+        ),
+        screen?.addListener('focus', onChange),
+      ];
+      return () => stops.forEach(stop => stop?.());
+    },
+    [changes, screen],
+  );
+}
