@@ -63,7 +63,7 @@ export function DailyCareTab({
           }}
         />
         <PartialListNotice {...listing} />
-        {counted.length > 0 && (
+        {listing.reading.currentData !== undefined && counted.length > 0 && (
           <DayFluids
             counted={counted}
             targets={day === today ? care.targets : undefined}

@@ -16,6 +16,7 @@ import {
   Card,
   Column,
   Fact,
+  Loaded,
   Notice,
   ProgressBar,
   Row,
@@ -24,7 +25,6 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
-import { PartialListNotice } from '../amendments/PartialListNotice.tsx';
 import { isAccepted } from './localCare.ts';
 import { useCareDays, type Care } from './useDailyCare.ts';
 import { limitRemark, ml, signed } from './wording.ts';
@@ -116,7 +116,7 @@ export function WeekFluids({
   const days = eachDay(firstDay, lastDay)
     .reverse()
     .map(day => ({ day, totals: byDay[day] && fluidTotals(byDay[day]) }));
-  return (
+  const table = (
     <Card>
       <Column role="table" aria-label={t('dailyCare.views.fluids')}>
         <Row role="row" gap={space.sm}>
@@ -157,9 +157,10 @@ export function WeekFluids({
           {t('dailyCare.fluids.starred')}
         </Typography>
       )}
-      <PartialListNotice {...listing} />
     </Card>
   );
+  // The few entries that a phone holds of earlier days would make false totals.
+  return <Loaded reading={listing.reading}>{() => table}</Loaded>;
 }
 
 const styles = StyleSheet.create({
