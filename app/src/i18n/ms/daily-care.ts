@@ -96,9 +96,9 @@ export const dailyCare: typeof english = {
       'Penghuni muncul di sini apabila rekod cecair, buang air besar atau berat mereka perlu perhatian.',
     brief: {
       all: 'Habis',
-      most: 'Hampir',
-      half: 'Separuh',
-      little: 'Sedikit',
+      most: '¾',
+      half: '½',
+      little: '¼',
       nothing: 'Tidak',
       left: 'Kiri',
       right: 'Kanan',
