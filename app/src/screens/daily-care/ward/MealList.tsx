@@ -1,6 +1,6 @@
 import { recordOfSitting, type Sitting } from '@santun/domain/daily-care';
 import Users from 'lucide-react-native/icons/users';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
