@@ -92,7 +92,7 @@ export async function startBusyWard(urls: string[], centre) {
         confirmed.push({ kind, id });
         [id, writes] = [randomUUID(), writesAt(confirmed.length)];
         if (isFinishing) return;
-      } else if (status === 0 || status === 503) await setTimeout(100);
+      } else if (status === 0 || status === 503) await setTimeout(500);
       else return;
     }
   }

@@ -2,16 +2,19 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, onTestFinished } from 'vitest';
 
-const BUILT = [process.execPath, 'server/bin/santun.js'];
+// Optimising the embedded database's WebAssembly would be most of a short run's work.
+const SHORT_LIVED = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering'];
+
+const BUILT = [process.execPath, ...SHORT_LIVED, 'server/bin/santun.js'];
 
 /** Runs the built `santun` command as an operator would. */
 export function santun(
   args: string[],
   variables,
   input = '',
-  [node, bin] = BUILT,
+  [node, ...program] = BUILT,
 ) {
-  const child = spawn(node, [bin, ...args], {
+  const child = spawn(node, [...program, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...variables },
   });
   const output = { stdout: '', stderr: '' };

@@ -15,8 +15,9 @@ import {
 const POOL_SIZE = 16;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_DELAY_MS = 1000;
-// The system's own two hours would hide a database host that vanished.
+// Left to itself, the system takes up to two hours to notice a host that has vanished.
 const KEEP_ALIVE_MS = 10_000;
+const QUERY_TIMEOUT_MS = 60_000;
 
 // A frozen replica must give up its locks, and a confirmed write must be on disk.
 const SAFEGUARDS = `
@@ -52,7 +53,7 @@ export class PostgresDriver implements Driver {
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     };
-    this.pool = new pg.Pool({ ...this.config, max: POOL_SIZE, pipeline: true });
+    this.pool = new pg.Pool({ ...this.config, max: POOL_SIZE, pipeline: true, query_timeout: QUERY_TIMEOUT_MS });
     this.pool.on('error', this.noteLoss);
     this.pool.on('connect', client =>
       client.on('error', () => this.broken.add(client)),
