@@ -53,7 +53,12 @@ export class PostgresDriver implements Driver {
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     };
-    this.pool = new pg.Pool({ ...this.config, max: POOL_SIZE, pipeline: true, query_timeout: QUERY_TIMEOUT_MS });
+    this.pool = new pg.Pool({
+      ...this.config,
+      max: POOL_SIZE,
+      pipeline: true,
+      query_timeout: QUERY_TIMEOUT_MS,
+    });
     this.pool.on('error', this.noteLoss);
     this.pool.on('connect', client =>
       client.on('error', () => this.broken.add(client)),
