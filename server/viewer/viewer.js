@@ -54,32 +54,39 @@ async function drawPage(page) {
   return imageOf(picture, items.map(({ str }) => str).join(' '));
 }
 
+const pageAt = new Map();
+const nearPlaces = new Set();
 let drawing = Promise.resolve();
 
 /** A page holds its image only while it is near the screen: a home's charts would fill a phone's memory. */
+async function update(place) {
+  const [isNear, image] = [nearPlaces.has(place), place.firstChild];
+  if (isNear && !image) place.append(await drawPage(pageAt.get(place)));
+  if (!isNear && image) {
+    URL.revokeObjectURL(image.src);
+    image.remove();
+  }
+}
+
+const scrolling = new IntersectionObserver(
+  changes => {
+    for (const { target, isIntersecting } of changes) {
+      if (isIntersecting) nearPlaces.add(target);
+      else nearPlaces.delete(target);
+      drawing = drawing.then(() => update(target)).catch(showFailure);
+    }
+  },
+  { root: document, rootMargin: '150% 0px' },
+);
+
 function addPage(page) {
   const { width, height } = page.getViewport({ scale: 1 });
   const place = document.createElement('div');
   place.className = width > height ? 'page wide' : 'page';
   place.style.aspectRatio = `${width} / ${height}`;
   element('pages').append(place);
-
-  let isNear = false;
-  async function update() {
-    const image = place.firstChild;
-    if (isNear && !image) place.append(await drawPage(page));
-    if (!isNear && image) {
-      URL.revokeObjectURL(image.src);
-      image.remove();
-    }
-  }
-  new IntersectionObserver(
-    changes => {
-      isNear = changes.at(-1).isIntersecting;
-      drawing = drawing.then(update).catch(showFailure);
-    },
-    { root: document, rootMargin: '150% 0px' },
-  ).observe(place);
+  pageAt.set(place, page);
+  scrolling.observe(place);
 }
 
 async function showPdf(file) {

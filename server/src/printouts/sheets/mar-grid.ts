@@ -11,7 +11,6 @@ import {
   type Order,
   type OrderVersion,
 } from '@santun/domain/medication';
-import { dotted } from '@santun/domain/text';
 import { dayOf, monthEnd, type Day } from '@santun/domain/time';
 import { groupBy, sortBy, union } from 'es-toolkit';
 import type { Band, Cell, Content, Table } from '../pdf/document.ts';
