@@ -65,7 +65,8 @@ test('products come from the chosen sheet of a workbook', async () => {
   await admin.tap('Check the rows');
   await admin.tap('Import 1 product');
   await admin.tap('View inventory');
-  await admin.sees('40 pek');
+  await admin.sees(/^40$/);
+  await admin.sees(/^pek$/);
 });
 
 test('management finds who changed a room, and from what', async () => {

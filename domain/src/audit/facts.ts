@@ -17,7 +17,7 @@ export const AUDIT_FIELDS = [
   'systolic', 'diastolic', 'spo2', 'temp_c', 'pulse', 'glucose_mmol', 'resp_rate',
   'on_oxygen', 'consciousness', 'taken_at', 'meal', 'detail', 'volume_ml', 'weight_kg',
   'turn_every_hours', 'fluid_target_ml', 'fluid_limit_ml', 'goal', 'review_date', 'tasks',
-  'title', 'occurred_at', 'place', 'harm', 'circumstances', 'description', 'actions',
+  'title', 'repeat', 'due_on', 'occurred_at', 'place', 'harm', 'circumstances', 'description', 'actions',
   'action_note', 'told', 'party',
   // Work
   'week', 'month', 'year', 'day', 'date', 'shift', 'at', 'start', 'end', 'start_time',

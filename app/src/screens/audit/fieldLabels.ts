@@ -78,6 +78,8 @@ const LABELS = {
   review_date: 'carePlans.reviewDate',
   tasks: 'carePlans.tasks',
   title: 'carePlans.tasks',
+  repeat: 'medication.order.pattern',
+  due_on: 'audit.fields.date',
   occurred_at: 'audit.fields.time',
   place: 'incidents.fields.place',
   harm: 'incidents.fields.harm',
