@@ -1,9 +1,9 @@
 import type { Caller } from '../api/ApiClient.ts';
 import { cachedKeys, forgetCached, moveCached } from './cache.ts';
 
-// Reads whose reply is the same for every member of a centre. Any other is personal.
+// Reads whose reply is true for every member of a centre. Any other is personal.
 const WARD_URL =
-  /^\/(residents|handover)$|^(\/residents\/[^/]+)?\/(mar|medications|vitals|notes|care-plans|daily-care|drug-registers|incidents)(\/|$)/;
+  /^\/residents$|^(\/residents\/[^/]+)?\/(mar|medications|vitals|notes|care-plans|daily-care|drug-registers|incidents|handover)(\/|$)/;
 
 interface StoredList {
   key: string;

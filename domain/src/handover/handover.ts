@@ -37,7 +37,9 @@ export interface Handover extends HandoverKey, CareShift {
 /** What a phone holds, to be read offline. */
 export interface LatestHandovers {
   presets: ShiftPresets;
-  handovers: (Handover & { is_for_me: boolean })[];
+  handovers: Handover[];
+  /** Those who are on shift now without being rostered for it. */
+  stand_ins: string[];
 }
 
 export function isSameHandover(one: HandoverKey, other: HandoverKey): boolean {

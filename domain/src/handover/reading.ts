@@ -1,6 +1,6 @@
 import { unionBy } from 'es-toolkit';
 import type { Instant } from '../time/index.ts';
-import type { Handover, Signature } from './handover.ts';
+import type { Handover, LatestHandovers, Signature } from './handover.ts';
 import { markOf, type HandoverItem } from './items.ts';
 
 export function remarksOf({
@@ -36,6 +36,20 @@ export function progressOf(handover: Handover, userId: string): Progress {
     unseen:
       own.length > 0 ? marksOf(handover).filter(mark => !seen.has(mark)) : [],
   };
+}
+
+/** Where nobody is rostered, a handover that was given is for every carer. */
+export function isMeantFor(
+  handover: Handover,
+  userId: string,
+  { stand_ins }: Pick<LatestHandovers, 'stand_ins'>,
+): boolean {
+  const { incoming, end, built_at } = handover;
+  return (
+    incoming.some(({ id }) => id === userId) ||
+    (end <= built_at && stand_ins.includes(userId)) ||
+    (incoming.length === 0 && remarksOf(handover).length > 0)
+  );
 }
 
 /** One that no nurse gave still has to be read once its shift is over, unless it is empty. */

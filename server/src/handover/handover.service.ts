@@ -4,7 +4,6 @@ import { can } from '@santun/domain/access';
 import { bedsideTimes } from '@santun/domain/core';
 import {
   isSameShift,
-  remarksOf,
   ShiftClock,
   type CareShift,
   type Handover,
@@ -15,6 +14,7 @@ import {
   type Signature,
 } from '@santun/domain/handover';
 import { message } from '@santun/domain/text';
+import { difference } from 'es-toolkit';
 import { claimWrite } from '../audit/audit.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
@@ -22,7 +22,12 @@ import { invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { onShiftUserIds } from '../roster/on-shift.ts';
 import { PresetsService } from '../roster/presets.service.ts';
-import { buildHandovers, carersOn, signaturesOn } from './build-handovers.ts';
+import {
+  buildHandovers,
+  carersOn,
+  signaturesOn,
+  type Rostered,
+} from './build-handovers.ts';
 import { handoverSignatures } from './handover.tables.ts';
 
 @Injectable()
@@ -38,17 +43,36 @@ export class HandoverService {
 
   /** The last shift's handovers, and this shift's once it nears its end or one is given. */
   async latest(scope: MemberScope): Promise<LatestHandovers> {
+    const { role, userId, now } = scope;
     const clock = await this.clockOf(scope);
     const { presets } = clock;
-    if (!can(scope.role, 'care.record')) return { presets, handovers: [] };
-    const current = clock.at(scope.now);
-    const handovers = await this.forCarer(scope, clock, clock.before(current));
+    if (!can(role, 'care.record'))
+      return { presets, handovers: [], stand_ins: [] };
+    const current = clock.at(now);
+    const [working, next, onShift, signed] = await Promise.all([
+      carersOn(scope, current),
+      carersOn(scope, clock.after(current)),
+      onShiftUserIds(scope),
+      signaturesOn(scope, current),
+    ]);
+    // A carer who takes over one ward is sent only that ward's.
+    const build = (
+      shift: CareShift,
+      incoming: Rostered[],
+    ): Promise<Handover[]> => {
+      const own = [...incoming, ...working].find(({ id }) => id === userId);
+      return buildHandovers(scope, shift, incoming, own?.ward || undefined);
+    };
+    const handovers = await build(clock.before(current), working);
     const isAboutToGive =
-      can(scope.role, 'handover.give') &&
-      isSameShift(current, clock.endingNear(scope.now));
-    if (isAboutToGive || (await signaturesOn(scope, current)).length > 0)
-      handovers.push(...(await this.forCarer(scope, clock, current)));
-    return { presets, handovers };
+      can(role, 'handover.give') && isSameShift(current, clock.endingNear(now));
+    if (isAboutToGive || signed.length > 0)
+      handovers.push(...(await build(current, next)));
+    const stand_ins = difference(
+      onShift,
+      working.map(({ id }) => id),
+    );
+    return { presets, handovers, stand_ins };
   }
 
   async sign(
@@ -83,27 +107,5 @@ export class HandoverService {
 
   async clockOf(scope: CentreScope): Promise<ShiftClock> {
     return new ShiftClock(await this.presets.get(scope), scope.timezone);
-  }
-
-  /** The handover of the ward that a carer takes over or, failing that, of every ward. */
-  private async forCarer(
-    scope: MemberScope,
-    clock: ShiftClock,
-    shift: CareShift,
-  ): Promise<LatestHandovers['handovers']> {
-    const { userId, now } = scope;
-    const [incoming, onShift] = await Promise.all([
-      carersOn(scope, clock.after(shift)),
-      onShiftUserIds(scope),
-    ]);
-    const own = incoming.find(({ id }) => id === userId);
-    const standsIn = shift.end <= now && onShift.includes(userId);
-    const ward = own?.ward || undefined;
-    const handovers = await buildHandovers(scope, shift, incoming, ward);
-    return handovers.map(handover => {
-      // In a home that keeps no roster, a handover that was given is for every carer.
-      const isForAll = incoming.length === 0 && remarksOf(handover).length > 0;
-      return { ...handover, is_for_me: Boolean(own) || standsIn || isForAll };
-    });
   }
 }

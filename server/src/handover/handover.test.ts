@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   awaitsReading,
+  isMeantFor,
   markOf,
   marksOf,
   partsOf,
@@ -80,10 +81,12 @@ async function rosterForMorning(...places) {
 }
 
 async function waitingFor(person) {
-  const { handovers } = await ok(person.get('/handover/latest'));
-  return handovers
+  const latest = await ok(person.get('/handover/latest'));
+  return latest.handovers
     .filter(
-      one => one.is_for_me && awaitsReading(one, person.id, server.clock.now()),
+      one =>
+        isMeantFor(one, person.id, latest) &&
+        awaitsReading(one, person.id, server.clock.now()),
     )
     .map(({ ward, shift }) => `${ward} ${shift}`);
 }

@@ -28,7 +28,7 @@ export const handover = {
   unseen_other: '{{count}} new since you read it',
   marks: {
     unseen: 'New',
-    afterGiving: 'Since it was given',
+    afterGiving: 'After the handover',
     earlier: 'From an earlier shift',
   },
   incoming: 'Next shift',

@@ -32,7 +32,7 @@ export const handover: typeof english = {
   unseen_other: '{{count}} baharu sejak anda membacanya',
   marks: {
     unseen: 'Baharu',
-    afterGiving: 'Selepas diserahkan',
+    afterGiving: 'Selepas serah tugas',
     earlier: 'Dari syif terdahulu',
   },
   incoming: 'Syif seterusnya',

@@ -57,7 +57,7 @@ function ItemRow({
     <Tappable onPress={open} style={{ minHeight: size.touch }}>
       <Row align="flex-start">
         <IconDisc glyph={glyph} tone={tone} size={32} />
-        <Column grow gap={2}>
+        <Column grow gap={6}>
           <Row wrap gap={6}>
             <Typography
               variant="strong"
@@ -70,11 +70,11 @@ function ItemRow({
               <StatusPill tone="info" label={t(`handover.marks.${novelty}`)} />
             )}
           </Row>
-          {details.length > 0 && (
-            <Typography style={item.struck && struckStyle}>
-              {details.join('\n')}
+          {details.map((detail, index) => (
+            <Typography key={index} style={item.struck && struckStyle}>
+              {detail}
             </Typography>
-          )}
+          ))}
           <Typography variant="caption" ink="muted">
             {dotted(format.moment(item.at), item.by)}
           </Typography>

@@ -77,12 +77,7 @@ export function lineOf(item: HandoverItem, format: Format): Line {
         glyph: Pill,
         title: doseTitle(item.dose),
         details: [
-          dotted(
-            `${drug} ${dose}`,
-            reason,
-            outcome,
-            ...concerns.map(concernName),
-          ),
+          dotted(drug, dose, reason, outcome, ...concerns.map(concernName)),
         ],
       };
     }

@@ -1,5 +1,6 @@
 import {
   awaitsReading,
+  isMeantFor,
   isSameHandover,
   marksOf,
   type Handover,
@@ -72,8 +73,9 @@ export function useWaitingHandovers(): LocalHandover[] {
   const { currentData } = useLatestHandoversQuery(undefined, {
     skip: !useCan('care.record'),
   });
-  return (currentData?.handovers ?? [])
-    .filter(({ is_for_me }) => is_for_me)
+  if (!currentData) return [];
+  return currentData.handovers
+    .filter(handover => isMeantFor(handover, id, currentData))
     .map(handover => withUnsent(handover, writes))
     .filter(handover => awaitsReading(handover, id, now));
 }

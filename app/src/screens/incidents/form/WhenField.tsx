@@ -13,7 +13,7 @@ import { useNow } from '../../../offline/useNow.ts';
 import { space } from '../../../theme/index.ts';
 import type { Draft } from './draft.ts';
 
-const MINUTES_AGO = [15, 30, 60];
+const MINUTES_AGO = [15, 30];
 
 export function WhenField({ form }: { form: Form<Draft> }): ReactElement {
   const { t } = useTranslation();
