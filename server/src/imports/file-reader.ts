@@ -7,9 +7,12 @@ import type { ReadFile, ReadingTask, Refusal } from './read-file.worker.ts';
 
 // One cell in a sheet's far corner would otherwise fill the server's memory with blanks.
 const HEAP_MEGABYTES = 256;
+// A file that is this slow to read would otherwise keep its thread from everybody else.
+const DEADLINE_MS = 45_000;
 
 function refusalFor(error: NodeJS.ErrnoException): Refusal {
-  if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+  if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY' && error.name !== 'AbortError')
+    throw error;
   return tooLargeOpened();
 }
 
@@ -26,7 +29,9 @@ export class FileReader implements OnApplicationShutdown {
   async read<List extends ListName>(
     task: ReadingTask & { list: List },
   ): Promise<ReadFile<List>> {
-    const outcome = await this.workers.run(task).catch(refusalFor);
+    const outcome = await this.workers
+      .run(task, { signal: AbortSignal.timeout(DEADLINE_MS) })
+      .catch(refusalFor);
     if ('layout' in outcome) return outcome as ReadFile<List>;
     const { code, reason, detail } = outcome;
     throw new Problem(code === 'too_large' ? 413 : 400, code, reason, {
