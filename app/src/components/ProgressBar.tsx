@@ -18,7 +18,8 @@ export function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={total}
-      aria-valuenow={done}
+      // A phone takes only whole numbers here.
+      aria-valuenow={Math.ceil(done)}
       style={styles.track}
     >
       <View

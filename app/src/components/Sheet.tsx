@@ -13,10 +13,11 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
+import { Layer } from '../device/Layer';
 import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
@@ -42,7 +43,7 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. The modal gives it Back, Escape and a focus trap. */
+/** Open for as long as it is rendered. The layer gives it Back, Escape and a focus trap. */
 export function Sheet({
   title,
   subtitle,
@@ -92,13 +93,7 @@ export function Sheet({
     </Column>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={use(CoverContext) ? undefined : title}
-      onRequestClose={onClose}
-    >
+    <Layer label={use(CoverContext) ? undefined : title} onBack={onClose}>
       <Veil>
         <GestureHandlerRootView>
           <Pressable
@@ -112,7 +107,7 @@ export function Sheet({
           </PartsContext>
         </GestureHandlerRootView>
       </Veil>
-    </Modal>
+    </Layer>
   );
 }
 

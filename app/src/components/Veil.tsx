@@ -8,8 +8,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Emitter } from '../api/Emitter.ts';
+import { Layer } from '../device/Layer';
 import { noteUse } from '../redux/idleLock.ts';
 
 /** What stands in place of everything while the device is locked. */
@@ -41,9 +42,9 @@ function noteTouch(): boolean {
 }
 
 /**
- * Wraps the app, and each modal. It hides its children without unmounting them,
- * so nothing typed is lost. Only the top one draws the cover, because iOS can
- * present a modal only from the one above all others.
+ * Wraps the app, and each sheet. It hides its children without unmounting them,
+ * so nothing typed is lost. Only the top one draws the cover, so that a sheet
+ * which opens behind the lock cannot come to lie over it.
  */
 export function Veil({ children }: { children: ReactNode }): ReactElement {
   const cover = use(CoverContext);
@@ -60,15 +61,9 @@ export function Veil({ children }: { children: ReactNode }): ReactElement {
         {children}
       </View>
       {isHidden && isTop && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label="Santun"
-          onRequestClose={noop}
-        >
+        <Layer isAboveAll label="Santun" onBack={noop}>
           {cover}
-        </Modal>
+        </Layer>
       )}
     </>
   );

@@ -1,0 +1,1 @@
+export { ModalLayer as Layer } from './ModalLayer.tsx';
