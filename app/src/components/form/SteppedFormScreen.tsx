@@ -4,6 +4,7 @@ import type { FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../ProgressBar.tsx';
 import { FormScreen } from './FormScreen.tsx';
+import { useUnsavedTyping } from './unsavedTyping.ts';
 import type { Form } from './useForm.ts';
 
 export interface FormStep<Draft> {
@@ -37,6 +38,7 @@ export function SteppedFormScreen<Draft extends FieldValues>({
   const { watch, trigger, formState } = form;
   const isMarked = Object.keys(formState.errors).length > 0;
 
+  useUnsavedTyping(form.holdsTyping);
   usePreventRemove(index > 0 && !form.isSaving, () => {
     form.clearErrors();
     setIndex(index - 1);
