@@ -13,6 +13,7 @@ import { MIGRATIONS_FOLDER } from '@santun/server/platform/database/driver';
 import { rowsOf } from '@santun/server/platform/database/queries';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { expect } from 'vitest';
 
 const FIXTURES = join(import.meta.dirname, '../fixtures/stored');
 
@@ -90,4 +91,12 @@ export function rowsInBackup(file: string) {
     if (line.startsWith('row ')) rows.push(JSON.parse(line.slice(4)));
   }
   return tables;
+}
+
+/** A flush does not wait for photos, which go in a line of their own. */
+export async function sendEverything({ queue }) {
+  await queue.flush();
+  await expect
+    .poll(() => queue.writes.filter(({ state }) => state === 'waiting'))
+    .toEqual([]);
 }

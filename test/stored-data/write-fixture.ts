@@ -13,7 +13,12 @@ import { addSampleHomes } from '../../dev/sample/index.ts';
 import { HOME_PLANS, LOGINS, SAMPLE_PASSWORD } from '../../dev/sample/staff.ts';
 import { version } from '../../package.json';
 import { startServer } from '../../server/test/index.ts';
-import { fixtureOf, migrationHashes, rowsIn } from './fixture.ts';
+import {
+  fixtureOf,
+  migrationHashes,
+  rowsIn,
+  sendEverything,
+} from './fixture.ts';
 import { phoneAfterShift } from './phone.ts';
 import { readEverything } from './reads.ts';
 
@@ -100,7 +105,7 @@ test(`writes the fixture of ${version}`, { timeout: 900_000 }, async () => {
     .map(({ id }) => id);
   phone.fateOf = () => 'delivered';
   await phone.restart();
-  await phone.queue.flush();
+  await sendEverything(phone);
   expect(
     phone.queue.writes.filter(
       ({ id, state }) => waiting.includes(id) && state !== 'sent',

@@ -7,6 +7,7 @@ import {
   migrationHashes,
   rowsIn,
   rowsInBackup,
+  sendEverything,
   storedVersions,
 } from '../../../test/stored-data/fixture.ts';
 import { signedIn } from '../../../test/stored-data/reads.ts';
@@ -111,7 +112,7 @@ describe.each(storedVersions())('what version %s stored', version => {
       expect(waiting.length).toBeGreaterThan(20);
 
       phone.clock.offsetMs = Date.parse(now) - Date.now();
-      await phone.queue.flush();
+      await sendEverything(phone);
       expect(phone.queue.writes).toMatchObject(
         before.map(write =>
           waiting.includes(write.id) ? { ...write, state: 'sent' } : write,
