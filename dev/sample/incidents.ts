@@ -1,3 +1,4 @@
+import { Resvg } from '@resvg/resvg-js';
 import type { IncidentContent, Party } from '@santun/domain/incidents';
 import { addHours, addMinutes } from '@santun/domain/time';
 import { AcknowledgementsService } from '@santun/server/alerts/acknowledgements.service';
@@ -13,7 +14,17 @@ interface Story extends Omit<
   told: Party[];
   followUp?: string;
   findings?: string;
+  /** A drawing, as SVG. */
+  photo?: string;
 }
+
+const LOOSE_HANDRAIL = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480" viewBox="0 0 160 120">
+  <rect width="160" height="120" fill="#E9E1D3"/>
+  <rect y="98" width="160" height="22" fill="#B4B7BB"/>
+  <circle cx="24" cy="48" r="6" fill="#8E9298"/>
+  <circle cx="136" cy="48" r="3" fill="#43332A"/>
+  <path d="M10 45l138 30" stroke="#A8744F" stroke-width="7" stroke-linecap="round"/>
+</svg>`;
 
 const STORIES: Story[] = [
   {
@@ -62,6 +73,7 @@ const STORIES: Story[] = [
     actions: ['made_safe'],
     told: ['management'],
     findings: 'Repaired the same day. All the other rails were checked.',
+    photo: LOOSE_HANDRAIL,
   },
 ];
 
@@ -71,7 +83,7 @@ export async function addIncidents(home: SampleHome): Promise<void> {
     resident => resident.status === 'active' && !resident.away_reason,
   );
   for (const [index, story] of STORIES.entries()) {
-    const { hoursAgo, told, followUp, findings, ...content } = story;
+    const { hoursAgo, told, followUp, findings, photo, ...content } = story;
     const occurred_at = addHours(scope.now, -hoursAgo);
     const at = addMinutes(occurred_at, 10);
     const { id, version } = await app
@@ -97,6 +109,12 @@ export async function addIncidents(home: SampleHome): Promise<void> {
     if (alert) await acknowledgements.acknowledge(nurse, alert.id);
     const later = { ...nurse, now: addHours(at, 1) };
     const additions = app.get(AdditionsService);
+    if (photo) {
+      const drawing = new Resvg(photo, { font: { loadSystemFonts: false } });
+      await additions.addPhoto(nurse, id, {
+        attachment: drawing.render().asPng().toString('base64'),
+      });
+    }
     if (followUp)
       await additions.followUp(later, id, { body: followUp, told: [] });
     if (findings)

@@ -9,6 +9,7 @@ import { addDailyCare } from './daily-care.ts';
 import { addEnquiries } from './enquiries.ts';
 import { SampleHome } from './home.ts';
 import { addHandover } from './handover.ts';
+import { addHeldWrite } from './held-writes.ts';
 import { addIncidents } from './incidents.ts';
 import { addInventory } from './inventory.ts';
 import { addMedication } from './medication.ts';
@@ -32,6 +33,7 @@ const AREAS = [
   addIncidents,
   addControlledDrugs,
   addHandover,
+  addHeldWrite,
   addInventory,
   addRequests,
   addPayslips,

@@ -215,6 +215,10 @@ async function admit(
   });
 }
 
+export function admitFirstResident(home: SampleHome): Promise<Resident> {
+  return admit(home, SELANGOR[0] as Entry);
+}
+
 export async function addResidents(home: SampleHome): Promise<void> {
   const entries = home.centre.state === 'SGR' ? SELANGOR : KEDAH;
   for (const [index, entry] of entries.entries()) {

@@ -1,0 +1,65 @@
+import { startInBrowser } from '../../../app/web/start.ts';
+import { api } from '../../../app/src/api/api.ts';
+import { rootNavigation } from '../../../app/src/navigation/routes.ts';
+import { clearCache } from '../../../app/src/offline/cache.ts';
+import { chooseCentre, signIn } from '../../../app/src/redux/account.ts';
+import { deviceChanged } from '../../../app/src/redux/device.ts';
+import { membershipOf } from '../../../app/src/redux/session.ts';
+import { store } from '../../../app/src/redux/store.ts';
+import { SAMPLE_PASSWORD } from '../../sample/staff.ts';
+import type { Guide } from '../../screenshots/guide.ts';
+import { itineraryFor } from './itinerary.ts';
+import { settle, stall, tap } from './page.ts';
+import type { Stop, Undo } from './stop.ts';
+
+let itinerary: Stop[] = [];
+let undoScene: Undo | undefined;
+
+/** Starts from a new stack, so that no sheet or half-filled form of the last stop remains. */
+function open(name: string, params?: object): void {
+  const [first = name] = rootNavigation.getRootState()?.routeNames ?? [];
+  const beneath = first === name ? [] : [{ name: first }];
+  rootNavigation.resetRoot({ routes: [...beneath, { name, params }] });
+}
+
+globalThis.guide = {
+  settle,
+  stall,
+  async begin(language, records, email) {
+    await settle();
+    if (email) {
+      const { user_id } = await signIn({ email, password: SAMPLE_PASSWORD });
+      await chooseCentre(user_id, records.centre);
+    }
+    store.dispatch(deviceChanged({ language }));
+    await settle();
+    itinerary = itineraryFor(
+      membershipOf(store.getState().session)?.role,
+      records,
+    );
+  },
+  stops: () =>
+    itinerary.map(({ name, params = {}, taps, scene }) => ({
+      name,
+      hasRecords: !Object.values(params).includes(''),
+      isPlain: !taps && !scene,
+    })),
+  async visit(name) {
+    const stop = itinerary.find(each => each.name === name) as Stop;
+    if (undoScene) {
+      await undoScene();
+      await settle();
+    }
+    undoScene = await stop.scene?.();
+    if (stop.scene) await settle();
+    if (stop.route) open(stop.route, stop.params);
+    await settle();
+    for (const words of stop.taps ?? []) await tap(words);
+  },
+  async forgetReads() {
+    await clearCache();
+    store.dispatch(api.util.resetApiState());
+  },
+} satisfies Guide;
+
+startInBrowser({});

@@ -1,0 +1,69 @@
+import { delay } from 'es-toolkit';
+import { store } from '../../../app/src/redux/store.ts';
+
+const QUIET_FRAMES = 4;
+const PATIENCE_MS = 60_000;
+const CONTROLS = 'button, [role=tab], [role=radio]';
+
+let quietFrames = 0;
+let openRequests = 0;
+let isStalled = false;
+
+new MutationObserver(() => (quietFrames = 0)).observe(document, {
+  subtree: true,
+  childList: true,
+  attributes: true,
+});
+
+globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+  override send(body?: XMLHttpRequestBodyInit): void {
+    if (isStalled) return;
+    openRequests++;
+    this.addEventListener('loadend', () => openRequests--);
+    super.send(body);
+  }
+};
+
+export function stall(): void {
+  isStalled = true;
+}
+
+function isLoading(): boolean {
+  const { api, status } = store.getState();
+  const reads = isStalled ? [] : Object.values(api.queries);
+  return (
+    openRequests > 0 ||
+    status.start === 'pending' ||
+    reads.some(read => String(read?.status) === 'pending') ||
+    document.fonts.status === 'loading' ||
+    Array.from(document.images).some(image => !image.complete)
+  );
+}
+
+export async function settle(): Promise<void> {
+  const deadline = performance.now() + PATIENCE_MS;
+  for (quietFrames = 0; quietFrames < QUIET_FRAMES; quietFrames++) {
+    await new Promise(requestAnimationFrame);
+    // Layout events and lists' next rows come by timer.
+    await delay(0);
+    if (isLoading()) quietFrames = 0;
+    if (performance.now() > deadline) throw new Error('It never came to rest');
+  }
+}
+
+const nameOf = (control: HTMLElement): string =>
+  control.ariaLabel ?? control.textContent;
+
+/** Presses the control of this name or, failing that, the first that holds these words. */
+export async function tap(words: string): Promise<void> {
+  const dialogs = Array.from(document.querySelectorAll('[role=dialog]'));
+  const controls = Array.from(
+    (dialogs.at(-1) ?? document).querySelectorAll<HTMLElement>(CONTROLS),
+  ).filter(control => !control.closest('[aria-hidden=true], [role=alert]'));
+  const control =
+    controls.find(each => nameOf(each) === words) ??
+    controls.find(each => nameOf(each).includes(words));
+  if (!control) throw new Error(`Nothing to tap says "${words}"`);
+  control.click();
+  await settle();
+}

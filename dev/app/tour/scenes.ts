@@ -1,0 +1,58 @@
+import { credentials } from '../../../app/src/api/client.ts';
+import { i18n } from '../../../app/src/i18n/i18n.ts';
+import {
+  rootNavigation,
+  type Stage,
+} from '../../../app/src/navigation/routes.ts';
+import { signIn, signOut } from '../../../app/src/redux/account.ts';
+import { deviceChanged } from '../../../app/src/redux/device.ts';
+import { locked } from '../../../app/src/redux/lock.ts';
+import { started } from '../../../app/src/redux/status.ts';
+import { store } from '../../../app/src/redux/store.ts';
+import { setPin, unlock } from '../../../app/src/redux/wardPhone.ts';
+import { emailOf, SAMPLE_PASSWORD as password } from '../../sample/staff.ts';
+import { tap } from './page.ts';
+import type { Stop, Undo } from './stop.ts';
+
+const PIN = '482913';
+
+export const STAGE_SCENES: Record<Stage, Stop['scene']> = {
+  noServer() {
+    const { serverUrl } = store.getState().device;
+    store.dispatch(deviceChanged({ serverUrl: null }));
+    return () => store.dispatch(deviceChanged({ serverUrl }));
+  },
+  signedOut: undefined,
+  // The manager belongs to two homes, and so has to choose.
+  async noCentre() {
+    const { user_id } = await signIn({ email: emailOf('manager'), password });
+    return () => signOut(user_id);
+  },
+};
+
+async function lock(): Promise<Undo> {
+  const { id = '', email = '' } = store.getState().session.me ?? {};
+  await setPin({ email, password }, PIN);
+  store.dispatch(locked());
+  return async () => {
+    await unlock(id, PIN);
+    await credentials.changeHolder(id, () => undefined);
+  };
+}
+
+/** Opens a resident's screen without saying whose. */
+function crash(): Undo {
+  rootNavigation.resetRoot({ routes: [{ name: 'Resident' }] });
+  return () => tap(i18n.t('common.retry'));
+}
+
+function loseStorage(): Undo {
+  store.dispatch(started('failed'));
+  return () => store.dispatch(started('done'));
+}
+
+export const MEMBER_SCENES: Stop[] = [
+  { name: 'lock', scene: lock },
+  { name: 'crash', scene: crash },
+  { name: 'no-storage', scene: loseStorage },
+];
