@@ -8,10 +8,13 @@ interface Named {
 }
 
 // The extension, a download's "(1)", and words that get run into their neighbours.
-const WRAPPING = /\.pdf|\(\d\)(?=\.pdf|\(|$)|%20|(pay)?slip|gaji|salary/gi;
+const WRAPPING =
+  /\.pdf|\(\d{1,3}\)(?= ?(\.pdf|\(|$))|%20|(pay)?slip|gaji|salary/gi;
 // An IC, a time of day, a Chinese date, and the counters of scanners and PDF splitters.
 const OTHER_NUMBERS =
   /\d{6}-\d\d-\d{4}|(?<!\d)\d\d(\.\d\d){1,2}(?!\d)|\d+[年月日]|(?<![a-z])(pages?|part|copy|scan|img|wa|v)[-_ ]?\d+/gi;
+// What Safari and file managers put after a name that is already taken: "-3" or " 3".
+const COPY_NUMBERS = /(?<!-)([- ][1-9]\d?)+\s*$/;
 // Bin, binti, a/l, a/p and anak, which are shortened or left out at will.
 const CHILD_OF = / (b|bin|bte?|binti|a ?[lp]|anak)(?= )/g;
 
@@ -74,11 +77,12 @@ function staffNumberedIn<Person extends Named>(
 
   // A staff number can itself look like a date, or be an IC.
   const unlessStaffNumber = (found: string): string =>
-    staff.some(({ staff_no }) => staff_no === found) ? found : ' ';
+    staff.some(({ staff_no }) => staff_no === found) ? found : '_';
   const others = [
     writtenMonth(month),
     writtenMonthsAround(month),
     OTHER_NUMBERS,
+    COPY_NUMBERS,
   ];
   return holders(
     others.reduce(
