@@ -97,3 +97,14 @@ export function readCode(cell: Cell): CellReading {
     ? unreadable(message('imports.ruinedNumber'))
     : { value: Big(`${first}.${rest}e${exponent}`).toFixed() };
 }
+
+// A mobile or Klang Valley number without its 0. Eight digits could be Singapore's.
+const LOST_ITS_ZERO = /(?<=^|; )(?=(1\d{8,9}|3\d{8})($|; ))/g;
+
+/** Names and phone numbers, which a spreadsheet may have stored as numbers. */
+export function readContact(cell: Cell): CellReading {
+  const text = textOf(cell);
+  return text.split('; ').some(part => SCIENTIFIC.test(part))
+    ? unreadable(message('imports.ruinedNumber'))
+    : { value: text.replace(LOST_ITS_ZERO, '0') };
+}

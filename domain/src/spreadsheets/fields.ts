@@ -15,6 +15,7 @@ import { instantAt, isTimeOfDay, type Day } from '../time/index.ts';
 import { decimalMarksIn, readMoney, readQuantity } from './amounts.ts';
 import {
   readCode,
+  readContact,
   readLine,
   textOf,
   unreadable,
@@ -66,6 +67,12 @@ function readChoice(
   return unreadable(
     message('imports.notChoice', { options: listOf(options, language) }),
   );
+}
+
+/** Many lists give the reason for leaving as the status. */
+function readStatus(cell: Cell, language: Language): CellReading {
+  const value = choiceWritten('left_reason', textOf(cell));
+  return value ? { value } : readChoice('status', cell, language);
 }
 
 function identityIn(
@@ -148,6 +155,10 @@ export function fieldReader(
       case 'name':
       case 'unit':
         return readLine(cell);
+      case 'emergency_contact':
+        return readContact(cell);
+      case 'status':
+        return readStatus(cell, language);
       default:
         return field in FIELD_CHOICES
           ? readChoice(field, cell, language)

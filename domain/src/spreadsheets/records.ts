@@ -4,6 +4,7 @@ import {
   type ListField,
   type ListName,
 } from '../imports/index.ts';
+import { allergyState } from '../residents/index.ts';
 import { message, type Message } from '../text/index.ts';
 import { isFilled, textOf, type SheetRow } from './cells.ts';
 import { AMOUNT_FIELDS, type RowCells } from './fields.ts';
@@ -25,6 +26,16 @@ export interface GatheredRow extends SheetRow {
   byField: RowCells;
   /** Fields whose columns disagree. */
   clashes: ListField[];
+  /** Stands in for a blank ward. */
+  wardAbove?: string;
+}
+
+/** "None" under drug allergies says nothing once the next column names a food. */
+function joined(field: ListField, earlier: string, later: string): string {
+  const parts = [earlier, later].filter(
+    part => field !== 'allergies' || allergyState(part) === 'allergic',
+  );
+  return parts.join('; ') || earlier;
 }
 
 export function gather(row: SheetRow, columns: FileColumn[]): GatheredRow {
@@ -38,23 +49,33 @@ export function gather(row: SheetRow, columns: FileColumn[]): GatheredRow {
     const earlier = textOf(byField[field]);
     if (!earlier || earlier === text) byField[field] = cell;
     else if (JOINED_FIELDS.includes(field))
-      byField[field] = `${earlier}; ${text}`;
+      byField[field] = joined(field, earlier, text);
     else clashes.push(field);
   });
   return { ...row, byField, clashes };
 }
 
+const firstTextOf = ({ cells }: SheetRow): string =>
+  textOf(cells.find(isFilled));
+
+/** Words in no matched column, such as "Former residents" across the page. */
+const isNote = (row: GatheredRow): boolean =>
+  Object.keys(row.byField).length === 0 && /\p{L}/u.test(firstTextOf(row));
+
 /** Not so a row with only a running number, or the headings again atop a printed page. */
 export const isRecord = (row: GatheredRow, columns: FileColumn[]): boolean =>
-  Object.keys(row.byField).length > 0 &&
+  (Object.keys(row.byField).length > 0 || isNote(row)) &&
   columns.some(({ heading }, index) => heading !== excerptOf(row.cells[index]));
 
-export const isTotal = (
+/** Why a row is passed over, for a person to check. */
+export function whyLeftOut(
   list: ListName,
-  { cells, byField }: GatheredRow,
-): boolean =>
-  TOTAL.test(textOf(cells.find(isFilled))) &&
-  !(byField.name && byField[KEY_FIELDS[list]]);
+  row: GatheredRow,
+): Message | undefined {
+  const isNamed = row.byField.name && row.byField[KEY_FIELDS[list]];
+  if (TOTAL.test(firstTextOf(row)) && !isNamed) return message('imports.total');
+  return isNote(row) ? message('imports.note') : undefined;
+}
 
 /** What is wrong with a row as a whole, in which case its cells mean little. */
 export function faultOf(
@@ -67,5 +88,6 @@ export function faultOf(
     return message('imports.extraCells');
   if (!('name' in byField || KEY_FIELDS[list] in byField))
     return message('imports.notRecord');
+  if (cells.filter(isFilled).length === 1) return message('imports.oneCell');
   return undefined;
 }

@@ -1,5 +1,9 @@
 import type { ListField } from '../imports/index.ts';
-import { myKadMismatches, readMyKad } from '../residents/index.ts';
+import {
+  LEAVING_REASONS,
+  myKadMismatches,
+  readMyKad,
+} from '../residents/index.ts';
 import { formatDay, message } from '../text/index.ts';
 import { unreadable, type CellReading } from './cells.ts';
 import { wordsFor, type Setting } from './fields.ts';
@@ -35,13 +39,15 @@ function fromLeaving({
   left_at,
 }: RowReadings): RowReadings {
   const saysLeft = Boolean(left_reason ?? left_at);
-  if (status && status.value !== 'inactive')
+  const isReason = LEAVING_REASONS.some(reason => reason === status?.value);
+  if (status && status.value !== 'inactive' && !isReason)
     return saysLeft && !status.error
       ? { status: unreadable(message('imports.hasLeft')) }
       : {};
   if (!status && !saysLeft) return {};
   return {
     status: { value: 'inactive' },
+    ...(isReason && { left_reason: left_reason ?? status }),
     left_at: left_at ?? { value: '', warning: message('imports.leftToday') },
   };
 }

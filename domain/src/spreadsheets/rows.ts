@@ -11,15 +11,16 @@ import {
   type ListName,
 } from '../imports/index.ts';
 import { message } from '../text/index.ts';
-import { damageTo, unreadable, type CellReading } from './cells.ts';
+import { damageTo, isFilled, unreadable, type CellReading } from './cells.ts';
 import { fieldReader, wordsFor, type Setting } from './fields.ts';
+import { withoutDittos, withWardsCarriedDown } from './from-above.ts';
 import { judge, type Remark } from './judging.ts';
 import { excerptOf, type Table } from './layout.ts';
 import {
   faultOf,
   gather,
   isRecord,
-  isTotal,
+  whyLeftOut,
   type GatheredRow,
 } from './records.ts';
 import { withResidentFacts, type RowReadings } from './resident-facts.ts';
@@ -47,6 +48,11 @@ const NEVER_BLANK: ListField[] = ['qty', 'unit_cost'];
 const fallbackOf = (field: ListField, fallbacks: Fallbacks): string =>
   (takesFallback(field) && fallbacks[field]) || (FALLBACKS[field] ?? '');
 
+const forBlank = (value: string, words = value): CellReading => ({
+  value,
+  warning: message('imports.blankSo', { value: words }),
+});
+
 /** What stands in for each field in a row that does not give it. */
 function standIns(
   list: ListName,
@@ -58,8 +64,7 @@ function standIns(
     const value = fallbackOf(field, fallbacks);
     if (!matched.has(field)) return { value };
     if (!value || NEVER_BLANK.includes(field)) return { value: '' };
-    const words = wordsFor(field, value, language);
-    return { value, warning: message('imports.blankSo', { value: words }) };
+    return forBlank(value, wordsFor(field, value, language));
   }
   return Object.fromEntries(
     LIST_FIELDS[list].map(field => [field, standIn(field)]),
@@ -106,9 +111,11 @@ export function readList<List extends ListName>(
   }
   if (read.errors.length > 0) return read;
 
-  const records = rows
-    .map(row => gather(row, columns))
-    .filter(row => isRecord(row, columns));
+  const records = withWardsCarriedDown(
+    withoutDittos(rows)
+      .map(row => gather(row, columns))
+      .filter(row => isRecord(row, columns)),
+  );
   const readField = fieldReader(
     records.map(({ byField }) => byField),
     setting,
@@ -116,12 +123,16 @@ export function readList<List extends ListName>(
   const firstRows = new Map<string, number>();
 
   function readRecord(record: GatheredRow): void {
-    const row = record.number;
+    const { number: row, wardAbove } = record;
     const readings = withResidentFacts(readingsOf(record, readField), setting);
     const { entry, errors, warnings } = judge(
       list,
       row,
-      { ...blanks, ...readings },
+      {
+        ...blanks,
+        ...(wardAbove && { ward: forBlank(wardAbove) }),
+        ...readings,
+      },
       matched,
     );
     const first = entry && firstRows.get(keyOf(list, entry));
@@ -142,11 +153,12 @@ export function readList<List extends ListName>(
   }
 
   for (const record of records) {
-    const whole = { row: record.number, field: null };
-    const reason = faultOf(list, record, columns);
-    if (isTotal(list, record))
-      read.warnings.push({ ...whole, reason: message('imports.total') });
-    else if (reason) read.errors.push({ ...whole, reason });
+    const value = excerptOf(record.cells.find(isFilled));
+    const whole = { row: record.number, field: null, value };
+    const leftOut = whyLeftOut(list, record);
+    const fault = faultOf(list, record, columns);
+    if (leftOut) read.warnings.push({ ...whole, reason: leftOut });
+    else if (fault) read.errors.push({ ...whole, reason: fault });
     else readRecord(record);
   }
   return read;

@@ -11,7 +11,7 @@ import { LANGUAGES, message, translate, type Message } from '../text/index.ts';
 
 // What homes write, besides each field's own name and its heading in the three languages.
 const HEADINGS: Record<ListField, string> = {
-  name: 'full name, resident, resident name, patient name, client name, nama penuh, penghuni, nama penghuni, nama pesakit, product, product name, item, item name, produk, nama produk, barang, nama barang, nama item, 姓名, 全名, 品名',
+  name: 'full name, resident, resident name, patient name, client name, nama penuh, penghuni, nama penghuni, nama pesakit, product, product name, item, item name, produk, nama produk, barang, nama barang, nama item, item description, perkara, butiran, 姓名, 全名, 品名',
   ic_no:
     'ic, ic number, no ic, nombor ic, nric, nric no, nric number, no nric, mykad, no mykad, mykad no, mykad number, kp, no kp, nombor kp, no kp baru, kad pengenalan, no kad pengenalan, nombor kad pengenalan, identity card, identity card no, passport, passport no, passport number, pasport, no pasport, 身份证, 身份证号码, 护照号码',
   dob: 'birth date, birthday, born, t lahir, tkh lahir, 生日',
@@ -26,17 +26,18 @@ const HEADINGS: Record<ListField, string> = {
     'allergy, known allergies, drug allergy, drug allergies, food allergy, food allergies, alergi, alahan ubat, alahan makanan, 过敏',
   diagnoses: 'medical conditions, medical history, penyakit, sejarah penyakit',
   emergency_contact:
-    'emergency contact name, emergency contact no, emergency phone, next of kin, next of kin phone, nok, waris, nama waris, tel waris, no tel waris, telefon waris, no telefon waris, hubungan kecemasan, kenalan kecemasan, no kecemasan',
+    'emergency contact name, emergency contact no, emergency phone, next of kin, next of kin phone, nok, waris, nama waris, tel waris, no tel waris, telefon waris, no telefon waris, hubungan, relationship, hp waris, no hp waris, nok name, nok contact, nok phone, guardian, nama penjaga, hubungan kecemasan, kenalan kecemasan, no kecemasan',
   address: 'alamat, 地址',
-  admitted_on: 'admitted, date admitted, date of admission, tarikh masuk',
+  admitted_on:
+    'admitted, date admitted, date of admission, tarikh masuk, tkh masuk, tarikh kemasukan, tarikh daftar',
   left_reason: 'discharge reason',
   left_at: 'discharge date, date of discharge, tarikh discaj',
   sku: 'code, item code, product code, stock code, kod, kod item, kod barang, kod produk, kod stok, 编号',
   category: 'type, jenis',
   unit: 'units, uom, unit of measure, unit ukuran',
-  qty: 'stock, in stock, on hand, balance, opening stock, stok, baki, baki stok, 库存',
+  qty: 'stock, in stock, on hand, balance, bal qty, qty on hand, opening stock, stok, baki, baki stok, 库存',
   reorder_level:
-    'reorder, reorder point, min, minimum, min stock, minimum stock, paras pesanan, paras minimum, stok minimum, tahap pesanan semula',
+    'reorder, reorder point, min, min qty, minimum, min stock, minimum stock, paras pesanan, paras minimum, stok minimum, tahap pesanan semula',
   unit_cost:
     'cost, cost price, cost per unit, purchase price, kos, kos seunit, kos unit, harga kos, harga beli, 成本',
   unit_price:
@@ -51,12 +52,12 @@ const CHOICES: Record<ListChoice, string> = {
   homecare: 'jagaan rumah, penjagaan di rumah',
   inactive: '',
   independent: 'mandiri',
-  assisted: 'bantuan, perlu bantuan',
-  high_dependency: 'pergantungan tinggi',
+  assisted: 'bantuan, perlu bantuan, separa berdikari, semi-dependent',
+  high_dependency: 'pergantungan tinggi, terlantar, bedridden',
   palliative: '',
   discharged: 'discharge',
-  transferred: 'transfer, pindah',
-  deceased: 'died, meninggal',
+  transferred: 'transfer, pindah, berpindah',
+  deceased: 'died, passed away, meninggal',
   consumable: 'pakai habis, guna habis, bahan guna habis, bahan pakai habis',
   drug: 'medicine, medicines, medication, ubat, ubat-ubatan',
   equipment: 'alatan',

@@ -51,6 +51,9 @@ export const imports = {
     'This row has a date or a reason for leaving. Make the status Inactive, or clear those.',
   blankSo: 'This is blank, so it is taken as: {{value}}.',
   total: 'This row looks like a total, so it is left out.',
+  note: 'This row looks like a heading or a note, so it is left out. It does not apply to the rows under it.',
+  oneCell:
+    'Only one cell of this row is filled. Fill in the rest or, if it is a note or a heading, delete it.',
   differs:
     '{{name}} is already in Santun with something else here. That record stays as it is.',
   nothingImported: 'Nothing was imported, because the file has errors.',

@@ -54,6 +54,9 @@ export const imports: typeof english = {
     'Baris ini ada tarikh atau sebab keluar. Jadikan statusnya Tidak aktif, atau kosongkan maklumat itu.',
   blankSo: 'Sel ini kosong, jadi dianggap: {{value}}.',
   total: 'Baris ini kelihatan seperti jumlah, jadi ditinggalkan.',
+  note: 'Baris ini kelihatan seperti tajuk atau nota, jadi ditinggalkan. Ia tidak dikenakan pada baris di bawahnya.',
+  oneCell:
+    'Hanya satu sel dalam baris ini diisi. Isikan yang lain atau, jika ia nota atau tajuk, padamkannya.',
   differs:
     '{{name}} sudah ada dalam Santun dengan maklumat lain di sini. Rekod itu tidak diubah.',
   nothingImported: 'Tiada apa-apa diimport kerana fail ini ada ralat.',

@@ -39,6 +39,8 @@ export const imports: typeof english = {
   hasLeft: '这一行填了离院日期或原因。请把状态改为已离院，或清除这些内容。',
   blankSo: '这里是空白，因此当作：{{value}}。',
   total: '这一行像是合计，因此略过。',
+  note: '这一行像是标题或备注，因此略过，也不会套用到下面各行。',
+  oneCell: '这一行只填了一格。请补上其余内容；如果是备注或标题，请删除。',
   differs: 'Santun 里已有 {{name}}，但这一项内容不同。原有记录保持不变。',
   nothingImported: '文件有错误，因此没有导入任何内容。',
   notRecord: '这一行没有名称，也没有号码。如果是备注或标题，请删除。',
