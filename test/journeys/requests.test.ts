@@ -6,12 +6,6 @@ import { DESKTOP, startBrowser } from '../support/browser.ts';
 const server = await startServer();
 const browser = await startBrowser(server.url);
 
-async function decide(person, verdict, comment) {
-  await person.tap(verdict);
-  await person.type('Comment', comment);
-  await person.tap(verdict);
-}
-
 test('an admin approves three days of leave, and the caregiver sees it and is told', async () => {
   const centre = await addCentre(server);
   const caregiver = await browser.signedInAs(centre.caregiver, 'leave');
@@ -31,7 +25,9 @@ test('an admin approves three days of leave, and the caregiver sees it and is to
   const admin = await browser.signedInAs(centre.admin, 'approvals');
   await admin.tap(/^Review/);
   await admin.sees('Nobody else has leave on these days.');
-  await decide(admin, 'Approve', 'Selamat Hari Raya');
+  await admin.tap('Approve with a comment');
+  await admin.type('Comment', 'Selamat Hari Raya');
+  await admin.tap('Approve');
   await admin.sees('Nothing is waiting');
 
   await caregiver.sees(/^Approved$/);
@@ -68,7 +64,7 @@ test('a claim of RM 650 with a receipt offers an admin no Approve, and waits for
     viewport: DESKTOP,
   });
   await manager.tap(/^Review/);
-  await decide(manager, 'Approve', 'With March pay');
+  await manager.tap('Approve');
   await manager.sees('Approved by Farid Hassan');
   await nurse.sees(/^Approved$/);
 });

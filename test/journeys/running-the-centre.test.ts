@@ -44,20 +44,22 @@ describe('inventory', () => {
     expect(items).toMatchObject([{ kind: 'low_stock' }]);
   });
 
-  test('a delivery of several products is marked as received only once', async () => {
+  test('Record stock starts on a delivery, and keeps the last kind of movement', async () => {
     const centre = await addCentre(server);
     await addProduct(centre);
     await addProduct(centre, { name: 'Rice' });
     const admin = await browser.signedInAs(centre.admin, 'inventory/record');
     await admin.tap(/^Adult diapers/);
-    await admin.tap('Received', 'radio');
     await admin.type('Quantity received', '8');
-    await admin.tap('Save');
+    await admin.page.keyboard.press('Enter');
     await admin.sees('In stock: 20 packs');
     await admin.tap(/^Rice/);
-    await admin.type('Quantity received', '5');
+    await admin.tap('Used', 'radio');
+    await admin.type('Quantity used', '1');
     await admin.tap('Save');
-    await admin.sees('In stock: 17 packs');
+    await admin.sees('In stock: 11 packs');
+    await admin.tap(/^Adult diapers/);
+    await admin.sees('Quantity used');
   });
 
   test('a caregiver sees live quantities, is sent no cost or margin, and has no Analytics', async () => {

@@ -61,6 +61,7 @@ export const requests = {
     },
   },
   comment: 'Comment',
+  approveWithComment: 'Approve with a comment',
   commentHint: 'The requester and the approvers can read this.',
   history: 'History',
   steps: {

@@ -65,6 +65,7 @@ export const requests: typeof english = {
     },
   },
   comment: 'Ulasan',
+  approveWithComment: 'Luluskan dengan ulasan',
   commentHint: 'Pemohon dan pelulus boleh membacanya.',
   history: 'Sejarah',
   steps: {

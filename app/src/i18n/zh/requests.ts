@@ -62,6 +62,7 @@ export const requests: typeof english = {
     },
   },
   comment: '意见',
+  approveWithComment: '批准并附上意见',
   commentHint: '申请人和审批人都看得到。',
   history: '历史',
   steps: {

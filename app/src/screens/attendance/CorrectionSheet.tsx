@@ -125,9 +125,10 @@ export function CorrectionSheet({
       {record && needsFixing(record, now) && (
         <RosteredEnd
           record={record}
-          onPick={end =>
-            form.setValue('clock_out', end, { shouldValidate: true })
-          }
+          onPick={end => {
+            form.setValue('clock_out', end, { shouldValidate: true });
+            form.setFocus('reason');
+          }}
         />
       )}
       <TextField
@@ -136,6 +137,7 @@ export function CorrectionSheet({
         name="reason"
         label={t('attendance.reason')}
         hint={t('attendance.reasonHint')}
+        onSubmitEditing={form.submit}
       />
       {record && (
         <SwitchField

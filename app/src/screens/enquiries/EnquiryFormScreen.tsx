@@ -58,6 +58,9 @@ function ContactFields({
         label={t('enquiries.contactName')}
         required
         autoCapitalize="words"
+        autoFocus={!enquiry}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
       />
       <TextField
         form={form}

@@ -13,7 +13,7 @@ export function RecordStockScreen(): ReactElement {
   const reading = useProductsQuery();
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState<string>();
-  const [lastReason, setLastReason] = useState<MovementReason>();
+  const [lastReason, setLastReason] = useState<MovementReason>('receive');
   const products = reading.currentData ?? [];
   const chosen = products.find(({ id }) => id === chosenId);
   return (
@@ -43,7 +43,10 @@ export function RecordStockScreen(): ReactElement {
         <StockSheet
           product={chosen}
           startAs={lastReason}
-          onRecorded={setLastReason}
+          onRecorded={reason => {
+            setLastReason(reason);
+            setSearch('');
+          }}
           onClose={() => setChosenId(undefined)}
         />
       )}

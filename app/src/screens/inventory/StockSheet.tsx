@@ -71,12 +71,15 @@ export function StockSheet({
         required
         inputMode="decimal"
         unit={product.unit}
+        autoFocus
+        onSubmitEditing={form.submit}
       />
       <TextField
         form={form}
         name="note"
         label={t('inventory.note')}
         hint={t('inventory.noteHint')}
+        onSubmitEditing={form.submit}
       />
     </FormSheet>
   );

@@ -1,21 +1,19 @@
 import type { RequestDetail } from '@santun/domain/requests';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequestQuery, type RequestAction } from '../../api/requests.ts';
+import { useRequestQuery } from '../../api/requests.ts';
 import {
-  Button,
   Card,
   Fact,
   Loaded,
   Notice,
-  Row,
   Screen,
   ScrollBody,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { LeaveOutlookCards } from '../leave/LeaveOutlookCards.tsx';
-import { ActionSheet, actionsOn, variantOf } from './ActionSheet.tsx';
 import { AttachmentRow } from './Attachment.tsx';
+import { actionsOn, RequestActions } from './RequestActions.tsx';
 import { RequestSummary } from './RequestCard.tsx';
 import { RequestHistory } from './RequestHistory.tsx';
 import { StockOutlook } from './StockOutlook.tsx';
@@ -35,7 +33,6 @@ function LoadedRequest({
   const { t } = useTranslation();
   const { remark, attachment, hold } = useRequestWording(request);
   const actions = actionsOn(request, useActor());
-  const [chosen, setChosen] = useState<RequestAction>();
   const { id, kind, payload, status, product, outlook } = request;
   return (
     <Screen
@@ -43,17 +40,11 @@ function LoadedRequest({
       title={t(`requests.titles.${request.is_absence ? 'absence' : kind}`)}
       footer={
         actions.length > 0 && (
-          <Row>
-            {actions.map(action => (
-              <Button
-                grow
-                key={action}
-                variant={variantOf(action)}
-                label={t(`requests.actions.${action}.label`)}
-                onPress={() => setChosen(action)}
-              />
-            ))}
-          </Row>
+          <RequestActions
+            request={request}
+            actions={actions}
+            onActed={onActed}
+          />
         )
       }
     >
@@ -70,14 +61,6 @@ function LoadedRequest({
         )}
         <RequestHistory request={request} />
       </ScrollBody>
-      {chosen && (
-        <ActionSheet
-          request={request}
-          action={chosen}
-          onActed={onActed}
-          onClose={() => setChosen(undefined)}
-        />
-      )}
     </Screen>
   );
 }
