@@ -5,6 +5,8 @@ const STATES_NONE = new RegExp(
     '(nil|none)( known)?',
     '(no|nil)( known)?( drug| food| drug or food| food or drug)? allerg(y|ies)( known)?',
     '(tiada|takde|(tidak|tak) ada)(( sebarang)? (alahan|alergi)( ubat| makanan)?)?(( yang)? diketahui)?',
+    'no|tidak',
+    '(无|没有)(已知)?(药物|食物)?(过敏史?)?',
   ].join('|')})$`,
 );
 

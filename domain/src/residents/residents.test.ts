@@ -91,6 +91,9 @@ describe('allergies', () => {
     'Tiada',
     'Tiada alahan ubat',
     'Tiada alahan yang diketahui',
+    'Tidak',
+    '无',
+    '无已知药物过敏',
   ])('"%s" states none', text => {
     expect(allergyState(text)).toBe('none_known');
   });
@@ -103,6 +106,7 @@ describe('allergies', () => {
     'None except latex',
     'Tiada alahan ubat. Udang',
     'Unknown',
+    '无花果',
   ])('"%s" stays an alarm', text => {
     expect(allergyState(text)).toBe('allergic');
   });
