@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../components/Button.tsx';
 import type { DayPickerProps } from '../components/form/CalendarSheet.tsx';
 import { Sheet } from '../components/Sheet.tsx';
@@ -18,14 +19,21 @@ export function DayPicker({
   const [date, setDate] = useState(() => parseISO(initial));
   const pick = (picked: Date): void =>
     onPick(lightFormat(picked, 'yyyy-MM-dd'));
+  // With a new handler, Android's dialog would jump back to its first date.
+  const confirm = useLatestCallback((_event: unknown, picked: Date) =>
+    pick(picked),
+  );
+  const dismiss = useLatestCallback(onClose);
 
   if (Platform.OS === 'android') {
     return (
       <DateTimePicker
         mode="date"
         value={date}
-        onValueChange={(_event, picked) => pick(picked)}
-        onDismiss={onClose}
+        positiveButton={{ label: t('common.done') }}
+        negativeButton={{ label: t('common.cancel') }}
+        onValueChange={confirm}
+        onDismiss={dismiss}
       />
     );
   }
