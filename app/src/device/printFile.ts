@@ -1,13 +1,6 @@
-import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { download, type LinkedFile } from './saveFile.ts';
-
-const FOLDER = `${CachesDirectoryPath}/shared`;
+import { temporaryPath } from './temporaryFiles.ts';
 
 export const PRINT_LABEL: 'printouts.printOrShare' | 'printouts.print' =
   'printouts.printOrShare';
@@ -18,10 +11,8 @@ export async function printFile({
   type,
   url,
 }: LinkedFile): Promise<void> {
-  // The other app reads the file after the sheet has closed, so it stays until the next one.
-  if (await exists(FOLDER)) await unlink(FOLDER);
-  await mkdir(FOLDER);
-  const path = `${FOLDER}/${name}`;
+  // The other app reads the file after the sheet has closed, so it stays until the user changes.
+  const path = await temporaryPath(name);
   await download(url, path);
   await Share.open({ url: `file://${path}`, type, failOnCancel: false });
 }

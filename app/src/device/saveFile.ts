@@ -1,15 +1,11 @@
-import {
-  CachesDirectoryPath,
-  downloadFile,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { downloadFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
   saveDocuments,
 } from '@react-native-documents/picker';
 import { ApiError, UNREACHABLE } from '../api/failure.ts';
+import { temporaryPath } from './temporaryFiles.ts';
 
 interface NamedFile {
   name: string;
@@ -36,7 +32,7 @@ async function save(
   { name, type }: NamedFile,
   write: (path: string) => Promise<void>,
 ): Promise<boolean> {
-  const path = `${CachesDirectoryPath}/${name}`;
+  const path = await temporaryPath(name);
   await write(path);
   try {
     const [{ error }] = await saveDocuments({

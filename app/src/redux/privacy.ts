@@ -2,6 +2,7 @@ import { compact, noop } from 'es-toolkit';
 import { api } from '../api/api.ts';
 import { client, credentials } from '../api/client.ts';
 import { reportCrash, reportCrashesAs } from '../device/crashReports.ts';
+import { clearTemporaryFiles } from '../device/temporaryFiles';
 import { clearCache } from '../offline/cache.ts';
 import { queue } from '../offline/queue.ts';
 import { forgetPersonalLists, keepListsFor } from '../offline/wardLists.ts';
@@ -49,6 +50,10 @@ export function guardPrivacy(): (() => void)[] {
         if (previous) forgetLists(previous.centreId).catch(reportCrash);
         forgetSpentDeliveryTokens();
       },
+    ),
+    watch(
+      ({ session }) => session.me?.id,
+      () => void clearTemporaryFiles().catch(reportCrash),
     ),
     // A former role's lists may hold what the new one cannot see. With no role,
     // this finishes a sign-out that the app did not live to complete.
