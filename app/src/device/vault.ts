@@ -1,6 +1,8 @@
+import { retry } from 'es-toolkit';
 import {
   ACCESSIBLE,
   getGenericPassword,
+  resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
 import type { Vault } from '../api/credentials.ts';
@@ -8,19 +10,32 @@ import type { Vault } from '../api/credentials.ts';
 const service = 'my.santun.app.credentials';
 
 // The keystore is slow on a cheap phone, and every request needs a token.
-let remembered: string | null | undefined;
+let remembered: Promise<string | null> | undefined;
+let isUnreadable = false;
+
+/** Android's keystore can lose its key. The entry then counts as empty, so that people can sign in again. */
+async function load(): Promise<string | null> {
+  try {
+    const stored = await retry(() => getGenericPassword({ service }), {
+      retries: 3,
+      delay: 500,
+    });
+    return stored ? stored.password : null;
+  } catch {
+    isUnreadable = true;
+    return null;
+  }
+}
 
 export const vault: Vault = {
-  async read() {
-    if (remembered !== undefined) return remembered;
-    const stored = await getGenericPassword({ service });
-    return (remembered ??= stored ? stored.password : null);
-  },
+  read: () => (remembered ??= load()),
   async write(secrets) {
+    if (isUnreadable) await resetGenericPassword({ service });
     await setGenericPassword('santun', secrets, {
       service,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
-    remembered = secrets;
+    isUnreadable = false;
+    remembered = Promise.resolve(secrets);
   },
 };
