@@ -2,7 +2,12 @@ import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
 import type { Held } from '@santun/domain/sync';
 import { isEqual } from 'es-toolkit';
 import { reportCrash } from '../device/crashReports.ts';
-import { forgetCached, readCached, writeCached } from '../offline/cache.ts';
+import {
+  forgetCached,
+  readCached,
+  supersedeCached,
+  writeCached,
+} from '../offline/cache.ts';
 import { callerOf, type SessionState } from '../redux/session.ts';
 import type { ReadMeta } from './baseQuery.ts';
 import { client } from './client.ts';
@@ -60,8 +65,11 @@ export function heldQuery<Data extends Held>({
       );
       const canWait =
         held && isLarge(value) && minuteOf(held) === minuteOf(value);
-      if (!canWait && isEqual(caller, callerOf(state().session)))
-        writeCached(key, { value, fetchedAt: value.as_of }).catch(reportCrash);
+      if (isEqual(caller, callerOf(state().session))) {
+        const cached = { value, fetchedAt: value.as_of };
+        if (canWait) supersedeCached(key, cached);
+        else writeCached(key, cached).catch(reportCrash);
+      }
       return {
         data: Object.freeze(value),
         meta: { fetchedAt: value.as_of, isFromStorage: false },

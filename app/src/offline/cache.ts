@@ -17,6 +17,8 @@ interface Head {
   parts: number;
 }
 
+const unwritten = new Map<string, Cached>();
+
 const partKey = (key: string, index: number): string =>
   `${key}${PART_MARK}${index}`;
 
@@ -28,6 +30,7 @@ const escapeSurrogates = (json: string): string =>
   );
 
 export async function readCached(key: string): Promise<Cached | undefined> {
+  if (unwritten.has(key)) return unwritten.get(key);
   // Most values have one part, which then takes one trip to storage.
   let stored = await cacheStorage.getMany([key, partKey(key, 0)]);
   const head = stored[key];
@@ -41,10 +44,16 @@ export async function readCached(key: string): Promise<Cached | undefined> {
   };
 }
 
+/** Spares a costly write. Until a restart, it is read in place of the stored value. */
+export function supersedeCached(key: string, cached: Cached): void {
+  unwritten.set(key, cached);
+}
+
 export async function writeCached(
   key: string,
   { value, fetchedAt }: Cached,
 ): Promise<void> {
+  unwritten.delete(key);
   const json = escapeSurrogates(JSON.stringify(value));
   const head: Head = { fetchedAt, parts: Math.ceil(json.length / PART_LENGTH) };
   const entries = { [key]: JSON.stringify(head) };
@@ -57,6 +66,7 @@ export async function writeCached(
 }
 
 export async function forgetCached(keys: string[]): Promise<void> {
+  for (const key of keys) unwritten.delete(key);
   const stored = await cacheStorage.getAllKeys();
   await cacheStorage.removeMany(
     stored.filter(key => keys.includes(key.split(PART_MARK)[0] ?? '')),
@@ -91,5 +101,6 @@ export async function forgetOldCached(now: Instant): Promise<void> {
 }
 
 export function clearCache(): Promise<void> {
+  unwritten.clear();
   return cacheStorage.clear();
 }
