@@ -7,7 +7,7 @@ import {
   startServer,
 } from '../../server/test/index.ts';
 import { addOrder, marOf } from '../../server/test/medication.ts';
-import { startBrowser } from '../support/browser.ts';
+import { personAt, startBrowser } from '../support/browser.ts';
 import { setPin } from '../support/ward-phone.ts';
 
 const server = await startServer();
@@ -218,6 +218,29 @@ test.each([
   await phone.seesNo(name);
   await phone.type('Your PIN', PINS.caregiver);
   await phone.sees('0 of 2 recorded');
+});
+
+test("a tab that is left open does not become the next person's without their PIN", async () => {
+  const phone = await wardPhone();
+  const other = personAt(await phone.page.context().newPage());
+  await other.page.goto(`${server.url}/app/`);
+  await other.tap(new RegExp(await nameOf('nurse')));
+  await other.type('Your PIN', PINS.nurse);
+  await other.sees('0 of 2 recorded');
+  await phone.sees('Santun is locked');
+});
+
+test('losing the keychain, and the PINs in it, opens nobody’s lists', async () => {
+  const phone = await nursesPhone();
+  await phone.page.addInitScript(() => {
+    localStorage.removeItem('santun.credentials');
+    new MutationObserver(() => {
+      window.wasOpen ||= document.body?.textContent.includes('Residents');
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await phone.page.reload();
+  await phone.field('E-mail').waitFor();
+  expect(await phone.page.evaluate(() => window.wasOpen)).toBe(false);
 });
 
 test('a sign-in stored by version 0.1 is kept', async () => {

@@ -4,7 +4,7 @@ import { PIN_TRIES } from '@santun/domain/ward-phone';
 import type { Credentials, PinHash, PinHolder } from './credentials.ts';
 
 // Kept low for a cheap phone, on which Hermes interprets it. It is stored, so it can be raised.
-const COST = 2 ** 12;
+const COST = 2 ** 8;
 
 async function hashOf(
   pin: string,

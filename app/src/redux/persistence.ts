@@ -5,6 +5,7 @@ import { otherTabs } from '../device/otherTabs';
 import { settingsStorage } from '../device/storage.ts';
 import { queue } from '../offline/queue.ts';
 import { deviceChanged } from './device.ts';
+import { locked } from './lock.ts';
 import { sessionSlice, type SessionState } from './session.ts';
 import { store, watch } from './store.ts';
 
@@ -33,7 +34,10 @@ async function followOtherTab(): Promise<void> {
   const { me } = JSON.parse(
     (await settingsStorage.getItem('session')) ?? '{}',
   ) as Partial<SessionState>;
-  if (me?.id !== store.getState().session.me?.id) await restoreState();
+  if (me?.id === store.getState().session.me?.id) return;
+  // Whoever opened this tab has not given the new user's PIN.
+  store.dispatch(locked());
+  await restoreState();
 }
 
 export function keepStateStored(): (() => void)[] {

@@ -6,7 +6,10 @@ import { ApiError, NO_CREDENTIALS } from '../api/failure.ts';
 import { hashPin, tryPin } from '../api/pins.ts';
 import { reportCrash } from '../device/crashReports.ts';
 import { otherTabs } from '../device/otherTabs';
-import { takeOverWardLists } from '../offline/wardLists.ts';
+import {
+  forgetPersonalLists,
+  takeOverWardLists,
+} from '../offline/wardLists.ts';
 import { readMe, signIn, signOut } from './account.ts';
 import { deviceChanged } from './device.ts';
 import { lockWhenIdle } from './idleLock.ts';
@@ -71,7 +74,9 @@ async function updateHolder(news: Partial<Holder> & { me: Me }): Promise<void> {
   const { me } = news;
   const known = holderOf(me.id);
   if (!known) return;
-  if (membershipOf({ me, centreId: known.centreId }))
+  const role = membershipOf({ me, centreId: known.centreId })?.role;
+  if (role !== membershipOf(known)?.role) await forgetPersonalLists(me.id);
+  if (role)
     await credentials.changeHolder(me.id, held => held && { ...held, ...news });
   else await signOut(me.id);
 }
@@ -89,7 +94,13 @@ function showHolders(holders: PinHolder[]): void {
 }
 
 export async function restoreLock(): Promise<void> {
+  const { device, session } = store.getState();
+  // iOS keeps the keychain of an app that was deleted.
+  if (!device.serverUrl) await credentials.forgetEveryone();
   showHolders(await credentials.holders());
+  // A lost keychain takes the PINs with it, which would leave the last user's lists open.
+  if (session.me && !(await credentials.signInOf(session.me.id)))
+    store.dispatch(signedOut());
   store.dispatch(locked());
 }
 

@@ -16,7 +16,13 @@ import {
 } from '../../api/messages.ts';
 import { IconButton, Loaded, Screen } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
-import { useCan, useIsOnline, useMember } from '../../redux/hooks.ts';
+import {
+  useCan,
+  useIsOnline,
+  useMember,
+  useStoreValue,
+} from '../../redux/hooks.ts';
+import { isLocked } from '../../redux/lock.ts';
 import { channelName } from './ChannelCard.tsx';
 import { ChannelSheet } from './ChannelSheet.tsx';
 import { Composer } from './Composer.tsx';
@@ -31,7 +37,7 @@ function onAppState(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** Marks messages as read, but not on a phone that is in a pocket. */
+/** Marks messages as read, but not on a phone that is locked or in a pocket. */
 function useReadMark({ id, read_seq }: Channel, seq: number): void {
   const [markRead] = useMarkChannelReadMutation();
   const isFocused = useIsFocused();
@@ -40,8 +46,9 @@ function useReadMark({ id, read_seq }: Channel, seq: number): void {
     onAppState,
     () => AppState.currentState,
   );
-  const isDue =
-    isFocused && isOnline && appState === 'active' && seq > read_seq;
+  const isInView =
+    !useStoreValue(isLocked) && isFocused && appState === 'active';
+  const isDue = isInView && isOnline && seq > read_seq;
   useEffect(() => {
     if (!isDue) return undefined;
     const timer = setTimeout(() => void markRead({ id, seq }), READ_DELAY_MS);

@@ -1,5 +1,6 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
+import { OfferPin } from './OfferPin.ts';
 import { SetPinScreen } from './SetPinScreen.tsx';
 import { WardPhoneScreen } from './WardPhoneScreen.tsx';
 
@@ -32,4 +33,5 @@ export const wardPhone: Area = {
       open: () => rootNavigation.navigate('WardPhone'),
     },
   ],
+  Background: OfferPin,
 };
