@@ -19,14 +19,25 @@ jest.mock('@react-native-documents/picker', () => ({
   types: {},
   errorCodes: {},
 }));
-jest.mock('react-native-share', () => ({}));
-jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+jest.mock('@dr.pogodin/react-native-fs', () => {
+  const folders = new Set();
+  return {
+    TemporaryDirectoryPath: '/temporary/',
+    mkdir: async path => folders.add(path),
+    unlink: async path => folders.delete(path),
+    readDir: async () => [...folders].map(path => ({ path })),
+    downloadFile: () => ({ promise: Promise.resolve({ statusCode: 200 }) }),
+  };
+});
 
 jest.mock('react-native-keychain', () => {
   let stored = false;
   return {
     ACCESSIBLE: {},
     getGenericPassword: async () => stored,
+    resetGenericPassword: async () => (stored = false),
     setGenericPassword: async (username, password) =>
       (stored = { username, password }),
   };

@@ -1,3 +1,4 @@
+import { readDir } from '@dr.pogodin/react-native-fs';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {
   act,
@@ -7,14 +8,17 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
+import Share from 'react-native-share';
 import { SAMPLE_PASSWORD } from '../../dev/sample/staff.ts';
 import { App } from '../App.tsx';
 import { api } from '../src/api/api.ts';
+import { printFile } from '../src/device/printFile.ts';
 import { shortcutsFor } from '../src/navigation/areas.ts';
 import { rootNavigation } from '../src/navigation/routes.ts';
 import { queue } from '../src/offline/queue.ts';
 import { signOut } from '../src/redux/account.ts';
+import { locked } from '../src/redux/lock.ts';
 import { store } from '../src/redux/store.ts';
 
 configure({ asyncUtilTimeout: 60_000 });
@@ -44,13 +48,36 @@ async function expectDrawn() {
   expect(looseText(screen.toJSON())).toEqual([]);
 }
 
-async function signInAs(login: string) {
-  render(<App />);
+async function sendLogin(login: string) {
   await type('E-mail', `${login}@santun.test`);
   await type('Password', SAMPLE_PASSWORD);
   await tap('Sign in');
+}
+
+async function signInAs(login: string) {
+  render(<App />);
+  await sendLogin(login);
   if (login === 'manager') await tap('Rumah Seri Kenanga');
   await screen.findByText('Unread messages');
+}
+
+async function openResident() {
+  await tap('Residents');
+  await type('Search name, room or IC', 'aminah');
+  await tap('Hajah Aminah binti Abdullah');
+}
+
+const PIN = '482916';
+
+async function setPin() {
+  await tapLabelled(/^Signed in as/);
+  await tap('Set a PIN');
+  await type('New PIN', PIN);
+  await type('New PIN again', PIN);
+  await type('Password', SAMPLE_PASSWORD);
+  await tap('Save');
+  await screen.findByText('Your PIN is set on this device');
+  await tapLabelled('Back');
 }
 
 // A real server replies outside act(), Jest has no native views, and timings are not tested.
@@ -69,8 +96,9 @@ beforeAll(() => {
 });
 
 afterEach(async () => {
-  const { me } = store.getState().session;
-  if (me) await act(() => signOut(me.id));
+  const { lock, session } = store.getState();
+  for (const { me } of [...lock.holders, session])
+    if (me) await act(() => signOut(me.id));
   expect(complaints.splice(0)).toEqual([]);
 });
 
@@ -107,15 +135,71 @@ test.each([
   },
 );
 
-test("a resident's five tabs draw", async () => {
+test("all of a resident's tabs draw", async () => {
   await signInAs('nurse');
-  await tap('Residents');
-  await type('Search name, room or IC', 'aminah');
-  await tap('Hajah Aminah binti Abdullah');
-  for (const tab of ['Profile', 'Vitals', 'MAR', 'Notes', 'Care plan']) {
-    await tap(tab);
+  await openResident();
+  for (const name of [
+    'Profile',
+    'Vitals',
+    'MAR',
+    'Notes',
+    'Care plan',
+    'Daily care',
+    'Incidents',
+  ]) {
+    fireEvent.press(await screen.findByRole('tab', { name }));
     await expectDrawn();
   }
+});
+
+test('the lock hides a report that is half written, warns of it and gives it back', async () => {
+  await signInAs('nurse');
+  await setPin();
+  await openResident();
+  await tap('Incidents');
+  await tap('Report incident');
+  await tap('Fall');
+  await tap('Next');
+  await tap('Bathroom');
+
+  act(() => store.dispatch(locked()));
+  await screen.findByText(/has a form open that is not saved/);
+  await expectDrawn();
+  expect(screen.queryAllByText(/Aminah/).length).toBe(0);
+  await type('Your PIN', '700351');
+  await screen.findByText('Wrong PIN. 4 tries are left.');
+  await type('Your PIN', PIN);
+  expect(await screen.findByRole('radio', { name: 'Bathroom' })).toBeChecked();
+});
+
+test('the lock over a sheet is no second modal on iOS, and a newcomer is asked for a PIN', async () => {
+  await signInAs('nurse');
+  await setPin();
+  await openResident();
+  await tapLabelled('Print');
+  act(() => store.dispatch(locked()));
+  // The testing library takes a layer to be hidden along with the screen that opened it.
+  const someoneElse = await screen.findByText('Sign in as someone else', {
+    includeHiddenElements: true,
+  });
+  expect(screen.UNSAFE_getAllByType(Modal).length).toBe(
+    Platform.select({ ios: 1, android: 2 }),
+  );
+
+  fireEvent.press(someoneElse);
+  await sendLogin('caregiver');
+  expect(await screen.findByText(/Until you set a PIN/)).toBeOnTheScreen();
+});
+
+test('a shared PDF leaves the phone at sign-out', async () => {
+  await signInAs('nurse');
+  await printFile({ name: 'chart.pdf', type: 'application/pdf', url: '' });
+  const [{ path }] = await readDir();
+  expect(Share.open.mock.lastCall).toMatchObject([
+    { url: `file://${path}/chart.pdf` },
+  ]);
+  await act(() => signOut(store.getState().session.me.id));
+  await waitFor(async () => expect(await readDir()).toEqual([]));
 });
 
 test('a dose is given from the round in two taps', async () => {
