@@ -1,5 +1,3 @@
-import { unionBy } from 'es-toolkit';
-import type { Held } from '../sync/index.ts';
 import type { Instant } from '../time/index.ts';
 import {
   POSITIONS,
@@ -44,21 +42,4 @@ export interface CareChart {
   entries: CareEntry[];
   /** Oldest first. */
   weighings: Weighing[];
-}
-
-export interface HeldCare extends Held {
-  charts: CareChart[];
-}
-
-/** Brings the held charts up to date. One that did not change stays the same object. */
-export function mergeCare(
-  held: HeldCare | undefined,
-  reply: HeldCare,
-): HeldCare {
-  if (!held || !reply.is_partial) return reply;
-  return {
-    ...reply,
-    is_partial: false,
-    charts: unionBy(reply.charts, held.charts, chart => chart.resident_id),
-  };
 }

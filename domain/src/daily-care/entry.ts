@@ -1,7 +1,7 @@
 import { orderBy, pick, uniqBy } from 'es-toolkit';
 import type { Amendable, RecordKind } from '../amendments/index.ts';
-import { dayOf, type Instant } from '../time/index.ts';
-import type { Meal, Sitting } from './meals.ts';
+import type { Instant } from '../time/index.ts';
+import { dayOfSitting, type Meal, type Sitting } from './meals.ts';
 
 export const CARE_KINDS = [
   'meal',
@@ -88,7 +88,7 @@ export function countedEntries<Entry extends CareEntry>(
       orderBy(standing, ['acted_at', 'id'], ['desc']),
       ({ id, resident_id, kind, meal, occurred_at }) =>
         meal
-          ? `${resident_id} ${dayOf(occurred_at, timezone)} ${meal} ${kind}`
+          ? `${resident_id} ${dayOfSitting(meal, occurred_at, timezone)} ${meal} ${kind}`
           : id,
     ),
   );
@@ -106,6 +106,6 @@ export function recordOfSitting<Entry extends CareEntry>(
     entry =>
       entry.kind === kind &&
       entry.meal === meal &&
-      dayOf(entry.occurred_at, timezone) === day,
+      dayOfSitting(meal, entry.occurred_at, timezone) === day,
   );
 }

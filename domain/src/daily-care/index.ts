@@ -2,6 +2,7 @@ export * from './chart.ts';
 export * from './entry.ts';
 export * from './fluids.ts';
 export * from './meals.ts';
+export * from './packing.ts';
 export * from './schemas.ts';
 export * from './status.ts';
 export * from './weight.ts';

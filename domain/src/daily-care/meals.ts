@@ -1,10 +1,12 @@
 import type { Moment } from '../medication/index.ts';
 import {
+  addDays,
   addHours,
   dayOf,
   eachDay,
   instantAt,
   startOfDay,
+  timeOf,
   type Day,
   type Instant,
   type TimeOfDay,
@@ -28,6 +30,15 @@ const NIGHT_HOURS = 12;
 export interface Sitting {
   day: Day;
   meal: Meal;
+}
+
+/** The day whose meal this was. Until breakfast opens, any other meal is still the evening's. */
+export function dayOfSitting(meal: Meal, at: Instant, timezone: string): Day {
+  const day = dayOf(at, timezone);
+  return meal !== 'breakfast' &&
+    timeOf(at, timezone) < MEAL_TIMES.breakfast.opens
+    ? addDays(day, -1)
+    : day;
 }
 
 /** A phone holds all of today's entries and, until noon, the night shift's. */

@@ -21,6 +21,14 @@ export function describeCare({
   ]);
 }
 
-export function describeFluids({ in_ml, out_ml }: FluidTotals): Message {
-  return message('dailyCare.inAndOut', { in_ml, out_ml });
+/** Nothing, when none was recorded. "Out 0 ml" never stands alone beside a wet pad. */
+export function describeFluids({
+  in_ml,
+  out_ml,
+  unmeasured,
+}: FluidTotals): Message[] {
+  return compact([
+    in_ml + out_ml > 0 && message('dailyCare.inAndOut', { in_ml, out_ml }),
+    unmeasured > 0 && message('dailyCare.unmeasured', { times: unmeasured }),
+  ]);
 }

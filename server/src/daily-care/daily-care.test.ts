@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dailyStatus, mergeCare } from '@santun/domain/daily-care';
+import { dailyStatus, mergeCare, unpackChart } from '@santun/domain/daily-care';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import {
@@ -43,7 +43,7 @@ const held = (last?) =>
     ),
   );
 const status = async () =>
-  dailyStatus(resident, (await held()).charts[0], {
+  dailyStatus(resident, unpackChart((await held()).charts[0]), {
     now: server.clock.now(),
     timezone: 'Asia/Kuala_Lumpur',
   });
@@ -124,6 +124,37 @@ test('two records of one meal are both kept, and the later counts whichever sync
 
   await ok(strike(later));
   expect((await status()).fluids.in_ml).toBe(100);
+});
+
+test("a supper after midnight is not replaced by the next evening's", async () => {
+  const drink = { kind: 'drink', meal: 'supper' };
+  server.clock.set('2027-03-10 22:00');
+  await record({ ...drink, volume_ml: 120 }, '2027-03-10 00:10');
+  await record({ ...drink, volume_ml: 200 }, '2027-03-10 21:00');
+  expect((await status()).fluids.in_ml).toBe(320);
+});
+
+test('what a phone holds unpacks to the whole entries, and is a quarter of their size', async () => {
+  for (let cup = 0; cup < 20; cup++) await record(WATER, '2027-03-10 08:10');
+  const sizeOf = value => JSON.stringify(value).length;
+  expect(sizeOf((await held()).charts[0].entries)).toBeLessThan(
+    sizeOf(await stored()) / 4,
+  );
+
+  await record({ kind: 'weight', weight_kg: 52.45, clock_offset_ms: -400_000 });
+  await record({
+    kind: 'meal',
+    meal: 'lunch',
+    detail: 'half',
+    remark: 'Tired',
+  });
+  await record(
+    { kind: 'output', detail: 'wet_pad', occurred_at: at('2027-03-10 06:00') },
+    '2027-03-10 09:00',
+    centre.nurse,
+  );
+  await ok(strike(await record(WATER)));
+  expect(unpackChart((await held()).charts[0]).entries).toEqual(await stored());
 });
 
 test('an author amends for two hours, and the history keeps what it said', async () => {

@@ -2,6 +2,7 @@ import {
   heldSince,
   LANDMARKS,
   NO_TARGETS,
+  packChart,
   WEIGHT_HISTORY_DAYS,
   type CareChart,
   type CareKind,
@@ -117,5 +118,5 @@ export async function readHeldCare(
         .from(residents)
         .where(ne(residents.status, 'inactive'));
   const ids = wanted.map(({ id }) => id);
-  return { ...held, charts: await readCareCharts(scope, ids) };
+  return { ...held, charts: (await readCareCharts(scope, ids)).map(packChart) };
 }

@@ -1,5 +1,5 @@
-import type { CareEntry } from '@santun/domain/daily-care';
-import type { Instant } from '@santun/domain/time';
+import { countedEntries, type CareEntry } from '@santun/domain/daily-care';
+import { addHours, type Instant } from '@santun/domain/time';
 import {
   and,
   desc,
@@ -9,7 +9,7 @@ import {
   lt,
   type SQL,
 } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { compact, intersection, omit, unionBy, uniq } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { withAmendments } from '../amendments/amendments.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
@@ -46,4 +46,26 @@ export function careOf(
     from ? gte(careEntries.occurred_at, from) : undefined,
     until ? lt(careEntries.occurred_at, until) : undefined,
   );
+}
+
+/** As `countedEntries`, for entries whose meals may have other records beyond the period that was read. */
+export async function thoseCounted(
+  scope: CentreScope,
+  newestFirst: CareEntry[],
+): Promise<CareEntry[]> {
+  const ofMeals = newestFirst.filter(({ meal }) => meal);
+  const [last, first] = [ofMeals[0], ofMeals.at(-1)];
+  if (!first || !last) return countedEntries(newestFirst, scope.timezone);
+  const rivals = await readCareEntries(
+    scope,
+    and(
+      careOf(uniq(ofMeals.map(({ resident_id }) => resident_id)), {
+        from: addHours(first.occurred_at, -24),
+        until: addHours(last.occurred_at, 24),
+      }),
+      inArray(careEntries.meal, uniq(compact(ofMeals.map(({ meal }) => meal)))),
+    ),
+  );
+  const all = unionBy(newestFirst, rivals, ({ id }) => id);
+  return intersection(newestFirst, countedEntries(all, scope.timezone));
 }

@@ -14,7 +14,6 @@ export const dailyCare = {
   otherTime: 'Earlier time or remark',
   alreadyRecorded:
     '{{name}} recorded "{{what}}" at {{time}}. A new record counts instead of it.',
-  replaced: 'Recorded again later',
   undo: 'Undo',
   undoWhat: 'Undo {{what}}',
   undone: 'Taken back',
@@ -69,13 +68,10 @@ export const dailyCare = {
   targets: {
     title: 'Targets',
     none: 'None set',
-    turning: 'Turn every {{hours}} h',
     atLeast: 'At least {{volume}}',
     atMost: 'At most {{volume}}',
     turnEvery: 'Turn every',
     noTurns: 'Not needed',
-    fluidTarget: 'Daily fluid target',
-    fluidLimit: 'Daily fluid limit',
     fluidHint: 'Leave either empty if there is none.',
   },
   ward: {

@@ -16,7 +16,6 @@ export const dailyCare: typeof english = {
   otherTime: 'Masa lebih awal atau ulasan',
   alreadyRecorded:
     '{{name}} merekodkan "{{what}}" pada {{time}}. Rekod baharu akan dikira sebagai gantinya.',
-  replaced: 'Direkodkan semula kemudian',
   undo: 'Batalkan',
   undoWhat: 'Batalkan {{what}}',
   undone: 'Telah dibatalkan',
@@ -72,13 +71,10 @@ export const dailyCare: typeof english = {
   targets: {
     title: 'Sasaran',
     none: 'Belum ditetapkan',
-    turning: 'Ubah posisi tiap {{hours}} jam',
     atLeast: 'Minimum {{volume}}',
     atMost: 'Maksimum {{volume}}',
     turnEvery: 'Ubah posisi setiap',
     noTurns: 'Tidak perlu',
-    fluidTarget: 'Sasaran cecair harian',
-    fluidLimit: 'Had cecair harian',
     fluidHint: 'Biarkan kosong jika tiada.',
   },
   ward: {

@@ -15,7 +15,6 @@ export const dailyCare: typeof english = {
   otherAmount: '其他分量、时间或备注',
   otherTime: '较早的时间或备注',
   alreadyRecorded: '{{name}} 已在 {{time}} 记录“{{what}}”。新的记录会取代它。',
-  replaced: '之后已重新记录',
   undo: '撤销',
   undoWhat: '撤销{{what}}',
   undone: '已撤销',
@@ -69,13 +68,10 @@ export const dailyCare: typeof english = {
   targets: {
     title: '目标',
     none: '未设定',
-    turning: '每 {{hours}} 小时翻身',
     atLeast: '至少 {{volume}}',
     atMost: '最多 {{volume}}',
     turnEvery: '翻身间隔',
     noTurns: '不需要',
-    fluidTarget: '每日饮水目标',
-    fluidLimit: '每日饮水上限',
     fluidHint: '没有的话请留空。',
   },
   ward: {

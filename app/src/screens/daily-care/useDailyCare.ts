@@ -1,9 +1,11 @@
 import {
   dailyStatus,
   NO_TARGETS,
+  unpackChart,
   type CareChart,
   type DailyStatus,
   type HeldCare,
+  type PackedChart,
 } from '@santun/domain/daily-care';
 import type { Moment } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
@@ -31,6 +33,14 @@ export interface Care extends CareChart, DailyStatus {
   id: string;
   resident: Resident;
   counted: LocalEntry[];
+}
+
+const unpacked = new WeakMap<PackedChart, CareChart>();
+
+function chartOf(packed: PackedChart | undefined): CareChart | undefined {
+  if (packed && !unpacked.has(packed))
+    unpacked.set(packed, unpackChart(packed));
+  return packed && unpacked.get(packed);
 }
 
 // A resident whose care is unchanged keeps one object, so their card is not drawn again.
@@ -68,7 +78,7 @@ function workOut(
 interface DailyCare {
   reading: Reading<HeldCare>;
   /** As the server last sent them, by resident. */
-  charts: Partial<Record<string, CareChart>>;
+  charts: Partial<Record<string, PackedChart>>;
   careOf: (resident: Resident) => Care;
 }
 
@@ -91,7 +101,7 @@ export function useDailyCare(): DailyCare {
     careOf: resident =>
       workOut(
         resident,
-        charts[resident.id],
+        chartOf(charts[resident.id]),
         writesOf[resident.id] ?? [],
         moment,
       ),
@@ -116,7 +126,7 @@ export function useCareDays(
     state => state.status.fetchedAt[readKey(reading)],
   );
   const known = [
-    ...(held.charts[id]?.entries ?? []),
+    ...(chartOf(held.charts[id])?.entries ?? []),
     ...(asked.currentData ?? []),
   ];
   const records = withWrites(

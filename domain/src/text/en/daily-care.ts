@@ -3,6 +3,13 @@ export const dailyCare = {
   ml: '{{value}} ml',
   kg: '{{value}} kg',
   inAndOut: 'Fluids in {{in_ml}} ml, out {{out_ml}} ml',
+  unmeasured: 'Output not measured: {{times}}',
+  replaced: 'Recorded again later',
+  targets: {
+    turning: 'Turn every {{hours}} h',
+    fluidTarget: 'Daily fluid target',
+    fluidLimit: 'Daily fluid limit',
+  },
   kinds: {
     meal: 'Meal',
     drink: 'Drink',

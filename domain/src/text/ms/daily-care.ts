@@ -5,6 +5,13 @@ export const dailyCare: typeof english = {
   ml: '{{value}} ml',
   kg: '{{value}} kg',
   inAndOut: 'Cecair masuk {{in_ml}} ml, keluar {{out_ml}} ml',
+  unmeasured: 'Keluaran tidak disukat: {{times}}',
+  replaced: 'Direkodkan semula kemudian',
+  targets: {
+    turning: 'Ubah posisi tiap {{hours}} jam',
+    fluidTarget: 'Sasaran cecair harian',
+    fluidLimit: 'Had cecair harian',
+  },
   kinds: {
     meal: 'Makan',
     drink: 'Minum',

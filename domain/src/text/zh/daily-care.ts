@@ -5,6 +5,13 @@ export const dailyCare: typeof english = {
   ml: '{{value}} ml',
   kg: '{{value}} kg',
   inAndOut: '入量 {{in_ml}} ml，出量 {{out_ml}} ml',
+  unmeasured: '未计量的排出：{{times}} 次',
+  replaced: '之后已重新记录',
+  targets: {
+    turning: '每 {{hours}} 小时翻身',
+    fluidTarget: '每日饮水目标',
+    fluidLimit: '每日饮水上限',
+  },
   kinds: {
     meal: '用餐',
     drink: '饮水',

@@ -1,5 +1,4 @@
 import {
-  countedEntries,
   describeCare,
   describeFluids,
   fluidTotals,
@@ -11,7 +10,11 @@ import { dotted } from '@santun/domain/text';
 import { dayOf, type Day } from '@santun/domain/time';
 import { groupBy } from 'es-toolkit';
 import { careEntries } from '../../daily-care/daily-care.tables.ts';
-import { careOf, readCareEntries } from '../../daily-care/read-entries.ts';
+import {
+  careOf,
+  readCareEntries,
+  thoseCounted,
+} from '../../daily-care/read-entries.ts';
 import type { Band, Table } from '../pdf/document.ts';
 import { withHistory } from './history.ts';
 import { monthsSinceFirst } from './months.ts';
@@ -22,12 +25,17 @@ export function describeEntry(p: Printing, entry: CareContent): string {
   return dotted(...describeCare(entry).map(p.tell), entry.remark);
 }
 
-function dayBand(p: Printing, day: Day, newestFirst: CareEntry[]): Band {
-  const fluids = fluidTotals(countedEntries(newestFirst, p.timezone));
+function dayBand(
+  p: Printing,
+  day: Day,
+  newestFirst: CareEntry[],
+  counted: Set<CareEntry>,
+): Band {
+  const fluids = fluidTotals(newestFirst.filter(one => counted.has(one)));
   return {
     lead: cell(
       strong(p.day(day)),
-      fluids.in_ml + fluids.out_ml > 0 && small(p.tell(describeFluids(fluids))),
+      ...describeFluids(fluids).map(total => small(p.tell(total))),
     ),
     rows: newestFirst
       .toReversed()
@@ -41,6 +49,9 @@ function dayBand(p: Printing, day: Day, newestFirst: CareEntry[]): Band {
               describeEntry(p, said),
             ),
           ),
+          !entry.struck &&
+            !counted.has(entry) &&
+            strong(p.say('dailyCare.replaced'), 7.5),
         ),
         cell(entry.author_name),
       ]),
@@ -61,11 +72,14 @@ export async function dailyCareHistory(
     const entries = await p.read(scope =>
       readCareEntries(scope, careOf([id], month)),
     );
+    const counted = new Set(
+      await p.read(scope => thoseCounted(scope, entries)),
+    );
     const byDay = groupBy(entries, entry =>
       dayOf(entry.occurred_at, p.timezone),
     );
     for (const day of month.days)
-      if (byDay[day]) bands.push(dayBand(p, day, byDay[day]));
+      if (byDay[day]) bands.push(dayBand(p, day, byDay[day], counted));
   }
   const head = (['day', 'time', 'record', 'by'] as const).map(column =>
     heading(p.say(`printouts.${column}`)),
