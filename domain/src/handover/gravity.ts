@@ -48,7 +48,9 @@ export function gravityOf(item: HandoverItem): number {
     case 'note':
       return item.note.for_handover ? NOTABLE + 5 : 0;
     case 'care':
-      return isWorryingCare(item.care) ? WORRYING : 0;
+      return isWorryingCare(item.care) && !item.is_replaced ? WORRYING : 0;
+    case 'move':
+      return WORRYING;
     case 'presence':
       return PRESENCE[item.change];
   }

@@ -31,7 +31,13 @@ export type Happening =
       reason?: string | null;
     }
   | { type: 'note'; note: NoteContent }
-  | { type: 'care'; care: CareContent }
+  | {
+      type: 'care';
+      care: CareContent;
+      /** A later record of the same meal counts instead. */
+      is_replaced: boolean;
+    }
+  | { type: 'move'; from: string; to: string }
   | {
       type: 'presence';
       change: 'admitted' | 'away' | 'still_away' | 'back' | 'left';

@@ -1,5 +1,4 @@
 import { rolesWith } from '@santun/domain/access';
-import { countedEntries } from '@santun/domain/daily-care';
 import {
   gravityOf,
   idInMark,
@@ -14,16 +13,22 @@ import {
   type Signature,
 } from '@santun/domain/handover';
 import { naturalKey } from '@santun/domain/residents';
+import type { Instant } from '@santun/domain/time';
 import { and, eq, getTableColumns, gte, inArray, ne, or } from 'drizzle-orm';
 import { groupBy, mapValues, pick, sortBy, uniq } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { memberships } from '../centres/centres.tables.ts';
-import { careOf, readCareEntries } from '../daily-care/read-entries.ts';
+import {
+  careOf,
+  readCareEntries,
+  thoseCounted,
+} from '../daily-care/read-entries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
 import { shifts } from '../roster/roster.tables.ts';
 import { isToBeWorked } from '../roster/shift-queries.ts';
 import { handoverSignatures as signatures } from './handover.tables.ts';
+import { movesSince } from './moves.ts';
 import { dosesAndOrders, stoppedOrders } from './sources/medication.ts';
 import { admissions, comingsAndGoings } from './sources/presence.ts';
 import {
@@ -96,13 +101,12 @@ async function happenings(
   const found = await Promise.all(
     SOURCES.map(source => source(scope, shift, residentIds)),
   );
-  const items = found
+  return found
     .flat()
     .filter(({ item, heard = [] }) =>
       [item.at, ...heard].some(at => isDuring(shift, at)),
     )
     .map(({ item }) => item);
-  return sortBy(items, ['at']);
 }
 
 async function careDuring(
@@ -115,16 +119,22 @@ async function careDuring(
     careOf(residentIds, { from: start, until: end }),
   );
   return mapValues(
-    groupBy(countedEntries(entries, scope.timezone), row => row.resident_id),
+    groupBy(await thoseCounted(scope, entries), row => row.resident_id),
     summariseCare,
   );
+}
+
+/** Who takes a shift over, and until when. */
+export interface Relief {
+  incoming: Rostered[];
+  until: Instant;
 }
 
 /** One ward's handover or, with no ward named, that of each ward with residents. */
 export async function buildHandovers(
   scope: CentreScope,
   shift: CareShift,
-  incoming: Rostered[],
+  { incoming, until }: Relief,
   only?: string,
 ): Promise<Handover[]> {
   const everyone = await scope.db
@@ -136,24 +146,39 @@ export async function buildHandovers(
         gte(residents.left_at, carriedFrom(shift)),
       ),
     );
+  const moves = await movesSince(scope, shift.start, everyone);
+  const movesOf = groupBy(moves, ({ resident_id }) => resident_id);
+  // Whoever takes a resident over during the next shift must hear of this one too.
+  const placed = everyone.map(({ id, ...place }) => {
+    const all = movesOf[id] ?? [];
+    const moved = all.filter(({ at }) => at < until);
+    const wards = [all[0]?.from ?? wardOf(place), ...moved.map(({ to }) => to)];
+    return {
+      id,
+      moved,
+      wards,
+      room: naturalKey(`${place.ward || '~'} ${place.room}`),
+    };
+  });
   const people = sortBy(
-    everyone.filter(
-      resident => wardOf(resident) === (only ?? wardOf(resident)),
-    ),
-    [({ ward, room }) => naturalKey(`${ward || '~'} ${room}`)],
+    placed.filter(({ wards }) => only === undefined || wards.includes(only)),
+    ['room'],
   );
   const ids = people.map(({ id }) => id);
-  const [items, care, allSigned] = await Promise.all([
+  const [recorded, care, allSigned] = await Promise.all([
     happenings(scope, shift, ids),
     careDuring(scope, shift, ids),
     signaturesOn(scope, shift),
   ]);
+  const arrivals = people
+    .flatMap(({ moved }) => moved)
+    .map((move): HandoverItem => ({ ...move, type: 'move', revision: 1 }));
+  const items = sortBy([...recorded, ...arrivals], ['at']);
 
-  return (only === undefined ? uniq(people.map(wardOf)) : [only]).map(ward => {
+  const wards = only === undefined ? people.flatMap(one => one.wards) : [only];
+  return uniq(wards).map(ward => {
     const here = new Set(
-      people.flatMap(resident =>
-        wardOf(resident) === ward ? resident.id : [],
-      ),
+      people.flatMap(one => (one.wards.includes(ward) ? one.id : [])),
     );
     const signed = allSigned.filter(signature => signature.ward === ward);
     // Whoever read that a dose was missed must also read that it was given after all.

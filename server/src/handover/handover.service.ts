@@ -26,19 +26,27 @@ import {
   buildHandovers,
   carersOn,
   signaturesOn,
-  type Rostered,
+  type Relief,
 } from './build-handovers.ts';
 import { handoverSignatures } from './handover.tables.ts';
+import { SharedBuilds } from './shared-builds.ts';
+
+async function reliefBy(scope: CentreScope, next: CareShift): Promise<Relief> {
+  return { incoming: await carersOn(scope, next), until: next.end };
+}
 
 @Injectable()
 export class HandoverService {
-  constructor(private readonly presets: PresetsService) {}
+  constructor(
+    private readonly presets: PresetsService,
+    private readonly shared: SharedBuilds,
+  ) {}
 
   async read(scope: CentreScope, key: HandoverKey): Promise<Handover> {
     const clock = await this.clockOf(scope);
     const shift = clock.named(key);
-    const incoming = await carersOn(scope, clock.after(shift));
-    return found(await buildHandovers(scope, shift, incoming, key.ward));
+    const relief = await reliefBy(scope, clock.after(shift));
+    return found(await buildHandovers(scope, shift, relief, key.ward));
   }
 
   /** The last shift's handovers, and this shift's once it nears its end or one is given. */
@@ -50,27 +58,30 @@ export class HandoverService {
       return { presets, handovers: [], stand_ins: [] };
     const current = clock.at(now);
     const [working, next, onShift, signed] = await Promise.all([
-      carersOn(scope, current),
-      carersOn(scope, clock.after(current)),
+      reliefBy(scope, current),
+      reliefBy(scope, clock.after(current)),
       onShiftUserIds(scope),
       signaturesOn(scope, current),
     ]);
     // A carer who takes over one ward is sent only that ward's.
     const build = (
       shift: CareShift,
-      incoming: Rostered[],
-    ): Promise<Handover[]> => {
-      const own = [...incoming, ...working].find(({ id }) => id === userId);
-      return buildHandovers(scope, shift, incoming, own?.ward || undefined);
+      relief: Relief,
+    ): Promise<readonly Handover[]> => {
+      const rostered = [...relief.incoming, ...working.incoming];
+      const ward = rostered.find(({ id }) => id === userId)?.ward || undefined;
+      return this.shared.get(scope, [shift, relief, ward], () =>
+        buildHandovers(scope, shift, relief, ward),
+      );
     };
-    const handovers = await build(clock.before(current), working);
+    const handovers = [...(await build(clock.before(current), working))];
     const isAboutToGive =
       can(role, 'handover.give') && isSameShift(current, clock.endingNear(now));
     if (isAboutToGive || signed.length > 0)
       handovers.push(...(await build(current, next)));
     const stand_ins = difference(
       onShift,
-      working.map(({ id }) => id),
+      working.incoming.map(({ id }) => id),
     );
     return { presets, handovers, stand_ins };
   }

@@ -36,8 +36,9 @@ import {
 } from './order-rows.ts';
 
 interface Selection {
-  /** Without it, every current resident. */
+  /** With neither, every current resident. */
   residentId?: string;
+  residentIds?: string[];
   /** In place of the orders that last into the period. */
   only?: SQL;
   /** Adds the latest doses of each order that is not daily, however long ago they were. */
@@ -123,7 +124,7 @@ const selectLastGiven = prepared(db =>
 export async function readChart(
   scope: CentreScope,
   { from, until }: Period,
-  { residentId, only, withLastGiven }: Selection = {},
+  { residentId, residentIds, only, withLastGiven }: Selection = {},
 ): Promise<Chart> {
   const { db, timezone } = scope;
   const firstDay = dayOf(from, timezone);
@@ -132,7 +133,9 @@ export async function readChart(
     .from(residents)
     .where(ne(residents.status, 'inactive'));
   const isChosen = (resident: PgColumn): SQL =>
-    residentId ? eq(resident, residentId) : inArray(resident, currentResidents);
+    residentId
+      ? eq(resident, residentId)
+      : inArray(resident, residentIds ?? currentResidents);
   const [orders, absent] = await Promise.all([
     db
       .select(orderColumns)

@@ -47,7 +47,8 @@ export const handover = {
     changed: 'Order changed',
     stopped: 'Order stopped',
   },
-  was: 'Was: {{order}}',
+  was: 'Was: {{before}}',
+  movedTo: 'Moved to {{ward}}',
   presence: {
     admitted: 'New admission',
     away: 'Went away',

@@ -56,7 +56,8 @@ export const handover: typeof english = {
     changed: 'Arahan ubat diubah',
     stopped: 'Arahan ubat dihentikan',
   },
-  was: 'Sebelumnya: {{order}}',
+  was: 'Sebelumnya: {{before}}',
+  movedTo: 'Dipindahkan ke {{ward}}',
   presence: {
     admitted: 'Kemasukan baharu',
     away: 'Keluar sementara',

@@ -32,7 +32,8 @@ export const handover: typeof english = {
   heldAway: '外出期间暂停',
   asNeeded: '必要时给药',
   orders: { started: '新医嘱', changed: '医嘱已更改', stopped: '医嘱已停止' },
-  was: '原为：{{order}}',
+  was: '原为：{{before}}',
+  movedTo: '已转至 {{ward}}',
   presence: {
     admitted: '新入住',
     away: '已外出',

@@ -25,6 +25,7 @@ import type { Format } from '../../i18n/useFormat.ts';
 import { accountOf, KIND_GLYPHS } from '../incidents/wording.ts';
 import { concernName, orderInFull } from '../medication/wording.ts';
 import type { ResidentTab } from '../residents/ResidentScreen.tsx';
+import { wardName } from './names.ts';
 
 export interface Line {
   glyph: Glyph;
@@ -90,11 +91,7 @@ export function lineOf(item: HandoverItem, format: Format): Line {
         tab: 'mar',
         glyph: ClipboardPen,
         title: t(`handover.orders.${item.change}`),
-        details: [
-          now,
-          before && t('handover.was', { order: before }),
-          item.reason,
-        ],
+        details: [now, before && t('handover.was', { before }), item.reason],
       };
     }
     case 'note':
@@ -109,7 +106,17 @@ export function lineOf(item: HandoverItem, format: Format): Line {
         tab: 'care',
         glyph: HandHeart,
         title: dotted(...describeCare(item.care).map(say)),
-        details: [item.care.remark],
+        details: [
+          item.care.remark,
+          item.is_replaced && t('dailyCare.replaced'),
+        ],
+      };
+    case 'move':
+      return {
+        tab: 'profile',
+        glyph: DoorOpen,
+        title: t('handover.movedTo', { ward: wardName(item.to) }),
+        details: [t('handover.was', { before: wardName(item.from) })],
       };
     case 'presence':
       return {
@@ -128,7 +135,6 @@ export function lineOf(item: HandoverItem, format: Format): Line {
 
 export function describeSummary(care: CareSummary): string {
   const { t } = i18n;
-  const { in_ml, out_ml } = care.fluids;
   return dotted(
     ...care.meals.map(
       ({ meal, detail }) =>
@@ -139,7 +145,7 @@ export function describeSummary(care: CareSummary): string {
           t(`dailyCare.details.${detail}`),
         ),
     ),
-    in_ml + out_ml > 0 && say(describeFluids(care.fluids)),
+    ...describeFluids(care.fluids).map(say),
     ...COUNTED_CARE.map(
       kind =>
         care[kind] > 0 && t(`handover.care.${kind}`, { count: care[kind] }),

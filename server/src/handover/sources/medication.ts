@@ -12,39 +12,40 @@ import {
   type Period,
 } from '@santun/domain/medication';
 import type { Span } from '@santun/domain/roster';
-import { addMinutes, dayOf } from '@santun/domain/time';
-import { and, between, inArray, min } from 'drizzle-orm';
+import { addDays, addMinutes, dayOf } from '@santun/domain/time';
+import { and, between, inArray, max, min } from 'drizzle-orm';
 import {
   doseRecords,
   medications,
 } from '../../medication/medication.tables.ts';
-import { lastsUntil, readChart } from '../../medication/read-chart.ts';
+import { readChart } from '../../medication/read-chart.ts';
 import { readOrders } from '../../medication/read-orders.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
 import { carriedFrom, within, type Candidate, type Source } from './source.ts';
 
-/** The shift and the doses due at its edges, back to the oldest one recorded during it. */
+/** The shift and the doses due at its edges, out to the first and the last that were recorded during it. */
 async function periodAround(
   { db, timezone }: CentreScope,
   shift: Span,
 ): Promise<Period> {
-  const [oldest] = await db
-    .select({ at: min(doseRecords.scheduled_at) })
+  const { scheduled_at } = doseRecords;
+  const [{ first, last } = {}] = await db
+    .select({ first: min(scheduled_at), last: max(scheduled_at) })
     .from(doseRecords)
     .where(
       and(
         between(
           doseRecords.day,
           dayOf(carriedFrom(shift), timezone),
-          dayOf(shift.end, timezone),
+          addDays(dayOf(shift.end, timezone), 1),
         ),
         within(shift, doseRecords.synced_at),
       ),
     );
   const from = addMinutes(shift.start, -ON_TIME_MINUTES);
   return periodOf(
-    oldest?.at && oldest.at < from ? oldest.at : from,
-    addMinutes(shift.end, ON_TIME_MINUTES),
+    first && first < from ? first : from,
+    addMinutes(last && last > shift.end ? last : shift.end, ON_TIME_MINUTES),
     timezone,
   );
 }
@@ -96,12 +97,7 @@ function changesOf({ id, resident_id, versions }: ChartedOrder): Candidate[] {
 
 export const dosesAndOrders: Source = async (scope, shift, residentIds) => {
   const period = await periodAround(scope, shift);
-  const chart = await readChart(scope, period, {
-    only: and(
-      inArray(medications.resident_id, residentIds),
-      lastsUntil(dayOf(period.from, scope.timezone)),
-    ),
-  });
+  const chart = await readChart(scope, period, { residentIds });
   const settled = chartEntries(chart, period, scope).filter(
     ({ by, scheduled_at }) => by || scheduled_at <= scope.now,
   );

@@ -25,7 +25,11 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { amendments } from '../../amendments/amendments.tables.ts';
 import { withAmendments } from '../../amendments/amendments.ts';
 import { careEntries } from '../../daily-care/daily-care.tables.ts';
-import { careOf, readCareEntries } from '../../daily-care/read-entries.ts';
+import {
+  careOf,
+  readCareEntries,
+  thoseCounted,
+} from '../../daily-care/read-entries.ts';
 import {
   incidentEntries,
   incidents,
@@ -158,10 +162,12 @@ export const worryingCare: Source = async (scope, shift, residentIds) => {
       touching(scope, shift, careEntries, careEntries.occurred_at),
     ),
   );
+  const counted = new Set(await thoseCounted(scope, entries));
   return entries.map(entry =>
     candidateOf(DAILY_CARE, entry, {
       type: 'care',
       care: DAILY_CARE.contentOf(entry),
+      is_replaced: !entry.struck && !counted.has(entry),
     }),
   );
 };

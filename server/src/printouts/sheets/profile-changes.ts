@@ -2,7 +2,7 @@ import type { Resident } from '@santun/domain/residents';
 import type { MessageKey } from '@santun/domain/text';
 import { and, eq } from 'drizzle-orm';
 import { nameOf } from '../../accounts/names.ts';
-import { auditEvents } from '../../audit/audit.tables.ts';
+import { auditEvents, isOfProfile } from '../../audit/audit.tables.ts';
 import type { Table } from '../pdf/document.ts';
 import { orNotRecorded } from './identity.ts';
 import type { Printing } from './printing.ts';
@@ -61,7 +61,13 @@ export async function profileChanges(
     db
       .select({ at, detail, by: nameOf<string | null>(actor) })
       .from(auditEvents)
-      .where(and(eq(subject_id, resident.id), eq(action, 'resident.edit')))
+      .where(
+        and(
+          isOfProfile(auditEvents),
+          eq(subject_id, resident.id),
+          eq(action, 'resident.edit'),
+        ),
+      )
       .orderBy(at),
   );
   const rows = edits.flatMap(edit => {
