@@ -8,12 +8,12 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  LineChart,
-  type LineChartDotRenderProps,
-  type LineChartProps,
+import type {
+  LineChartDotRenderProps,
+  LineChartProps,
 } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
+import { LineChart } from '../device/charts';
 import { useFormat } from '../i18n/useFormat.ts';
 import { useTimezone } from '../redux/hooks.ts';
 import { space, useTheme } from '../theme/index.ts';

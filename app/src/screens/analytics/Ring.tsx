@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DonutChart } from 'react-native-chart-kit/v2';
 import { Column, Row, Typography } from '../../components/index.ts';
+import { DonutChart } from '../../device/charts';
 import { formatNumber } from '../../i18n/numbers.ts';
 import { radius, space } from '../../theme/index.ts';
 import { useChartTheme } from '../../theme/useChartTheme.ts';
