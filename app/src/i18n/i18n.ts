@@ -6,12 +6,12 @@ import {
   translate,
   type Message,
 } from '@santun/domain/text';
-import { createInstance } from 'i18next';
+import { noop } from 'es-toolkit';
+import { createInstance, type BackendModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Failure } from '../api/failure.ts';
+import { loadScreenText } from '../device/screenText';
 import { en } from './en/index.ts';
-import { ms } from './ms/index.ts';
-import { zh } from './zh/index.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,14 +20,27 @@ declare module 'i18next' {
   }
 }
 
+const screenText: BackendModule = {
+  type: 'backend',
+  init: noop,
+  read: (language, _namespace, done) =>
+    void loadScreenText(languageOf(language)).then(
+      table => done(null, table),
+      (error: Error) => done(error, false),
+    ),
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.use(screenText).use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
+  partialBundledLanguages: true,
+  react: { useSuspense: false },
   resources: {
     en: { translation: en, domain: DOMAIN_TEXT.en },
-    ms: { translation: ms, domain: DOMAIN_TEXT.ms },
-    zh: { translation: zh, domain: DOMAIN_TEXT.zh },
+    ms: { domain: DOMAIN_TEXT.ms },
+    zh: { domain: DOMAIN_TEXT.zh },
   },
   // Words that printouts share with screens are the domain's.
   fallbackNS: 'domain',
