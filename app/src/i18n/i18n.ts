@@ -32,21 +32,24 @@ const screenText: BackendModule = {
 
 export const i18n = createInstance();
 
-void i18n.use(screenText).use(initReactI18next).init({
-  lng: DEFAULT_LANGUAGE,
-  fallbackLng: DEFAULT_LANGUAGE,
-  partialBundledLanguages: true,
-  react: { useSuspense: false },
-  resources: {
-    en: { translation: en, domain: DOMAIN_TEXT.en },
-    ms: { domain: DOMAIN_TEXT.ms },
-    zh: { domain: DOMAIN_TEXT.zh },
-  },
-  // Words that printouts share with screens are the domain's.
-  fallbackNS: 'domain',
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(screenText)
+  .use(initReactI18next)
+  .init({
+    lng: DEFAULT_LANGUAGE,
+    fallbackLng: DEFAULT_LANGUAGE,
+    partialBundledLanguages: true,
+    react: { useSuspense: false },
+    resources: {
+      en: { translation: en, domain: DOMAIN_TEXT.en },
+      ms: { domain: DOMAIN_TEXT.ms },
+      zh: { domain: DOMAIN_TEXT.zh },
+    },
+    // Words that printouts share with screens are the domain's.
+    fallbackNS: 'domain',
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
 
 /** Words one of the domain's messages in the app's language. */
 export function say(domainMessage: Message): string {

@@ -15,6 +15,7 @@ import { guardWardPhone, restoreLock } from './wardPhone.ts';
 async function start(): Promise<(() => void)[]> {
   // No screen shows before the queue is read, or a dose already given would look due.
   await Promise.all([restoreState().then(restoreLock), queue.load()]);
+  await i18n.loadLanguages(store.getState().device.language);
   const stops = [
     watch(
       ({ device: { serverUrl, language } }) => ({ serverUrl, language }),
