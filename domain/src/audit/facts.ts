@@ -67,7 +67,7 @@ function shown(field: AuditField, value: unknown, nameOf: NameOf): FactValue {
     );
   if (field === 'user_id' || field === 'product_id')
     return nameOf(value as string);
-  return field === 'photo_id' || (value as FactValue);
+  return field === 'photo_id' || value;
 }
 
 const flattened = (detail: Detail): Detail => ({

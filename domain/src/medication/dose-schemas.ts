@@ -5,7 +5,6 @@ import {
   day,
   decimal,
   instant,
-  integer,
   record,
   text,
   uuid,

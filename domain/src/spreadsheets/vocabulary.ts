@@ -7,7 +7,7 @@ import {
   type ListField,
   type ListName,
 } from '../imports/index.ts';
-import { LANGUAGES, message, translate, type Message } from '../text/index.ts';
+import { LANGUAGES, translate, type Message } from '../text/index.ts';
 
 // What homes write, besides each field's own name and its heading in the three languages.
 const HEADINGS: Record<ListField, string> = {

@@ -6,7 +6,6 @@ import {
   isQueried,
   type LinedRegister,
 } from '@santun/domain/controlled-drugs';
-import { partition } from 'es-toolkit';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';

@@ -9,7 +9,6 @@ import {
   type RoundSummary,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
-import { addDays } from '@santun/domain/time';
 import { i18n, say } from '../../i18n/i18n.ts';
 import { appWords } from '../../i18n/phrases.ts';
 import type { Format } from '../../i18n/useFormat.ts';
