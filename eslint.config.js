@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -7,19 +8,53 @@ import tseslint from 'typescript-eslint';
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', '**/*.config.{ts,mts}'];
 const notOnHermes = 'Hermes, the engine on phones, lacks this.';
 
-const forbidImports = (...group) => ({
-  'no-restricted-imports': [
-    'error',
-    {
-      paths: [
-        {
-          name: 'lucide-react-native',
-          allowTypeImports: true,
-          message: 'Import icons one by one; the root adds 2 MB.',
-        },
-      ],
-      patterns: [{ group: ['**/dev/**', ...group] }],
-    },
+const inApp = (...folders) => folders.map(folder => `app/src/${folder}`);
+
+/** Files in `target` may not import those in `from`, not even for a type. */
+const zones = [
+  {
+    target: ['domain', 'server', 'app'],
+    from: ['dev', 'test', 'bench', 'domain/test', 'server/test', 'app/test'],
+    message: 'A release must work without tests and sample data.',
+  },
+  {
+    target: ['domain', 'server'],
+    from: 'app',
+    message: 'What the app and the server share belongs in domain.',
+  },
+  {
+    target: ['domain', 'app'],
+    from: 'server',
+    message: 'What the app and the server share belongs in domain.',
+  },
+  {
+    target: 'server/src/platform',
+    from: 'server/src',
+    except: ['platform'],
+    message: 'The platform lies below the areas.',
+  },
+  {
+    target: inApp(
+      'api',
+      'components',
+      'device',
+      'i18n',
+      'offline',
+      'redux',
+      'theme',
+    ),
+    from: inApp('navigation', 'screens'),
+    message: 'Shared code lies below the screens.',
+  },
+];
+
+/** Follows imports to the workspaces' sources, and to one platform's twins. */
+const resolveWith = (...twins) => ({
+  'import-x/resolver-next': [
+    createNodeResolver({
+      extensions: [...twins, '.ts', '.tsx', '.js'],
+      conditionNames: ['santun-source', 'import', 'default'],
+    }),
   ],
 });
 
@@ -58,18 +93,45 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
     },
   },
-  { files: ['domain/src/**'], rules: forbidImports('node:*', '@santun/*') },
   {
-    files: ['server/src/**'],
     ignores: tests,
-    rules: forbidImports('@santun/app'),
+    plugins: { 'import-x': importX },
+    settings: {
+      ...resolveWith(),
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/ignore': ['node_modules'],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones },
+      ],
+    },
+  },
+  {
+    files: ['**/*.web.{ts,tsx}'],
+    settings: resolveWith('.web.ts', '.web.tsx'),
+  },
+  {
+    files: ['domain/src/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', '@santun/*'] }],
+    },
   },
   {
     files: ['app/src/**', 'app/App.tsx'],
     ignores: tests,
     plugins: { 'react-hooks': reactHooks },
     rules: {
-      ...forbidImports('@santun/server'),
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import icons one by one; the root adds 2 MB.',
+        },
+      ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
