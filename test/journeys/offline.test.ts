@@ -183,12 +183,15 @@ test('a rejected note stays with its reason, and is fixed without retyping', asy
   await nurse.tap('Doctor', 'radio');
   await nurse.type('Note', 'Continue the antibiotics.');
   await nurse.tap('Save');
+  // A more recent change of role would send the note to a nurse for review.
+  server.clock.set('2027-02-25 08:00');
   await ok(
     centre.admin.patch(`/staff/${centre.nurse.id}`, {
       version: 1,
       role: 'caregiver',
     }),
   );
+  server.clock.set('2027-03-01 08:10');
   await nurse.setOffline(false);
 
   await nurse.tap('1 record needs your attention');

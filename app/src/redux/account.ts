@@ -7,11 +7,13 @@ import { forgiveWrongTries } from '../api/pins.ts';
 import { toast } from '../components/Toasts.tsx';
 import { i18n } from '../i18n/i18n.ts';
 import { deviceChanged } from './device.ts';
+import { isLocked } from './lock.ts';
 import { changeSession } from './persistence.ts';
 import {
   centreChosen,
   membershipOf,
   profileRead,
+  resumed,
   signedIn,
   signedOut,
 } from './session.ts';
@@ -30,7 +32,13 @@ export async function signIn(data: Login): Promise<SignIn> {
   if (tokens.must_change_password) await credentials.endSignIn(tokens.user_id);
   (await credentials.replaceSignIn(tokens)).forEach(endOnServer);
   if (tokens.must_change_password) return tokens;
-  await changeSession(signedIn(await readMe(tokens.user_id)));
+  const me = await readMe(tokens.user_id);
+  const state = store.getState();
+  const kept = { ...state.session, me };
+  // A password that only opens the lock leaves the screens behind it as they are.
+  const onlyUnlocks =
+    isLocked(state) && state.session.me?.id === me.id && membershipOf(kept);
+  await changeSession(onlyUnlocks ? resumed(kept) : signedIn(me));
   await forgiveWrongTries(credentials, tokens.user_id);
   return tokens;
 }

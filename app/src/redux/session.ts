@@ -30,10 +30,7 @@ export const sessionSlice = createSlice({
     }),
     signedIn(state, { payload: me }: PayloadAction<Me>) {
       const [first, ...others] = me.memberships;
-      const isSamePerson = state.me?.id === me.id;
       state.me = me;
-      // A password that only opens the lock leaves the screens behind it as they are.
-      if (isSamePerson && membershipOf(state)) return;
       state.centreId = first && others.length === 0 ? first.centre_id : null;
     },
     /** A PIN has opened the lock. */
