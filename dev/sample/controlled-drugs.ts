@@ -119,11 +119,18 @@ export async function addControlledDrugs(home: SampleHome): Promise<void> {
   const morphine = await Book.open(home, 3, MORPHINE);
   await morphine.give(55);
   const short = await morphine.count(49, 1.5);
-  await home.app
-    .get(EntriesService)
-    .explain(await nurseAt(home, 48), short.id, {
-      note: 'The cap was loose and the bottle had leaked. Pharmacist told.',
-    });
+  const entries = home.app.get(EntriesService);
+  await entries.explain(await nurseAt(home, 48), short.id, {
+    note: 'The cap was loose and the bottle had leaked.',
+  });
+  const later = addHours(home.scope.now, -46);
+  await entries.explain(
+    await home.as(home.first('management'), later),
+    short.id,
+    {
+      note: 'Saw the stained box. Pharmacist told.',
+    },
+  );
   await morphine.give(30);
   await morphine.count(13);
   await morphine.give(2);

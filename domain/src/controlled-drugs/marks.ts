@@ -69,6 +69,11 @@ export function openQueries({ marks }: Marked): DrugMark[] {
 export const isQueried = (line: Marked): boolean =>
   openQueries(line).length > 0;
 
+/** Whoever made or struck an entry can say what happened, but cannot close its discrepancy. */
+export function isConcerned(line: DrugLine, personId: string): boolean {
+  return line.by === personId || strikeOf(line)?.by === personId;
+}
+
 export type Need = 'explanation' | 'witness';
 
 export function needOf(line: Marked): Need | null {

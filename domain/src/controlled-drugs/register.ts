@@ -40,6 +40,8 @@ export type MarkKind =
   | 'discrepancy'
   /** The figures have come to agree since a discrepancy was found. */
   | 'reconciliation'
+  /** What someone says of their own discrepancy. It leaves it open. */
+  | 'statement'
   | 'explanation';
 
 /** Something said of an entry afterwards. It is never changed either. */

@@ -1,25 +1,36 @@
 import type { AlertKind } from '@santun/domain/alerts';
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { announceTo } from '../platform/live-events.ts';
 import { alertRecipients as inbox, alerts } from './alerts.tables.ts';
 
-/** Marks a record's alerts of one kind answered and read, once what they asked for is done. */
+const isAbout = (kind: AlertKind, subjectId: string): SQL | undefined =>
+  and(eq(alerts.subject_id, subjectId), eq(alerts.kind, kind));
+
+/** Acknowledges a record's alerts of one kind, so that they do not escalate. */
+export async function answerAlerts(
+  { db, now, userId }: CentreScope,
+  kind: AlertKind,
+  subjectId: string,
+): Promise<void> {
+  await db
+    .update(alerts)
+    .set({ answer_due_at: null, acknowledged_at: now, acknowledged_by: userId })
+    .where(and(isAbout(kind, subjectId), isNotNull(alerts.answer_due_at)));
+}
+
+/** Marks them answered and read for everyone, once what they asked for is done. */
 export async function settleAlerts(
   scope: CentreScope,
   kind: AlertKind,
   subjectId: string,
 ): Promise<void> {
-  const { db, now, userId } = scope;
-  const isSettled = and(
-    eq(alerts.subject_id, subjectId),
-    eq(alerts.kind, kind),
-  );
-  await db
-    .update(alerts)
-    .set({ answer_due_at: null, acknowledged_at: now, acknowledged_by: userId })
-    .where(and(isSettled, isNotNull(alerts.answer_due_at)));
-  const settled = db.select({ id: alerts.id }).from(alerts).where(isSettled);
+  const { db, now } = scope;
+  await answerAlerts(scope, kind, subjectId);
+  const settled = db
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(isAbout(kind, subjectId));
   const readers = await db
     .update(inbox)
     .set({ read_at: now })

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import {
   differenceOf,
   entryPostings,
+  isConcerned,
   isQueried,
   markPostings,
   mayStrike,
@@ -20,7 +21,7 @@ import {
 import type { BedsideInput } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
 import { and, eq } from 'drizzle-orm';
-import { settleAlerts } from '../alerts/settle.ts';
+import { answerAlerts } from '../alerts/settle.ts';
 import { claimWrite } from '../audit/audit.ts';
 import { lockOrder } from '../medication/order-rows.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -30,6 +31,7 @@ import {
   notInFuture,
   Problem,
 } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
 import { drugEntries as entries } from './controlled-drugs.tables.ts';
 import { LedgerService } from './ledger.service.ts';
 import { readLines, readRegister, type StoredLine } from './read-registers.ts';
@@ -116,6 +118,8 @@ export class EntriesService {
             'explained',
             message('controlledDrugs.nothingToExplain'),
           );
+        if (isConcerned(line, scope.userId))
+          return markPostings(entryId, 'statement', body, signature);
         const said = { ...body, difference: differenceOf(line) };
         return markPostings(entryId, 'explanation', said, signature);
       },
@@ -128,8 +132,11 @@ export class EntriesService {
         eq(entries.needs, 'explanation'),
       ),
     );
-    if (unexplained === 0)
-      await settleAlerts(scope, 'drug_discrepancy', register_id);
+    // The alert stays unread, so that management sees it even if a nurse is quick to explain.
+    if (unexplained === 0) {
+      await answerAlerts(scope, 'drug_discrepancy', register_id);
+      announce(scope, 'alerts');
+    }
     return explained;
   }
 

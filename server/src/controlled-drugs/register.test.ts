@@ -223,6 +223,30 @@ describe('a count that differs', () => {
     ]);
   });
 
+  test('is not closed by whoever made or struck it', async () => {
+    const own = await enter('count', 9, {}, nurse);
+    const struck = await ok(mark(nurse, 'strike', await enter('count', 8)));
+    for (const count of [own, struck]) {
+      const line = await ok(mark(nurse, 'explain', count));
+      expect([line.marks.at(-1).kind, needOf(line)]).toEqual([
+        'statement',
+        'explanation',
+      ]);
+    }
+    expect(await alertsAbout(management, order.id)).toMatchObject([
+      { acknowledged_at: null },
+      { acknowledged_at: null },
+    ]);
+    expect(needOf(await ok(mark(management, 'explain', own)))).toBe('witness');
+  });
+
+  test('stays unread for management when a nurse explains it', async () => {
+    await ok(mark(nurse, 'explain', await enter('count', 9)));
+    expect(await alertsAbout(management, order.id)).toMatchObject([
+      { acknowledged_at: server.clock.now(), read_at: null },
+    ]);
+  });
+
   test('is not cleared by striking it through', async () => {
     const count = await ok(mark(caregiver, 'strike', await enter('count', 9)));
     expect([needOf(count), count.balance]).toEqual(['explanation', 10]);

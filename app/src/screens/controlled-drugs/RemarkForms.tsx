@@ -1,6 +1,7 @@
 import {
   disputeSchema,
   explanationSchema,
+  isConcerned,
   strikeSchema,
 } from '@santun/domain/controlled-drugs';
 import { dotted } from '@santun/domain/text';
@@ -13,6 +14,7 @@ import {
   toast,
   useForm,
 } from '../../components/index.ts';
+import { useMember } from '../../redux/hooks.ts';
 import { useDrugWriter } from './drugWrites.ts';
 import { QueryNotices, useReconciliation } from './LineRow.tsx';
 import { QuantityField } from './QuantityField.tsx';
@@ -96,6 +98,7 @@ export function ExplanationForm({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOwn = isConcerned(line, useMember().user.id);
   const [explain] = useExplainDrugEntryMutation();
   const form = useForm({
     schema: explanationSchema,
@@ -118,6 +121,7 @@ export function ExplanationForm({
         form={form}
         name="note"
         label={t('controlledDrugs.explain.note')}
+        hint={isOwn ? t('controlledDrugs.ownDiscrepancy') : undefined}
         required
         multiline
       />

@@ -1,6 +1,7 @@
 import {
   entryPostings,
   markPostings,
+  strikeOf,
   strikePostings,
   type DrugLine,
   type LinedRegister,
@@ -65,7 +66,7 @@ export function useDrugWriter(): DrugWriter {
         ),
         id,
         kind: `drugEntry.${remark.verb}`,
-        after: line.id,
+        after: (strikeOf(line) ?? line).id,
         url: `/drug-entries/${line.id}/${remark.verb}`,
         body: { ...remark, entry_id: line.id },
       }),

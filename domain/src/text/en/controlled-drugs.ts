@@ -17,6 +17,7 @@ export const controlledDrugs = {
     correction: 'Replaced by a correction',
     discrepancy: 'Discrepancy',
     reconciliation: 'Accounted for',
+    statement: 'Statement',
     explanation: 'Explained',
   },
   amounts: {
@@ -41,6 +42,8 @@ export const controlledDrugs = {
   overdrawn: '{{short}} more taken than the register held',
   alert: 'Check the register of {{drug}} for {{resident}}.',
   ownEntry: 'Someone else has to witness what you recorded.',
+  ownDiscrepancy:
+    'You recorded this, so it stays open until another nurse or a manager explains it too.',
   entryAbsent:
     'The server does not have this entry. Try again once it is on the register.',
   strikeOnMar: 'Amend this dose on the MAR. The register follows it.',

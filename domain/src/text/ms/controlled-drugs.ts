@@ -19,6 +19,7 @@ export const controlledDrugs: typeof english = {
     correction: 'Diganti dengan pembetulan',
     discrepancy: 'Percanggahan',
     reconciliation: 'Sudah sepadan',
+    statement: 'Kenyataan',
     explanation: 'Dijelaskan',
   },
   amounts: {
@@ -43,6 +44,8 @@ export const controlledDrugs: typeof english = {
   overdrawn: 'Diambil {{short}} lebih daripada baki daftar',
   alert: 'Semak daftar {{drug}} untuk {{resident}}.',
   ownEntry: 'Orang lain perlu menyaksikan apa yang anda rekodkan.',
+  ownDiscrepancy:
+    'Anda yang merekodkan ini, jadi ia kekal terbuka sehingga jururawat lain atau pengurus turut menjelaskannya.',
   entryAbsent:
     'Catatan ini belum ada pada pelayan. Cuba lagi setelah ia masuk ke dalam daftar.',
   strikeOnMar: 'Pinda dos ini pada MAR. Daftar akan mengikutnya.',

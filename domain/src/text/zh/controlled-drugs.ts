@@ -19,6 +19,7 @@ export const controlledDrugs: typeof english = {
     correction: '已由更正取代',
     discrepancy: '数量不符',
     reconciliation: '数目已对上',
+    statement: '本人陈述',
     explanation: '已说明',
   },
   amounts: {
@@ -43,6 +44,7 @@ export const controlledDrugs: typeof english = {
   overdrawn: '取用量比登记结存多 {{short}}',
   alert: '请核查 {{resident}} 的 {{drug}} 登记册。',
   ownEntry: '您记录的内容须由另一人见证。',
+  ownDiscrepancy: '这是您记录的内容，须由另一名护士或管理层再作说明才能结案。',
   entryAbsent: '服务器上还没有这笔登记。请在它进入登记册后重试。',
   strikeOnMar: '请在给药记录中更正这次给药，登记册会随之更新。',
   alreadyStruck: '这笔登记已被划除。',
