@@ -184,10 +184,8 @@ export class WriteQueue {
       const lane = `${write.topic} ${write.subject}`;
       if (this.blocked.has(write.id)) heldUp.add(lane);
       if (heldUp.has(lane) || signedOut.has(write.author.id)) continue;
-      if (
-        this.writes.some(other => other.id === write.after && isWaiting(other))
-      )
-        continue;
+      // Since this pass began, another tab may have sent it or a nurse discarded it.
+      if (!this.waitsFor(write.id) || this.waitsFor(write.after)) continue;
       const outcome = await this.send(write);
       const { failure } = outcome;
       if (!failure || isRefusal(failure)) {
@@ -206,6 +204,10 @@ export class WriteQueue {
     await this.remove(
       ({ sent_at }) => sent_at !== undefined && sent_at < cutoff,
     );
+  }
+
+  private waitsFor(id: string | undefined): boolean {
+    return this.writes.some(write => write.id === id && isWaiting(write));
   }
 
   private async send(write: QueuedWrite): Promise<QueuedWrite> {

@@ -164,6 +164,7 @@ describe('afterwards', () => {
     'delete from incidents',
     'delete from incident_entries',
     'delete from incident_photos',
+    "update files set content = ''",
     'update incidents set resident_id = null',
     "update incident_entries set body = ''",
     "update handover_signatures set body = ''",

@@ -12,6 +12,7 @@ import {
   type Page,
   type PageQuery,
 } from '@santun/domain/core';
+import { MAX_PHOTO_LENGTH } from '@santun/domain/incidents';
 import {
   declineSchema,
   newHeldWriteSchema,
@@ -21,7 +22,9 @@ import {
 } from '@santun/domain/sync';
 import { Allow, Scope, SignedIn } from '../access/policy.ts';
 import type { MemberScope, UserScope } from '../platform/database/scope.ts';
+import { BodyLimit } from '../platform/http/body-limits.ts';
 import { PathId } from '../platform/http/input.ts';
+import { LIMITS } from '../platform/limits.ts';
 import { HeldWritesService } from './held-writes.service.ts';
 
 @Controller('held-writes')
@@ -31,6 +34,7 @@ export class HeldWritesController {
   @Post()
   @HttpCode(202)
   @SignedIn({ queued: true })
+  @BodyLimit(MAX_PHOTO_LENGTH + LIMITS.bodyBytes)
   async hold(
     @Scope() scope: UserScope,
     @Body({ schema: newHeldWriteSchema }) body: NewHeldWrite,

@@ -2,7 +2,15 @@ import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@santun/domain/core';
 import type { HeldWrite, NewHeldWrite } from '@santun/domain/sync';
 import { message } from '@santun/domain/text';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  sql,
+} from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { Replays } from '../access/replays.ts';
 import { nameOf } from '../accounts/names.ts';
@@ -18,6 +26,7 @@ import { heldWrites } from './sync.tables.ts';
 
 const PAGE_SIZE = 200;
 const MOST_PER_AUTHOR = 2000;
+const MOST_BYTES_PER_AUTHOR = 100 * 2 ** 20;
 
 const shown = {
   ...pick(getTableColumns(heldWrites), [
@@ -52,9 +61,21 @@ export class HeldWritesService {
     const actedAt = acted_at < now ? acted_at : now;
     const member = await formerPost(scope, author, actedAt);
     if (!member) throw forbidden(message('core.notMember'));
+    const stored = found(
+      await db
+        .select({
+          writes: count(),
+          bytes:
+            sql`coalesce(sum(pg_column_size(${heldWrites.body})), 0)`.mapWith(
+              Number,
+            ),
+        })
+        .from(heldWrites)
+        .where(eq(heldWrites.author, author)),
+    );
     if (
-      (await db.$count(heldWrites, eq(heldWrites.author, author))) >=
-      MOST_PER_AUTHOR
+      stored.writes >= MOST_PER_AUTHOR ||
+      stored.bytes >= MOST_BYTES_PER_AUTHOR
     )
       throw new Problem(413, 'too_large', message('core.tooLarge'));
 

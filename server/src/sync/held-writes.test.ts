@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { addFall } from '../../test/incidents.ts';
 import {
   addCentre,
   addMember,
@@ -9,6 +10,7 @@ import {
   at,
   ok,
   PASSWORD,
+  PNG,
   startServer,
 } from '../../test/index.ts';
 import { memberships } from '../centres/centres.tables.ts';
@@ -159,4 +161,14 @@ test('after sign-out, a delivery token brings only earlier writes, for 72 hours,
   expect((await deliver({ acted_at: server.clock.now() })).status).toBe(401);
   server.clock.advance(72 * 60);
   expect((await deliver({})).status).toBe(401);
+});
+
+test("a deactivated author's largest photo reaches its report", async () => {
+  const fall = await addFall(centre.nurse, await addResident(centre), acted_at);
+  const attachment = Buffer.concat([PNG], 2 * 2 ** 20).toString('base64');
+  const { id, write } = await heldNote({}, `/incidents/${fall.id}/photos`);
+  await ok(former.post('/held-writes', { ...write, body: { id, attachment } }));
+  await ok(centre.nurse.post(`/held-writes/${id}/accept`));
+  const { photos } = await ok(centre.nurse.get(`/incidents/${fall.id}`));
+  expect(photos).toMatchObject([{ id }]);
 });

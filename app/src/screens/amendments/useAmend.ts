@@ -59,6 +59,7 @@ export function useAmend<Content, Stored extends KeptRecord<Content>>({
       kind: `${topic}.${verb}`,
       topic,
       subject: resident.id,
+      after: body.previous_id ?? record.id,
       url: `/${path}/${verb}`,
       body,
       summary: {
