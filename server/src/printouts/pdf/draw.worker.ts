@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import type { MessagePort } from 'node:worker_threads';
 import { message, translate } from '@santun/domain/text';
-import { sumBy } from 'es-toolkit';
-import PDFDocument from 'pdfkit';
+import { noop, sumBy } from 'es-toolkit';
+import { BatchedPdf } from './batched-pdf.ts';
 import type {
   Content,
   DrawnDocument,
@@ -43,7 +43,7 @@ class Drawing {
   private readonly painter: Painter;
 
   constructor(
-    private readonly pdf: PDFKit.PDFDocument,
+    private readonly pdf: BatchedPdf,
     private readonly document: PrintedDocument,
   ) {
     this.typesetter = new Typesetter(pdf);
@@ -74,12 +74,14 @@ class Drawing {
       this.measure(tables, width),
       bottom - top - ABOVE_FOOT,
     );
-    return pages.map((bands, index) => (number, total) => {
-      this.pdf.addPage({ size: [width, height], margin: 0 });
-      this.paint(head(index + 1, pages.length), MARGIN);
-      this.painter.paint(bands, MARGIN, top);
-      this.paint(this.foot(width, number, total), bottom);
-    });
+    return pages.map(
+      (bands, index) => (number, total) =>
+        this.pdf.drawPage([width, height], () => {
+          this.paint(head(index + 1, pages.length), MARGIN);
+          this.painter.paint(bands, MARGIN, top);
+          this.paint(this.foot(width, number, total), bottom);
+        }),
+    );
   }
 
   private foot(width: number, page: number, pages: number): MeasuredTable[] {
@@ -107,12 +109,15 @@ class Drawing {
   }
 }
 
+/** Running this loads the module, and no more. */
+export const load = noop;
+
 export default async function draw({
   document,
   progress,
 }: DrawingTask): Promise<DrawnDocument> {
   const { title, language, centreName, parts } = document;
-  const pdf = new PDFDocument({
+  const pdf = new BatchedPdf({
     autoFirstPage: false,
     lang: language,
     displayTitle: true,
@@ -121,11 +126,11 @@ export default async function draw({
   const drawing = new Drawing(pdf, document);
   const unreadable = translate(message('printouts.photoUnreadable'), language);
   for (const part of parts) await preparePhotos(part, unreadable);
-  // Laying out twice costs less than holding every page until the last is numbered.
-  const pages = sumBy(parts, part => drawing.layOut(part).length);
+  const laidOut = parts.map(part => drawing.layOut(part));
+  const pages = laidOut.flat().length;
   let number = 0;
-  for (const [index, part] of parts.entries()) {
-    for (const drawPage of drawing.layOut(part)) drawPage(++number, pages);
+  for (const [index, ofPart] of laidOut.entries()) {
+    for (const drawPage of ofPart) drawPage(++number, pages);
     progress.postMessage(index + 1);
   }
   pdf.end();

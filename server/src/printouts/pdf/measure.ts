@@ -1,18 +1,11 @@
 import { sum, sumBy } from 'es-toolkit';
 import type { Band, Cell, Paragraph, Photo, Table } from './document.ts';
 import { LOOKS, type Look } from './looks.ts';
-import type { SetLine, Type, Typesetter } from './typesetter.ts';
+import type { TextLine, Typesetter } from './typesetter.ts';
 
-const LEADING = 1.32;
 // Centred text needs no gutter, and a chart's days have no room for one.
 const CENTRED_PAD = 0.5;
 const TITLE: Omit<Paragraph, 'text'> = { size: 10.5, bold: true };
-
-export interface TextLine {
-  set: SetLine;
-  style: Paragraph & Type;
-  height: number;
-}
 
 /** A cell whose lines are known. `x` is from the table's left edge. */
 export interface Box {
@@ -65,14 +58,12 @@ export function measure(
 
   function boxOf(cell: Cell, x: number, width: number, own: Look = look): Box {
     const room = width - 2 * (cell.align === 'centre' ? CENTRED_PAD : own.padX);
-    const lines = cell.content.flatMap<TextLine | Photo>(content => {
+    const lines: Box['lines'] = [];
+    for (const content of cell.content) {
       const item = typeof content === 'string' ? { text: content } : content;
-      if ('photo' in item) return item;
-      const style = { size: own.size, ...item };
-      return typesetter
-        .wrap(item.text, style, room)
-        .map(set => ({ set, style, height: style.size * LEADING }));
-    });
+      if ('photo' in item) lines.push(item);
+      else lines.push(...typesetter.wrap(item, own.size, room));
+    }
     return { cell, look: own, x, width, lines };
   }
 

@@ -1,8 +1,9 @@
+import type { BatchedPdf } from './batched-pdf.ts';
 import type { Photo } from './document.ts';
-import { fontFile } from './fonts.ts';
 import { INKS } from './looks.ts';
-import { bandHeight, totalHeight, type Box, type TextLine } from './measure.ts';
+import { bandHeight, totalHeight, type Box } from './measure.ts';
 import type { PlacedBand } from './paginate.ts';
+import type { TextLine } from './typesetter.ts';
 
 const BASELINE = 0.77;
 const STRIKE = 0.54;
@@ -19,7 +20,7 @@ interface PlacedBox {
 export class Painter {
   private ink?: string;
 
-  constructor(private readonly pdf: PDFKit.PDFDocument) {}
+  constructor(private readonly pdf: BatchedPdf) {}
 
   paint(bands: PlacedBand[], left: number, top: number): void {
     // A new page starts with the default colour.
@@ -48,8 +49,8 @@ export class Painter {
     return placed;
   }
 
-  private use(ink: string): PDFKit.PDFDocument {
-    if (ink !== this.ink) this.pdf.fillColor((this.ink = ink));
+  private use(ink: string): BatchedPdf {
+    if (ink !== this.ink) this.pdf.useInk((this.ink = ink));
     return this.pdf;
   }
 
@@ -115,14 +116,9 @@ export class Painter {
     y: number,
   ): void {
     let left = x;
-    for (const { text, family, width } of set.runs) {
-      this.pdf
-        .font(fontFile(family, style.bold), style.size)
-        .text(text, left, y + height * BASELINE, {
-          lineBreak: false,
-          baseline: 'alphabetic',
-        });
-      left += width;
+    for (const run of set.runs) {
+      this.pdf.placeText(run, left, y + height * BASELINE);
+      left += run.width;
     }
     if (style.struck)
       this.pdf.rect(x, y + height * STRIKE, set.width, 0.45).fill();

@@ -1,37 +1,68 @@
 import { sumBy } from 'es-toolkit';
 import { LineBreaker } from 'linebreak';
+import type { Paragraph } from './document.ts';
 import { fontFile } from './fonts.ts';
-import { charactersOf, printable, runsOf, type Run } from './runs.ts';
+import { charactersOf, printable, runsOf } from './runs.ts';
 
 // "5 mg", "mg/mL" and a phone number are misread when a line ends inside them.
 const BINDS = /(\d ?|\/)$/;
+const LEADING = 1.32;
 
-export interface Type {
+type Type = Paragraph & { size: number };
+
+export interface SetRun {
+  text: string;
+  font: Buffer;
   size: number;
-  bold?: boolean;
+  width: number;
 }
 
-export interface SetLine {
-  runs: (Run & { width: number })[];
+interface SetLine {
+  runs: SetRun[];
   width: number;
+}
+
+export interface TextLine {
+  set: SetLine;
+  style: Type;
+  height: number;
+}
+
+interface Wrapping extends Type {
+  width: number;
+  lines: TextLine[];
 }
 
 /** Breaks text into lines. pdfkit's own wrapping knows only one font at a time. */
 export class Typesetter {
   // A chart repeats a few initials and times thousands of times.
-  private readonly known = new Map<string, SetLine[]>();
+  private readonly known = new Map<string, Wrapping[]>();
 
   constructor(private readonly pdf: PDFKit.PDFDocument) {}
 
-  wrap(text: string, type: Type, width: number): SetLine[] {
-    const key = `${type.size} ${type.bold} ${width} ${text}`;
-    const lines =
-      this.known.get(key) ??
-      printable(text)
-        .split('\n')
-        .flatMap(paragraph => this.breakUp(paragraph, type, width))
-        .map(line => this.set(line.trimEnd(), type));
-    this.known.set(key, lines);
+  wrap(paragraph: Paragraph, usualSize: number, width: number): TextLine[] {
+    const { text, size = usualSize, bold, muted, struck } = paragraph;
+    const wrappings = this.known.get(text) ?? [];
+    const known = wrappings.find(
+      one =>
+        one.width === width &&
+        one.size === size &&
+        one.bold === bold &&
+        one.muted === muted &&
+        one.struck === struck,
+    );
+    if (known) return known.lines;
+
+    const style = { text, size, bold, muted, struck };
+    const lines = printable(text)
+      .split('\n')
+      .flatMap(typed => this.breakUp(typed, style, width))
+      .map(line => ({
+        set: this.set(line.trimEnd(), style),
+        style,
+        height: size * LEADING,
+      }));
+    this.known.set(text, [...wrappings, { ...style, width, lines }]);
     return lines;
   }
 
@@ -60,11 +91,11 @@ export class Typesetter {
   }
 
   private set(line: string, { size, bold }: Type): SetLine {
-    const runs = runsOf(line).map(({ text, family }) => ({
-      text,
-      family,
-      width: this.pdf.font(fontFile(family, bold), size).widthOfString(text),
-    }));
+    const runs = runsOf(line).map(({ text, family }) => {
+      const font = fontFile(family, bold);
+      const width = this.pdf.font(font, size).widthOfString(text);
+      return { text, font, size, width };
+    });
     return { runs, width: sumBy(runs, run => run.width) };
   }
 }
