@@ -6,6 +6,7 @@ import {
 } from '@santun/domain/core';
 import axios, {
   isAxiosError,
+  isCancel,
   type AxiosRequestConfig,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
@@ -98,6 +99,8 @@ export class ApiClient {
     const response = await this.http
       .request<unknown>(config)
       .catch((error: unknown) => {
+        // A call that was given up says nothing about the connection.
+        if (isCancel(error)) throw new ApiError(UNREACHABLE);
         if (!isAxiosError(error)) throw error;
       });
     // A reply without our header is a Wi-Fi portal's or a proxy's, and confirms nothing.

@@ -14,15 +14,19 @@ export async function longCall<Reply extends object>(
   config: AxiosRequestConfig,
   onProgress: (progress: Progress) => void,
 ): Promise<Reply> {
-  const silence = new AbortController();
-  const heard = debounce(() => silence.abort(), TIMEOUT_MS);
+  const ending = new AbortController();
+  config.signal?.addEventListener?.('abort', () => ending.abort());
+  const heard = debounce(() => {
+    client.reachability.emit(false);
+    ending.abort();
+  }, TIMEOUT_MS);
   heard();
   const body = await client
     .request<Reply | string>({
       ...config,
       headers: { ...config.headers, Accept: PROGRESS_TYPE },
       timeout: 0,
-      signal: silence.signal,
+      signal: ending.signal,
       onUploadProgress: heard,
       onDownloadProgress: ({ event }) => {
         heard();

@@ -1,4 +1,4 @@
-import { PassThrough } from 'node:stream';
+import { finished, PassThrough } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { Injectable, StreamableFile } from '@nestjs/common';
 import {
@@ -25,6 +25,8 @@ export interface LongWork {
   ) => Promise<Result>;
   /** Tells the caller how far the work has got. Read an upload to its end first. */
   report: (done: number, total: number) => Promise<void>;
+  /** Aborts once the caller has gone, for work that is of no use without them. */
+  abandoned: AbortSignal;
 }
 
 /**
@@ -49,6 +51,9 @@ export class LongRequests {
       if (events?.writable) events.write(writeWorkEvent({ progress }));
     };
     const heartbeat = setInterval(sendProgress, HEARTBEAT_MS);
+    const leaving = new AbortController();
+    const abandoned = leaving.signal;
+    finished(response.raw, () => leaving.abort());
 
     const failed = (error: unknown): WorkEvent => {
       const problem = asProblem(error);
@@ -72,7 +77,10 @@ export class LongRequests {
         // The embedded database never yields by itself, so nothing would be sent.
         return setImmediate();
       };
-      void handle({ language, inTransaction, report })
+      void handle({ language, inTransaction, report, abandoned })
+        .catch((error: Error) => {
+          if (!abandoned.aborted || error.name !== 'AbortError') throw error;
+        })
         .then(
           (reply = null) =>
             events ? events.end(writeWorkEvent({ reply })) : resolve(reply),

@@ -7,22 +7,28 @@ import type { DrawingTask } from './pdf/draw.worker.ts';
 /** Draws on another thread, which alone loads pdfkit and the fonts. */
 @Injectable()
 export class Press implements OnApplicationShutdown {
-  private readonly workers = new Workers<DrawingTask, DrawnDocument>(
+  private readonly workers = new Workers<DrawingTask | null, DrawnDocument>(
     'printouts/pdf/draw.worker',
     // V8 sizes its heap by the limit, and would otherwise keep hundreds of megabytes of garbage.
     { resourceLimits: { maxOldGenerationSizeMb: 512 } },
   );
 
+  /** Has a thread load its code, which takes about as long as reading a ward's records. */
+  async start(): Promise<void> {
+    await this.workers.run(null, { name: 'load' });
+  }
+
   async draw(
     document: PrintedDocument,
     onPartsDrawn: (count: number) => void,
+    signal: AbortSignal,
   ): Promise<DrawnDocument> {
     const { port1: heard, port2: progress } = new MessageChannel();
     heard.on('message', onPartsDrawn);
     try {
       return await this.workers.run(
         { document, progress },
-        { transferList: [progress] },
+        { transferList: [progress], signal },
       );
     } finally {
       heard.close();

@@ -36,7 +36,7 @@ const HALF = 50;
 export class PrintoutsService {
   // Bulky printouts take turns, which bounds memory and keeps a thread free for an ambulance's.
   private readonly turn = new Mutex();
-  private inLine = 0;
+  private readonly line = new Set<LongWork>();
 
   constructor(
     private readonly press: Press,
@@ -45,15 +45,15 @@ export class PrintoutsService {
   ) {}
 
   async make(work: LongWork, request: PrintoutRequest): Promise<Printout> {
+    const isBulky = BULKY.includes(request.kind);
+    if (isBulky) this.joinLine(work);
     await work.report(0, 2 * HALF);
-    if (!BULKY.includes(request.kind)) return this.print(work, request);
-    if (this.inLine >= MOST_IN_LINE) throw tooOften(message('printouts.busy'));
-    this.inLine++;
+    if (!isBulky) return this.print(work, request);
     await this.turn.acquire();
     try {
       return await this.print(work, request);
     } finally {
-      this.inLine--;
+      this.line.delete(work);
       this.turn.release();
     }
   }
@@ -75,10 +75,22 @@ export class PrintoutsService {
     return this.files.link(scope, id, saveAs, { isOurOwn: true });
   }
 
+  private joinLine(work: LongWork): void {
+    const waiting = [...this.line].filter(one => !one.abandoned.aborted);
+    if (waiting.length >= MOST_IN_LINE)
+      throw tooOften(message('printouts.busy'));
+    this.line.add(work);
+  }
+
   private async print(
-    { language, inTransaction, report }: LongWork,
+    work: LongWork,
     request: PrintoutRequest,
   ): Promise<Printout> {
+    const { language, report, abandoned } = work;
+    const inTransaction: LongWork['inTransaction'] = async step => {
+      abandoned.throwIfAborted();
+      return work.inTransaction(step);
+    };
     const reach = (halves: number): Promise<void> =>
       report(Math.round(halves * HALF), 2 * HALF);
     const { centreName, name, now, timezone } = await inTransaction(
@@ -99,8 +111,12 @@ export class PrintoutsService {
       read: inTransaction,
       report: (done, total) => reach(done / total),
     };
-    const { SHEETS } = await import('./sheets/index.ts');
-    const { parts, about } = await SHEETS[request.kind](printing, request);
+    const [{ parts, about }] = await Promise.all([
+      import('./sheets/index.ts').then(({ SHEETS }) =>
+        SHEETS[request.kind](printing, request),
+      ),
+      this.press.start(),
+    ]);
     const when = printing.moment(now);
     const { pdf, pages } = await this.press.draw(
       {
@@ -111,6 +127,7 @@ export class PrintoutsService {
         parts,
       },
       drawn => void reach(1 + drawn / parts.length),
+      abandoned,
     );
 
     const time = timeOf(now, timezone).replace(':', '');

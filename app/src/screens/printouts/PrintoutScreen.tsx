@@ -75,6 +75,7 @@ function Making({ title, request, language }: Props): ReactElement {
   const { t } = useTranslation();
   const { call, progress } = useLongCall();
   const [printout, setPrintout] = useState<Printout>();
+  const [leaving] = useState(() => new AbortController());
   const { run, failure } = useAction(
     () =>
       call<Printout>({
@@ -82,11 +83,15 @@ function Making({ title, request, language }: Props): ReactElement {
         url: '/printouts',
         data: request,
         headers: { 'Accept-Language': language },
+        signal: leaving.signal,
       }).then(setPrintout),
     { showsOwnFailure: true },
   );
   const begin = useEffectEvent(run);
-  useEffect(() => begin(), []);
+  useEffect(() => {
+    begin();
+    return () => leaving.abort();
+  }, [leaving]);
 
   if (printout)
     return (

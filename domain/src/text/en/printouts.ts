@@ -32,6 +32,7 @@ export const printouts = {
     reason: 'Reason for transfer',
     handedOver: 'Handed over by (name, phone number, time)',
     vitals: 'Latest vitals',
+    intake: 'Last recorded meal, drink and bowel movement',
     incidents: 'Incidents in the past {{days}} days',
     medicines: 'Current medicines ({{total}})',
     ended: 'Stopped or finished in the past {{days}} days',

@@ -35,6 +35,7 @@ export const printouts: typeof english = {
     reason: 'Sebab pemindahan',
     handedOver: 'Diserahkan oleh (nama, nombor telefon, masa)',
     vitals: 'Tanda vital terkini',
+    intake: 'Makan, minum dan buang air besar yang terakhir direkodkan',
     incidents: 'Insiden dalam {{days}} hari lepas',
     medicines: 'Ubat semasa ({{total}})',
     ended: 'Dihentikan atau tamat dalam {{days}} hari lepas',

@@ -34,6 +34,7 @@ export const printouts: typeof english = {
     reason: '转院原因',
     handedOver: '交接人（姓名、电话、时间）',
     vitals: '最新生命体征',
+    intake: '最近记录的进餐、饮水和排便',
     incidents: '过去 {{days}} 天的事故',
     medicines: '目前用药（{{total}}）',
     ended: '过去 {{days}} 天内停用或结束的药物',

@@ -9,6 +9,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { residents } from '../../residents/residents.tables.ts';
 import type { Cell, Table } from '../pdf/document.ts';
 import type { Printing } from './printing.ts';
+import { careTargetTables } from './recent-care.ts';
 import { cell, fact, factTable, oneLine, strong, tableOf } from './tables.ts';
 
 const PHOTO_SIZE = 84;
@@ -142,5 +143,6 @@ export async function profileTables(
     factTable(p.say('residents.medical.diagnoses'), 1, [
       cell({ text: orNotRecorded(p, resident.diagnoses), size: 9.5 }),
     ]),
+    ...(await careTargetTables(p, resident)),
   ];
 }

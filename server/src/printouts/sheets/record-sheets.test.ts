@@ -91,6 +91,37 @@ test('the transfer sheet says what is not recorded, and leaves out what was stru
   expect(text).not.toMatch(/Pulse 199|Tripped in March/);
 });
 
+test('the transfer sheet has what followed a fall, a fluid limit and the last intake', async () => {
+  const { id } = await reportFall('Slipped by the sink');
+  await ok(nurse.post(`/incidents/${id}/follow-ups`, { body: 'Now drowsy' }));
+  await ok(
+    nurse.put(`/residents/${resident.id}/care-targets`, {
+      version: 0,
+      fluid_limit_ml: 900,
+    }),
+  );
+  await add('daily-care', { kind: 'bowels', detail: 'type_4' });
+  server.clock.set('2027-03-05 18:30');
+  await add('daily-care', { kind: 'meal', meal: 'dinner', detail: 'half' });
+  server.clock.set('2027-03-06 07:00');
+  const { text } = await print('transfer_sheet');
+  expectAll(text, '07:00: Now drowsy', 'Daily fluid limit: 900 ml');
+  expect(text).toMatch(/18:30 Dinner · Ate half 1 Mar 2027\D+07:00 Bowels/);
+});
+
+test('the whole record says which of two records of a meal counts, and that output went unmeasured', async () => {
+  for (const volume_ml of [100, 250]) {
+    await add('daily-care', { kind: 'drink', meal: 'breakfast', volume_ml });
+    server.clock.advance(5);
+  }
+  await add('daily-care', { kind: 'output', detail: 'wet_pad' });
+  expectAll(
+    (await print('whole_record')).text,
+    'Fluids in 250 ml, out 0 ml Output not measured: 1',
+    '100 ml Recorded again later',
+  );
+});
+
 test('the register lists former residents only when asked', async () => {
   const leaver = await addResident(centre, { name: 'Wong Siew Lan' });
   await edit({ status: 'inactive', left_reason: 'deceased' }, leaver);

@@ -14,6 +14,7 @@ import { describeEntry } from './daily-care.ts';
 import { identityStrip, profileTables } from './identity.ts';
 import { actionsOf } from './incident-report.ts';
 import type { Printing, Sheet } from './printing.ts';
+import { lastIntake } from './recent-care.ts';
 import { blanks, cell, listTable, small, strong } from './tables.ts';
 import { assessmentOf, describeReading } from './vitals.ts';
 
@@ -79,6 +80,13 @@ async function recentIncidents(
         ),
         incident.description,
         small(actionsOf(p, incident)),
+        // What followed, such as drowsiness, is often the reason for the transfer.
+        ...incident.entries.map(
+          ({ kind, acted_at, body }) =>
+            kind === 'follow_up' &&
+            body &&
+            p.labelled(p.moment(acted_at), body),
+        ),
       ),
     ]),
     empty: p.say('printouts.nothingRecorded'),
@@ -99,6 +107,7 @@ export const transferSheet: Sheet = async (p, { resident_id = '' }) => {
     ...(await latestVitals(p, resident)),
     ...(await recentIncidents(p, resident)),
     ...(await currentMedicines(p, resident)),
+    ...(await lastIntake(p, resident)),
   ];
   const title = p.say('printouts.kinds.transfer_sheet');
   return {
