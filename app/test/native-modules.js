@@ -1,7 +1,13 @@
 /* global jest */
 // Only what needs a real phone is replaced. The network and the server are real.
 
-globalThis.WebSocket = require('ws');
+// A phone's socket does not throw an error that nobody listens for.
+globalThis.WebSocket = class extends require('ws') {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
