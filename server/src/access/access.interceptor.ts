@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { asyncNoop } from 'es-toolkit';
+import { asyncNoop, Semaphore } from 'es-toolkit';
 import type { FastifyReply } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
@@ -14,6 +14,8 @@ import { Gate, type Bearer } from './gate.ts';
 import { LongRequests, type LongWork } from './long-work.ts';
 import { POLICY, tokenOf, type Policy, type ScopedRequest } from './policy.ts';
 import { Replays } from './replays.ts';
+
+const BACKGROUND_READS_AT_ONCE = 2;
 
 export function centreOf({ headers }: ScopedRequest): string {
   const centreId = headers[CENTRE_HEADER];
@@ -32,6 +34,8 @@ function queuedWriteOf({ body }: ScopedRequest): Bearer['delivers'] {
 /** Applies a route's policy, and runs its handler inside the request's transaction. */
 @Injectable()
 export class AccessInterceptor implements NestInterceptor {
+  private readonly backgroundReads = new Semaphore(BACKGROUND_READS_AT_ONCE);
+
   constructor(
     private readonly gate: Gate,
     private readonly replays: Replays,
@@ -73,15 +77,18 @@ export class AccessInterceptor implements NestInterceptor {
       await inTransaction(asyncNoop);
       return this.longRequests.run(response, inTransaction, handle);
     }
-    const reply =
+    const enter = (): Promise<unknown> =>
       policy.kind === 'user'
-        ? await this.gate.asUser(bearer, handle)
-        : await this.gate.asMember(
+        ? this.gate.asUser(bearer, handle)
+        : this.gate.asMember(
             bearer,
             centreOf(request),
             policy.permission,
             handle,
           );
+    const reply = await (policy.kind === 'member' && policy.background
+      ? this.inBackground(request, enter)
+      : enter());
     // A handler returns a problem, instead of throwing it, to keep what it wrote.
     if (reply instanceof Problem)
       throw bearer.delivers
@@ -89,5 +96,18 @@ export class AccessInterceptor implements NestInterceptor {
         : reply;
     // A delivery token stays on a signed-out phone, so it reads nothing back.
     return bearer.delivers ? {} : reply;
+  }
+
+  /** It waits without a connection to the database, and is skipped if its caller gives up meanwhile. */
+  private async inBackground(
+    { socket }: ScopedRequest,
+    read: () => Promise<unknown>,
+  ): Promise<unknown> {
+    await this.backgroundReads.acquire();
+    try {
+      return socket.destroyed ? undefined : await read();
+    } finally {
+      this.backgroundReads.release();
+    }
   }
 }

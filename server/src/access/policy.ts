@@ -25,6 +25,8 @@ interface RouteOptions {
 interface MemberOptions extends RouteOptions {
   /** Work that takes seconds and reports its progress. The `@Scope()` is a `LongWork`. */
   long?: boolean;
+  /** A large read that every phone repeats unasked. Few run at once, so that a crowd of them delays no write. */
+  background?: boolean;
 }
 
 const declare = (policy: Policy, ...more: MethodDecorator[]): MethodDecorator =>

@@ -10,6 +10,7 @@ import type { Role } from '@santun/domain/access';
 import {
   SOCKET_TOO_OFTEN,
   SOCKET_UNAUTHORISED,
+  type Change,
   type Frame,
 } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
@@ -19,6 +20,7 @@ import type { Signal } from '../platform/database/scope.ts';
 import { notSignedIn, Problem, tooOften } from '../platform/http/problem.ts';
 import { LIMITS } from '../platform/limits.ts';
 import { Log } from '../platform/log.ts';
+import { ChangeLine } from './change-line.ts';
 import { Gate, ownMemberships, type Bearer } from './gate.ts';
 import { Rates } from './rates.ts';
 
@@ -51,6 +53,9 @@ export class Sockets
   private readonly peers = new Map<WebSocket, Peer>();
   private readonly admissions = new WeakMap<WebSocket, Promise<void>>();
   private readonly silent = new WeakSet<WebSocket>();
+  private readonly changes = new ChangeLine<WebSocket>((socket, data) =>
+    sendOrDrop(socket, JSON.stringify({ event: 'changed', data })),
+  );
   private readonly heartbeat = setInterval(
     () => this.dropSilent(),
     HEARTBEAT_MS,
@@ -160,6 +165,7 @@ export class Sockets
   private forget(socket: WebSocket): void {
     const peer = this.peers.get(socket);
     this.peers.delete(socket);
+    this.changes.remove(socket);
     if (peer) this.emit('cameOrWent', peer);
   }
 
@@ -167,15 +173,21 @@ export class Sockets
     if (signal.kind === 'accessChanged')
       this.closeWhere(({ bearer }) => bearer.userId === signal.userId);
     if (signal.kind !== 'frame') return;
-    const text = JSON.stringify(signal.frame);
-    for (const [socket, { bearer, roles, rooms }] of this.peers) {
+    const { centreId, room, userIds, frame } = signal;
+    const audience: WebSocket[] = [];
+    this.peers.forEach(({ bearer, roles, rooms }, socket) => {
       if (
-        roles.has(signal.centreId) &&
-        (!signal.room || rooms.has(signal.room)) &&
-        (signal.userIds?.includes(bearer.userId) ?? true)
+        roles.has(centreId) &&
+        (!room || rooms.has(room)) &&
+        (userIds?.includes(bearer.userId) ?? true)
       )
-        sendOrDrop(socket, text);
-    }
+        audience.push(socket);
+    });
+    // What is meant for named people, such as an alert, never waits.
+    if (frame.event === 'changed' && !userIds)
+      return this.changes.add(audience, frame.data as Change);
+    const text = JSON.stringify(frame);
+    for (const socket of audience) sendOrDrop(socket, text);
   }
 
   private closeWhere(matches: (peer: Peer) => boolean): void {

@@ -30,7 +30,7 @@ export class DailyCareController {
   constructor(private readonly entries: CareEntriesService) {}
 
   @Get('daily-care')
-  @Allow('residents.read')
+  @Allow('residents.read', { background: true })
   held(
     @Scope() scope: MemberScope,
     @Query({ schema: catchUpQuerySchema }) query: CatchUpQuery,

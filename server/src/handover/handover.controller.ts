@@ -28,7 +28,7 @@ export class HandoverController {
   }
 
   @Get('latest')
-  @Allow('residents.read')
+  @Allow('residents.read', { background: true })
   latest(@Scope() scope: MemberScope): Promise<LatestHandovers> {
     return this.handover.latest(scope);
   }

@@ -50,7 +50,7 @@ export class MarController {
   }
 
   @Get('mar/chart')
-  @Allow('residents.read')
+  @Allow('residents.read', { background: true })
   centreChart(
     @Scope() scope: MemberScope,
     @Query({ schema: catchUpQuerySchema }) query: CatchUpQuery,
