@@ -227,7 +227,9 @@ CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("centre_id","occ
 CREATE INDEX "amendments_centre_id_synced_at_index" ON "amendments" USING btree ("centre_id","synced_at");--> statement-breakpoint
 CREATE INDEX "audit_events_centre_id_at_id_index" ON "audit_events" USING btree ("centre_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_events_profiles_index" ON "audit_events" USING btree ("centre_id","at") WHERE "audit_events"."action" like 'resident.%';--> statement-breakpoint
+CREATE INDEX "dose_records_later_index" ON "dose_records" USING btree ("centre_id","dose_id") WHERE "dose_records"."position" > 0;--> statement-breakpoint
 CREATE INDEX "notes_centre_id_synced_at_index" ON "notes" USING btree ("centre_id","synced_at");--> statement-breakpoint
+CREATE INDEX "vital_readings_resp_rate_index" ON "vital_readings" USING btree ("centre_id","resident_id","taken_at") WHERE "vital_readings"."resp_rate" is not null;--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "care_task_ticks" AS PERMISSIVE FOR ALL TO public USING ("care_task_ticks"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_entries" AS PERMISSIVE FOR ALL TO public USING ("drug_entries"."centre_id" = (select current_centre()));--> statement-breakpoint
 CREATE POLICY "current_centre_only" ON "drug_marks" AS PERMISSIVE FOR ALL TO public USING ("drug_marks"."centre_id" = (select current_centre()));--> statement-breakpoint

@@ -6,6 +6,7 @@ import {
   decimal,
   instant,
   integer,
+  pageQuerySchema,
   record,
 } from '../core/index.ts';
 import { message } from '../text/index.ts';
@@ -55,6 +56,11 @@ export const correctedReadingSchema = readingSchema.concat(reasonSchema).shape({
 export const readingCorrectionSchema =
   correctedReadingSchema.concat(amendmentSchema);
 export type ReadingCorrection = InferType<typeof readingCorrectionSchema>;
+
+export const readingsQuerySchema = pageQuerySchema.shape({
+  limit: integer(1, 100),
+});
+export type ReadingsQuery = InferType<typeof readingsQuerySchema>;
 
 export const LONGEST_TREND_DAYS = 365;
 

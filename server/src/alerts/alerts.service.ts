@@ -8,8 +8,9 @@ import {
 } from '@santun/domain/alerts';
 import { message } from '@santun/domain/text';
 import { addMinutes } from '@santun/domain/time';
+import { memoize, omit } from 'es-toolkit';
 import type { CentreScope } from '../platform/database/scope.ts';
-import { alerts } from './alerts.tables.ts';
+import { alerts, type StoredAlert } from './alerts.tables.ts';
 import { recipientsOf, type Audience } from './audience.ts';
 import { DeliveryService } from './delivery.service.ts';
 
@@ -24,39 +25,49 @@ export interface NewAlert extends AlertWording {
   once?: string;
 }
 
+function store(
+  scope: CentreScope,
+  { kind, link, subjectId, once, ...rest }: NewAlert,
+): Promise<StoredAlert[]> {
+  return scope.db
+    .insert(alerts)
+    .values({
+      centre_id: scope.centreId,
+      kind,
+      wording: omit(rest, ['to']),
+      link,
+      subject_id: subjectId,
+      once_key: once,
+      created_at: scope.now,
+      answer_due_at: isClinical(kind)
+        ? addMinutes(scope.now, ESCALATION_MINUTES)
+        : null,
+    })
+    .onConflictDoNothing()
+    .returning();
+}
+
 @Injectable()
 export class AlertsService {
   constructor(private readonly delivery: DeliveryService) {}
 
-  /** Stores an alert in the transaction of its cause. It goes out after the commit. */
-  async raise(
-    scope: CentreScope,
-    { kind, to, link, subjectId, once, ...wording }: NewAlert,
-  ): Promise<void> {
-    const [alert] = await scope.db
-      .insert(alerts)
-      .values({
-        centre_id: scope.centreId,
-        kind,
-        wording,
-        link,
-        subject_id: subjectId,
-        once_key: once,
-        created_at: scope.now,
-        answer_due_at: isClinical(kind)
-          ? addMinutes(scope.now, ESCALATION_MINUTES)
-          : null,
-      })
-      .onConflictDoNothing()
-      .returning();
-    if (!alert) return;
-    const people = await recipientsOf(scope, to, groupOf(kind));
-    await this.delivery.putInInboxes(scope, [alert], people);
-    await this.delivery.notify(
-      scope,
-      alert,
-      people.filter(({ isMuted }) => !isMuted),
-      message(`alerts.kinds.${kind}`),
+  /** Stores alerts in the transaction of their cause. They go out after the commit. */
+  async raise(scope: CentreScope, ...raised: NewAlert[]): Promise<void> {
+    const peopleFor = memoize(
+      ({ to, kind }: NewAlert) => recipientsOf(scope, to, groupOf(kind)),
+      { getCacheKey: ({ to, kind }) => JSON.stringify([to, kind]) },
     );
+    for (const fields of raised) {
+      const [alert] = await store(scope, fields);
+      if (!alert) continue;
+      const people = await peopleFor(fields);
+      await this.delivery.putInInboxes(scope, [alert], people);
+      await this.delivery.notify(
+        scope,
+        alert,
+        people.filter(({ isMuted }) => !isMuted),
+        message(`alerts.kinds.${alert.kind}`),
+      );
+    }
   }
 }

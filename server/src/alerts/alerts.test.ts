@@ -233,6 +233,8 @@ describe('acknowledgement and escalation', () => {
     expect(await alerted()).toEqual([centre.nurse.email]);
 
     await wait(1);
+    // Mail that is under way as the clock jumps would be taken for lost, and sent again.
+    await sent();
     await wait(10);
     const responders = emailsOf([centre.nurse, offDuty, centre.management]);
     expect(await alerted()).toEqual(responders);

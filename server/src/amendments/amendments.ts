@@ -41,10 +41,11 @@ export async function withAmendments<
           .where(inArray(amendments.record_id, ids))
           .orderBy(amendments.version);
   const byRecord = groupBy(history, ({ record_id }) => record_id);
-  return rows.map(row => ({
-    ...row,
-    amendments: (byRecord[row.id] ?? []) as Amendment<Content>[],
-  }));
+  return rows.map(row =>
+    Object.assign(row, {
+      amendments: (byRecord[row.id] ?? []) as Amendment<Content>[],
+    }),
+  );
 }
 
 /** Keeps a record as it is until the transaction ends. */

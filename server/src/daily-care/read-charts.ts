@@ -15,6 +15,7 @@ import {
   and,
   desc,
   eq,
+  getTableColumns,
   inArray,
   lt,
   ne,
@@ -23,7 +24,9 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import { alias, union } from 'drizzle-orm/pg-core';
-import { groupBy, omit } from 'es-toolkit';
+import { groupBy, keyBy, pick } from 'es-toolkit';
+import { asJson } from '../platform/database/as-json.ts';
+import { isAmong } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
 import { catchUp } from '../sync/catch-up.ts';
@@ -32,6 +35,9 @@ import { careOf, readCareEntries } from './read-entries.ts';
 import { readTargets } from './targets.ts';
 
 const latest = alias(careEntries, 'latest');
+const weighing = asJson(
+  pick(getTableColumns(careEntries), ['id', 'occurred_at', 'weight_kg']),
+);
 
 /** One step down an index for each resident and kind, however long the history. */
 function isLandmark({ db }: CentreScope, residentIds: string[]): SQL {
@@ -52,7 +58,7 @@ function isLandmark({ db }: CentreScope, residentIds: string[]): SQL {
   );
   return sql`${careEntries.id} = any(array(
     select unnest(array[${sql.join(ofEachKind, sql`, `)}])
-    from ${residents} where ${inArray(residents.id, residentIds)}))`;
+    from ${residents} where ${isAmong(residents.id, residentIds)}))`;
 }
 
 /** What `dailyStatus` needs, for each of these residents. */
@@ -63,7 +69,7 @@ export async function readCareCharts(
   if (residentIds.length === 0) return [];
   const from = heldSince(scope);
   const weighedFrom = addHours(scope.now, -24 * WEIGHT_HISTORY_DAYS);
-  const { resident_id, occurred_at, weight_kg } = careEntries;
+  const { resident_id, occurred_at, sequence } = careEntries;
   const [targets, recent, older, weighings] = await Promise.all([
     readTargets(scope, residentIds),
     readCareEntries(scope, careOf(residentIds, { from })),
@@ -72,7 +78,12 @@ export async function readCareCharts(
       and(isLandmark(scope, residentIds), lt(occurred_at, from)),
     ),
     scope.db
-      .select({ id: careEntries.id, resident_id, occurred_at, weight_kg })
+      .select({
+        resident_id,
+        all: sql<
+          Weighing[]
+        >`json_agg(${weighing} order by ${occurred_at}, ${sequence})`,
+      })
       .from(careEntries)
       .where(
         and(
@@ -81,17 +92,15 @@ export async function readCareCharts(
           not(careEntries.struck),
         ),
       )
-      .orderBy(occurred_at, careEntries.sequence),
+      .groupBy(resident_id),
   ]);
   const entriesOf = groupBy([...recent, ...older], row => row.resident_id);
-  const weighingsOf = groupBy(weighings, row => row.resident_id);
+  const weighingsOf = keyBy(weighings, row => row.resident_id);
   return residentIds.map(id => ({
     resident_id: id,
     targets: targets.get(id) ?? NO_TARGETS,
     entries: entriesOf[id] ?? [],
-    weighings: (weighingsOf[id] ?? []).map(
-      row => omit(row, ['resident_id']) as Weighing,
-    ),
+    weighings: weighingsOf[id]?.all ?? [],
   }));
 }
 

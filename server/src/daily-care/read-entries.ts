@@ -12,8 +12,19 @@ import {
 import { compact, intersection, omit, unionBy, uniq } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { withAmendments } from '../amendments/amendments.ts';
+import { asJson } from '../platform/database/as-json.ts';
+import { isAmong } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { careEntries } from './daily-care.tables.ts';
+
+const entry = asJson({
+  ...omit(getTableColumns(careEntries), [
+    'centre_id',
+    'sequence',
+    'changed_in',
+  ]),
+  author_name: nameOf<string>(careEntries.author),
+});
 
 /** Newest first, the struck ones included. */
 export async function readCareEntries(
@@ -22,18 +33,15 @@ export async function readCareEntries(
   most?: number,
 ): Promise<CareEntry[]> {
   const query = scope.db
-    .select({
-      ...omit(getTableColumns(careEntries), [
-        'centre_id',
-        'sequence',
-        'changed_in',
-      ]),
-      author_name: nameOf<string>(careEntries.author),
-    })
+    .select({ entry })
     .from(careEntries)
     .where(where)
     .orderBy(desc(careEntries.occurred_at), desc(careEntries.sequence));
-  return withAmendments(scope, await (most ? query.limit(most) : query));
+  const rows = await (most ? query.limit(most) : query);
+  return withAmendments(
+    scope,
+    rows.map(row => row.entry),
+  );
 }
 
 /** These residents' entries from one moment up to, but not at, another. Either end may be open. */
@@ -42,7 +50,7 @@ export function careOf(
   { from, until }: { from?: Instant | null; until?: Instant | null } = {},
 ): SQL | undefined {
   return and(
-    inArray(careEntries.resident_id, residentIds),
+    isAmong(careEntries.resident_id, residentIds),
     from ? gte(careEntries.occurred_at, from) : undefined,
     until ? lt(careEntries.occurred_at, until) : undefined,
   );

@@ -3,9 +3,10 @@ import {
   type CareTargets,
   type CareTargetsEdit,
 } from '@santun/domain/daily-care';
-import { getTableColumns, inArray } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { auditEdit, changesTo } from '../audit/audit.ts';
+import { isAmong } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { checkVersion } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
@@ -21,7 +22,7 @@ export async function readTargets(
       omit(getTableColumns(careTargets), ['id', 'centre_id', 'changed_in']),
     )
     .from(careTargets)
-    .where(inArray(careTargets.resident_id, residentIds));
+    .where(isAmong(careTargets.resident_id, residentIds));
   return new Map(
     rows.map(({ resident_id, ...targets }) => [resident_id, targets]),
   );

@@ -17,7 +17,8 @@ import {
 } from '@santun/domain/medication';
 import type { CatchUpQuery } from '@santun/domain/sync';
 import { dayOf } from '@santun/domain/time';
-import { and, desc, eq, inArray, isNotNull, not } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
+import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
@@ -30,6 +31,42 @@ const periodAsked = (
   { now, timezone }: CentreScope,
   { date }: MarQuery,
 ): Period => periodOfDay(date ?? dayOf(now, timezone), timezone);
+
+const selectGlucose = prepared(db => {
+  const onInsulin = db
+    .select({ id: medications.resident_id })
+    .from(medications)
+    .innerJoin(
+      medicationVersions,
+      eq(medicationVersions.medication_id, medications.id),
+    )
+    .where(
+      and(
+        medicationVersions.is_insulin,
+        lastsUntil(sql.placeholder('firstDay')),
+      ),
+    );
+  const { id, glucose_mmol, taken_at, resident_id, struck } = vitalReadings;
+  const latest = db
+    .select({ id, glucose_mmol, taken_at })
+    .from(vitalReadings)
+    .where(
+      and(eq(resident_id, residents.id), isNotNull(glucose_mmol), not(struck)),
+    )
+    .orderBy(desc(taken_at))
+    .limit(1)
+    .as('latest');
+  return db
+    .select({
+      resident_id: residents.id,
+      reading_id: latest.id,
+      glucose_mmol: latest.glucose_mmol,
+      taken_at: latest.taken_at,
+    })
+    .from(residents)
+    .crossJoinLateral(latest)
+    .where(inArray(residents.id, onInsulin));
+});
 
 @Injectable()
 export class ChartsService {
@@ -78,44 +115,9 @@ export class ChartsService {
 
   /** For each resident on insulin. */
   async latestGlucose(scope: CentreScope): Promise<Page<LatestGlucose>> {
-    const { db } = scope;
-    const onInsulin = db
-      .select({ id: medications.resident_id })
-      .from(medications)
-      .innerJoin(
-        medicationVersions,
-        eq(medicationVersions.medication_id, medications.id),
-      )
-      .where(
-        and(
-          medicationVersions.is_insulin,
-          lastsUntil(dayOf(roundsPeriod(scope).from, scope.timezone)),
-        ),
-      );
-    const { id, glucose_mmol, taken_at, resident_id, struck } = vitalReadings;
-    const latest = db
-      .select({ id, glucose_mmol, taken_at })
-      .from(vitalReadings)
-      .where(
-        and(
-          eq(resident_id, residents.id),
-          isNotNull(glucose_mmol),
-          not(struck),
-        ),
-      )
-      .orderBy(desc(taken_at))
-      .limit(1)
-      .as('latest');
-    const items = await db
-      .select({
-        resident_id: residents.id,
-        reading_id: latest.id,
-        glucose_mmol: latest.glucose_mmol,
-        taken_at: latest.taken_at,
-      })
-      .from(residents)
-      .crossJoinLateral(latest)
-      .where(inArray(residents.id, onInsulin));
+    const items = await selectGlucose(scope).execute({
+      firstDay: dayOf(roundsPeriod(scope).from, scope.timezone),
+    });
     return { items: items as LatestGlucose[], next: null };
   }
 }

@@ -7,6 +7,7 @@ import type {
   Pattern,
   StockUnit,
 } from '@santun/domain/medication';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -139,6 +140,10 @@ export const doseRecords = pgTable(
     unique().on(table.centre_id, table.dose_id, table.position),
     index().on(table.centre_id, table.medication_id, table.day),
     index().on(table.centre_id, table.day),
+    // Few doses have a second record, and finding those must not read them all.
+    index('dose_records_later_index')
+      .on(table.centre_id, table.dose_id)
+      .where(sql`${table.position} > 0`),
   ],
 );
 

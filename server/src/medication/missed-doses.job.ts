@@ -10,6 +10,7 @@ import {
   type Chart,
   type MarEntry,
   type Period,
+  type Round,
 } from '@santun/domain/medication';
 import { message } from '@santun/domain/text';
 import {
@@ -23,7 +24,7 @@ import {
 } from '@santun/domain/time';
 import { and, arrayOverlaps, inArray, min, type SQL } from 'drizzle-orm';
 import { chunk, range, uniq } from 'es-toolkit';
-import { AlertsService } from '../alerts/alerts.service.ts';
+import { AlertsService, type NewAlert } from '../alerts/alerts.service.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { Jobs } from '../platform/jobs.ts';
@@ -60,6 +61,22 @@ function ordersTimedIn(
     .from(medicationVersions)
     .where(arrayOverlaps(medicationVersions.times, times));
   return and(lastsUntil(dayOf(from, timezone)), inArray(medications.id, timed));
+}
+
+function alertOfWard(round: Round, ward: string, missed: MarEntry[]): NewAlert {
+  const times = missed.map(({ scheduled_at }) => scheduled_at);
+  return {
+    kind: 'dose_missed',
+    to: 'nursesOnShift',
+    text: message('medication.alerts.missed', {
+      ward: ward || 'medication.alerts.homecare',
+      count: times.length,
+      at: times.sort()[0] as Instant,
+    }),
+    formats: { at: 'moment', ...(!ward && { ward: 'key' }) },
+    link: `rounds/${round.id}`,
+    once: `${round.id} ${ward}`,
+  };
 }
 
 @Injectable()
@@ -163,26 +180,17 @@ export class MissedDosesJob {
         status === 'homecare' ? '' : ward,
       ]),
     );
+    const wardOf = ({ resident_id }: MarEntry): string =>
+      wards.get(resident_id) ?? '';
     for (const { round, entries } of byRound(missed, scope.timezone)) {
-      for (const ward of new Set(
-        entries.map(({ resident_id }) => wards.get(resident_id)),
-      )) {
-        const times = entries
-          .filter(({ resident_id }) => wards.get(resident_id) === ward)
-          .map(({ scheduled_at }) => scheduled_at);
-        await this.alerts.raise(scope, {
-          kind: 'dose_missed',
-          to: 'nursesOnShift',
-          text: message('medication.alerts.missed', {
-            ward: ward || 'medication.alerts.homecare',
-            count: times.length,
-            at: times.sort()[0] as Instant,
-          }),
-          formats: { at: 'moment', ...(!ward && { ward: 'key' }) },
-          link: `rounds/${round.id}`,
-          once: `${round.id} ${ward}`,
-        });
-      }
+      const ofEachWard = uniq(entries.map(wardOf)).map(ward =>
+        alertOfWard(
+          round,
+          ward,
+          entries.filter(entry => wardOf(entry) === ward),
+        ),
+      );
+      await this.alerts.raise(scope, ...ofEachWard);
     }
   }
 }

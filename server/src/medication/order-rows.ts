@@ -6,6 +6,7 @@ import type {
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { groupBy, mapValues, omit, pick, pickBy } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
+import { asJson } from '../platform/database/as-json.ts';
 import { THIS_TRANSACTION } from '../platform/database/columns.ts';
 import {
   found,
@@ -44,12 +45,12 @@ export const versionColumns = {
 
 export const versionRow = {
   of: medicationVersions.medication_id,
-  version: versionColumns,
+  version: asJson(versionColumns),
 };
 
 export const recordRow = {
   of: doseRecords.medication_id,
-  record: {
+  record: asJson({
     ...omit(getTableColumns(doseRecords), [
       'centre_id',
       'medication_id',
@@ -57,7 +58,7 @@ export const recordRow = {
       'day',
     ]),
     by_name: nameOf(doseRecords.by),
-  },
+  }),
 };
 
 export const absenceColumns = omit(getTableColumns(residentAbsences), [
@@ -76,13 +77,14 @@ export function assembleOrders(
   const versionsOf = groupBy(versions, ({ of }) => of);
   const recordsOf = groupBy(records, ({ of }) => of);
   return orders
-    .map(order => ({
-      ...pick(order, ORDER_FIELDS),
-      versions: (versionsOf[order.id] ?? []).map(({ version }) => version),
-      records: (recordsOf[order.id] ?? []).map(({ record }) =>
-        withoutBlanks(record),
-      ),
-    }))
+    .map(order =>
+      Object.assign(pick(order, ORDER_FIELDS), {
+        versions: (versionsOf[order.id] ?? []).map(({ version }) => version),
+        records: (recordsOf[order.id] ?? []).map(({ record }) =>
+          withoutBlanks(record),
+        ),
+      }),
+    )
     .filter(order => order.versions.length > 0);
 }
 

@@ -12,6 +12,7 @@ import {
   ne,
   or,
   sql,
+  type Placeholder,
   type SQL,
 } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -48,7 +49,7 @@ interface Selection {
 // Enough to find the last one given behind a few that were struck through.
 const LATEST_RECORDS = 5;
 
-export function lastsUntil(day: Day): SQL | undefined {
+export function lastsUntil(day: Day | Placeholder): SQL | undefined {
   return or(isNull(medications.last_day), gte(medications.last_day, day));
 }
 

@@ -24,7 +24,7 @@ interface Job {
 @Injectable()
 export class Jobs implements OnModuleDestroy {
   readonly centreJobs = new Map<string, CentreJob>();
-  private readonly jobs: Job[] = [];
+  readonly all: Job[] = [];
   private timer?: NodeJS.Timeout;
 
   constructor(
@@ -38,7 +38,7 @@ export class Jobs implements OnModuleDestroy {
   }
 
   every(name: string, minutes: number, work: () => Promise<unknown>): void {
-    this.jobs.push({ name, minutes, work });
+    this.all.push({ name, minutes, work });
   }
 
   /** One transaction for each centre, so that one's fault spares the others. */
@@ -60,7 +60,7 @@ export class Jobs implements OnModuleDestroy {
 
   async runDue(): Promise<void> {
     const now = this.clock.now();
-    for (const job of this.jobs) {
+    for (const job of this.all) {
       if (job.running || (job.dueAt && job.dueAt > now)) continue;
       job.dueAt = addMinutes(now, job.minutes);
       job.running = job
@@ -77,7 +77,7 @@ export class Jobs implements OnModuleDestroy {
   }
 
   private async settled(): Promise<void> {
-    for (const job of this.jobs) await job.running;
+    for (const job of this.all) await job.running;
   }
 
   private noteFailure(job: string): (error: unknown) => void {

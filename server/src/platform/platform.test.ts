@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { addCentre, startServer } from '../../test/index.ts';
+import { asJson } from './database/as-json.ts';
 import { Database } from './database/database.ts';
 import { outbox } from './platform.tables.ts';
 import { Signer } from './signer.ts';
@@ -26,14 +27,15 @@ test.each([
   ['2027-03-01 00:00:00.012Z', '2027-03-01T00:00:00.012Z'],
   ['1941-04-03 23:59:59.999999Z', '1941-04-03T23:59:59.999Z'],
 ])('the timestamp %s is read as %s', async (stored, read) => {
-  const rows = await server
-    .get(Database)
-    .transaction(({ db }) =>
-      db
-        .select({ at: sql`at`.mapWith(outbox.due_at) })
-        .from(sql`cast(${stored}::text as timestamptz) as at`),
-    );
-  expect(rows).toEqual([{ at: read }]);
+  const rows = await server.get(Database).transaction(({ db }) =>
+    db
+      .select({
+        at: sql`due_at`.mapWith(outbox.due_at),
+        json: asJson({ at: outbox.due_at }),
+      })
+      .from(sql`cast(${stored}::text as timestamptz) as outbox (due_at)`),
+  );
+  expect(rows).toEqual([{ at: read, json: { at: read } }]);
 });
 
 test('an empty body of the JSON type is read as no body', async () => {

@@ -9,8 +9,9 @@ import {
   type ResidentEdit,
   type ResidentQuery,
 } from '@santun/domain/residents';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
+import { asJson } from '../platform/database/as-json.ts';
 import { afterCursor, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
@@ -42,7 +43,7 @@ export class ResidentsService {
     { cursor, ward, floor, status }: ResidentQuery,
   ): Promise<Page<Resident>> {
     const rows = await db
-      .select()
+      .select({ resident: asJson(getTableColumns(residents)) })
       .from(residents)
       .where(
         and(
@@ -54,7 +55,10 @@ export class ResidentsService {
       )
       .orderBy(residents.name, residents.id)
       .limit(PAGE_SIZE + 1);
-    return toPage(rows, PAGE_SIZE);
+    return toPage(
+      rows.map(({ resident }) => resident),
+      PAGE_SIZE,
+    );
   }
 
   get(scope: CentreScope, id: string): Promise<Resident> {

@@ -1,8 +1,8 @@
 import type { CatchUpQuery, Held } from '@santun/domain/sync';
-import { addMinutes, dayOf, type Instant } from '@santun/domain/time';
+import { addMinutes, dayOf } from '@santun/domain/time';
 import { and, between, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { found, rowsOf } from '../platform/database/queries.ts';
+import { found, prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residentAbsences } from '../residents/residents.tables.ts';
 
@@ -15,44 +15,43 @@ export interface CatchUp {
   changed: (table: { changed_in: PgColumn }) => SQL | undefined;
 }
 
-/** A phone starts afresh each day, and after a readmission, which brings back records that it lacks. */
-async function canCatchUp(
-  { db, now, timezone }: CentreScope,
-  since: Instant,
-): Promise<boolean> {
-  const from = addMinutes(since, -OVERLAP_MINUTES);
-  if (from > now || dayOf(since, timezone) !== dayOf(now, timezone))
-    return false;
-  const readmissions = await db.$count(
-    residentAbsences,
-    and(
-      eq(residentAbsences.kind, 'inactive'),
-      gte(residentAbsences.ends_at, from),
-    ),
-  );
-  return readmissions === 0;
-}
+const selectState = prepared(db =>
+  db
+    .select({
+      // Unlike a time, the oldest open transaction cannot be passed by a slow commit.
+      oldest: sql<number>`pg_snapshot_xmin(open)::text::float8`,
+      next: sql<number>`pg_snapshot_xmax(open)::text::float8`,
+      readmissions: db.$count(
+        residentAbsences,
+        and(
+          eq(residentAbsences.kind, 'inactive'),
+          gte(residentAbsences.ends_at, sql.placeholder('from')),
+        ),
+      ),
+    })
+    .from(sql`pg_current_snapshot() open`),
+);
 
 /** Begins a read of something that phones hold for the whole centre. */
 export async function catchUp(
   scope: CentreScope,
   { since, mark }: CatchUpQuery,
 ): Promise<CatchUp> {
-  // Unlike a time, the oldest open transaction cannot be passed by a slow commit.
-  const { oldest, next } = found(
-    await rowsOf<{ oldest: number; next: number }>(
-      scope,
-      sql`select pg_snapshot_xmin(open)::text::float8 as oldest, pg_snapshot_xmax(open)::text::float8 as next
-        from pg_current_snapshot() open`,
-    ),
+  const { now, timezone } = scope;
+  const from = addMinutes(since ?? now, -OVERLAP_MINUTES);
+  const { oldest, next, readmissions } = found(
+    await selectState(scope).execute({ from }),
   );
+  // A phone starts afresh each day, and after a readmission, which brings back records that it lacks.
   const is_partial =
     since != null &&
     mark != null &&
     mark <= oldest &&
-    (await canCatchUp(scope, since));
+    from <= now &&
+    dayOf(since, timezone) === dayOf(now, timezone) &&
+    readmissions === 0;
   return {
-    held: { as_of: scope.now, mark: oldest, is_partial },
+    held: { as_of: now, mark: oldest, is_partial },
     changed: ({ changed_in }) =>
       is_partial ? between(changed_in, mark, next) : undefined,
   };

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Page, PageQuery } from '@santun/domain/core';
+import type { Page } from '@santun/domain/core';
 import { addHours } from '@santun/domain/time';
 import {
   LONGEST_TREND_DAYS,
@@ -9,6 +9,7 @@ import {
   stillAbnormal,
   URGENT_POINTS,
   type AbnormalVitals,
+  type ReadingsQuery,
   type Sign,
   type TrendPoint,
   type TrendQuery,
@@ -31,6 +32,7 @@ import { groupBy, mapValues, orderBy, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { withAmendments } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
+import { asJson } from '../platform/database/as-json.ts';
 import type { Db } from '../platform/database/driver.ts';
 import { found, prepared, toPage } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
@@ -72,14 +74,19 @@ function readingsWhere(
 ) => Promise<VitalReading[]> {
   const select = prepared(db =>
     db
-      .select(readingColumns)
+      .select({ reading: asJson(readingColumns) })
       .from(readings)
       .where(condition(db))
       .orderBy(...newestFirst)
-      .limit(PAGE_SIZE + 1),
+      .limit(sql.placeholder('most')),
   );
-  return async (scope, values) =>
-    withAmendments(scope, await select(scope).execute(values));
+  return async (scope, values) => {
+    const rows = await select(scope).execute({ most: PAGE_SIZE, ...values });
+    return withAmendments(
+      scope,
+      rows.map(({ reading }) => reading),
+    );
+  };
 }
 
 const readOne = readingsWhere(() => eq(readings.id, sql.placeholder('id')));
@@ -135,13 +142,14 @@ export class ReadingsService {
   async list(
     scope: CentreScope,
     residentId: string,
-    { cursor }: PageQuery,
+    { cursor, limit }: ReadingsQuery,
   ): Promise<Page<VitalReading>> {
     const read = cursor ? readOlder : readNewest;
-    const rows = await read(scope, { residentId, cursor });
+    const size = limit ?? PAGE_SIZE;
+    const rows = await read(scope, { residentId, cursor, most: size + 1 });
     // Any reading shows that the resident is this centre's.
     if (rows.length === 0) await this.residents.get(scope, residentId);
-    return toPage(rows, PAGE_SIZE);
+    return toPage(rows, size);
   }
 
   /** The readings that hold the past year's last value of each sign. */

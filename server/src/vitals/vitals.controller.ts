@@ -3,17 +3,15 @@ import {
   amendmentSchema,
   type AmendmentInput,
 } from '@santun/domain/amendments';
-import {
-  pageQuerySchema,
-  type Page,
-  type PageQuery,
-} from '@santun/domain/core';
+import type { Page } from '@santun/domain/core';
 import {
   newReadingSchema,
   readingCorrectionSchema,
+  readingsQuerySchema,
   trendQuerySchema,
   type NewReading,
   type ReadingCorrection,
+  type ReadingsQuery,
   type TrendPoint,
   type TrendQuery,
   type VitalReading,
@@ -36,7 +34,7 @@ export class VitalsController {
   list(
     @Scope() scope: MemberScope,
     @PathId() residentId: string,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: readingsQuerySchema }) query: ReadingsQuery,
   ): Promise<Page<VitalReading>> {
     return this.readings.list(scope, residentId, query);
   }

@@ -50,9 +50,12 @@ export const vitalReadings = pgTable(
       table.sequence,
     ),
     index().on(table.centre_id, table.taken_at),
-    // Most residents have no glucose, and finding that out must not read their history.
+    // Most residents have no glucose or breathing rate, and finding that out must not read their history.
     index('vital_readings_glucose_index')
       .on(table.centre_id, table.resident_id, table.taken_at)
       .where(sql`${table.glucose_mmol} is not null`),
+    index('vital_readings_resp_rate_index')
+      .on(table.centre_id, table.resident_id, table.taken_at)
+      .where(sql`${table.resp_rate} is not null`),
   ],
 );

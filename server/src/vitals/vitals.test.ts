@@ -207,6 +207,14 @@ describe('reading back', () => {
     expect(pulses).toEqual(range(120, 50, -1));
   });
 
+  test('a page can be asked to hold up to 100, and a listed reading is as it was recorded', async () => {
+    await load(range(1, 101).map(hours => [hours, { pulse: 70 }]));
+    const newest = await record({ temp_c: 36.85, on_oxygen: false });
+    const { items, next } = await ok(admin.get(`${path}?limit=100`));
+    expect([items.length, items[0], next]).toEqual([100, newest, items[99].id]);
+    expect((await admin.get(`${path}?limit=101`)).status).toBe(400);
+  });
+
   test('the latest values reach past the first page and skip struck readings', async () => {
     await load([
       [900, { glucose_mmol: 7.2 }],

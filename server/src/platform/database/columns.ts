@@ -2,6 +2,8 @@ import { toInstant, type Instant } from '@santun/domain/time';
 import { sql } from 'drizzle-orm';
 import { bigint, customType } from 'drizzle-orm/pg-core';
 
+export const INSTANT_TYPE = 'timestamp with time zone';
+
 const TO_THE_SECOND = '2027-03-01 08:00:00'.length;
 
 /** Connections write UTC, so the text needs only rearranging, which is far quicker than a Date. */
@@ -16,7 +18,7 @@ function readInstant(text: string): Instant {
 
 /** A timestamp that reads as the API writes it, so that a row is its own reply. */
 export const instant = customType<{ data: Instant; driverData: string }>({
-  dataType: () => 'timestamp with time zone',
+  dataType: () => INSTANT_TYPE,
   fromDriver: readInstant,
 });
 

@@ -43,6 +43,11 @@ export function placeholdersFor<Name extends string>(
   return mapValues(columns, (_column, name) => sql`${sql.placeholder(name)}`);
 }
 
+/** As `inArray`, with one parameter however many ids there are. */
+export function isAmong(column: PgColumn, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
 /** True when the database refused a write because of this constraint. */
 export function violates(error: unknown, constraint: string): boolean {
   return (
