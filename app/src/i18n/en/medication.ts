@@ -15,7 +15,6 @@ export const medication = {
   round: {
     open: 'Medication round',
     choose: 'Choose a round',
-    allWards: 'All wards',
     progress: '{{recorded}} of {{total}} recorded',
     due: 'Due now',
     next: 'Next',

@@ -2,6 +2,7 @@ export const residents = {
   add: 'Add resident',
   edit: 'Edit resident',
   search: 'Search name, room or IC',
+  allWards: 'All wards',
   clearFilters: 'Clear the filters',
   none: 'No residents yet',
   noneHint: 'They appear here once an administrator adds them.',

@@ -49,7 +49,6 @@ export const roster = {
     '{{count}} people are over {{hours}} hours or have no rest day.',
   person: 'Staff member',
   ward: 'Ward',
-  allWards: 'All wards',
   alsoOn: 'Also on',
   choosePreset: 'Tap a shift to place it',
   starts: 'Starts',

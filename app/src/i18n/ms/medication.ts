@@ -18,7 +18,6 @@ export const medication: typeof english = {
   round: {
     open: 'Pusingan ubat',
     choose: 'Pilih pusingan',
-    allWards: 'Semua wad',
     progress: '{{recorded}} daripada {{total}} direkod',
     due: 'Perlu diberi sekarang',
     next: 'Seterusnya',

@@ -4,6 +4,7 @@ export const residents: typeof english = {
   add: 'Tambah penghuni',
   edit: 'Sunting penghuni',
   search: 'Cari nama, bilik atau KP',
+  allWards: 'Semua wad',
   clearFilters: 'Kosongkan penapis',
   none: 'Belum ada penghuni',
   noneHint: 'Mereka akan muncul di sini selepas ditambah oleh pentadbir.',

@@ -51,7 +51,6 @@ export const roster: typeof english = {
     '{{count}} orang melebihi {{hours}} jam atau tiada hari rehat.',
   person: 'Kakitangan',
   ward: 'Wad',
-  allWards: 'Semua wad',
   alsoOn: 'Juga pada',
   choosePreset: 'Ketik syif untuk meletakkannya',
   starts: 'Mula',

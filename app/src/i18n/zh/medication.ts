@@ -16,7 +16,6 @@ export const medication: typeof english = {
   round: {
     open: '派药',
     choose: '选择派药时段',
-    allWards: '所有病区',
     progress: '已记录 {{recorded}}/{{total}}',
     due: '现在派药',
     next: '下一轮',

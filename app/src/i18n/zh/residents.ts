@@ -4,6 +4,7 @@ export const residents: typeof english = {
   add: '添加住户',
   edit: '编辑住户',
   search: '搜索姓名、房号或身份证',
+  allWards: '所有病区',
   clearFilters: '清除筛选',
   none: '还没有住户',
   noneHint: '行政人员添加后会显示在这里。',

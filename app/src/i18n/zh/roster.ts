@@ -49,7 +49,6 @@ export const roster: typeof english = {
   overworked_other: '{{count}} 人超过 {{hours}} 小时或没有休息日。',
   person: '员工',
   ward: '病区',
-  allWards: '所有病区',
   alsoOn: '同时排在',
   choosePreset: '点击班次即可排入',
   starts: '开始',

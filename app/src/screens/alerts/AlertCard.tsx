@@ -1,4 +1,5 @@
 import { isClinical, type Alert, type AlertKind } from '@santun/domain/alerts';
+import { dotted } from '@santun/domain/text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -68,7 +69,7 @@ export function AlertCard({ alert }: { alert: Alert }): ReactElement {
               ink={isUnread ? 'info' : 'muted'}
               style={styles.time}
             >
-              {isUnread ? `${t('alerts.unread')} · ${time}` : time}
+              {dotted(isUnread && t('alerts.unread'), time)}
             </Typography>
           </Row>
           <Typography>{text}</Typography>

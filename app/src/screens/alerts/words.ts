@@ -3,7 +3,12 @@ import type {
   AlertWording,
   ValueFormat,
 } from '@santun/domain/alerts';
-import { message, type Message, type MessageKey } from '@santun/domain/text';
+import {
+  dotted,
+  message,
+  type Message,
+  type MessageKey,
+} from '@santun/domain/text';
 import { mapValues } from 'es-toolkit';
 import { say } from '../../i18n/i18n.ts';
 import type { Format } from '../../i18n/useFormat.ts';
@@ -37,5 +42,5 @@ export function linesOf(
         formats[name] ? show(String(value), formats[name], format) : value,
       ),
     });
-  return { text: word(text), facts: facts.map(word).join(' · ') };
+  return { text: word(text), facts: dotted(...facts.map(word)) };
 }

@@ -24,6 +24,12 @@ export function timesOf(write: QueuedWrite): BedsideTimes {
   return { acted_at, synced_at: sent_at, clock_offset_ms };
 }
 
+export function authorOf({
+  author,
+}: QueuedWrite): Record<'author' | 'author_name', string> {
+  return { author: author.id, author_name: author.full_name };
+}
+
 /** What every new record has, before its own content. */
 export function newRecord(
   write: QueuedWrite,
@@ -61,8 +67,7 @@ function amended<Content, Stored extends KeptRecord<Content>>(
         id: write.id,
         kind: isStrike ? 'strike' : 'correction',
         reason: body.reason,
-        author: write.author.id,
-        author_name: write.author.full_name,
+        ...authorOf(write),
         before: kind.contentOf(record),
       },
     ],

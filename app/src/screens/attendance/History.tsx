@@ -20,6 +20,7 @@ import {
   EmptyState,
   Fact,
   ListRow,
+  MonthStepper,
   Row,
   StatusPill,
   Typography,
@@ -28,7 +29,6 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { useShiftWords } from '../roster/shiftWords.ts';
 import { useShownRecords } from './clocking.ts';
-import { MonthStepper } from './MonthStepper.tsx';
 import { RecordMarks } from './RecordMarks.tsx';
 
 function RecordCard({

@@ -1,5 +1,6 @@
 import type { Period } from '@santun/domain/analytics';
 import { AUDIT_KINDS, type AuditSearch } from '@santun/domain/audit';
+import { dotted } from '@santun/domain/text';
 import { addDays } from '@santun/domain/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +81,7 @@ export function AuditFilters({ search, onChange }: Props): ReactElement {
       kind: optionsOf(AUDIT_KINDS, kind => t(`audit.kinds.${kind}`)),
       resident_id: (residents ?? []).map(({ id, name, room }) => ({
         value: id,
-        label: room ? `${name} · ${room}` : name,
+        label: dotted(name, room),
       })),
     }),
     [staff, residents, t],

@@ -14,10 +14,10 @@ import {
   SearchField,
   Spinner,
   Typography,
+  useSettled,
 } from '../../components/index.ts';
 import { describeFailure } from '../../i18n/i18n.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
-import { useSettled } from '../enquiries/useSettled.ts';
 import { AuditFilters } from './AuditFilters.tsx';
 import { EntryCard, EntrySheet } from './Entry.tsx';
 

@@ -7,7 +7,12 @@ import {
 import { addMinutes, type Instant } from '@santun/domain/time';
 import { differenceBy, sortBy } from 'es-toolkit';
 import type { QueuedWrite } from '../../offline/WriteQueue.ts';
-import { newRecord, withQueued, type Local } from '../amendments/withQueued.ts';
+import {
+  authorOf,
+  newRecord,
+  withQueued,
+  type Local,
+} from '../amendments/withQueued.ts';
 
 export type LocalEntry = Local<CareEntry>;
 
@@ -35,8 +40,7 @@ function recordOf(write: QueuedWrite): CareEntry {
     ...newRecord(write),
     ...fields,
     occurred_at: fields.occurred_at ?? write.acted_at,
-    author: write.author.id,
-    author_name: write.author.full_name,
+    ...authorOf(write),
   };
 }
 

@@ -4,9 +4,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnquirySearchQuery } from '../../api/enquiries.ts';
-import { EmptyState, Screen, SearchField } from '../../components/index.ts';
+import {
+  EmptyState,
+  Screen,
+  SearchField,
+  useSettled,
+} from '../../components/index.ts';
 import { EnquiryList } from './EnquiryList.tsx';
-import { useSettled } from './useSettled.ts';
 
 export function EnquirySearchScreen(): ReactElement {
   const { t } = useTranslation();

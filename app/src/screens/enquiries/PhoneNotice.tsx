@@ -5,10 +5,9 @@ import { dayOf } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhoneLookupQuery } from '../../api/enquiries.ts';
-import { ListRow, Notice } from '../../components/index.ts';
+import { ListRow, Notice, useSettled } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
-import { useSettled } from './useSettled.ts';
 
 interface Props {
   phone: string;

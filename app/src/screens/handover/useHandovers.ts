@@ -19,7 +19,7 @@ import { useQueuedWrites, useQueueWrite } from '../../offline/queue.ts';
 import { useNow } from '../../offline/useNow.ts';
 import type { QueuedWrite } from '../../offline/WriteQueue.ts';
 import { useCan, useMember } from '../../redux/hooks.ts';
-import { timesOf, type Local } from '../amendments/withQueued.ts';
+import { authorOf, timesOf, type Local } from '../amendments/withQueued.ts';
 import { wardName } from './names.ts';
 
 const POLL_MS = 120_000;
@@ -49,8 +49,7 @@ function withUnsent(
       ...write.body,
       ...timesOf(write),
       id: write.id,
-      author: write.author.id,
-      author_name: write.author.full_name,
+      ...authorOf(write),
       write,
     }));
   return { ...handover, signatures: [...handover.signatures, ...unsent] };

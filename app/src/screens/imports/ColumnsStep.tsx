@@ -9,6 +9,7 @@ import {
   type FileColumn,
   type ListField,
 } from '@santun/domain/imports';
+import { dotted } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -31,7 +32,7 @@ import type { Importing, Preview } from './useImport.ts';
 type Draft = { fields: string[] } & Partial<Record<keyof Fallbacks, string>>;
 
 const titleOf = ({ letter, heading }: FileColumn): string =>
-  heading ? `${letter} · ${heading}` : letter;
+  dotted(letter, heading);
 
 function FallbackField({
   form,

@@ -21,6 +21,7 @@ import { useStoreValue } from '../../redux/hooks.ts';
 import { readKey } from '../../redux/status.ts';
 import type { Listing } from '../amendments/recordIn.ts';
 import {
+  authorOf,
   newRecord,
   timesOf,
   withQueued,
@@ -36,13 +37,6 @@ export interface LocalIncident extends Local<Incident> {
 export type Addition = { incident_id: string } & Partial<
   Pick<IncidentEntry, 'body' | 'told'> & SignOff
 >;
-
-const authorOf = ({
-  author,
-}: QueuedWrite): Pick<Incident, 'author' | 'author_name'> => ({
-  author: author.id,
-  author_name: author.full_name,
-});
 
 function recordOf(write: QueuedWrite): Incident {
   const { resident_id = null, ...content } = write.body as Report;

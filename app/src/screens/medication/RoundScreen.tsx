@@ -16,7 +16,6 @@ import {
   Column,
   EmptyState,
   FilterPills,
-  optionsOf,
   Pill,
   ProgressBar,
   Row,
@@ -32,6 +31,7 @@ import { TabScreen } from '../../navigation/TabScreen.tsx';
 import { useToday } from '../../offline/useNow.ts';
 import { useCan } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
+import { wardOptions } from '../residents/wardOptions.ts';
 import { DoseSheet } from './doses/DoseSheet.tsx';
 import { RoundRows } from './RoundRows.tsx';
 import { RoundStop } from './RoundStop.tsx';
@@ -100,8 +100,7 @@ function Round({
     ? new Set(filterResidents(residents, { search }))
     : undefined;
   const wards = [
-    { value: '', label: t('medication.round.allWards') },
-    ...optionsOf(placesOf(residents, 'ward')),
+    ...wardOptions(placesOf(residents, 'ward')),
     ...(residents.some(({ status }) => status === 'homecare')
       ? [{ value: HOMECARE, label: t('residents.statuses.homecare') }]
       : []),

@@ -8,14 +8,18 @@ import { useNotesInfiniteQuery } from '../../api/notes.ts';
 import { useQueuedWrites } from '../../offline/queue.ts';
 import type { QueuedWrite } from '../../offline/WriteQueue.ts';
 import type { Listing } from '../amendments/recordIn.ts';
-import { newRecord, withQueued, type Local } from '../amendments/withQueued.ts';
+import {
+  authorOf,
+  newRecord,
+  withQueued,
+  type Local,
+} from '../amendments/withQueued.ts';
 
 function recordOf(write: QueuedWrite): Note {
   return {
     ...newRecord(write),
     ...(write.body as NoteContent),
-    author: write.author.id,
-    author_name: write.author.full_name,
+    ...authorOf(write),
     created_at: write.acted_at,
   };
 }

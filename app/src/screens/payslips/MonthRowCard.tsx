@@ -1,4 +1,5 @@
 import { namesAnotherMonth } from '@santun/domain/payslips';
+import { dotted } from '@santun/domain/text';
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactElement } from 'react';
@@ -50,10 +51,7 @@ export function MonthRowCard({
         title={
           person?.full_name ?? (payslip?.file_name || t('payslips.payslip'))
         }
-        detail={
-          person &&
-          [person.staff_no, payslip?.file_name].filter(Boolean).join(' · ')
-        }
+        detail={person && dotted(person.staff_no, payslip?.file_name)}
         trailing={
           !payslip && (
             <IconButton

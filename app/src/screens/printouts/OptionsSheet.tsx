@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { placesOf, type Resident } from '@santun/domain/residents';
+import type { Resident } from '@santun/domain/residents';
 import { addDays, monthStart } from '@santun/domain/time';
 import { pickBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useResidentsQuery } from '../../api/residents.ts';
 import {
   Button,
   FilterPills,
+  MonthStepper,
   optionsOf,
   Sheet,
   SwitchRow,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
-import { MonthStepper } from '../attendance/MonthStepper.tsx';
+import { usePlaces } from '../residents/usePlaces.ts';
 
 export const CENTRE_KINDS = ['mar_chart', 'rounds', 'register'] as const;
 export type CentreKind = (typeof CENTRE_KINDS)[number];
@@ -33,7 +33,7 @@ export function OptionsSheet({ kind, resident, onClose }: Props): ReactElement {
   const format = useFormat();
   const today = useToday();
   const tomorrow = addDays(today, 1);
-  const wards = placesOf(useResidentsQuery().currentData ?? [], 'ward');
+  const wards = usePlaces('ward');
   const [ward, setWard] = useState('');
   const [date, setDate] = useState(
     { mar_chart: monthStart(today), rounds: tomorrow, register: '' }[kind],

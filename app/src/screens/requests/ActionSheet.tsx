@@ -5,6 +5,7 @@ import {
   type StaffRequest,
   type Withdrawal,
 } from '@santun/domain/requests';
+import { dotted } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestAction } from '../../api/requests.ts';
@@ -44,10 +45,10 @@ export function ActionSheet({
     <FormSheet
       form={form}
       title={t(`requests.actions.${action}.question`)}
-      subtitle={[
+      subtitle={dotted(
         request.requester_name,
         ...facts.map(({ value }) => value),
-      ].join(' · ')}
+      )}
       submitLabel={t(`requests.actions.${action}.label`)}
       submitVariant={variantOf(action)}
       onClose={onClose}

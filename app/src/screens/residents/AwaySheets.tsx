@@ -1,8 +1,4 @@
-import {
-  AWAY_REASONS,
-  departureSchema,
-  returnSchema,
-} from '@santun/domain/residents';
+import { departureSchema, returnSchema } from '@santun/domain/residents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,15 +6,14 @@ import {
   useMarkBackMutation,
 } from '../../api/residents.ts';
 import {
-  ChoiceField,
   FormSheet,
   InstantField,
-  optionsOf,
   TextField,
   toast,
   useForm,
 } from '../../components/index.ts';
 import { useNow } from '../../offline/useNow.ts';
+import { AbsenceReasonField } from './AbsenceReasonField.tsx';
 import type { ResidentSheetProps } from './useResidentEdit.ts';
 
 export function DepartureSheet({
@@ -43,15 +38,7 @@ export function DepartureSheet({
       subtitle={resident.name}
       onClose={onClose}
     >
-      <ChoiceField
-        form={form}
-        name="reason"
-        label={t('residents.away.reason')}
-        required
-        options={optionsOf(AWAY_REASONS, reason =>
-          t(`residents.reasons.${reason}`),
-        )}
-      />
+      <AbsenceReasonField form={form} name="reason" kind="away" />
       <InstantField
         form={form}
         name="at"

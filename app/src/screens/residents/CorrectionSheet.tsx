@@ -1,20 +1,18 @@
 import {
   absenceCorrectionSchema,
-  REASONS_FOR,
   type ResidentAbsence,
 } from '@santun/domain/residents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCorrectAbsenceMutation } from '../../api/residents.ts';
 import {
-  ChoiceField,
   FormSheet,
   InstantField,
-  optionsOf,
   toast,
   Typography,
   useEditForm,
 } from '../../components/index.ts';
+import { AbsenceReasonField } from './AbsenceReasonField.tsx';
 import type { ResidentSheetProps } from './useResidentEdit.ts';
 
 const schema = absenceCorrectionSchema.omit(['version']);
@@ -53,15 +51,7 @@ export function CorrectionSheet({
       subtitle={resident.name}
       onClose={onClose}
     >
-      <ChoiceField
-        form={form}
-        name="reason"
-        label={t('residents.away.reason')}
-        required
-        options={optionsOf(REASONS_FOR[kind], option =>
-          t(`residents.reasons.${option}`),
-        )}
-      />
+      <AbsenceReasonField form={form} name="reason" kind={kind} />
       <InstantField
         form={form}
         name="starts_at"

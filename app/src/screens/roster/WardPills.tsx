@@ -1,10 +1,9 @@
-import { placesOf } from '@santun/domain/residents';
 import type { RosterWeek } from '@santun/domain/roster';
-import { uniq } from 'es-toolkit';
+import { compact, union } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useResidentsQuery } from '../../api/residents.ts';
-import { FilterPills, optionsOf } from '../../components/index.ts';
+import { FilterPills } from '../../components/index.ts';
+import { usePlaces } from '../residents/usePlaces.ts';
+import { wardOptions } from '../residents/wardOptions.ts';
 
 interface Props {
   week: RosterWeek;
@@ -14,17 +13,9 @@ interface Props {
 
 /** The wards that have residents, and any other that the week's shifts name. */
 export function WardPills({ week, ...choice }: Props): ReactElement {
-  const { t } = useTranslation();
-  const residents = useResidentsQuery().currentData ?? [];
-  const wards = uniq([
-    '',
-    ...placesOf(residents, 'ward'),
-    ...week.shifts.map(({ ward }) => ward),
-  ]);
-  return (
-    <FilterPills
-      {...choice}
-      options={optionsOf(wards, ward => ward || t('roster.allWards'))}
-    />
+  const wards = union(
+    usePlaces('ward'),
+    compact(week.shifts.map(({ ward }) => ward)),
   );
+  return <FilterPills {...choice} options={wardOptions(wards)} />;
 }

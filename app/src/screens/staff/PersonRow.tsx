@@ -1,4 +1,5 @@
 import type { Invitation, StaffMember } from '@santun/domain/staff';
+import { dotted } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,9 +32,7 @@ export function PersonRow({ person }: { person: Person }): ReactElement {
     <ListRow
       leading={<Avatar name={person.full_name} />}
       title={person.full_name}
-      detail={[t(`common.roles.${person.role}`), person.staff_no]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={dotted(t(`common.roles.${person.role}`), person.staff_no)}
     >
       {standing && (
         <StatusPill

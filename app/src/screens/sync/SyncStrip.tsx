@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { dotted } from '@santun/domain/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -65,7 +66,7 @@ export function SyncStrip(): ReactElement | null {
           size={18}
         />
         <Typography variant="label" ink={tone} style={styles.words}>
-          {parts.filter(Boolean).join(' · ')}
+          {dotted(...parts)}
         </Typography>
         <Icon glyph={ChevronRight} ink={tone} size={18} />
       </Row>

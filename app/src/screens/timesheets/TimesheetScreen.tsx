@@ -13,6 +13,7 @@ import {
   Button,
   CardList,
   EmptyState,
+  MonthStepper,
   ReadingAge,
   Row,
   Screen,
@@ -21,7 +22,6 @@ import {
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { useIsWide } from '../../theme/index.ts';
-import { MonthStepper } from '../attendance/MonthStepper.tsx';
 import { useCsvDownload } from '../imports/useCsvDownload.ts';
 import { BeforePayroll } from './BeforePayroll.tsx';
 import { TimesheetCard, TimesheetTable } from './TimesheetRows.tsx';

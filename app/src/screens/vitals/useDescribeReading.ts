@@ -1,3 +1,4 @@
+import { dotted } from '@santun/domain/text';
 import {
   describeFinding,
   findingsOf,
@@ -17,6 +18,6 @@ export function useDescribeReading(): (reading: ReadingFields) => string {
     );
     if (reading.taken_at)
       parts.push(t('vitals.taken', { when: format.moment(reading.taken_at) }));
-    return parts.join(' · ');
+    return dotted(...parts);
   };
 }

@@ -10,6 +10,7 @@ import {
   TabStrip,
 } from '../../../components/index.ts';
 import type { RouteProps } from '../../../navigation/routes.ts';
+import { wardOptions } from '../../residents/wardOptions.ts';
 import { useDailyCare } from '../useDailyCare.ts';
 import { MealList } from './MealList.tsx';
 import { TurnList } from './TurnList.tsx';
@@ -47,10 +48,7 @@ export function WardCareScreen({
         wards.length > 1 && (
           <SelectPill
             label={t('residents.ward')}
-            options={[
-              { value: '', label: t('medication.round.allWards') },
-              ...optionsOf(wards),
-            ]}
+            options={wardOptions(wards)}
             value={ward}
             onChange={name => navigation.setParams({ ward: name })}
           />

@@ -1,8 +1,8 @@
 import { monthStart, type Day } from '@santun/domain/time';
 import type { ReactElement } from 'react';
-import { Stepper } from '../../components/index.ts';
-import { useFormat } from '../../i18n/useFormat.ts';
-import { useToday } from '../../offline/useNow.ts';
+import { useFormat } from '../i18n/useFormat.ts';
+import { useToday } from '../offline/useNow.ts';
+import { Stepper } from './Stepper.tsx';
 
 interface Props {
   month: Day;
