@@ -62,7 +62,7 @@ test('an alert reaches a nurse on the other replica, who counts as connected onl
   for (const isInView of [true, false, true]) {
     socket.send('in_view', isInView);
     await expect
-      .poll(() => ok(centre.caregiver.get(`/alerts/readings/${reading.id}`)))
+      .poll(() => ok(centre.caregiver.get(`/alerts/records/${reading.id}`)))
       .toMatchObject({ nurse_connected: isInView });
   }
 });

@@ -42,7 +42,7 @@ export const {
       providesTags: follows('alerts'),
     }),
     alertResponse: build.query<AlertResponse, string>({
-      query: readingId => ({ url: `/alerts/readings/${readingId}` }),
+      query: recordId => ({ url: `/alerts/records/${recordId}` }),
       providesTags: [...follows('alerts', PRESENCE), ...follows('vitals')],
     }),
     alertPreferences: build.query<AlertPreference[], void>({

@@ -12,7 +12,7 @@ export interface AlertResponse {
 export type ResponseState =
   'acknowledged' | 'sending' | 'waiting' | 'offline' | 'noNurse' | 'unanswered';
 
-/** What to tell whoever recorded a flagged reading. Undefined: there is nothing to tell. */
+/** What to tell whoever recorded a flagged reading or an incident. Undefined: there is nothing to tell. */
 export function responseStateOf(
   response: AlertResponse | undefined,
   phone: { isOnline: boolean; isQueued: boolean; now: Instant },

@@ -68,13 +68,14 @@ export class AlertsController {
     return this.preferences.change(scope, body);
   }
 
-  @Get('readings/:id')
+  // Version 0.2 of the app calls the second.
+  @Get(['records/:id', 'readings/:id'])
   @Allow('residents.read')
   responseTo(
     @Scope() scope: MemberScope,
-    @PathId() readingId: string,
+    @PathId() recordId: string,
   ): Promise<AlertResponse> {
-    return this.acknowledgements.responseTo(scope, readingId);
+    return this.acknowledgements.responseTo(scope, recordId);
   }
 
   @Get(':id')

@@ -60,7 +60,7 @@ describe('reporting', () => {
     const { id } = await report();
     const [alert] = await alertsAbout(nurse, id);
     await ok(nurse.post(`/alerts/${alert.id}/acknowledge`, {}));
-    expect(await ok(caregiver.get(`/alerts/readings/${id}`))).toMatchObject({
+    expect(await ok(caregiver.get(`/alerts/records/${id}`))).toMatchObject({
       alert: { acknowledged_by_name: nurse.full_name },
     });
   });

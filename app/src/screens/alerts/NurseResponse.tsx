@@ -32,19 +32,19 @@ function AskToAcknowledge({
 }
 
 interface Props {
-  readingId: string;
+  recordId: string;
   /** True while the reading is still in this phone's queue. */
   queued: boolean;
 }
 
 /** Tells whoever recorded a flagged reading or an incident whether a nurse has it, or to call one. */
 export function NurseResponse({
-  readingId,
+  recordId,
   queued,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { currentData, isError } = useAlertResponseQuery(readingId, {
+  const { currentData, isError } = useAlertResponseQuery(recordId, {
     skip: queued,
     pollingInterval: RECHECK_MS,
   });

@@ -79,7 +79,7 @@ function Report({ incident }: { incident: LocalIncident }): ReactElement {
   return (
     <>
       <RecordFailure record={incident} />
-      {followsAlert && <NurseResponse readingId={id} queued={isUnsent} />}
+      {followsAlert && <NurseResponse recordId={id} queued={isUnsent} />}
       <Card
         onPress={
           resident_id

@@ -22,7 +22,7 @@ export function SavedReading({
   return (
     <Screen title={t('vitals.saved')}>
       <ScrollBody>
-        <NurseResponse readingId={id} queued={isUnsent(reading)} />
+        <NurseResponse recordId={id} queued={isUnsent(reading)} />
         <Card>
           <ResidentIdentity resident={resident} />
           {reading && <ReadingValues reading={reading} />}

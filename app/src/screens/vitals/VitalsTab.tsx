@@ -51,7 +51,7 @@ function Overview({
   return (
     <>
       {abnormal && (
-        <NurseResponse readingId={abnormal.id} queued={isUnsent(abnormal)} />
+        <NurseResponse recordId={abnormal.id} queued={isUnsent(abnormal)} />
       )}
       <LatestValues readings={readings} chosen={sign} onChoose={setChosen} />
       <TrendCard residentId={residentId} sign={sign} known={known} />
