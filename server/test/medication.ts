@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ok } from './api.ts';
 
 export const AS_NEEDED = {
@@ -34,4 +35,18 @@ export async function marOf(person, resident, date = '') {
 export async function alertsAbout(person, subjectId) {
   const { items } = await ok(person.get('/alerts'));
   return items.filter(({ subject_id }) => subject_id === subjectId);
+}
+
+export function recordDose(person, { id }, body = {}) {
+  return person.post(`/mar/${id}/records`, {
+    id: randomUUID(),
+    status: 'given',
+    ...body,
+  });
+}
+
+export async function concernsTold(person, { id }) {
+  return (await alertsAbout(person, id)).flatMap(({ wording }) =>
+    wording.facts.map(({ key }) => key.split('.').at(-1)),
+  );
 }
