@@ -13,9 +13,18 @@ body {
   display: flex;
 }
 
-/* A field's own frame shows that it has the focus. */
-input,
-textarea {
+:focus-visible {
+  outline: 2px solid CanvasText;
+  outline-offset: 2px;
+}
+
+/* Tabs, pills and scrolling areas fill their frame, which would cut off a ring around them. */
+:is([role='tab'], [role='radio'], [role='log'], div:not([role])):focus-visible {
+  outline-offset: -2px;
+}
+
+/* A field's own frame shows that it has the focus, and a title is not a control. */
+:is(input, textarea, [tabindex='-1']):focus-visible {
   outline: none;
 }
 
@@ -24,4 +33,9 @@ textarea {
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+}
+
+/* A tab that is not open only lies behind the open one, in reach of the Tab key. */
+#root [aria-hidden='true'] :is(main, section) {
+  content-visibility: hidden;
 }

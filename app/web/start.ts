@@ -7,6 +7,7 @@ import { AppRegistry } from 'react-native';
 import { App, type AppProps } from '../App.tsx';
 import { name } from '../app.json';
 import { i18n } from '../src/i18n/i18n.ts';
+import { listenToKeyboard } from './keyboard.ts';
 
 export function startInBrowser(initialProps: AppProps): void {
   // Asks the browser not to evict unsent records when its disk runs low. Plain HTTP has no such call.
@@ -15,6 +16,7 @@ export function startInBrowser(initialProps: AppProps): void {
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language === 'zh' ? 'zh-Hans' : language;
   });
+  listenToKeyboard();
   AppRegistry.registerComponent(name, () => App);
   AppRegistry.runApplication(name, {
     rootTag: document.getElementById('root'),

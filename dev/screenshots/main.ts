@@ -2,11 +2,15 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { LANGUAGES } from '@santun/domain/text';
-import { chromium } from 'playwright-core';
-import { chromiumPath } from '../../test/support/programs.ts';
 import { takePicture, writeIndex } from './pictures.ts';
 import { openSite } from './site.ts';
-import { firstSightOnly, STATES, VIEWERS, walk } from './walk.ts';
+import {
+  firstSightOnly,
+  launchBrowser,
+  STATES,
+  VIEWERS,
+  walk,
+} from './walk.ts';
 
 const flags = parseArgs({
   options: {
@@ -52,7 +56,7 @@ const screens = new RegExp(flags.screen);
 await mkdir(flags.out, { recursive: true });
 console.log('Building the app and writing the sample homes…');
 const site = await openSite();
-const browser = await chromium.launch({ executablePath: chromiumPath() });
+const browser = await launchBrowser();
 const failures: string[] = [];
 let taken = 0;
 

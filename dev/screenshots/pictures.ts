@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { groupBy } from 'es-toolkit';
 import type { Page } from 'playwright-core';
 
+const LEAST_STRETCH = 100;
+
 /** How far the longest list in view could still be scrolled. */
 function heightOutOfSight(): number {
   const top = Array.from(document.querySelectorAll('[role=dialog]')).at(-1);
@@ -26,11 +28,11 @@ export async function takePicture(
   tallest: number,
 ): Promise<void> {
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
-  const whole = Math.min(
-    tallest,
-    height + (await page.evaluate(heightOutOfSight)),
-  );
-  if (whole > height) {
+  // A long list grows as more of it comes into view.
+  for (let whole = height; whole < tallest;) {
+    const hidden = await page.evaluate(heightOutOfSight);
+    if (hidden === 0) break;
+    whole = Math.min(tallest, whole + Math.max(hidden, LEAST_STRETCH));
     await page.setViewportSize({ width, height: whole });
     await page.evaluate(() => guide.settle());
   }

@@ -13,7 +13,6 @@ import { Settings } from '@santun/server/platform/settings';
 import { createServer } from '@santun/server/server';
 import { eq } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
-import { build, loadConfigFromFile, mergeConfig } from 'vite';
 import { SampleHome } from '../sample/home.ts';
 import { addSampleHomes } from '../sample/index.ts';
 import { admitFirstResident } from '../sample/residents.ts';
@@ -24,6 +23,7 @@ import {
   type HomePlan,
 } from '../sample/staff.ts';
 import type { Records } from './guide.ts';
+import { buildGuidedApp } from './guided-app.ts';
 import { findRecords } from './records.ts';
 
 /** A Monday, in the middle of the morning round. */
@@ -54,27 +54,6 @@ export interface Site {
     role: Role,
   ): Promise<{ email: string; records: Records }>;
   close(): Promise<void>;
-}
-
-/** The app with its guide. It needs neither the service worker nor compressed copies. */
-export async function buildGuidedApp(outDir: string): Promise<string> {
-  const loaded = await loadConfigFromFile(
-    { command: 'build', mode: 'production' },
-    join(import.meta.dirname, '../../app/web/vite.config.mts'),
-  );
-  const entry = join(import.meta.dirname, '../app/tour/main.ts');
-  await build(
-    mergeConfig(
-      { ...loaded?.config, configFile: false, plugins: [] },
-      {
-        resolve: { alias: { './main.ts': entry } },
-        define: { 'process.env.NODE_ENV': '"production"' },
-        oxc: { jsx: { development: false } },
-        build: { outDir },
-      },
-    ),
-  );
-  return outDir;
 }
 
 async function addNewHomes(app: INestApplication): Promise<void> {

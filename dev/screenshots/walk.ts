@@ -1,6 +1,7 @@
 import { SERVER_TIME_HEADER } from '@santun/domain/core';
 import { message, translate, type Language } from '@santun/domain/text';
-import type { Browser, Page } from 'playwright-core';
+import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromiumPath } from '../../test/support/programs.ts';
 import './guide.ts';
 import { NOW, type HomeName, type Site } from './site.ts';
 
@@ -25,7 +26,7 @@ export const STATES = [
 ] as const;
 export type State = (typeof STATES)[number];
 
-export const windowOf = (width: number): { width: number; height: number } => ({
+const windowOf = (width: number): { width: number; height: number } => ({
   width,
   height: width < 400 ? 740 : width < 900 ? 932 : 800,
 });
@@ -51,6 +52,10 @@ export function firstSightOnly(): (screen: string) => boolean {
   const seen = new Set<string>();
   return screen => !seen.has(screen) && Boolean(seen.add(screen));
 }
+
+/** Without a graphics card, drawing directly is quicker than emulating one. */
+export const launchBrowser = (): Promise<Browser> =>
+  chromium.launch({ executablePath: chromiumPath(), args: ['--disable-gpu'] });
 
 async function openApp(
   browser: Browser,

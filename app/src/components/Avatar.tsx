@@ -20,7 +20,7 @@ export function Avatar({
       <Typography
         variant={size > 56 ? 'title' : size < 44 ? 'label' : 'heading'}
         ink="primary"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
       >
         {initialsOf(name)}
       </Typography>

@@ -9,6 +9,7 @@ import {
   type Ink,
 } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
+import { shareOfRow } from './Layout.tsx';
 import { Tappable, type TappableProps } from './Tappable.tsx';
 import { Typography } from './Typography.tsx';
 
@@ -68,7 +69,7 @@ export function Button({
   );
 }
 
-const useStyles = themedStyles(({ colours, tones }) => ({
+const useStyles = themedStyles(({ colours, tones, hasLargeText }) => ({
   button: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -84,7 +85,7 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     paddingHorizontal: space.card,
     borderRadius: radius.field,
   },
-  grow: { flex: 1 },
+  grow: shareOfRow(hasLargeText),
   primary: { backgroundColor: colours.primary },
   secondary: { backgroundColor: colours.tint },
   danger: { backgroundColor: tones.danger.fill },

@@ -63,6 +63,7 @@ export function CardList<Item extends { id: string }>({
       }
       ListEmptyComponent={<Loaded reading={reading}>{() => empty}</Loaded>}
       onEndReached={() => reading.hasNextPage && reading.fetchNextPage?.()}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { space, type Tone } from '../theme/index.ts';
+import { space, themedStyles, type Tone } from '../theme/index.ts';
 import { Card } from './Card.tsx';
 import { IconDisc, type Glyph } from './Icon.tsx';
-import { Column } from './Layout.tsx';
+import { Column, shareOfRow } from './Layout.tsx';
 import { Typography } from './Typography.tsx';
 
 interface Props {
@@ -22,6 +21,7 @@ export function FigureTile({
   label,
   onPress,
 }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <Card onPress={onPress} style={styles.tile}>
       <IconDisc glyph={glyph} tone={tone} size={34} />
@@ -35,6 +35,6 @@ export function FigureTile({
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { flex: 1, gap: space.sm, padding: space.gap },
-});
+const useStyles = themedStyles(({ hasLargeText }) => ({
+  tile: { ...shareOfRow(hasLargeText), gap: space.sm, padding: space.gap },
+}));

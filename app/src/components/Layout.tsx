@@ -5,8 +5,9 @@ import {
   View,
   type FlexAlignType,
   type ViewProps,
+  type ViewStyle,
 } from 'react-native';
-import { space, useTheme } from '../theme/index.ts';
+import { space, themedStyles, useTheme } from '../theme/index.ts';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -24,6 +25,12 @@ const alignedTo = memoize(
   (alignItems: FlexAlignType) => StyleSheet.create({ box: { alignItems } }).box,
 );
 
+/** Under large text a share is over half the row, so that two of them stack. */
+export const shareOfRow = (hasLargeText: boolean): ViewStyle => ({
+  flex: 1,
+  minWidth: hasLargeText ? '60%' : 0,
+});
+
 export function Column({
   gap = space.gap,
   grow,
@@ -31,6 +38,7 @@ export function Column({
   style,
   ...props
 }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <View
       {...props}
@@ -44,6 +52,7 @@ export function Column({
   );
 }
 
+/** Unless told otherwise, it wraps only under large text. */
 export function Row({
   align = 'center',
   wrap,
@@ -51,11 +60,18 @@ export function Row({
   style,
   ...props
 }: Props & { wrap?: boolean; spread?: boolean }): ReactElement {
+  const { hasLargeText } = useTheme();
+  const styles = useStyles();
   return (
     <Column
       {...props}
       align={align}
-      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[
+        styles.row,
+        (wrap ?? hasLargeText) && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
     />
   );
 }
@@ -66,9 +82,9 @@ export function Divider(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  grow: { flex: 1 },
+const useStyles = themedStyles(({ hasLargeText }) => ({
+  grow: shareOfRow(hasLargeText),
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
-});
+}));

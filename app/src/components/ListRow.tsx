@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { size, space } from '../theme/index.ts';
+import { size, space, useTheme } from '../theme/index.ts';
 import { Card } from './Card.tsx';
 import { Icon } from './Icon.tsx';
 import { Column, Divider, Row } from './Layout.tsx';
@@ -28,8 +28,10 @@ export function ListRow({
   children,
   onPress,
 }: Props): ReactElement {
+  const { hasLargeText } = useTheme();
+  const under = Children.toArray([children, hasLargeText && trailing]);
   const row = (
-    <Row style={styles.row}>
+    <Row wrap={false} style={styles.row}>
       {leading}
       <Column grow gap={2}>
         <Typography variant={onPress ? 'button' : 'heading'}>
@@ -40,13 +42,13 @@ export function ListRow({
             {detail}
           </Typography>
         ) : null}
-        {Children.toArray(children).length > 0 && (
+        {under.length > 0 && (
           <Row wrap gap={6} style={styles.pills}>
-            {children}
+            {under}
           </Row>
         )}
       </Column>
-      {trailing}
+      {!hasLargeText && trailing}
       {onPress && <Icon glyph={ChevronRight} ink="muted" size={18} />}
     </Row>
   );

@@ -22,8 +22,12 @@ export function Panes({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, textScale }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: 400, borderRightWidth: 1, borderColor: colours.hairline },
+  list: {
+    width: 400 * Math.max(textScale, 1),
+    borderRightWidth: 1,
+    borderColor: colours.hairline,
+  },
   detail: { flex: 1, justifyContent: 'center' },
 }));

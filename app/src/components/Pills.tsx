@@ -20,7 +20,11 @@ function PillFace({
   const styles = useStyles();
   const ink = selected ? 'onPrimary' : 'muted';
   return (
-    <Row gap={space.xs} style={[styles.pill, selected && styles.selected]}>
+    <Row
+      wrap={false}
+      gap={space.xs}
+      style={[styles.pill, selected && styles.selected]}
+    >
       <Typography variant="label" ink={ink}>
         {label}
       </Typography>

@@ -1,6 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -9,9 +16,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '../device/focus';
 import { size, space, themedStyles } from '../theme/index.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
+import { TightText } from './TextScale.tsx';
+import { hangToastsAt } from './toastLine.ts';
 import { Typography } from './Typography.tsx';
 
 /** Keeps content to a readable column between the gutters. */
@@ -38,6 +48,20 @@ export interface FrameProps {
   children: ReactNode;
 }
 
+/** Toasts hang from its top, clear of the title, the tabs and any alert. */
+function Body({ children }: { children: ReactNode }): ReactElement {
+  const [top, setTop] = useState(0);
+  useFocusEffect(useCallback(() => hangToastsAt(top), [top]));
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
+      style={useStyles().body}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** A white header, a body and a pinned footer, clear of the notch and the keyboard. */
 export function ScreenFrame({
   header,
@@ -55,20 +79,34 @@ export function ScreenFrame({
       behavior="padding"
       style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.header, { paddingTop: top }]}>
-        {strips?.above}
-        <Column
-          gap={space.sm}
-          style={[styles.bar, fullWidth && styles.fullWidth]}
-        >
-          {header}
-          {toolbar}
-        </Column>
+      <View
+        ref={useScreenFocus()}
+        role={strips ? 'main' : 'region'}
+        style={styles.fill}
+      >
+        <TightText>
+          <View style={[styles.header, { paddingTop: top }]}>
+            {strips?.above}
+            {/* It scrolls only in a window so low that the body would have no room. */}
+            <ScrollView
+              alwaysBounceVertical={false}
+              scrollsToTop={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.bar,
+                fullWidth && styles.fullWidth,
+              ]}
+            >
+              {header}
+              {toolbar}
+            </ScrollView>
+          </View>
+          {strips?.below}
+        </TightText>
+        <Body>{children}</Body>
+        {footer ? <Footer>{footer}</Footer> : null}
+        {!isAboveTabs && <View style={[styles.homeBar, { height: bottom }]} />}
       </View>
-      {strips?.below}
-      <View style={styles.body}>{children}</View>
-      {footer ? <Footer>{footer}</Footer> : null}
-      {!isAboveTabs && <View style={[styles.homeBar, { height: bottom }]} />}
     </KeyboardAvoidingView>
   );
 }
@@ -78,9 +116,9 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.footer}>
-      <Column gap={space.sm} style={[styles.bar, styles.footerBar]}>
-        {children}
-      </Column>
+      <View style={[styles.bar, styles.footerBar]}>
+        <TightText>{children}</TightText>
+      </View>
     </View>
   );
 }
@@ -137,6 +175,8 @@ export function ScrollBody({
   const styles = useStyles();
   return (
     <ScrollView
+      // Lets a keyboard scroll a screen that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, fullWidth && styles.fullWidth]}
     >
@@ -147,16 +187,18 @@ export function ScrollBody({
 
 const useStyles = themedStyles(({ colours }) => ({
   screen: { flex: 1, backgroundColor: colours.canvas },
+  fill: { flex: 1 },
   header: {
+    flexShrink: 1,
     backgroundColor: colours.surface,
     borderBottomWidth: 1,
     borderBottomColor: colours.hairline,
   },
-  bar: { ...columnStyle, paddingVertical: space.sm },
+  bar: { ...columnStyle, gap: space.sm, paddingVertical: space.sm },
   fullWidth: { maxWidth: '100%' },
   titleRow: { minHeight: size.touch },
   withBack: { marginLeft: -space.gap },
-  body: { flex: 1 },
+  body: { flex: 1, minHeight: '30%' },
   content: {
     ...columnStyle,
     gap: space.gutter,

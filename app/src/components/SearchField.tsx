@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import {
@@ -10,6 +10,7 @@ import {
   textStyles,
   themedStyles,
   useInk,
+  useTextSize,
 } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
@@ -26,8 +27,10 @@ export function SearchField({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const textSize = useTextSize('input');
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <Row gap={space.sm} style={styles.box}>
+    <Row gap={space.sm} style={[styles.box, isFocused && styles.focused]}>
       <Icon glyph={Search} ink="muted" size={18} />
       <TextInput
         role="searchbox"
@@ -39,7 +42,10 @@ export function SearchField({
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        {...textSize}
+        style={[styles.input, textSize.style]}
       />
       {value !== '' && (
         <IconButton
@@ -57,6 +63,11 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingLeft: space.card,
     borderRadius: radius.field,
     backgroundColor: colours.fill,
+  },
+  focused: {
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colours.primary,
   },
   input: {
     ...textStyles.input,

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { radius, themedStyles } from '../theme/index.ts';
 import { Button } from './Button.tsx';
 import { Sheet } from './Sheet.tsx';
@@ -54,8 +54,9 @@ export function Select({
 
   if (Platform.OS !== 'ios') {
     return (
-      <View style={isActive && styles.focused}>
+      <View>
         <View aria-hidden>{children}</View>
+        {isActive && <View style={[StyleSheet.absoluteFill, styles.focused]} />}
         <Picker
           {...picker}
           prompt={label}
@@ -94,6 +95,10 @@ const useStyles = themedStyles(({ colours }) => ({
     opacity: 0,
     cursor: 'pointer',
   },
-  focused: { borderRadius: radius.field, backgroundColor: colours.tint },
+  focused: {
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: colours.ink,
+  },
   wheelItem: { color: colours.ink },
 }));

@@ -8,6 +8,7 @@ import {
   createContext,
   memo,
   use,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
@@ -21,6 +22,8 @@ import { Layer } from '../device/Layer';
 import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
+import { FullText, TightText } from './TextScale.tsx';
+import { hangToastsAt } from './toastLine.ts';
 import { Typography } from './Typography.tsx';
 import { CoverContext, Veil } from './Veil.tsx';
 
@@ -59,13 +62,15 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState<number>(
     size.control + 2 * space.gap,
   );
+  // Any lower, a toast would be behind the sheet.
+  useEffect(() => hangToastsAt(0), []);
   const pinned = footer ? (
     <Column
       gap={space.sm}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       style={[styles.footer, { paddingBottom: bottom + space.gap }]}
     >
-      {footer}
+      <TightText>{footer}</TightText>
     </Column>
   ) : null;
   const body = (
@@ -80,22 +85,27 @@ export function Sheet({
         },
       ]}
     >
-      <Row style={styles.titleRow}>
-        <Column grow gap={0}>
-          <Typography variant="title" role="heading">
-            {title}
-          </Typography>
-          {subtitle ? <Typography ink="muted">{subtitle}</Typography> : null}
-        </Column>
-        <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
-      </Row>
-      <InSheetContext value>{children}</InSheetContext>
+      <TightText>
+        <Row style={styles.titleRow}>
+          <Column grow gap={0}>
+            <Typography variant="title" role="heading">
+              {title}
+            </Typography>
+            {subtitle ? <Typography ink="muted">{subtitle}</Typography> : null}
+          </Column>
+          <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
+        </Row>
+      </TightText>
+      <InSheetContext value>
+        <FullText>{children}</FullText>
+      </InSheetContext>
     </Column>
   );
   return (
     <Layer label={use(CoverContext) ? undefined : title} onBack={onClose}>
       <Veil>
-        <GestureHandlerRootView>
+        {/* The focus starts here, where a second Enter presses nothing. */}
+        <GestureHandlerRootView tabIndex={-1}>
           <Pressable
             aria-hidden
             tabIndex={-1}

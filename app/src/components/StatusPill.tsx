@@ -17,7 +17,7 @@ export function StatusPill({
 }): ReactElement {
   const backgroundColor = useTheme().tones[tone].fill;
   return (
-    <Row gap={space.xs} style={[styles.pill, { backgroundColor }]}>
+    <Row wrap={false} gap={space.xs} style={[styles.pill, { backgroundColor }]}>
       {glyph && <Icon glyph={glyph} ink={tone} size={13} />}
       <Typography variant="small" ink={tone}>
         {label}

@@ -16,7 +16,7 @@ interface Props {
 export function Stepper({ label, onStep, isLast }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row spread>
+    <Row spread wrap={false}>
       <IconButton
         filled
         glyph={ChevronLeft}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -9,6 +9,8 @@ import { isLocked } from '../redux/lock.ts';
 import { store } from '../redux/store.ts';
 import { radius, space, themedStyles, type Tone } from '../theme/index.ts';
 import { Notice } from './Notice.tsx';
+import { TightText } from './TextScale.tsx';
+import { useToastLine } from './toastLine.ts';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 7000;
@@ -35,34 +37,43 @@ export function toast(
 function ToastNotice({
   text1,
   props,
-  isVisible,
   onPress,
-}: ToastConfigParams<{ tone?: Tone }>): ReactElement | null {
+}: ToastConfigParams<{ tone?: Tone }>): ReactElement {
   const styles = useStyles();
-  if (!isVisible) return null;
+  const marginTop = Math.max(useToastLine(), useSafeAreaInsets().top);
   return (
-    <Pressable role="status" onPress={onPress} style={styles.toast}>
+    <Pressable
+      role="status"
+      onPress={onPress}
+      style={[styles.toast, { marginTop }]}
+    >
       <Notice tone={props.tone} title={text1} />
     </Pressable>
   );
 }
 
-const config: ToastConfig = { notice: params => <ToastNotice {...params} /> };
+const config: ToastConfig = {
+  notice: params => params.isVisible && <ToastNotice {...params} />,
+};
 
 export function Toasts(): ReactElement {
   return (
-    <Toast
-      config={config}
-      type="notice"
-      topOffset={useSafeAreaInsets().top + space.sm}
-    />
+    // A browser reads out only what appears in a live region that was already there.
+    <View
+      aria-live={Platform.OS === 'web' ? 'polite' : undefined}
+      style={useStyles().region}
+    >
+      <TightText>
+        <Toast config={config} type="notice" topOffset={space.sm} />
+      </TightText>
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ shadows }) => ({
-  // Narrow enough to leave the header's Back button free.
+  region: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   toast: {
-    width: '70%',
+    width: '90%',
     maxWidth: 420,
     borderRadius: radius.field,
     boxShadow: shadows.raised,

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   textStyles,
   useInk,
+  useTextSize,
   type Ink,
   type TextVariant,
 } from '../theme/index.ts';
@@ -17,15 +18,23 @@ export function Typography({
   variant = 'body',
   ink = 'ink',
   centred,
+  maxFontSizeMultiplier,
+  numberOfLines,
   style,
   ...props
 }: Props): ReactElement {
   const color = useInk(ink);
+  const size = useTextSize(variant, maxFontSizeMultiplier ?? undefined);
+  // Enlarged text gets more lines, so that it is cut no sooner.
+  const growth = maxFontSizeMultiplier ? 1 : size.maxFontSizeMultiplier;
   return (
     <Text
       {...props}
+      {...size}
+      numberOfLines={numberOfLines && Math.ceil(numberOfLines * growth)}
       style={[
         styles[variant],
+        size.style,
         styles.text,
         { color },
         centred && styles.centred,

@@ -26,6 +26,7 @@ export * from './SwitchRow.tsx';
 export * from './SyncMark.tsx';
 export * from './TabStrip.tsx';
 export * from './Tappable.tsx';
+export * from './TextScale.tsx';
 export * from './Toasts.tsx';
 export * from './Typography.tsx';
 export * from './useAction.ts';

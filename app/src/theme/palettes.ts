@@ -16,14 +16,14 @@ const lightColours = {
 
 export type Colour = keyof typeof lightColours;
 
-export interface Theme {
+export interface Palette {
   isDark: boolean;
   colours: Record<Colour, string>;
   tones: Record<Tone, { text: string; fill: string }>;
   shadows: { card: string; raised: string };
 }
 
-export const lightTheme: Theme = {
+export const lightPalette: Palette = {
   isDark: false,
   colours: lightColours,
   tones: {
@@ -39,7 +39,7 @@ export const lightTheme: Theme = {
   },
 };
 
-export const darkTheme: Theme = {
+export const darkPalette: Palette = {
   isDark: true,
   colours: {
     primary: '#A9BDCB',

@@ -2,14 +2,13 @@ import { startInBrowser } from '../../../app/web/start.ts';
 import { api } from '../../../app/src/api/api.ts';
 import { rootNavigation } from '../../../app/src/navigation/routes.ts';
 import { clearCache } from '../../../app/src/offline/cache.ts';
-import { chooseCentre, signIn } from '../../../app/src/redux/account.ts';
 import { deviceChanged } from '../../../app/src/redux/device.ts';
 import { membershipOf } from '../../../app/src/redux/session.ts';
 import { store } from '../../../app/src/redux/store.ts';
-import { SAMPLE_PASSWORD } from '../../sample/staff.ts';
 import type { Guide } from '../../screenshots/guide.ts';
 import { itineraryFor } from './itinerary.ts';
 import { settle, stall, tap } from './page.ts';
+import { enter } from './scenes.ts';
 import type { Stop, Undo } from './stop.ts';
 
 let itinerary: Stop[] = [];
@@ -27,10 +26,7 @@ globalThis.guide = {
   stall,
   async begin(language, records, email) {
     await settle();
-    if (email) {
-      const { user_id } = await signIn({ email, password: SAMPLE_PASSWORD });
-      await chooseCentre(user_id, records.centre);
-    }
+    if (email) await enter(email, records.centre);
     store.dispatch(deviceChanged({ language }));
     await settle();
     itinerary = itineraryFor(

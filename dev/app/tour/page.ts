@@ -3,6 +3,7 @@ import { store } from '../../../app/src/redux/store.ts';
 
 const QUIET_FRAMES = 4;
 const PATIENCE_MS = 60_000;
+const TAP_PATIENCE_MS = 10_000;
 const CONTROLS = 'button, [role=tab], [role=radio]';
 
 let quietFrames = 0;
@@ -44,7 +45,7 @@ export async function settle(): Promise<void> {
   const deadline = performance.now() + PATIENCE_MS;
   for (quietFrames = 0; quietFrames < QUIET_FRAMES; quietFrames++) {
     await new Promise(requestAnimationFrame);
-    // Layout events and lists' next rows come by timer.
+    // Layout events come by timer.
     await delay(0);
     if (isLoading()) quietFrames = 0;
     if (performance.now() > deadline) throw new Error('It never came to rest');
@@ -54,15 +55,23 @@ export async function settle(): Promise<void> {
 const nameOf = (control: HTMLElement): string =>
   control.ariaLabel ?? control.textContent;
 
-/** Presses the control of this name or, failing that, the first that holds these words. */
-export async function tap(words: string): Promise<void> {
+/** The control of this name or, failing that, the first that holds these words. */
+function controlSaying(words: string): HTMLElement | undefined {
   const dialogs = Array.from(document.querySelectorAll('[role=dialog]'));
   const controls = Array.from(
     (dialogs.at(-1) ?? document).querySelectorAll<HTMLElement>(CONTROLS),
   ).filter(control => !control.closest('[aria-hidden=true], [role=alert]'));
-  const control =
+  return (
     controls.find(each => nameOf(each) === words) ??
-    controls.find(each => nameOf(each).includes(words));
+    controls.find(each => nameOf(each).includes(words))
+  );
+}
+
+export async function tap(words: string): Promise<void> {
+  const deadline = performance.now() + TAP_PATIENCE_MS;
+  // A long list draws its later rows by a timer.
+  while (!controlSaying(words) && performance.now() < deadline) await settle();
+  const control = controlSaying(words);
   if (!control) throw new Error(`Nothing to tap says "${words}"`);
   control.click();
   await settle();

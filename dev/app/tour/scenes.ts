@@ -1,20 +1,28 @@
-import { credentials } from '../../../app/src/api/client.ts';
 import { i18n } from '../../../app/src/i18n/i18n.ts';
 import {
   rootNavigation,
   type Stage,
 } from '../../../app/src/navigation/routes.ts';
-import { signIn, signOut } from '../../../app/src/redux/account.ts';
+import {
+  chooseCentre,
+  signIn,
+  signOut,
+} from '../../../app/src/redux/account.ts';
 import { deviceChanged } from '../../../app/src/redux/device.ts';
 import { locked } from '../../../app/src/redux/lock.ts';
 import { started } from '../../../app/src/redux/status.ts';
 import { store } from '../../../app/src/redux/store.ts';
-import { setPin, unlock } from '../../../app/src/redux/wardPhone.ts';
+import { setPin } from '../../../app/src/redux/wardPhone.ts';
 import { emailOf, SAMPLE_PASSWORD as password } from '../../sample/staff.ts';
 import { tap } from './page.ts';
 import type { Stop, Undo } from './stop.ts';
 
 const PIN = '482913';
+
+export async function enter(email: string, centreId: string): Promise<void> {
+  const { user_id } = await signIn({ email, password });
+  await chooseCentre(user_id, centreId);
+}
 
 export const STAGE_SCENES: Record<Stage, Stop['scene']> = {
   noServer() {
@@ -31,12 +39,13 @@ export const STAGE_SCENES: Record<Stage, Stop['scene']> = {
 };
 
 async function lock(): Promise<Undo> {
-  const { id = '', email = '' } = store.getState().session.me ?? {};
+  const { me, centreId } = store.getState().session;
+  const { id = '', email = '' } = me ?? {};
   await setPin({ email, password }, PIN);
   store.dispatch(locked());
   return async () => {
-    await unlock(id, PIN);
-    await credentials.changeHolder(id, () => undefined);
+    await signOut(id);
+    await enter(email, centreId ?? '');
   };
 }
 

@@ -8,6 +8,8 @@ import type { Records } from '../../screenshots/guide.ts';
 import { at, beyond, type Stop } from './stop.ts';
 
 const { t } = i18n;
+/** The first card that says when it was recorded. */
+const ANY_TIME = ':';
 
 function atTheBedside({ resident: id, register, incident }: Records): Stop[] {
   const tab = (name: ResidentTab): Stop =>
@@ -48,7 +50,7 @@ function atTheBedside({ resident: id, register, incident }: Records): Stop[] {
       'vitals.setScale',
     ),
     beyond(tab('mar'), 'dose', [t('common.previous'), oral]),
-    beyond(tab('notes'), 'note', [t('notes.types.clinical')]),
+    beyond(tab('notes'), 'note', [ANY_TIME]),
     beyond(tab('plan'), 'close', [t('carePlans.close')], 'carePlans.write'),
     beyond(care, 'fluids', [t('dailyCare.views.fluids')]),
     beyond(care, 'weight', [t('dailyCare.views.weight')]),
@@ -74,7 +76,7 @@ function inTheOffice(records: Records): Stop[] {
   const today = formatDay(
     dayOf(clock.now(), DEFAULT_TIMEZONE),
     appLanguage(),
-    'longWeekdayDate',
+    'weekdayDate',
   );
   return [
     beyond(at('Tabs'), 'quick-actions', [t('common.quickActions')]),
@@ -82,7 +84,7 @@ function inTheOffice(records: Records): Stop[] {
     beyond(at('AddResident'), 'refused', [t('common.save')]),
     beyond(at('ApplyForLeave'), 'calendar', [t('common.openCalendar')]),
     beyond(team, 'day', [today]),
-    beyond(team, 'shift', [t('roster.kinds.morning')], 'roster.write'),
+    beyond(team, 'shift', [`· ${t('roster.kinds.morning')}`], 'roster.write'),
     beyond(team, 'place', [t('roster.noShift')], 'roster.write'),
     beyond(team, 'presets', [t('roster.presets')], 'roster.write'),
     beyond(at('StaffAttendance', { userId: records.colleague }), 'add', [

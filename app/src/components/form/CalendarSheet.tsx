@@ -13,6 +13,7 @@ import { Column, Row } from '../Layout.tsx';
 import { Sheet } from '../Sheet.tsx';
 import { Stepper } from '../Stepper.tsx';
 import { Tappable } from '../Tappable.tsx';
+import { TightText } from '../TextScale.tsx';
 import { Typography } from '../Typography.tsx';
 
 export interface DayPickerProps {
@@ -43,46 +44,48 @@ export function CalendarSheet({
         label={format.day(month, 'monthYear')}
         onStep={step => setMonth(monthStart(month, step))}
       />
-      <Column gap={0}>
-        <Row gap={0}>
-          {weeks[0]?.map(day => (
-            <Typography
-              key={day}
-              variant="small"
-              ink="muted"
-              centred
-              style={styles.weekday}
-            >
-              {format.day(day, 'weekday')}
-            </Typography>
-          ))}
-        </Row>
-        {weeks.map(week => (
-          <Row key={week[0]} gap={0}>
-            {week.map(day => (
-              <Tappable
+      <TightText>
+        <Column gap={0}>
+          <Row gap={0}>
+            {weeks[0]?.map(day => (
+              <Typography
                 key={day}
-                aria-label={format.day(day, 'longDate')}
-                onPress={() => onPick(day)}
-                style={[styles.day, day === initial && styles.chosen]}
+                variant="small"
+                ink="muted"
+                centred
+                style={styles.weekday}
               >
-                <Typography
-                  variant={monthStart(day) === month ? 'strong' : 'body'}
-                  ink={
-                    day === initial
-                      ? 'onPrimary'
-                      : monthStart(day) === month
-                        ? 'ink'
-                        : 'muted'
-                  }
-                >
-                  {format.day(day, 'dayOfMonth')}
-                </Typography>
-              </Tappable>
+                {format.day(day, 'weekday')}
+              </Typography>
             ))}
           </Row>
-        ))}
-      </Column>
+          {weeks.map(week => (
+            <Row key={week[0]} gap={0}>
+              {week.map(day => (
+                <Tappable
+                  key={day}
+                  aria-label={format.day(day, 'longDate')}
+                  onPress={() => onPick(day)}
+                  style={[styles.day, day === initial && styles.chosen]}
+                >
+                  <Typography
+                    variant={monthStart(day) === month ? 'strong' : 'body'}
+                    ink={
+                      day === initial
+                        ? 'onPrimary'
+                        : monthStart(day) === month
+                          ? 'ink'
+                          : 'muted'
+                    }
+                  >
+                    {format.day(day, 'dayOfMonth')}
+                  </Typography>
+                </Tappable>
+              ))}
+            </Row>
+          ))}
+        </Column>
+      </TightText>
     </Sheet>
   );
 }

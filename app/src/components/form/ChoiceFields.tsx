@@ -98,7 +98,7 @@ export function SelectField<Draft extends FieldValues>({
         onChange={onChange}
       >
         <InputFrame isFaulty={Boolean(frame.error)}>
-          <Row grow spread gap={space.xs} style={styles.select}>
+          <Row grow spread wrap={false} gap={space.xs} style={styles.select}>
             <Typography variant="input" ink={chosen ? 'ink' : 'muted'}>
               {(chosen ?? unchosen).label}
             </Typography>

@@ -14,13 +14,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import { DayPicker } from '../../device/DayPicker';
 import { useToday } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
-import { space } from '../../theme/index.ts';
+import { space, themedStyles } from '../../theme/index.ts';
 import { IconButton } from '../IconButton.tsx';
-import { Row } from '../Layout.tsx';
+import { Row, shareOfRow } from '../Layout.tsx';
 import { FieldFrame, useField, type FieldProps } from './Field.tsx';
 import { TextBox, type TextBoxProps } from './TextBox.tsx';
 
@@ -31,17 +31,21 @@ interface BoxProps extends Pick<TextBoxProps, 'ref' | 'isFaulty'> {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  enterKey?: TextInputProps;
 }
 
 /** Leaves what is being typed alone, and shows a value that was set from elsewhere. */
 function useTyping(
-  { value, onChange }: BoxProps,
+  { value, onChange, enterKey, isFaulty, ref }: BoxProps,
   punctuate: (text: string) => string,
   read: (text: string) => string,
   shown: string,
 ): TextBoxProps {
   const [typed, setTyped] = useState(shown);
   return {
+    ...enterKey,
+    ref,
+    isFaulty,
     inputMode: 'numeric',
     value: read(typed) === value ? typed : shown,
     onBlur: () => setTyped(shown),
@@ -53,14 +57,13 @@ function useTyping(
 }
 
 function DayBox(props: BoxProps): ReactElement {
-  const { label, value, onChange, ...box } = props;
+  const { label, value, onChange } = props;
   const { t } = useTranslation();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
       <TextBox
-        {...box}
         {...useTyping(props, punctuateDay, readDay, typedDay(value))}
         aria-label={label}
         placeholder={t('common.dayPattern')}
@@ -92,8 +95,6 @@ export function TimeBox(props: BoxProps): ReactElement {
   const typing = useTyping(props, punctuateTime, readTime, props.value);
   return (
     <TextBox
-      ref={props.ref}
-      isFaulty={props.isFaulty}
       {...typing}
       aria-label={props.label}
       placeholder={t('common.timePattern')}
@@ -105,11 +106,12 @@ function fieldOf(Box: (props: BoxProps) => ReactElement) {
   return function BoxField<Draft extends FieldValues>(
     props: FieldProps<Draft>,
   ): ReactElement {
-    const { value, onChange, focusRef, frame } = useField(props);
+    const { value, onChange, focusRef, enterKey, frame } = useField(props);
     return (
       <FieldFrame {...frame}>
         <Box
           ref={focusRef}
+          enterKey={enterKey}
           label={frame.label}
           isFaulty={Boolean(frame.error)}
           value={value}
@@ -126,9 +128,10 @@ function InstantBox({
   label,
   value,
   onChange,
-  isFaulty,
   ref,
+  ...box
 }: BoxProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const timezone = useTimezone();
   const [day = '', time = ''] =
@@ -145,7 +148,7 @@ function InstantBox({
       <View style={styles.day}>
         <DayBox
           label={t('common.dateOf', { label })}
-          isFaulty={isFaulty}
+          {...box}
           value={day}
           onChange={next => change(next, time)}
         />
@@ -154,7 +157,7 @@ function InstantBox({
         <TimeBox
           ref={ref}
           label={t('common.timeOf', { label })}
-          isFaulty={isFaulty}
+          {...box}
           value={time}
           onChange={next => change(day, next)}
         />
@@ -168,7 +171,7 @@ export const TimeField = fieldOf(TimeBox);
 /** A date and a time on the centre's clock, held as an instant. */
 export const InstantField = fieldOf(InstantBox);
 
-const styles = StyleSheet.create({
-  day: { flex: 2 },
-  time: { flex: 1 },
-});
+const useStyles = themedStyles(({ hasLargeText }) => ({
+  day: { ...shareOfRow(hasLargeText), flex: 2 },
+  time: shareOfRow(hasLargeText),
+}));

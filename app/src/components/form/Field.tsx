@@ -1,6 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement, ReactNode, RefCallback } from 'react';
+import {
+  createContext,
+  use,
+  type ReactElement,
+  type ReactNode,
+  type RefCallback,
+} from 'react';
 import { useController, type FieldValues, type Path } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { submitsOnEnter } from '../../device/focus';
 import { Icon } from '../Icon.tsx';
 import { Column, Row } from '../Layout.tsx';
 import { Typography } from '../Typography.tsx';
@@ -19,11 +27,19 @@ export interface FieldProps<Draft extends FieldValues> extends FrameProps {
   name: Path<Draft>;
 }
 
+/** The form as its main button has it, which may lead to a next step instead of saving. */
+export const PinnedFormContext = createContext<{
+  control: unknown;
+  submit: () => void;
+} | null>(null);
+
 interface BoundField<Value> {
   value: Value;
   onChange: (value: Value) => void;
   /** Lets the form put the cursor in the first faulty field. */
   focusRef: RefCallback<unknown>;
+  /** For a text input. */
+  enterKey: TextInputProps;
   frame: FrameProps & { error?: string };
 }
 
@@ -36,10 +52,13 @@ export function useField<Draft extends FieldValues, Value = string>({
   grow,
 }: FieldProps<Draft>): BoundField<Value> {
   const { field, fieldState } = useController({ control: form.control, name });
+  const pinned = use(PinnedFormContext);
+  const { submit } = pinned?.control === form.control ? pinned : form;
   return {
     value: field.value,
     onChange: field.onChange,
     focusRef: field.ref,
+    enterKey: submitsOnEnter(submit),
     frame: { label, hint, required, grow, error: fieldState.error?.message },
   };
 }
@@ -59,13 +78,19 @@ export function FieldFrame({
         {label}
         {required && (
           <Typography variant="label" ink="danger">
-            {' *'}
+            {'\u00A0*'}
           </Typography>
         )}
       </Typography>
       {children}
       {error ? (
-        <Row role="alert" aria-live="polite" gap={6} align="flex-start">
+        <Row
+          wrap={false}
+          role="alert"
+          aria-live="polite"
+          gap={6}
+          align="flex-start"
+        >
           <Icon glyph={CircleAlert} ink="danger" size={16} />
           <Typography variant="small" ink="danger">
             {error}

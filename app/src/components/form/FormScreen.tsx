@@ -13,6 +13,7 @@ import { ConfirmSheet } from '../ConfirmSheet.tsx';
 import { Notice } from '../Notice.tsx';
 import { Screen, ScrollBody, type ScreenProps } from '../Screen.tsx';
 import { Sheet, type SheetProps } from '../Sheet.tsx';
+import { PinnedFormContext } from './Field.tsx';
 import { useUnsavedTyping } from './unsavedTyping.ts';
 import type { Form } from './useForm.ts';
 
@@ -95,7 +96,9 @@ export function FormScreen<Draft extends FieldValues>({
         </>
       }
     >
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody>
+        <PinnedFormContext value={form}>{children}</PinnedFormContext>
+      </ScrollBody>
       {leaving && (
         <DiscardQuestion
           onDiscard={() => navigation.dispatch(leaving)}
@@ -130,7 +133,7 @@ export function FormSheet<Draft extends FieldValues>({
         />
       }
     >
-      {children}
+      <PinnedFormContext value={form}>{children}</PinnedFormContext>
       {isAsking && (
         <DiscardQuestion
           onDiscard={onClose}

@@ -15,6 +15,7 @@ import {
   textStyles,
   themedStyles,
   useInk,
+  useTextSize,
 } from '../../theme/index.ts';
 import { InSheetContext } from '../Sheet.tsx';
 import { Typography } from '../Typography.tsx';
@@ -62,6 +63,7 @@ export function TextBox({
   ...input
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
+  const textSize = useTextSize('input');
   const [isFocused, setIsFocused] = useState(false);
   const Control = (
     use(InSheetContext) ? SheetTextInput : TextInput
@@ -72,6 +74,7 @@ export function TextBox({
         autoComplete="off"
         placeholderTextColor={useInk('muted')}
         onChange={noteUse}
+        {...textSize}
         {...input}
         onFocus={event => {
           setIsFocused(true);
@@ -83,6 +86,7 @@ export function TextBox({
         }}
         style={[
           styles.input,
+          textSize.style,
           input.multiline && styles.multiline,
           Boolean(unit ?? accessory) && styles.beforeAccessory,
           style,

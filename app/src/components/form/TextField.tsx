@@ -15,11 +15,12 @@ export function TextField<Draft extends FieldValues>({
   onChangeText,
   ...props
 }: Props<Draft>): ReactElement {
-  const { value, onChange, focusRef, frame } = useField(props);
+  const { value, onChange, focusRef, enterKey, frame } = useField(props);
   return (
     <FieldFrame {...frame}>
       <TextBox
         aria-label={frame.label}
+        {...enterKey}
         {...omit(props, ['form', 'name', 'label', 'hint', 'required', 'grow'])}
         ref={focusRef}
         isFaulty={Boolean(frame.error)}

@@ -7,6 +7,7 @@ import {
   FieldFrame,
   InputFrame,
   Row,
+  TightText,
   Typography,
   useField,
   type FieldProps,
@@ -37,20 +38,22 @@ export function CodeField<Draft extends FieldValues>({
   return (
     <FieldFrame {...frame}>
       <View>
-        <Row aria-hidden gap={space.sm}>
-          {range(length).map(index => (
-            <Column key={index} grow>
-              <InputFrame
-                isFaulty={Boolean(frame.error)}
-                isFocused={isFocused && index === cursor}
-              >
-                <Typography variant="figure" centred style={styles.digit}>
-                  {isSecret && value[index] ? '•' : value[index]}
-                </Typography>
-              </InputFrame>
-            </Column>
-          ))}
-        </Row>
+        <TightText>
+          <Row aria-hidden gap={space.sm}>
+            {range(length).map(index => (
+              <Column key={index} grow>
+                <InputFrame
+                  isFaulty={Boolean(frame.error)}
+                  isFocused={isFocused && index === cursor}
+                >
+                  <Typography variant="figure" centred style={styles.digit}>
+                    {isSecret && value[index] ? '•' : value[index]}
+                  </Typography>
+                </InputFrame>
+              </Column>
+            ))}
+          </Row>
+        </TightText>
         <TextInput
           ref={focusRef}
           aria-label={frame.label}

@@ -10,6 +10,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 import mark from '../../assets/mark.png';
 import { Column, IconButton, Row, Typography } from '../../components/index.ts';
+import { useScreenFocus } from '../../device/focus';
 import { space } from '../../theme/index.ts';
 
 /** The mark and a heading, over the screens that come before a centre. */
@@ -27,7 +28,7 @@ export function WelcomeFrame({
   const { t } = useTranslation();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView ref={useScreenFocus()} role="main" style={styles.fill}>
         {onBack && (
           <Row style={styles.back}>
             <IconButton

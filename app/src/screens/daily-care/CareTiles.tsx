@@ -9,7 +9,7 @@ import { compact } from 'es-toolkit';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   IconDisc,
@@ -20,7 +20,7 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useNow } from '../../offline/useNow.ts';
 import { useCan, useTimezone } from '../../redux/hooks.ts';
-import { space } from '../../theme/index.ts';
+import { space, useTheme } from '../../theme/index.ts';
 import { TargetsSheet } from './TargetsSheet.tsx';
 import type { Care } from './useDailyCare.ts';
 import {
@@ -89,11 +89,11 @@ function Tile({
   remark?: Remark;
   onPress?: () => void;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
   return (
     <Card
       onPress={onPress}
-      style={[styles.tile, { minWidth: TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { minWidth: TILE_WIDTH * textScale }]}
     >
       <Row gap={space.sm}>
         <IconDisc glyph={glyph} tone={remark?.tone} size={34} />

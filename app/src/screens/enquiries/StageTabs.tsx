@@ -55,9 +55,10 @@ export function StageTabs({ counts, shown, onShow }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, textScale }) => ({
   tabs: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colours.hairline,
@@ -65,6 +66,7 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   tab: {
     flex: 1,
+    minWidth: 64 * textScale,
     paddingVertical: 6,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',

@@ -39,9 +39,9 @@ export function QuickActions({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, hasLargeText }) => ({
   tile: {
-    flexBasis: '40%',
+    flexBasis: hasLargeText ? '100%' : '40%',
     flexGrow: 1,
     minHeight: 96,
     gap: space.sm,

@@ -21,6 +21,7 @@ import {
   themedStyles,
   useInk,
   useIsWide,
+  useTextSize,
 } from '../../theme/index.ts';
 import { useChat } from './useChat.ts';
 
@@ -38,6 +39,7 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
   const thread = threadOf(channelId);
   const input = useRef<TextInput>(null);
   const [body, setBody] = useState(thread.draft);
+  const textSize = useTextSize('input');
   const isAtDesk = useIsWide() && Platform.OS === 'web';
   const checked = validate(newMessageSchema, { channelId, body });
   const problem = !checked.ok && body.trim() !== '' && checked.problems.body;
@@ -76,7 +78,8 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
           value={body}
           onChangeText={type}
           onKeyPress={isAtDesk ? sendOnEnter : undefined}
-          style={styles.input}
+          {...textSize}
+          style={[styles.input, textSize.style]}
         />
         <Tappable
           aria-label={t('messages.send')}

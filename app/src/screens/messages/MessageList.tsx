@@ -117,6 +117,7 @@ export function MessageList({
         ref={list}
         inverted
         role="log"
+        tabIndex={0}
         data={lines}
         renderItem={renderLine}
         initialNumToRender={20}

@@ -5,7 +5,7 @@ import {
 } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Avatar,
   Button,
@@ -19,7 +19,7 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
-import type { Tone } from '../../theme/index.ts';
+import { themedStyles, type Tone } from '../../theme/index.ts';
 import { KIND_GLYPHS } from './kinds.ts';
 import { useActor } from './useActor.ts';
 import { useRequestWording } from './useRequestWording.ts';
@@ -58,6 +58,7 @@ export function RequestSummary({
   request,
   hidesPerson,
 }: SummaryProps): ReactElement {
+  const styles = useStyles();
   const format = useFormat();
   const { subject, facts } = useRequestWording(request);
   const heading = hidesPerson
@@ -129,6 +130,6 @@ export function RequestCard({
   );
 }
 
-const styles = StyleSheet.create({
-  figure: { minWidth: '28%', maxWidth: '45%' },
-});
+const useStyles = themedStyles(({ hasLargeText }) => ({
+  figure: { minWidth: '28%', maxWidth: hasLargeText ? '100%' : '45%' },
+}));

@@ -39,7 +39,7 @@ const INKS: Record<ShiftKind | 'leave', Ink> = {
 };
 
 // Seven columns cannot grow with the text. The sheet that a cell opens does.
-const LINE = { centred: true, numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const LINE = { centred: true, numberOfLines: 1, maxFontSizeMultiplier: 1 };
 
 interface ChipProps extends TappableProps {
   look: keyof typeof INKS;
@@ -62,6 +62,8 @@ function Chip({
   return (
     <Tappable
       {...press}
+      // Voice control finds it by the words that it shows.
+      aria-label={joinFacts(press['aria-label'], title, detail)}
       style={[
         styles.chip,
         isTentative ? [styles.tentative, { borderColor }] : styles[look],

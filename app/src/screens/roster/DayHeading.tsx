@@ -22,7 +22,7 @@ export function DayHeading({ week, day, onPress }: Props): ReactElement {
   const holiday = holidaysOn(week, day);
   return (
     <Tappable
-      aria-label={joinFacts(format.day(day, 'longWeekdayDate'), holiday)}
+      aria-label={joinFacts(format.day(day, 'weekdayDate'), holiday)}
       onPress={onPress}
       style={[styles.heading, isToday && styles.today]}
     >

@@ -3,6 +3,7 @@ import type { StaffMember } from '@santun/domain/staff';
 import type { Day } from '@santun/domain/time';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TightText } from '../../components/index.ts';
 import { space, useIsWide } from '../../theme/index.ts';
 
 export interface WeekProps {
@@ -30,7 +31,7 @@ export function GridRow({ monday, label, children }: Props): ReactElement {
       <View style={[styles.days, isWide && styles.wideDays]}>
         {daysOfWeek(monday).map(day => (
           <View key={day} style={styles.day}>
-            {children(day)}
+            <TightText>{children(day)}</TightText>
           </View>
         ))}
       </View>

@@ -133,11 +133,11 @@ export function PlaceSheet({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, hasLargeText }) => ({
   days: { rowGap: 0 },
   preset: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexBasis: hasLargeText ? '100%' : '40%',
     gap: 2,
     alignItems: 'center',
     padding: space.gap,

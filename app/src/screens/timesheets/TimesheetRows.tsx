@@ -16,6 +16,7 @@ import {
   Tappable,
   Typography,
 } from '../../components/index.ts';
+import { labelled } from '../../i18n/phrases.ts';
 import { size } from '../../theme/index.ts';
 import { useFigures } from './figures.ts';
 
@@ -85,14 +86,7 @@ export function TimesheetTable({
         ))}
       </Row>
       {rows.map(row => (
-        <Tappable
-          key={row.user_id}
-          aria-label={[
-            row.full_name,
-            ...figures.map(({ label, of }) => `${label}: ${of(row).value}`),
-          ].join(', ')}
-          onPress={() => onOpen(row)}
-        >
+        <Tappable key={row.user_id} onPress={() => onOpen(row)}>
           <Row style={styles.row}>
             <Row style={styles.person}>
               <Column grow gap={0}>
@@ -104,7 +98,12 @@ export function TimesheetTable({
               {row.to_fix > 0 && <ToFix count={row.to_fix} />}
             </Row>
             {figures.map(({ label, of }) => (
-              <Typography key={label} ink={of(row).ink} style={styles.figure}>
+              <Typography
+                key={label}
+                aria-label={labelled(label, of(row).value)}
+                ink={of(row).ink}
+                style={styles.figure}
+              >
                 {of(row).value}
               </Typography>
             ))}

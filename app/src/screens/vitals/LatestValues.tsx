@@ -8,7 +8,6 @@ import {
 } from '@santun/domain/vitals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   Column,
   Row,
@@ -19,7 +18,7 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
-import { radius, space, themedStyles } from '../../theme/index.ts';
+import { radius, space, themedStyles, useTheme } from '../../theme/index.ts';
 import { ConcernPill } from './AssessmentPills.tsx';
 import { isUnsent, type LocalReading } from './useVitals.ts';
 
@@ -42,7 +41,7 @@ function Tile({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
   const timezone = useTimezone();
   const today = useToday();
   const briefly = (at: Instant): string =>
@@ -57,7 +56,7 @@ function Tile({
       onPress={() => onChoose(sign)}
       style={[
         styles.tile,
-        { minWidth: TILE_WIDTH * fontScale },
+        { minWidth: TILE_WIDTH * textScale },
         sign === chosen && styles.chosen,
       ]}
     >

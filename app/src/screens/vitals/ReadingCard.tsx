@@ -9,11 +9,10 @@ import {
 } from '@santun/domain/vitals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Card, Column, Row, Typography } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
-import { space } from '../../theme/index.ts';
+import { space, useTheme } from '../../theme/index.ts';
 import { RecordMarks, struckStyle } from '../amendments/RecordMarks.tsx';
 import { AssessmentPills } from './AssessmentPills.tsx';
 import type { LocalReading } from './useVitals.ts';
@@ -28,12 +27,12 @@ function Value({
   finding: Finding;
 }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
   const ink = concernsOf(reading).includes(finding) ? 'danger' : 'ink';
   return (
     <Column
       gap={0}
-      style={{ width: VALUE_WIDTH * fontScale, paddingBottom: space.xs }}
+      style={{ width: VALUE_WIDTH * textScale, paddingBottom: space.xs }}
     >
       <Typography variant="small" ink="muted">
         {t(`vitals.findings.${finding}`)}

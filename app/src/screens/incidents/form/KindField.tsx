@@ -84,9 +84,9 @@ export function KindField({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, hasLargeText }) => ({
   tile: {
-    flexBasis: '40%',
+    flexBasis: hasLargeText ? '100%' : '40%',
     flexGrow: 1,
     gap: space.sm,
     padding: space.gap,

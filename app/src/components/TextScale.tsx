@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  ThemeContext,
+  themeOf,
+  useDeviceTheme,
+  useTheme,
+} from '../theme/index.ts';
+
+const MOST_IN_TIGHT_PLACES = 1.3;
+
+/** For pinned bars, which would crowd the content out, and for grids, which cannot wrap. */
+export function TightText({ children }: { children: ReactNode }): ReactElement {
+  const { isDark, textScale } = useTheme();
+  return (
+    <ThemeContext
+      value={themeOf(isDark, Math.min(textScale, MOST_IN_TIGHT_PLACES))}
+    >
+      {children}
+    </ThemeContext>
+  );
+}
+
+/** Undoes `TightText`, for a sheet that opens from such a place. */
+export function FullText({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeContext value={useDeviceTheme()}>{children}</ThemeContext>;
+}
