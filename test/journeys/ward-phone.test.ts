@@ -243,6 +243,31 @@ test('losing the keychain, and the PINs in it, opens nobody’s lists', async ()
   expect(await phone.page.evaluate(() => window.wasOpen)).toBe(false);
 });
 
+test('a message that arrives behind the lock stays unread', async () => {
+  const phone = await nursesPhone();
+  const channel = async () =>
+    (await ok(centre.nurse.get('/channels'))).items[0];
+  await phone.tap(/^Messages/);
+  await phone.tap(/^General/);
+  await phone.tap(/Lock, or change user/);
+  const socket = await centre.caregiver.socket();
+  socket.send('message', {
+    channelId: (await channel()).id,
+    body: 'Sudah siap',
+  });
+  await phone.page
+    .locator('[role=log]')
+    .getByText('Sudah siap')
+    .waitFor({ state: 'attached' });
+  await phone.page.clock.runFor(1000);
+  await phone.type('Your PIN', PINS.caregiver);
+  await phone.sees('4 tries');
+  expect((await channel()).unread).toBe(1);
+
+  await phone.type('Your PIN', PINS.nurse);
+  await expect.poll(async () => (await channel()).unread).toBe(0);
+});
+
 test('a sign-in stored by version 0.1 is kept', async () => {
   const phone = await browser.signedInAs(centre.nurse);
   const [signIn] = Object.values(JSON.parse(await keychainOf(phone)).signIns);
