@@ -1,4 +1,4 @@
-import { can, type Permission } from '@santun/domain/access';
+import { can, type Actor, type Permission } from '@santun/domain/access';
 import type { Me, Membership } from '@santun/domain/accounts';
 import { DEFAULT_TIMEZONE } from '@santun/domain/time';
 import { createContext, use } from 'react';
@@ -21,6 +21,11 @@ export function useMember(): Member {
   if (!member)
     throw new Error('This screen needs a signed-in member of a centre.');
   return member;
+}
+
+export function useActor(): Actor {
+  const { user, centre } = useMember();
+  return { userId: user.id, role: centre.role };
 }
 
 export function useCan(permission: Permission): boolean {

@@ -1,6 +1,12 @@
 export const ROLES = ['caregiver', 'nurse', 'admin', 'management'] as const;
 export type Role = (typeof ROLES)[number];
 
+/** Whoever a rule is asked about. */
+export interface Actor {
+  userId: string;
+  role: Role;
+}
+
 const CARERS = ['caregiver', 'nurse'] as const;
 const NURSES = ['nurse'] as const;
 const NURSES_AND_OFFICE = ['nurse', 'admin', 'management'] as const;

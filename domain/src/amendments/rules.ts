@@ -1,4 +1,4 @@
-import { can, type Permission, type Role } from '../access/index.ts';
+import { can, type Actor, type Permission } from '../access/index.ts';
 import { minutesBetween, type Instant } from '../time/index.ts';
 import type { KeptRecord } from './amendment.ts';
 import type { AmendmentInput } from './schemas.ts';
@@ -8,14 +8,14 @@ const AUTHOR_WINDOW_MINUTES = 120;
 /** The author for two hours from the first recording, and a nurse always. */
 export function mayAmend(
   first: { author: string; acted_at: Instant },
-  person: { id: string; role: Role },
+  { userId, role }: Actor,
   actedAt: Instant,
   permission: Permission = 'care.record',
 ): boolean {
-  if (can(person.role, 'records.correct')) return true;
+  if (can(role, 'records.correct')) return true;
   return (
-    can(person.role, permission) &&
-    person.id === first.author &&
+    can(role, permission) &&
+    userId === first.author &&
     minutesBetween(first.acted_at, actedAt) <= AUTHOR_WINDOW_MINUTES
   );
 }

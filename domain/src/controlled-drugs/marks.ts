@@ -1,15 +1,10 @@
 import { takeRightWhile } from 'es-toolkit';
-import { can, type Role } from '../access/index.ts';
+import { can, type Actor } from '../access/index.ts';
 import { mayAmend } from '../amendments/index.ts';
 import type { Instant } from '../time/index.ts';
 import type { DrugLine, DrugMark } from './register.ts';
 
 type Marked = Pick<DrugLine, 'marks'>;
-
-interface Person {
-  id: string;
-  role: Role;
-}
 
 const isVerdict = ({ kind }: DrugMark): boolean =>
   kind === 'witness' || kind === 'dispute';
@@ -39,23 +34,25 @@ export function awaitsWitness(line: Marked): boolean {
 /** Nobody witnesses their own word. `actedAt` is for a witness that may predate the line's strike. */
 export function mayWitness(
   line: DrugLine,
-  { id, role }: Person,
+  { userId, role }: Actor,
   actedAt?: Instant,
 ): boolean {
   const strike = strikeOf(line);
   const isOfEntry = !strike || (actedAt && actedAt < strike.acted_at);
-  return can(role, 'drugs.witness') && (isOfEntry ? line : strike).by !== id;
+  return (
+    can(role, 'drugs.witness') && (isOfEntry ? line : strike).by !== userId
+  );
 }
 
 /** A dose is put right on the MAR, so that the two cannot disagree. */
 export function mayStrike(
   line: DrugLine,
-  person: Person,
+  actor: Actor,
   actedAt: Instant,
 ): boolean {
   return (
     line.kind !== 'dose' &&
-    mayAmend({ author: line.by, acted_at: line.acted_at }, person, actedAt)
+    mayAmend({ author: line.by, acted_at: line.acted_at }, actor, actedAt)
   );
 }
 

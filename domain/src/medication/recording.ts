@@ -1,4 +1,4 @@
-import type { Role } from '../access/index.ts';
+import type { Actor } from '../access/index.ts';
 import { mayAmend } from '../amendments/index.ts';
 import type { BedsideTimes, FieldProblems } from '../core/index.ts';
 import { message } from '../text/index.ts';
@@ -19,15 +19,10 @@ import { recordsInTurn, rivalReports, standingRecord } from './records.ts';
 const OFFLINE_GRACE_HOURS = 48;
 const CLOCK_SLACK_MINUTES = 5;
 
-export interface Actor {
-  userId: string;
-  role: Role;
-}
-
 /** A person's window runs from their first record of the dose, and only while theirs stands. */
 export function mayAmendDose(
   records: readonly DoseRecord[],
-  { userId, role }: Actor,
+  actor: Actor,
   actedAt: Instant,
   syncedAt: Instant = actedAt,
 ): boolean {
@@ -39,7 +34,7 @@ export function mayAmendDose(
     addHours(actedAt, OFFLINE_GRACE_HOURS) >= syncedAt;
   return mayAmend(
     { author: first.by, acted_at: first.acted_at },
-    { id: userId, role },
+    actor,
     isBelievable ? actedAt : syncedAt,
   );
 }

@@ -1,15 +1,10 @@
-import { can, type Permission, type Role } from '../access/index.ts';
+import { can, type Actor, type Permission } from '../access/index.ts';
 import type { RequestContent, StaffRequest } from './request.ts';
 
 /** The largest claim, in ringgit, that an admin decides. */
 export const ADMIN_CLAIM_LIMIT = 500;
 
 type Undecided = RequestContent & Pick<StaffRequest, 'status' | 'requester'>;
-
-export interface Actor {
-  userId: string;
-  role: Role;
-}
 
 export function permissionToDecide({
   kind,

@@ -87,8 +87,7 @@ export async function amend<
     author: kind.authorOf(current).id,
     acted_at: current.acted_at,
   };
-  const person = { id: scope.userId, role: scope.role };
-  if (!mayAmend(first, person, times.acted_at, kind.permission))
+  if (!mayAmend(first, scope, times.acted_at, kind.permission))
     throw forbidden(message('amendments.nurseOnly'));
   if (!isMadeOn(current, input))
     throw conflict('stale_version', message('core.staleVersion'), { current });

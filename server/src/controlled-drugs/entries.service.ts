@@ -77,18 +77,16 @@ export class EntriesService {
     verdict: 'witness' | 'dispute',
     body: Witnessing,
   ): Promise<DrugLine> {
-    const person = { id: scope.userId, role: scope.role };
     return this.mark(scope, entryId, verdict, body, (line, signature) => {
-      if (!mayWitness(line, person, signature.acted_at))
+      if (!mayWitness(line, scope, signature.acted_at))
         throw conflict('own_entry', message('controlledDrugs.ownEntry'));
       return markPostings(entryId, verdict, body, signature);
     });
   }
 
   strike(scope: MemberScope, entryId: string, body: Strike): Promise<DrugLine> {
-    const person = { id: scope.userId, role: scope.role };
     return this.mark(scope, entryId, 'strike', body, (line, signature) => {
-      if (!mayStrike(line, person, signature.acted_at))
+      if (!mayStrike(line, scope, signature.acted_at))
         throw forbidden(
           message(
             line.kind === 'dose'

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice, Section } from '../../components/index.ts';
 import { describeFailure } from '../../i18n/i18n.ts';
 import { useNow } from '../../offline/useNow.ts';
-import { useCan, useMember } from '../../redux/hooks.ts';
+import { useActor, useCan } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
 import { RecordHistory } from './RecordHistory.tsx';
 import type { Amending } from './useAmend.ts';
@@ -39,14 +39,14 @@ export function RecordChanges<Content, Stored extends KeptRecord<Content>>({
   onStrike: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { user, centre } = useMember();
+  const actor = useActor();
   const { permission = 'care.record' } = kind;
   const isChangeable =
     useCan(permission) && !record.struck && record.write?.state !== 'rejected';
   const author = kind.authorOf(record);
   const isAllowed = mayAmend(
     { author: author.id, acted_at: record.acted_at },
-    { id: user.id, role: centre.role },
+    actor,
     useNow(),
     permission,
   );

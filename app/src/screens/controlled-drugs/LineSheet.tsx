@@ -13,7 +13,7 @@ import { Button, Fact, Row, Sheet } from '../../components/index.ts';
 import { say } from '../../i18n/i18n.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useNow } from '../../offline/useNow.ts';
-import { useCan, useMember } from '../../redux/hooks.ts';
+import { useActor, useCan, useTimezone } from '../../redux/hooks.ts';
 import {
   RecordHistory,
   type HistoryStep,
@@ -51,7 +51,8 @@ export function LineSheet(
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
-  const { user, centre } = useMember();
+  const actor = useActor();
+  const timezone = useTimezone();
   const mayExplain = useCan('drugs.explain');
   const [step, setStep] = useState<'strike' | 'explain'>();
   if (step === 'strike') return <StrikeForm {...props} />;
@@ -61,7 +62,7 @@ export function LineSheet(
     onClose();
     navigation.navigate('MarDay', {
       id: register.resident_id,
-      date: dayOf(line.at, centre.timezone),
+      date: dayOf(line.at, timezone),
     });
   }
   return (
@@ -95,14 +96,13 @@ export function LineSheet(
         />
       )}
       <WitnessButtons register={register} line={line} />
-      {!strikeOf(line) &&
-        mayStrike(line, { id: user.id, role: centre.role }, now) && (
-          <Button
-            variant="secondary"
-            label={t('controlledDrugs.strike.action')}
-            onPress={() => setStep('strike')}
-          />
-        )}
+      {!strikeOf(line) && mayStrike(line, actor, now) && (
+        <Button
+          variant="secondary"
+          label={t('controlledDrugs.strike.action')}
+          onPress={() => setStep('strike')}
+        />
+      )}
       {line.dose_id !== null && (
         <Button
           variant="secondary"

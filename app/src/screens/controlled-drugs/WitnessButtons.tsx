@@ -9,7 +9,7 @@ import {
   useAction,
   type Action,
 } from '../../components/index.ts';
-import { useCan, useMember } from '../../redux/hooks.ts';
+import { useActor, useCan } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
 import { useDrugWriter } from './drugWrites.ts';
 import { DisputeForm } from './RemarkForms.tsx';
@@ -18,7 +18,7 @@ import type { PlacedLine } from './useRegisters.ts';
 export function useWitnessing(): Action<[PlacedLine[]]> & {
   isMineToWitness: (placed: PlacedLine) => boolean;
 } {
-  const { user, centre } = useMember();
+  const actor = useActor();
   const { remark } = useDrugWriter();
   const action = useAction(async (placed: PlacedLine[]) => {
     for (const { register, line } of placed)
@@ -27,8 +27,7 @@ export function useWitnessing(): Action<[PlacedLine[]]> & {
   return {
     ...action,
     isMineToWitness: ({ line }) =>
-      awaitsWitness(line) &&
-      mayWitness(line, { id: user.id, role: centre.role }),
+      awaitsWitness(line) && mayWitness(line, actor),
   };
 }
 

@@ -1,8 +1,8 @@
+import type { Actor } from '@santun/domain/access';
 import {
   mayCancel,
   mayDecide,
   mayWithdraw,
-  type Actor,
   type Decision,
   type StaffRequest,
   type Withdrawal,

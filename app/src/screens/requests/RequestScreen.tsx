@@ -11,13 +11,13 @@ import {
   ScrollBody,
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
+import { useActor } from '../../redux/hooks.ts';
 import { LeaveOutlookCards } from '../leave/LeaveOutlookCards.tsx';
 import { AttachmentRow } from './Attachment.tsx';
 import { actionsOn, RequestActions } from './RequestActions.tsx';
 import { RequestSummary } from './RequestCard.tsx';
 import { RequestHistory } from './RequestHistory.tsx';
 import { StockOutlook } from './StockOutlook.tsx';
-import { useActor } from './useActor.ts';
 import { useRequestWording } from './useRequestWording.ts';
 
 interface Props {

@@ -6,8 +6,8 @@ import {
 } from '@santun/domain/requests';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat.ts';
+import { useActor } from '../../redux/hooks.ts';
 import { leaveTypeName, useDayRange } from '../leave/wording.ts';
-import { useActor } from './useActor.ts';
 
 interface Labelled {
   label: string;

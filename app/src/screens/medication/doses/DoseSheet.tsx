@@ -30,7 +30,7 @@ import {
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
-import { useCan, useMember, useTimezone } from '../../../redux/hooks.ts';
+import { useActor, useCan, useTimezone } from '../../../redux/hooks.ts';
 import { RecordHistory } from '../../amendments/RecordHistory.tsx';
 import { DoseLines } from '../../controlled-drugs/OnTheDose.tsx';
 import { dotted, recordTitle } from '../wording.ts';
@@ -87,7 +87,7 @@ function OpenDose(props: DoseSheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { user, centre } = useMember();
+  const actor = useActor();
   const mayRecord = useCan('care.record');
   const status = useStatusPill(entry);
   const marks = useDoseMarks(entry);
@@ -99,7 +99,6 @@ function OpenDose(props: DoseSheetProps): ReactElement {
   if (step === 'record') return <DoseForm {...props} />;
   if (step === 'followUp') return <FollowUpForm {...props} />;
 
-  const actor = { userId: user.id, role: centre.role };
   const mayChange = !entry.by || mayAmendDose(entry.records, actor, now);
   const steps = entry.records.map(record => ({
     id: record.id,
