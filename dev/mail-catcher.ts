@@ -4,7 +4,7 @@ import type { Mail } from '@santun/server/platform/outbox/senders';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface MailCatcher {
+interface MailCatcher {
   url: string;
   close: () => Promise<void>;
 }

@@ -6,7 +6,7 @@ import { CorrectedClock } from '../../app/src/offline/CorrectedClock.ts';
 import { WriteQueue } from '../../app/src/offline/WriteQueue.ts';
 import { PASSWORD } from '../../server/test/index.ts';
 
-export type Fate = 'delivered' | 'request lost' | 'reply lost' | 'portal';
+type Fate = 'delivered' | 'request lost' | 'reply lost' | 'portal';
 
 const http = getAdapter('http');
 

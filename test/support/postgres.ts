@@ -8,7 +8,7 @@ import { postgresFolder } from './programs.ts';
 
 const NOBODY = 65534;
 
-export interface Cluster {
+interface Cluster {
   url: string;
   /** `immediate` is a crash: nothing is flushed, and the next start has to recover. */
   halt: (mode: 'fast' | 'immediate') => Promise<unknown>;

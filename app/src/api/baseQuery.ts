@@ -18,7 +18,7 @@ export interface Call extends Pick<
   allPages?: boolean;
 }
 
-export interface CallOptions {
+interface CallOptions {
   /** Keeps a reply that expires, such as a signed URL, out of the phone's storage. */
   isFleeting?: boolean;
   /** For the calls that need no sign-in. */

@@ -7,7 +7,7 @@ const isCode = ({ filename = '' }: StackFrame): boolean =>
   /\.(js|bundle|jsbundle)$/.test(filename);
 
 /** An error's text, the page's address and the trail of taps can each hold resident data. */
-export function withoutPersonalData(event: ErrorEvent): ErrorEvent {
+function withoutPersonalData(event: ErrorEvent): ErrorEvent {
   const values = event.exception?.values?.map(exception => ({
     ...exception,
     value: exception.type,

@@ -58,7 +58,7 @@ export interface QueuedWrite<
   reply?: Partial<Reply>;
 }
 
-export type QueueStorage = Pick<
+type QueueStorage = Pick<
   AsyncStorage,
   'getAllKeys' | 'getMany' | 'setItem' | 'setMany' | 'removeMany'
 >;

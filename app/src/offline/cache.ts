@@ -7,7 +7,7 @@ const PART_LENGTH = 200_000;
 const PART_MARK = '\n';
 const KEPT_HOURS = 14 * 24;
 
-export interface Cached {
+interface Cached {
   value: unknown;
   fetchedAt: Instant;
 }

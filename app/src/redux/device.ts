@@ -4,7 +4,7 @@ import { USUAL_IDLE_MINUTES } from '@santun/domain/ward-phone';
 import { fixedServerUrl } from '../device/origin';
 
 /** What belongs to this phone, whoever is signed in. */
-export interface DeviceState {
+interface DeviceState {
   language: Language;
   serverUrl: string | null;
   sentryDsn: string | null;

@@ -9,7 +9,7 @@ export interface AlertResponse {
   nurse_connected: boolean;
 }
 
-export type ResponseState =
+type ResponseState =
   'acknowledged' | 'sending' | 'waiting' | 'offline' | 'noNurse' | 'unanswered';
 
 /** What to tell whoever recorded a flagged reading or an incident. Undefined: there is nothing to tell. */

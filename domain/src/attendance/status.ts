@@ -35,7 +35,7 @@ export function shiftToShow(
 export type ClockDirection = 'in' | 'out';
 
 /** A tap on the clock button, as the phone remembers it. */
-export interface Clocking {
+interface Clocking {
   id: string;
   user_id: string;
   direction: ClockDirection;

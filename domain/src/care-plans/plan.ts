@@ -54,7 +54,7 @@ export interface CarePlan {
   tasks: CareTask[];
 }
 
-export interface Progress {
+interface Progress {
   done: number;
   total: number;
   percent: number;

@@ -4,7 +4,7 @@ import { message, type Message } from '../text/index.ts';
 /** The first fault of each field, by its path. The whole value's path is `''`. */
 export type FieldProblems = Record<string, Message>;
 
-export type Validated<Value> =
+type Validated<Value> =
   { ok: true; value: Value } | { ok: false; problems: FieldProblems };
 
 export function validate<Value>(

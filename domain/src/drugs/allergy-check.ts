@@ -6,7 +6,7 @@ import {
   type DrugRecognition,
 } from './reading/drug-text.ts';
 
-export interface AllergyQuery extends DrugEntry {
+interface AllergyQuery extends DrugEntry {
   /** The resident's allergies as staff wrote them. */
   allergies: string;
 }

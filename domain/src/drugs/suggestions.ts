@@ -5,7 +5,7 @@ import { medicineNames } from './table/catalogue.ts';
 import { isBrand } from './table/format.ts';
 import type { Ingredient } from './table/sections.ts';
 
-export interface DrugSuggestion {
+interface DrugSuggestion {
   name: string;
   kind: 'generic' | 'brand';
   ingredients: readonly Ingredient[];

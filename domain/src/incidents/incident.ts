@@ -45,7 +45,7 @@ export interface IncidentPhoto {
   acted_at: Instant;
 }
 
-export interface IncidentReport extends KeptRecord<IncidentContent> {
+interface IncidentReport extends KeptRecord<IncidentContent> {
   author: string;
   author_name: string;
   /** The version that was last signed off. */

@@ -15,7 +15,7 @@ import {
   type Prescription,
 } from './order.ts';
 
-export interface AllergyStanding extends AllergyCheck {
+interface AllergyStanding extends AllergyCheck {
   /** A nurse's override, for as long as neither the allergies nor the order has changed. */
   override?: AllergyOverride;
   /** Something matches, and no override answers it. */

@@ -86,7 +86,7 @@ export function minutesOffTime(
 export type TimedReport = DoseReport &
   BedsideTimes & { id: string; given_at: Instant };
 
-export interface Verdict {
+interface Verdict {
   /** A report that loses is kept beside the record that stands. A forbidden one is not. */
   outcome: 'stands' | 'loses' | 'forbidden';
   concerns: Concern[];

@@ -8,7 +8,7 @@ import {
   type MarEntry,
 } from './dose.ts';
 
-export type OutcomeRecord = DoseRecord & { status: DoseOutcome };
+type OutcomeRecord = DoseRecord & { status: DoseOutcome };
 
 export function isFollowUp({ status }: Pick<DoseRecord, 'status'>): boolean {
   return EFFECTS.includes(status as Effect);

@@ -11,7 +11,7 @@ import {
 import { message } from '../text/index.ts';
 
 /** At three bytes a character, this still fits PostgreSQL's 8,000-byte notification. */
-export const LONGEST_MESSAGE = 2000;
+const LONGEST_MESSAGE = 2000;
 
 const seq = integer(0, 999_999_999);
 const channelName = text(60).required();

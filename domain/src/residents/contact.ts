@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
-export interface CallableNumber {
+interface CallableNumber {
   written: string;
   /** A `tel:` address. */
   uri: string;

@@ -110,7 +110,7 @@ export function peopleOf(
   );
 }
 
-export type WorkloadWarning = 'overHours' | 'noRestDay';
+type WorkloadWarning = 'overHours' | 'noRestDay';
 
 export function warningsFor({ minutes, days }: Workload): WorkloadWarning[] {
   const warnings: WorkloadWarning[] = [];
@@ -119,7 +119,7 @@ export function warningsFor({ minutes, days }: Workload): WorkloadWarning[] {
   return warnings;
 }
 
-export interface Cover {
+interface Cover {
   kind: ShiftKind;
   people: number;
   nurses: number;

@@ -1,7 +1,7 @@
 import { message } from '../text/index.ts';
 import { textOf, unreadable, type Cell, type CellReading } from './cells.ts';
 
-export type DecimalMark = '.' | ',';
+type DecimalMark = '.' | ',';
 
 const WRITTEN = {
   '.': /^[+-]?(\d*|[1-9]\d{0,2}([, ]\d{3})+)(\.\d*)?(e[+-]\d\d?)?$/,

@@ -65,7 +65,7 @@ const knownHeadings = (list: ListName, { cells }: SheetRow): number =>
       .flatMap(cell => fieldHeaded(list, excerptOf(cell)) ?? []),
   ).size;
 
-export interface Header {
+interface Header {
   row: SheetRow;
   known: number;
   /** Known headings count most, and then the number of cells. */

@@ -9,7 +9,7 @@ export type ListRecord = Partial<
 >;
 
 /** A stored value as an export writes it, which is a spelling that an import reads back. */
-export function cellFor(
+function cellFor(
   field: ListField,
   record: ListRecord,
   { timezone, language }: Omit<Setting, 'today'>,

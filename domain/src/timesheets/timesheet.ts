@@ -47,7 +47,7 @@ export interface Timesheet {
   rows: TimesheetRow[];
 }
 
-export interface MonthOfWork {
+interface MonthOfWork {
   /** Its first day. */
   month: Day;
   staff: StaffMember[];

@@ -1,6 +1,6 @@
 import { SIGNS, type Observations, type Sign } from './reading.ts';
 
-export type Flag = 'low' | 'high';
+type Flag = 'low' | 'high';
 
 const LIMITS: Record<
   Sign,

@@ -12,7 +12,7 @@ import { fingerprint } from './secrets.ts';
 const WINDOW_MINUTES = 15;
 
 /** The most failed tries that each key may have in a window. */
-export type Limits = Record<string, number>;
+type Limits = Record<string, number>;
 
 /** Limits on guessing. They live in the database, so they hold across replicas. */
 @Injectable()

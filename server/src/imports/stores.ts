@@ -10,7 +10,7 @@ import { lockRegister, placeFitter } from '../residents/register.ts';
 import { residents } from '../residents/residents.tables.ts';
 
 /** Where a list is kept. Each step is the one that the list's own form takes. */
-export interface Store<Entry> {
+interface Store<Entry> {
   createAction: AuditEvent['action'];
   /** Makes other additions wait until the transaction ends. */
   lock: (scope: MemberScope) => Promise<void>;

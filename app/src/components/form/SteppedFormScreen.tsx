@@ -7,7 +7,7 @@ import { FormScreen } from './FormScreen.tsx';
 import { useUnsavedTyping } from './unsavedTyping.ts';
 import type { Form } from './useForm.ts';
 
-export interface FormStep<Draft> {
+interface FormStep<Draft> {
   name: string;
   /** These must be right before the next step opens. */
   fields: Path<Draft>[];

@@ -5,6 +5,7 @@ import {
   type HandedDose,
   type HandoverItem,
 } from '@santun/domain/handover';
+import { orderInFull } from '@santun/domain/medication';
 import { dotted } from '@santun/domain/text';
 import {
   describeConcerns,
@@ -23,7 +24,7 @@ import { i18n, say } from '../../i18n/i18n.ts';
 import { labelled } from '../../i18n/phrases.ts';
 import type { Format } from '../../i18n/useFormat.ts';
 import { accountOf, KIND_GLYPHS } from '../incidents/wording.ts';
-import { concernName, orderInFull } from '../medication/wording.ts';
+import { concernName } from '../medication/wording.ts';
 import type { ResidentTab } from '../residents/ResidentScreen.tsx';
 import { wardName } from './names.ts';
 

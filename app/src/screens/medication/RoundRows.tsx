@@ -1,4 +1,5 @@
 import type { RoundSummary } from '@santun/domain/medication';
+import { dotted } from '@santun/domain/text';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
-import { dotted, roundEnd, roundName } from './wording.ts';
+import { roundEnd, roundName } from './wording.ts';
 
 interface Props {
   rounds: readonly RoundSummary[];

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { MarEntry, RoundSummary } from '@santun/domain/medication';
 import { filterResidents, placesOf } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import PillGlyph from 'lucide-react-native/icons/pill';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
@@ -36,7 +37,7 @@ import { DoseSheet } from './doses/DoseSheet.tsx';
 import { RoundRows } from './RoundRows.tsx';
 import { RoundStop } from './RoundStop.tsx';
 import { FOLLOW_UPS, HOMECARE, useRound, type Stop } from './useRound.ts';
-import { dotted, roundEnd, roundName } from './wording.ts';
+import { roundEnd, roundName } from './wording.ts';
 
 // A shorter round is quicker to scroll than to search.
 const STOPS_WORTH_SEARCHING = 15;

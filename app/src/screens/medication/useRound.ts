@@ -33,7 +33,7 @@ export interface Stop {
   entries: MarEntry[];
 }
 
-export interface WardRound {
+interface WardRound {
   reading: Reading<Chart | Resident[]>;
   residents: Resident[];
   orders: OrderDoses[];

@@ -13,18 +13,6 @@ import { i18n, say } from '../../i18n/i18n.ts';
 import { appWords } from '../../i18n/phrases.ts';
 import type { Format } from '../../i18n/useFormat.ts';
 
-// What printouts say too is worded in the domain.
-export { dotted } from '@santun/domain/text';
-export {
-  orderInFull,
-  recentUse,
-  recordTitle,
-  rivalReport,
-  ROUTES,
-  scheduleOf,
-  weekdayName,
-} from '@santun/domain/medication';
-
 export const routeName = (route: string): string => routeIn(route, appWords());
 
 export const doseAndRoute = (

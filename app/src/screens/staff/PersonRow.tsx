@@ -7,7 +7,7 @@ import { Avatar, ListRow, StatusPill } from '../../components/index.ts';
 import { useNow } from '../../offline/useNow.ts';
 import type { Tone } from '../../theme/index.ts';
 
-export type Person = StaffMember | Invitation;
+type Person = StaffMember | Invitation;
 
 const TONES = {
   invited: 'info',

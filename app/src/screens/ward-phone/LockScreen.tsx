@@ -16,7 +16,7 @@ import { InSheetContext } from '../../components/Sheet.tsx';
 import { useIsOnline, useStoreValue } from '../../redux/hooks.ts';
 import { makeWayForNewcomer } from '../../redux/wardPhone.ts';
 import { space, themedStyles } from '../../theme/index.ts';
-import { PersonRow } from './PersonRow.tsx';
+import { HolderRow } from './HolderRow.tsx';
 import { UnlockCard } from './UnlockCard.tsx';
 import { UrgentNotice } from './UrgentNotice.tsx';
 
@@ -65,7 +65,7 @@ export function LockScreen(): ReactElement {
           <Section title={t(chosen ? 'wardPhone.notYou' : 'wardPhone.tapName')}>
             <RowGroup>
               {others.map(person => (
-                <PersonRow
+                <HolderRow
                   key={person.id}
                   person={person}
                   onPress={() => setChosenId(person.id)}

@@ -19,7 +19,7 @@ import { useMember, useStoreValue } from '../../redux/hooks.ts';
 import { store } from '../../redux/store.ts';
 import { space } from '../../theme/index.ts';
 import { SignOutButton } from '../accounts/SignOutButton.tsx';
-import { PersonRow } from './PersonRow.tsx';
+import { HolderRow } from './HolderRow.tsx';
 import { useHolder } from './useHolders.ts';
 
 function IdleChoice(): ReactElement {
@@ -87,7 +87,7 @@ export function WardPhoneScreen({
             <Section title={t('wardPhone.holders')}>
               <RowGroup>
                 {holders.map(({ me }) => (
-                  <PersonRow key={me.id} person={me} />
+                  <HolderRow key={me.id} person={me} />
                 ))}
               </RowGroup>
             </Section>

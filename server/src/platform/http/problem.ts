@@ -5,7 +5,7 @@ import { minutesBetween, type Instant } from '@santun/domain/time';
 import type { Schema } from 'yup';
 import type { MemberScope, Transaction } from '../database/scope.ts';
 
-export interface ProblemExtras {
+interface ProblemExtras {
   fields?: FieldProblems;
   current?: unknown;
   detail?: Record<string, unknown>;

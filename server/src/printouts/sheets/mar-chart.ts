@@ -41,7 +41,7 @@ import { inSteps, type Printing, type Sheet } from './printing.ts';
 import { tableOf } from './tables.ts';
 
 /** One resident's month. */
-export interface MonthChart extends Chart {
+interface MonthChart extends Chart {
   month: Month;
   /** Earliest first. */
   entries: MarEntry[];

@@ -17,7 +17,7 @@ import type { Printing } from './printing.ts';
 import { cell, listTable, oneLine, strong, type Optional } from './tables.ts';
 
 /** Who stopped each of a resident's stopped orders and why, by the order's id. */
-export type Stops = Record<string, { by: string; reason: string | null }>;
+type Stops = Record<string, { by: string; reason: string | null }>;
 
 interface OrderEvent {
   at: Instant;

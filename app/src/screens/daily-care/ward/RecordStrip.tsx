@@ -20,7 +20,7 @@ import { isFresh, UndoButton } from '../Undo.tsx';
 import { useRecordCare, type NewCare } from '../useRecordCare.ts';
 import { alreadyRecorded } from '../wording.ts';
 
-export interface StripChoice {
+interface StripChoice {
   /** As short as the button. */
   face: string;
   /** Read out by screen readers. */

@@ -4,9 +4,11 @@ import {
   currentVersion,
   givingsOf,
   isActive,
+  recentUse,
   type DoseSource,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import { sortBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +16,7 @@ import { ListRow, RowGroup, StatusPill } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow, useToday } from '../../../offline/useNow.ts';
 import { useResidentOrders } from '../useDoses.ts';
-import { doseAndRoute, dotted, recentUse } from '../wording.ts';
+import { doseAndRoute } from '../wording.ts';
 import { DoseForm } from './DoseForm.tsx';
 
 const UNSAVED_ID = 'unsaved';

@@ -6,6 +6,7 @@ import {
   bedsideProblems,
   DOSE_OUTCOMES,
   doseFormSchema,
+  recordTitle,
   standingRecord,
   stockQuantity,
   takesStock,
@@ -16,6 +17,7 @@ import {
   type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
 import { mapValues } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
@@ -38,7 +40,6 @@ import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow } from '../../../offline/useNow.ts';
 import { useResidentOrders } from '../useDoses.ts';
-import { dotted, recordTitle } from '../wording.ts';
 import { DoseHeader } from './DoseHeader.tsx';
 import { useRecordDose, type Said } from './doseWrites.ts';
 import { GivingCautions } from './GivingCautions.tsx';

@@ -1,5 +1,6 @@
 import {
   allergyStanding,
+  scheduleOf,
   versionOf,
   type MarEntry,
   type Order,
@@ -14,7 +15,7 @@ import {
   ResidentIdentity,
 } from '../../residents/ResidentIdentity.tsx';
 import { AllergyResult } from '../AllergyResult.tsx';
-import { doseAndRoute, scheduleOf } from '../wording.ts';
+import { doseAndRoute } from '../wording.ts';
 
 interface Props {
   resident: Resident;

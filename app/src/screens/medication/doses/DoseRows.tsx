@@ -5,6 +5,7 @@ import {
   isMissedByClock,
   minutesOffTime,
   orderConcern,
+  rivalReport,
   rivalReports,
   versionOf,
   type DoseAtHand,
@@ -13,6 +14,7 @@ import {
   type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {
   memo,
@@ -32,7 +34,7 @@ import { useNow } from '../../../offline/useNow.ts';
 import { useIsOnline } from '../../../redux/hooks.ts';
 import type { Tone } from '../../../theme/index.ts';
 import { ControlledMark } from '../../controlled-drugs/OnTheDose.tsx';
-import { concernName, doseAndRoute, dotted, rivalReport } from '../wording.ts';
+import { concernName, doseAndRoute } from '../wording.ts';
 import { useDoseWrites } from './doseWrites.ts';
 
 const TONES: Record<DoseStatus, Tone> = {

@@ -5,13 +5,14 @@ import {
   entryById,
   mayAmendDose,
   mayStrikeRival,
+  recordTitle,
   rivalReports,
   type DoseRecord,
   type DoseSource,
   type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
-import { message } from '@santun/domain/text';
+import { dotted, message } from '@santun/domain/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -33,7 +34,6 @@ import { useNow } from '../../../offline/useNow.ts';
 import { useActor, useCan, useTimezone } from '../../../redux/hooks.ts';
 import { RecordHistory } from '../../amendments/RecordHistory.tsx';
 import { DoseLines } from '../../controlled-drugs/OnTheDose.tsx';
-import { dotted, recordTitle } from '../wording.ts';
 import { DoseForm, type DoseSheetProps } from './DoseForm.tsx';
 import { DoseHeader } from './DoseHeader.tsx';
 import { useDoseMarks, useStatusPill } from './DoseRows.tsx';

@@ -7,6 +7,9 @@ import {
   entryAsSeen,
   givingsOf,
   minutesOffTime,
+  orderInFull,
+  recentUse,
+  rivalReport,
   rivalReports,
   type DoseAtHand,
   type MarEntry,
@@ -20,13 +23,7 @@ import { useFormat } from '../../../i18n/useFormat.ts';
 import { useNow, useToday } from '../../../offline/useNow.ts';
 import { useIsOnline, useTimezone } from '../../../redux/hooks.ts';
 import { DuplicateNotice } from '../AllergyResult.tsx';
-import {
-  concernName,
-  givenBefore,
-  orderInFull,
-  recentUse,
-  rivalReport,
-} from '../wording.ts';
+import { concernName, givenBefore } from '../wording.ts';
 
 interface Props {
   dose: DoseAtHand;

@@ -1,4 +1,8 @@
-import { doseReportSchema, type DoseRecord } from '@santun/domain/medication';
+import {
+  doseReportSchema,
+  rivalReport,
+  type DoseRecord,
+} from '@santun/domain/medication';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,7 +13,6 @@ import {
   useForm,
 } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
-import { rivalReport } from '../wording.ts';
 import type { DoseSheetProps } from './DoseForm.tsx';
 import { DoseHeader } from './DoseHeader.tsx';
 import { useRecordDose } from './doseWrites.ts';

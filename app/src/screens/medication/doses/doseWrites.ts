@@ -3,18 +3,19 @@ import {
   isFollowUp,
   isOvertaken,
   recordStruck,
+  recordTitle,
   type ChartedOrder,
   type DoseRecord,
   type MarEntry,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import { dayOf } from '@santun/domain/time';
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { useQueuedWrites, useQueueWrite } from '../../../offline/queue.ts';
 import type { QueuedWrite } from '../../../offline/WriteQueue.ts';
 import { useTimezone } from '../../../redux/hooks.ts';
-import { dotted, recordTitle } from '../wording.ts';
 
 const KIND = 'dose.record';
 

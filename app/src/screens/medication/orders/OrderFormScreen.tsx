@@ -5,6 +5,7 @@ import {
   currentVersion,
   duplicatesOf,
   GIVERS,
+  ROUTES,
   weeklyDrugInDoubt,
   type OrderVersion,
 } from '@santun/domain/medication';
@@ -40,7 +41,7 @@ import {
 } from '../../residents/ResidentIdentity.tsx';
 import { AllergyResult, DuplicateNotice } from '../AllergyResult.tsx';
 import { useActiveOrders, useResidentOrders } from '../useDoses.ts';
-import { routeName, ROUTES } from '../wording.ts';
+import { routeName } from '../wording.ts';
 import { DrugField, IngredientsField } from './DrugFields.tsx';
 import { NextDoses } from './NextDoses.tsx';
 import { draftOf } from './orderDraft.ts';

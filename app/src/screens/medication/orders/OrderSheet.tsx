@@ -5,6 +5,8 @@ import {
   duplicatesOf,
   isActive,
   orderDecisionSchema,
+  orderInFull,
+  scheduleOf,
   type Medication,
   type Order,
 } from '@santun/domain/medication';
@@ -40,7 +42,7 @@ import {
 } from '../../amendments/RecordHistory.tsx';
 import { AllergyResult, DuplicateNotice } from '../AllergyResult.tsx';
 import { useActiveOrders } from '../useDoses.ts';
-import { doseAndRoute, orderInFull, scheduleOf } from '../wording.ts';
+import { doseAndRoute } from '../wording.ts';
 
 /** An order from the resident's full list also tells how it ended. */
 export type ListedOrder = Order &

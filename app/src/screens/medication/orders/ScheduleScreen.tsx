@@ -3,6 +3,7 @@ import {
   allergyStanding,
   currentVersion,
   duplicatesOf,
+  scheduleOf,
   type Medication,
   type Order,
 } from '@santun/domain/medication';
@@ -37,7 +38,7 @@ import { useCan } from '../../../redux/hooks.ts';
 import { ForResident } from '../../residents/ForResident.tsx';
 import { PresenceNotice } from '../../residents/PresenceNotice.tsx';
 import { useActiveOrders } from '../useDoses.ts';
-import { doseAndRoute, scheduleOf } from '../wording.ts';
+import { doseAndRoute } from '../wording.ts';
 import { OrderSheet, type ListedOrder } from './OrderSheet.tsx';
 
 const LISTS = ['active', 'past'] as const;

@@ -1,4 +1,4 @@
-import { MOST_TIMES, PATTERNS } from '@santun/domain/medication';
+import { MOST_TIMES, PATTERNS, weekdayName } from '@santun/domain/medication';
 import { isEqual, range } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -20,7 +20,6 @@ import {
 } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { space } from '../../../theme/index.ts';
-import { weekdayName } from '../wording.ts';
 import type { OrderFieldProps } from './DrugFields.tsx';
 import type { OrderDraft } from './orderDraft.ts';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow } from '../../components/index.ts';
 import { useUnsentCount } from '../accounts/useUnsentCount.ts';
 
-export function PersonRow({
+export function HolderRow({
   person,
   onPress,
 }: {

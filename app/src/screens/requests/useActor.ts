@@ -1,0 +1,1 @@
+export { useActor } from '../../redux/hooks.ts';
