@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { message } from '@santun/domain/text';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { flagged, inboxOf, raiseAlert, summaryOf } from '../../test/alerts.ts';
 import {
   addCentre,
   addMember,
@@ -43,22 +43,10 @@ const everyone = () => [
   centre.management,
 ];
 const emailsOf = people => people.map(({ email }) => email).sort();
-const inboxOf = async person => (await ok(person.get('/alerts'))).items;
-const summaryOf = person => ok(person.get('/alerts/summary'));
 const mute = (person, group) =>
   person.put('/alerts/preferences', { group, muted: true });
 
-const flagged = (overrides = {}) => ({
-  kind: 'vitals_flagged',
-  to: 'nursesOnShift',
-  text: message('core.notAddress', { scheme: 'Tan Ah Kow' }),
-  link: `residents/${randomUUID()}?tab=vitals`,
-  ...overrides,
-});
-const raise = (overrides?) =>
-  server.asSystem(centre.id, scope =>
-    server.get(AlertsService).raise(scope, flagged(overrides)),
-  );
+const raise = (overrides?) => raiseAlert(server, centre, overrides);
 
 const clockIn = ({ id }) =>
   server.asSystem(centre.id, ({ db, now }) =>
@@ -178,30 +166,6 @@ describe('who gets an alert', () => {
   });
 });
 
-describe('the inbox', () => {
-  test('pages newest first with nothing skipped', async () => {
-    const links = Array.from({ length: 60 }, (_, index) => `stock/${index}`);
-    for (const link of links)
-      await raise({ kind: 'low_stock', to: { users: [offDuty.id] }, link });
-    const first = await ok(offDuty.get('/alerts'));
-    const second = await ok(offDuty.get(`/alerts?cursor=${first.next}`));
-    expect([...first.items, ...second.items].map(({ link }) => link)).toEqual(
-      links.reverse(),
-    );
-    expect(second.next).toBeNull();
-  });
-
-  test("reading is one person's, and acknowledges nothing", async () => {
-    for (let count = 0; count < 3; count++) await raise();
-    const [{ id }] = await inboxOf(centre.nurse);
-    await ok(centre.nurse.post(`/alerts/${id}/read`));
-    expect((await summaryOf(centre.nurse)).unread).toBe(2);
-    await ok(centre.nurse.post('/alerts/read'));
-    const { unread, urgent } = await summaryOf(centre.nurse);
-    expect([unread, urgent.length]).toEqual([0, 3]);
-    expect((await summaryOf(offDuty)).unread).toBe(3);
-  });
-});
 
 describe('acknowledgement and escalation', () => {
   test('the first acknowledgement stands for everyone, and stops escalation', async () => {
