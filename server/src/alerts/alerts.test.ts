@@ -166,7 +166,6 @@ describe('who gets an alert', () => {
   });
 });
 
-
 describe('acknowledgement and escalation', () => {
   test('the first acknowledgement stands for everyone, and stops escalation', async () => {
     await raise();

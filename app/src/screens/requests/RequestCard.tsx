@@ -19,9 +19,9 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
+import { useActor } from '../../redux/hooks.ts';
 import { themedStyles, type Tone } from '../../theme/index.ts';
 import { KIND_GLYPHS } from './kinds.ts';
-import { useActor } from './useActor.ts';
 import { useRequestWording } from './useRequestWording.ts';
 
 const STATUS_TONES: Record<RequestStatus, Tone> = {

@@ -1,1 +1,0 @@
-export { useActor } from '../../redux/hooks.ts';
