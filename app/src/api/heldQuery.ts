@@ -1,5 +1,6 @@
 import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
 import type { Held } from '@santun/domain/sync';
+import { startOfMinute } from '@santun/domain/time';
 import { isEqual } from 'es-toolkit';
 import { reportCrash } from '../device/crashReports.ts';
 import {
@@ -27,8 +28,6 @@ interface State<Data> {
   session: SessionState;
   api: { queries: Record<string, { data?: Data } | undefined> };
 }
-
-const minuteOf = ({ as_of }: Held): string => as_of.slice(0, 16);
 
 /**
  * A `queryFn` like any stored read, except that it asks only for what has
@@ -64,7 +63,9 @@ export function heldQuery<Data extends Held>({
         }),
       );
       const canWait =
-        held && isLarge(value) && minuteOf(held) === minuteOf(value);
+        held &&
+        isLarge(value) &&
+        startOfMinute(held.as_of) === startOfMinute(value.as_of);
       if (isEqual(caller, callerOf(state().session))) {
         const cached = { value, fetchedAt: value.as_of };
         if (canWait) supersedeCached(key, cached);

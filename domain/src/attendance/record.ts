@@ -10,6 +10,7 @@ import {
 import {
   addHours,
   minutesBetween,
+  startOfMinute,
   type Day,
   type Instant,
 } from '../time/index.ts';
@@ -64,7 +65,7 @@ export function needsFixing(
 
 // Seconds are dropped first, so that a duration agrees with the times on screen.
 const wholeMinutes = (from: Instant, to: Instant): number =>
-  minutesBetween(`${from.slice(0, 16)}Z`, `${to.slice(0, 16)}Z`);
+  minutesBetween(startOfMinute(from), startOfMinute(to));
 
 /** Records that are open, voided or waiting to be fixed add nothing. */
 export function workedMinutes(records: readonly AttendanceRecord[]): number {

@@ -1,6 +1,11 @@
 import { minBy, sortBy } from 'es-toolkit';
 import { sharedIngredients, type DrugEntry } from '../drugs/index.ts';
-import { addHours, minutesBetween, type Instant } from '../time/index.ts';
+import {
+  addHours,
+  minutesBetween,
+  startOfMinute,
+  type Instant,
+} from '../time/index.ts';
 import type { ChartedOrder, Concern, DoseRecord } from './dose.ts';
 import { versionOf, type Prescription } from './order.ts';
 import { givings } from './records.ts';
@@ -17,10 +22,8 @@ export interface AsNeededUse {
 }
 
 /** To the minute, as people read and enter them. */
-const toMinute = (at: Instant): Instant => `${at.slice(0, 16)}:00.000Z`;
-
 export const timeGiven = ({ given_at, acted_at }: DoseRecord): Instant =>
-  toMinute(given_at ?? acted_at);
+  startOfMinute(given_at ?? acted_at);
 
 const isSameMedicine = (one: DrugEntry, other: DrugEntry): boolean =>
   one.drug.toLowerCase() === other.drug.toLowerCase() ||
@@ -76,7 +79,7 @@ export function limitsBroken(
   given: readonly DoseRecord[],
   givenAt: Instant,
 ): Concern[] {
-  const at = toMinute(givenAt);
+  const at = startOfMinute(givenAt);
   const others = given.map(timeGiven);
   const all = [...others, at];
   const gap = min_gap_hours ?? 0;
@@ -122,7 +125,7 @@ export function givingTooClose(
   givenAt: Instant,
 ): DoseRecord | undefined {
   const distance = (record: DoseRecord): number =>
-    Math.abs(minutesBetween(timeGiven(record), toMinute(givenAt)));
+    Math.abs(minutesBetween(timeGiven(record), startOfMinute(givenAt)));
   const gap = Math.min(
     shortestInterval(schedule) / 2,
     LONGEST_GAP_DAYS * DAY_MINUTES,

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { message } from '@santun/domain/text';
+import { startOfMinute } from '@santun/domain/time';
 import type { FastifyRequest } from 'fastify';
 import { Clock } from '../platform/clock.ts';
 import { tooOften } from '../platform/http/problem.ts';
@@ -7,8 +8,6 @@ import { LIMITS } from '../platform/limits.ts';
 import { Gate } from './gate.ts';
 import { tokenOf } from './policy.ts';
 import { Replays } from './replays.ts';
-
-const TO_THE_MINUTE = '2027-03-01T08:00'.length;
 
 /** So many for each key in each minute of the clock. Only that minute's keys are held. */
 class Allowance {
@@ -22,7 +21,7 @@ class Allowance {
 
   spend(key: string): void {
     const now = this.clock.now();
-    const minute = now.slice(0, TO_THE_MINUTE);
+    const minute = startOfMinute(now);
     if (minute !== this.minute) this.counts.clear();
     this.minute = minute;
     const count = this.counts.get(key) ?? 0;
