@@ -63,6 +63,16 @@ test("errors come in the caller's language", async () => {
   });
 });
 
+test('background reads that are refused give up their turn to the rest', async () => {
+  const queries = ['mark=x', 'mark=x', 'mark=x', '', '', ''];
+  const replies = await Promise.all(
+    queries.map(query => ours.nurse.get(`/mar/chart?${query}`)),
+  );
+  expect(replies.map(({ status }) => status)).toEqual([
+    400, 400, 400, 200, 200, 200,
+  ]);
+});
+
 test("a socket hears only its user's centres", async () => {
   const [ourSocket, theirSocket] = [
     await ours.nurse.socket(),
