@@ -63,7 +63,7 @@ export interface Area {
   /** The first route of a stage is the one that the stage opens on. */
   routes: { [Name in keyof StackParams]?: Route<Name> };
   /** Rows under More. */
-  menu?: (Shortcut & { group: 'work' | 'centre' | 'account' })[];
+  menu?: (Shortcut & { group: 'care' | 'work' | 'centre' | 'account' })[];
   /** What "+" and Home offer. */
   quickActions?: Shortcut[];
   /** Mounted, unseen, for as long as someone is inside a centre. */

@@ -59,5 +59,10 @@ export const common = {
     Approvals: 'Approvals',
     More: 'More',
   },
-  menu: { work: 'My work', centre: 'The centre', account: 'Account' },
+  menu: {
+    care: 'Care records',
+    work: 'My work',
+    centre: 'The centre',
+    account: 'Account',
+  },
 };

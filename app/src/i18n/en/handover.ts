@@ -23,7 +23,7 @@ export const handover = {
   offline:
     'This copy is from {{when}}. You will be told of anything newer once you are online.',
   acknowledge: 'I have read this',
-  acknowledged: 'Handover acknowledged',
+  acknowledged: 'Marked as read',
   unseen_one: '{{count}} new since you read it',
   unseen_other: '{{count}} new since you read it',
   marks: {
@@ -37,7 +37,7 @@ export const handover = {
   readers: { read: 'Read', behind: 'Has more to read', unread: 'Not yet' },
   quiet: 'Nothing to hand over',
   quietHint:
-    'Flags, missed doses, incidents and notes marked for handover appear here.',
+    'Abnormal vitals, missed doses, incidents and notes marked for handover appear here.',
   flagged: 'Abnormal vitals',
   corrected: 'Vitals, since corrected',
   heldAway: 'Held while away',

@@ -13,7 +13,6 @@ export const medication = {
   duplicate: 'Same ingredient in another order',
   duplicateOf: 'Already ordered: {{drug}}, which contains {{ingredients}}.',
   round: {
-    open: 'Medication round',
     choose: 'Choose a round',
     progress: '{{recorded}} of {{total}} recorded',
     due: 'Due now',

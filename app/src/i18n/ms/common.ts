@@ -61,5 +61,10 @@ export const common: typeof english = {
     Approvals: 'Kelulusan',
     More: 'Lagi',
   },
-  menu: { work: 'Kerja saya', centre: 'Pusat', account: 'Akaun' },
+  menu: {
+    care: 'Rekod jagaan',
+    work: 'Kerja saya',
+    centre: 'Pusat',
+    account: 'Akaun',
+  },
 };

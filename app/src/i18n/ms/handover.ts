@@ -27,7 +27,7 @@ export const handover: typeof english = {
   offline:
     'Salinan ini bertarikh {{when}}. Anda akan dimaklumkan tentang perkara baharu apabila kembali dalam talian.',
   acknowledge: 'Saya sudah baca',
-  acknowledged: 'Serah tugas diakui',
+  acknowledged: 'Ditanda sudah dibaca',
   unseen_one: '{{count}} baharu sejak anda membacanya',
   unseen_other: '{{count}} baharu sejak anda membacanya',
   marks: {

@@ -16,7 +16,6 @@ export const medication: typeof english = {
   duplicateOf:
     'Sudah ada dalam jadual: {{drug}}, yang mengandungi {{ingredients}}.',
   round: {
-    open: 'Pusingan ubat',
     choose: 'Pilih pusingan',
     progress: '{{recorded}} daripada {{total}} direkod',
     due: 'Perlu diberi sekarang',

@@ -59,5 +59,10 @@ export const common: typeof english = {
     Approvals: '审批',
     More: '更多',
   },
-  menu: { work: '我的工作', centre: '中心事务', account: '账户' },
+  menu: {
+    care: '护理记录',
+    work: '我的工作',
+    centre: '中心事务',
+    account: '账户',
+  },
 };

@@ -14,7 +14,6 @@ export const medication: typeof english = {
   duplicate: '另一医嘱含相同成分',
   duplicateOf: '已有医嘱：{{drug}}，含有 {{ingredients}}。',
   round: {
-    open: '派药',
     choose: '选择派药时段',
     progress: '已记录 {{recorded}}/{{total}}',
     due: '现在派药',

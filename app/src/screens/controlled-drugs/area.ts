@@ -47,7 +47,7 @@ export const controlledDrugs: Area = {
   },
   menu: [
     {
-      group: 'centre',
+      group: 'care',
       label: 'controlledDrugs.title',
       glyph: LockKeyhole,
       permission: 'residents.read',

@@ -12,7 +12,12 @@ export function amountIn({ unit }: Register, quantity: number): string {
 
 /** Whose stock it is, and the dose, which tells two orders of one drug apart. */
 export function orderOf({ resident_name, dose }: Register): string {
-  return dotted(resident_name, i18n.t('controlledDrugs.doseOf', { dose }));
+  // "5 mg" is misread when a line ends inside it.
+  const unbroken = dose.replace(/(\d) /g, '$1\u00a0');
+  return dotted(
+    resident_name,
+    i18n.t('controlledDrugs.doseOf', { dose: unbroken }),
+  );
 }
 
 /** Received · 28 tablets */

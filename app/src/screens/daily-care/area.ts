@@ -54,7 +54,7 @@ export const dailyCare: Area = {
   ],
   menu: [
     {
-      group: 'centre',
+      group: 'care',
       label: 'dailyCare.title',
       glyph: HandHeart,
       permission: 'residents.read',

@@ -24,6 +24,7 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useNow } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
+import { useOwnWard } from '../home/useOwnWard.ts';
 import { shiftName, wardName } from './names.ts';
 import { useWaitingHandovers } from './useHandovers.ts';
 import { WardHandover } from './WardHandover.tsx';
@@ -52,11 +53,12 @@ function Handovers({
   const now = useNow();
   const clock = new ShiftClock(presets, useTimezone());
   const wards = useMemo(() => wardsOf(residents), [residents]);
+  const ownWard = useOwnWard();
   // Fixed as the screen opens, so that acknowledging one does not slide in the next.
   const [likeliest] = useState<HandoverKey>(
     useWaitingHandovers()[0] ?? {
       ...clock.endingNear(now),
-      ward: wards[0] ?? '',
+      ward: wards.find(name => name === ownWard) ?? wards[0] ?? '',
     },
   );
   const asked = validate(handoverKeySchema, route.params ?? {});

@@ -28,7 +28,7 @@ export const handover: Area = {
       access: 'residents.read',
     },
   },
-  menu: [{ ...shortcut, group: 'work', permission: 'residents.read' }],
+  menu: [{ ...shortcut, group: 'care', permission: 'residents.read' }],
   quickActions: [{ ...shortcut, permission: 'handover.give' }],
   Background: KeepHandovers,
 };

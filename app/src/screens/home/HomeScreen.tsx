@@ -44,6 +44,7 @@ export function HomeScreen(): ReactElement {
   const home = reading.currentData;
   const Columns = isWide ? Row : Column;
   const figures = home && <Figures home={home} />;
+  const needsAction = home && <NeedsAction home={home} />;
   return (
     <TabScreen
       fullWidth
@@ -59,14 +60,15 @@ export function HomeScreen(): ReactElement {
             <Loaded reading={reading}>
               {({ clock }) => <ClockCard status={clock} />}
             </Loaded>
-            {/* A carer's first screenful goes to the round. */}
+            {/* A carer's first screenful goes to the round and to who is unwell. */}
             {!isCarer && figures}
-            {home && <NeedsAction home={home} />}
+            {!isCarer && needsAction}
             <Rounds />
-            {isCarer && <TurnsDue />}
             {home && <AbnormalVitals home={home} />}
           </Column>
           <Column grow={isWide} gap={space.gutter}>
+            {isCarer && needsAction}
+            {isCarer && <TurnsDue />}
             {isCarer && figures}
             <Section title={t('common.quickActions')}>
               <QuickActions most={4} />

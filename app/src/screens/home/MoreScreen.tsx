@@ -12,14 +12,16 @@ import {
 } from '../../components/index.ts';
 import { ShortcutsContext } from '../../navigation/routes.ts';
 import { TabScreen } from '../../navigation/TabScreen.tsx';
-import { useMember } from '../../redux/hooks.ts';
+import { useCan, useMember } from '../../redux/hooks.ts';
 
-const GROUPS = ['work', 'centre', 'account'] as const;
+const CARER_GROUPS = ['care', 'work', 'centre', 'account'] as const;
+const OFFICE_GROUPS = ['centre', 'care', 'work', 'account'] as const;
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, centre } = useMember();
   const { menu } = use(ShortcutsContext);
+  const groups = useCan('care.record') ? CARER_GROUPS : OFFICE_GROUPS;
   return (
     <TabScreen title={t('common.tabs.More')}>
       <ScrollBody>
@@ -32,7 +34,7 @@ export function MoreScreen(): ReactElement {
             <StatusPill label={t(`common.roles.${centre.role}`)} />
           </ListRow>
         </Card>
-        {GROUPS.map(group => (
+        {groups.map(group => (
           <Section key={group} title={t(`common.menu.${group}`)}>
             <RowGroup>
               {menu

@@ -69,13 +69,15 @@ export function FoldedRows({
   );
 }
 
+/** The rounds that are due or overdue or, with none, the next. */
 export function Rounds(): ReactElement | null {
   const { t } = useTranslation();
   const rounds = usePressingRounds() ?? [];
   if (rounds.length === 0) return null;
+  const waiting = rounds.filter(({ state }) => state !== 'next');
   return (
     <Section title={t('home.rounds')}>
-      <RoundRows rounds={rounds} />
+      <RoundRows rounds={waiting.length > 0 ? waiting : rounds} />
     </Section>
   );
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { everyoneTold, stateOf } from '@santun/domain/incidents';
+import Ambulance from 'lucide-react-native/icons/ambulance';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Card,
   Divider,
   Fact,
@@ -67,13 +69,15 @@ function Account({ incident }: { incident: LocalIncident }): ReactElement {
 }
 
 function Report({ incident }: { incident: LocalIncident }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const subject = useSubject(incident.resident_id);
   const amending = useAmending(incident);
   const isUnsent = useIsUnsent(incident.id);
   const isAuthor = useMember().user.id === incident.author;
-  const followsAlert =
-    (useCan('alerts.acknowledge') || isAuthor) && stateOf(incident) === 'open';
+  const isOpen = stateOf(incident) === 'open';
+  const followsAlert = (useCan('alerts.acknowledge') || isAuthor) && isOpen;
+  const offersTransfer = useCan('printouts.make') && isOpen;
   const [isStriking, setIsStriking] = useState(false);
   const { id, resident_id } = incident;
   return (
@@ -89,6 +93,20 @@ function Report({ incident }: { incident: LocalIncident }): ReactElement {
       >
         <SubjectIdentity subject={subject} />
       </Card>
+      {offersTransfer && resident_id ? (
+        <Button
+          compact
+          variant="secondary"
+          glyph={Ambulance}
+          label={t('printouts.kinds.transfer_sheet')}
+          onPress={() =>
+            navigation.navigate('Printout', {
+              kind: 'transfer_sheet',
+              resident_id,
+            })
+          }
+        />
+      ) : null}
       <Account incident={incident} />
       <Photos incident={incident} />
       <FollowUps incident={incident} />

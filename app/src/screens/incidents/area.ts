@@ -47,7 +47,7 @@ export const incidents: Area = {
   },
   menu: [
     {
-      group: 'centre',
+      group: 'care',
       label: 'incidents.title',
       glyph: Siren,
       permission: 'residents.read',

@@ -1,5 +1,4 @@
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
-import Pill from 'lucide-react-native/icons/pill';
 import Tablets from 'lucide-react-native/icons/tablets';
 import { HELD_POLLING } from '../../api/heldQuery.ts';
 import {
@@ -65,13 +64,6 @@ export const medication: Area = {
     },
   },
   quickActions: [
-    {
-      label: 'medication.round.open',
-      glyph: Pill,
-      permission: 'care.record',
-      open: () =>
-        rootNavigation.navigate('Tabs', { screen: 'Round' }, { pop: true }),
-    },
     {
       label: 'medication.asNeeded.give',
       glyph: Tablets,

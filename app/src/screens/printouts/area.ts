@@ -34,7 +34,7 @@ export const printouts: Area = {
   },
   menu: [
     {
-      group: 'centre',
+      group: 'care',
       label: 'printouts.title',
       glyph: Printer,
       permission: 'printouts.make',

@@ -1,7 +1,12 @@
-import { filterResidents, type Resident } from '@santun/domain/residents';
+import {
+  byRoom,
+  filterResidents,
+  type Resident,
+} from '@santun/domain/residents';
+import { partition } from 'es-toolkit';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResident, useResidentsQuery } from '../../api/residents.ts';
 import {
@@ -12,6 +17,7 @@ import {
   Screen,
   SearchField,
 } from '../../components/index.ts';
+import { useOwnWard } from '../home/useOwnWard.ts';
 import { ResidentIdentity } from './ResidentIdentity.tsx';
 
 export function ResidentChooser({
@@ -28,7 +34,16 @@ export function ResidentChooser({
   const { t } = useTranslation();
   const reading = useResidentsQuery();
   const [search, setSearch] = useState('');
-  const current = filterResidents(reading.currentData ?? [], { search }).filter(
+  const ownWard = useOwnWard();
+  const nearestFirst = useMemo(
+    () =>
+      partition(
+        byRoom(reading.currentData ?? []),
+        ({ ward }) => ward === ownWard,
+      ).flat(),
+    [reading.currentData, ownWard],
+  );
+  const current = filterResidents(nearestFirst, { search }).filter(
     ({ status }) => withFormer || status !== 'inactive',
   );
   return (

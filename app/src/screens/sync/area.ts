@@ -64,7 +64,7 @@ export const sync: Area = {
       open: openUnsent,
     },
     {
-      group: 'centre',
+      group: 'care',
       label: 'sync.toReview',
       glyph: FileSearch,
       permission: 'records.correct',
