@@ -1,3 +1,4 @@
+import { DEFAULT_PRESETS } from '@santun/domain/roster';
 import { expect, test } from 'vitest';
 import {
   addCentre,
@@ -7,7 +8,7 @@ import {
 } from '../../server/test/index.ts';
 import { addOrder } from '../../server/test/medication.ts';
 import { addEnquiry, addProduct } from '../../server/test/office.ts';
-import { startBrowser } from '../support/browser.ts';
+import { PHONE, startBrowser } from '../support/browser.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
@@ -66,4 +67,38 @@ test('a long list of abnormal vitals starts with the sickest, and unfolds', asyn
   await caregiver.tap('View all: Abnormal vitals');
   await caregiver.tap(/^Resident 1/);
   await caregiver.sees('Readings');
+});
+
+test("a nurse's first screenful has the round and who is unwell, and + starts from her own ward", async () => {
+  const centre = await addCentre(server);
+  const tan = await addResident(centre);
+  await addResident(centre, { name: 'Zaharah binti Omar', ward: 'Ward B' });
+  await addOrder(centre.nurse, tan, { times: ['08:45'] });
+  await ok(centre.nurse.post(`/residents/${tan.id}/vitals`, { spo2: 85 }));
+  await ok(
+    centre.admin.post('/shifts', {
+      ...DEFAULT_PRESETS.morning,
+      user_id: centre.nurse.id,
+      kind: 'morning',
+      day: '2027-03-01',
+      ward: 'Ward B',
+    }),
+  );
+  await ok(centre.admin.post('/roster/publish', { week: '2027-03-01' }));
+
+  const nurse = await browser.signedInAs(centre.nurse);
+  for (const words of ['Abnormal vitals (1)', 'Morning round']) {
+    const { y } = await nurse.text(words).first().boundingBox();
+    expect(y).toBeLessThan(PHONE.height - 100);
+  }
+  await nurse.tap('Record vitals');
+  await nurse.sees('Zaharah binti Omar');
+  expect(
+    await nurse.text(/^(Tan Ah Kow|Zaharah binti Omar)$/).allTextContents(),
+  ).toEqual(['Zaharah binti Omar', tan.name]);
+
+  await nurse.tap('Back');
+  await nurse.tap('Quick actions');
+  await nurse.tap('Handover');
+  await nurse.sees('Ward B · 21:00–07:00');
 });
