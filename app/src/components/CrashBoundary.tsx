@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { reportCrash } from '../device/crashReports.ts';
 import { i18n } from '../i18n/i18n.ts';
+import { useTheme } from '../theme/index.ts';
 import { Button } from './Button.tsx';
 import { EmptyState } from './EmptyState.tsx';
 import { Column } from './Layout.tsx';
@@ -13,8 +14,9 @@ export function Breakdown({
   hint: string;
   children?: ReactNode;
 }): ReactNode {
+  const backgroundColor = useTheme().colours.canvas;
   return (
-    <Column grow style={{ justifyContent: 'center' }}>
+    <Column grow style={{ justifyContent: 'center', backgroundColor }}>
       <EmptyState
         glyph={TriangleAlert}
         tone="warning"

@@ -39,6 +39,7 @@ export function ReadingAge({
   const fetchedAt = useStoreValue(
     ({ status }) => status.fetchedAt[readKey(reading)],
   );
+  if (reading.currentData === undefined) return null;
   if (!fetchedAt || (isOnline && !reading.error)) return null;
   return (
     <Typography variant="small" ink="muted" centred>

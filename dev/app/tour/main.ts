@@ -1,5 +1,6 @@
 import { startInBrowser } from '../../../app/web/start.ts';
 import { api } from '../../../app/src/api/api.ts';
+import { i18n } from '../../../app/src/i18n/i18n.ts';
 import { rootNavigation } from '../../../app/src/navigation/routes.ts';
 import { clearCache } from '../../../app/src/offline/cache.ts';
 import { deviceChanged } from '../../../app/src/redux/device.ts';
@@ -28,6 +29,7 @@ globalThis.guide = {
     await settle();
     if (email) await enter(email, records.centre);
     store.dispatch(deviceChanged({ language }));
+    await i18n.changeLanguage(language);
     await settle();
     itinerary = itineraryFor(
       membershipOf(store.getState().session)?.role,

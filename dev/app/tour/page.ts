@@ -1,4 +1,5 @@
-import { delay } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
+import { client } from '../../../app/src/api/client.ts';
 import { store } from '../../../app/src/redux/store.ts';
 
 const QUIET_FRAMES = 4;
@@ -18,15 +19,16 @@ new MutationObserver(() => (quietFrames = 0)).observe(document, {
 
 globalThis.XMLHttpRequest = class extends XMLHttpRequest {
   override send(body?: XMLHttpRequestBodyInit): void {
-    if (isStalled) return;
     openRequests++;
     this.addEventListener('loadend', () => openRequests--);
     super.send(body);
   }
 };
 
+/** A request left open on the network would soon time out. */
 export function stall(): void {
   isStalled = true;
+  client.request = () => new Promise(noop);
 }
 
 function isLoading(): boolean {

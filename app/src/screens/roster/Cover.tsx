@@ -60,24 +60,18 @@ export function CoverCell({
   const styles = useStyles();
   const hasWords = useHasRoomForWords();
   const covers = coverOn(day, week, staff, useTimezone());
-  const label = covers.map(({ kind, people, nurses }) =>
-    joinFacts(
-      `${t(`roster.kinds.${kind}`)}: ${people}`,
-      nurses === 0 && t('roster.noNurse'),
-    ),
-  );
   return (
-    <Tappable
-      aria-label={label.join(', ')}
-      onPress={onPress}
-      style={styles.cell}
-    >
+    <Tappable onPress={onPress} style={styles.cell}>
       {covers.map(({ kind, people, nurses }) => {
         const isMarked = nurses === 0 && week.shifts.length > 0;
         const ink = isMarked ? 'danger' : 'muted';
         return (
           <Row
             key={kind}
+            aria-label={joinFacts(
+              `${t(`roster.kinds.${kind}`)}: ${people}`,
+              nurses === 0 && t('roster.noNurse'),
+            )}
             gap={space.xs}
             style={[styles.line, isMarked && styles.marked]}
           >
