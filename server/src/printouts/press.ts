@@ -9,8 +9,13 @@ import type { DrawingTask } from './pdf/draw.worker.ts';
 export class Press implements OnApplicationShutdown {
   private readonly workers = new Workers<DrawingTask | null, DrawnDocument>(
     'printouts/pdf/draw.worker',
-    // V8 sizes its heap by the limit, and would otherwise keep hundreds of megabytes of garbage.
-    { resourceLimits: { maxOldGenerationSizeMb: 512 } },
+    // V8 sizes its heap by the limits, and would otherwise keep hundreds of megabytes of garbage.
+    {
+      resourceLimits: {
+        maxOldGenerationSizeMb: 512,
+        maxYoungGenerationSizeMb: 12,
+      },
+    },
   );
 
   /** Has a thread load its code, which takes about as long as reading a ward's records. */
