@@ -128,10 +128,16 @@ export class WriteQueue {
 
   /** Sends a rejected write again as it is, for when its cause has been put right. */
   async retry(write: QueuedWrite): Promise<void> {
+    await this.requeue(write);
+    await this.flush();
+  }
+
+  /** Has a write wait again, as it is given here. It does not wait for the network. */
+  async requeue(write: QueuedWrite): Promise<void> {
     await this.change(() =>
       this.store({ ...write, state: 'waiting', failure: undefined }),
     );
-    await this.flush();
+    void this.flush();
   }
 
   async attachmentOf(write: QueuedWrite): Promise<string> {

@@ -3,7 +3,6 @@ import { incidentSchema, type Report } from '@santun/domain/incidents';
 import Building from 'lucide-react-native/icons/building';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as newId } from 'uuid';
 import {
   Card,
   IconDisc,
@@ -13,19 +12,13 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
-import {
-  queue,
-  rejectedWrite,
-  useQueuedWrites,
-  useQueueWrite,
-} from '../../offline/queue.ts';
+import { rejectedWrite, useQueueWrite } from '../../offline/queue.ts';
 import { ResidentChooser } from '../residents/ForResident.tsx';
 import { draftOf, untilNow } from './form/draft.ts';
 import { IncidentForm } from './form/IncidentForm.tsx';
 import { PhotosField } from './form/PhotosField.tsx';
 import type { TakenPhoto } from './PhotoButtons.tsx';
-import type { Addition } from './useIncidents.ts';
-import { useSubject } from './useSubject.ts';
+import { useMoveAdditions, useSubject } from './useSubject.ts';
 import { describeIncident } from './wording.ts';
 
 function ReportForm({
@@ -42,24 +35,7 @@ function ReportForm({
   const queueWrite = useQueueWrite();
   const subject = useSubject(residentId);
   const [photos, setPhotos] = useState<TakenPhoto[]>([]);
-  const stranded = useQueuedWrites<Addition>('incidents.photo').filter(
-    ({ body }) => body.incident_id === fix,
-  );
-
-  async function queuePhotos(incident_id: string): Promise<void> {
-    const body = { incident_id };
-    for (const write of stranded) {
-      const attachment = await queue.attachmentOf(write);
-      await subject.add('photo', {
-        id: newId(),
-        body,
-        attachment,
-        replaces: write.id,
-      });
-    }
-    for (const photo of photos) await subject.add('photo', { ...photo, body });
-  }
-
+  const moveAdditions = useMoveAdditions(fix);
   const form = useForm({
     schema: untilNow(incidentSchema),
     draft: draftOf(
@@ -80,7 +56,9 @@ function ReportForm({
         fixLink: `incidents/new?fix=${id}`,
         replaces: fix,
       });
-      await queuePhotos(id);
+      await moveAdditions(id);
+      for (const photo of photos)
+        await subject.add('photo', { ...photo, body: { incident_id: id } });
       navigation.dispatch(StackActions.replace('Incident', { id }));
     },
   });

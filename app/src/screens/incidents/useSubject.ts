@@ -1,7 +1,7 @@
 import type { Resident } from '@santun/domain/residents';
 import { useTranslation } from 'react-i18next';
 import { useResident } from '../../api/residents.ts';
-import { useQueueWrite } from '../../offline/queue.ts';
+import { queue, useQueuedWrites, useQueueWrite } from '../../offline/queue.ts';
 import type { NewWrite } from '../../offline/WriteQueue.ts';
 import { useMember } from '../../redux/hooks.ts';
 import type { Addition } from './useIncidents.ts';
@@ -12,10 +12,7 @@ const PATHS = {
   photo: 'photos',
 };
 
-type NewAddition = Pick<
-  NewWrite<Addition>,
-  'id' | 'body' | 'attachment' | 'replaces'
-> & {
+type NewAddition = Pick<NewWrite<Addition>, 'id' | 'body' | 'attachment'> & {
   detail?: string;
 };
 
@@ -54,5 +51,25 @@ export function useSubject(residentId: string | null | undefined): Subject {
         url: `/incidents/${write.body.incident_id}/${PATHS[kind]}`,
         summary: { title: t(`incidents.writes.${kind}`, { name }), detail },
       }),
+  };
+}
+
+/** Hands a rejected report's photos and follow-ups to its fixed copy, with their own authors and times. */
+export function useMoveAdditions(
+  rejectedId: string | undefined,
+): (incidentId: string) => Promise<void> {
+  const stranded = useQueuedWrites<Addition>().filter(
+    ({ kind, body }) =>
+      ['incidents.photo', 'incidents.follow_up'].includes(kind) &&
+      body.incident_id === rejectedId,
+  );
+  return async incident_id => {
+    for (const write of stranded)
+      await queue.requeue({
+        ...write,
+        after: incident_id,
+        url: write.url.replace(write.body.incident_id, incident_id),
+        body: { ...write.body, incident_id },
+      });
   };
 }
