@@ -1,4 +1,5 @@
 import { CARE_SHIFT_KINDS, coverOn, daysOfWeek } from '@santun/domain/roster';
+import { dotted } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 import { space, themedStyles } from '../../theme/index.ts';
 import type { WeekProps } from './GridRow.tsx';
-import { joinFacts, SHIFT_GLYPHS } from './shiftWords.ts';
+import { SHIFT_GLYPHS } from './shiftWords.ts';
 
 // Below this window width a day's column is too narrow for words.
 const WORDS_FROM_WIDTH = 1200;
@@ -68,7 +69,7 @@ export function CoverCell({
         return (
           <Row
             key={kind}
-            aria-label={joinFacts(
+            aria-label={dotted(
               `${t(`roster.kinds.${kind}`)}: ${people}`,
               nurses === 0 && t('roster.noNurse'),
             )}

@@ -7,6 +7,7 @@ import {
   type ShiftKind,
 } from '@santun/domain/roster';
 import type { StaffMember } from '@santun/domain/staff';
+import { dotted } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import { isEqual } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
@@ -28,7 +29,7 @@ import {
   type Ink,
 } from '../../theme/index.ts';
 import { CELL_RADIUS } from './GridRow.tsx';
-import { hoursOf, joinFacts, useShiftWords } from './shiftWords.ts';
+import { hoursOf, useShiftWords } from './shiftWords.ts';
 
 const INKS: Record<ShiftKind | 'leave', Ink> = {
   morning: 'info',
@@ -63,7 +64,7 @@ function Chip({
     <Tappable
       {...press}
       // Voice control finds it by the words that it shows.
-      aria-label={joinFacts(press['aria-label'], title, detail)}
+      aria-label={dotted(press['aria-label'], title, detail)}
       style={[
         styles.chip,
         isTentative ? [styles.tentative, { borderColor }] : styles[look],
@@ -108,7 +109,7 @@ function Slot({
   const name =
     shift && t(`roster.${isWide ? 'kinds' : 'shortKinds'}.${shift.kind}`);
   const press = {
-    'aria-label': joinFacts(
+    'aria-label': dotted(
       person.full_name,
       format.day(day, 'longWeekdayDate'),
       t(shift ? `roster.kinds.${shift.kind}` : 'roster.noShift'),

@@ -1,4 +1,5 @@
 import type { RosterWeek } from '@santun/domain/roster';
+import { dotted } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
 import { size, themedStyles } from '../../theme/index.ts';
 import { CELL_RADIUS } from './GridRow.tsx';
-import { holidaysOn, joinFacts } from './shiftWords.ts';
+import { holidaysOn } from './shiftWords.ts';
 
 interface Props {
   week: RosterWeek;
@@ -22,7 +23,7 @@ export function DayHeading({ week, day, onPress }: Props): ReactElement {
   const holiday = holidaysOn(week, day);
   return (
     <Tappable
-      aria-label={joinFacts(format.day(day, 'weekdayDate'), holiday)}
+      aria-label={dotted(format.day(day, 'weekdayDate'), holiday)}
       onPress={onPress}
       style={[styles.heading, isToday && styles.today]}
     >

@@ -7,6 +7,7 @@ import {
   shiftsOn,
 } from '@santun/domain/roster';
 import type { StaffMember } from '@santun/domain/staff';
+import { dotted } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement, ReactNode } from 'react';
@@ -24,12 +25,7 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 import { space } from '../../theme/index.ts';
 import type { WeekProps } from './GridRow.tsx';
-import {
-  holidaysOn,
-  joinFacts,
-  SHIFT_GLYPHS,
-  useShiftWords,
-} from './shiftWords.ts';
+import { holidaysOn, SHIFT_GLYPHS, useShiftWords } from './shiftWords.ts';
 
 interface GroupProps {
   glyph: Glyph;
@@ -60,7 +56,7 @@ function Group({
           <Column key={person.user_id + detail} gap={0}>
             <Typography variant="strong">{person.full_name}</Typography>
             <Typography variant="caption" ink="muted">
-              {joinFacts(t(`common.roles.${person.role}`), detail)}
+              {dotted(t(`common.roles.${person.role}`), detail)}
             </Typography>
           </Column>
         ))}

@@ -6,6 +6,7 @@ import {
   totalMinutes,
   type RosterWeek,
 } from '@santun/domain/roster';
+import { dotted } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -29,12 +30,7 @@ import { DayCell } from './DayCell.tsx';
 import { DayHeading } from './DayHeading.tsx';
 import { DaySheet } from './DaySheet.tsx';
 import { GridRow, type WeekProps } from './GridRow.tsx';
-import {
-  holidaysOn,
-  joinFacts,
-  SHIFT_GLYPHS,
-  useShiftWords,
-} from './shiftWords.ts';
+import { holidaysOn, SHIFT_GLYPHS, useShiftWords } from './shiftWords.ts';
 
 function MyDay({
   week,
@@ -53,7 +49,7 @@ function MyDay({
   const isAway = isOnLeave(week.leave, myDay);
   const shifts = shiftsOn(week.shifts, myDay);
   const lines = shifts.map(shift =>
-    joinFacts(t(`roster.kinds.${shift.kind}`), words.hoursAndWard(shift)),
+    dotted(t(`roster.kinds.${shift.kind}`), words.hoursAndWard(shift)),
   );
   const glyph = shifts[0] ? SHIFT_GLYPHS[shifts[0].kind] : Coffee;
   const holiday = holidaysOn(week, day);
@@ -126,7 +122,7 @@ export function MyRoster({
           />
         ) : (
           <Section
-            title={joinFacts(
+            title={dotted(
               t('roster.shifts', { count: worked.length }),
               format.duration(totalMinutes(worked)),
             )}

@@ -5,6 +5,7 @@ import {
   type RosterWeek,
 } from '@santun/domain/roster';
 import type { StaffMember } from '@santun/domain/staff';
+import { dotted } from '@santun/domain/text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row, StatusPill, Typography } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { space, useIsWide } from '../../theme/index.ts';
-import { joinFacts } from './shiftWords.ts';
 
 /** A name and role and, for planners, the week's hours and what is wrong with them. */
 export function PersonLabel({
@@ -37,7 +37,7 @@ export function PersonLabel({
       <View style={!isWide && styles.inLine}>
         <Typography variant="strong">{person.full_name}</Typography>
         <Typography variant="small" ink="muted">
-          {joinFacts(
+          {dotted(
             t(person.active ? `common.roles.${person.role}` : 'roster.former'),
             hours && (isAllHere ? hours : t('roster.allCentres', { hours })),
           )}

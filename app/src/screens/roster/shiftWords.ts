@@ -7,9 +7,8 @@ import {
   type ShiftKind,
   type ShiftTimes,
 } from '@santun/domain/roster';
-import { message } from '@santun/domain/text';
+import { dotted, message } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
-import { compact } from 'es-toolkit';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
@@ -27,16 +26,12 @@ export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
   office: Briefcase,
 };
 
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return compact(facts).join(' · ');
-}
-
 export function hoursOf({ start_time, end_time }: ShiftTimes): string {
   return `${start_time}–${end_time}`;
 }
 
 export function holidaysOn({ holidays }: RosterWeek, day: Day): string {
-  return joinFacts(
+  return dotted(
     ...holidays.map(
       holiday =>
         holiday.day === day && holidayName(holiday.name, appLanguage()),
@@ -56,7 +51,7 @@ export function useShiftWords(): ShiftWords {
   const timezone = useTimezone();
   return {
     hoursAndWard: shift =>
-      joinFacts(hoursOf(timesOf(shift, timezone)), shift.ward),
+      dotted(hoursOf(timesOf(shift, timezone)), shift.ward),
     leave: ({ type, status }) => {
       const leave = type
         ? say(message(`leave.types.${type}`))
