@@ -1,6 +1,5 @@
 import { CENTRE_HEADER, lastWorkEvent } from '@santun/domain/core';
 import { eq } from 'drizzle-orm';
-import { range } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
 import { addCentre, addResident, ok, startServer } from '../../test/index.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
@@ -47,7 +46,7 @@ test('ten bulky printouts wait in line, an urgent one passes them, and an abando
       return draw(document, onDrawn, signal);
     });
   const line = [];
-  for (const _ of range(10)) line.push(await join());
+  while (line.length < 10) line.push(await join());
   await expect
     .poll(() => drawing.mock.calls, { timeout: 60_000 })
     .toHaveLength(1);
