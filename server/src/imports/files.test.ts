@@ -88,7 +88,7 @@ test.each([
     'password',
   ],
   ['half a workbook', sound.subarray(0, 900), 400, 'damaged'],
-  ['an open quotation', `${HOME_LIST}\n"Lim,A1234567`, 400, 'in row 4'],
+  ['an open quotation', `${HOME_LIST}\n\n"Lim,A1234567`, 400, 'in row 5'],
   ['a vast archive', vast, 413, 'once it is opened'],
   [
     'a vast archive that states a small size',
@@ -154,3 +154,10 @@ test.each([
     );
   },
 );
+
+test('a row keeps its number after empty lines and a cell of two lines', async () => {
+  const file = `\n${HOME_LIST.replace('Tan Ah Kow', '"Tan\nAh Kow"')}${'\n'.repeat(90_000)}Lim,?,03/04/1941,L,A,1`;
+  expect((await preview(admin, 'residents', file)).errors).toMatchObject([
+    { row: 90_004, column: 'B' },
+  ]);
+});

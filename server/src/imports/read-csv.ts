@@ -22,6 +22,8 @@ const AS_PEOPLE_WRITE: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
+  // The parser is slow over each row of another length, as an empty line is.
+  skip_empty_lines: true,
 };
 
 const rowsOf = (
@@ -48,12 +50,18 @@ export function readCsv(list: ListName, wholeText: string): Sheet {
     return likeliestHeader(list, filledRows(top))?.likeness ?? 0;
   });
   try {
-    const rows = rowsOf(text, delimiter, { to: MAX_LINES + 1 });
+    const rows: string[][] = [];
+    rowsOf(text, delimiter, {
+      to: MAX_LINES + 1,
+      // Empty lines leave holes, so that each row keeps its number.
+      on_record: (cells, { records, empty_lines }) =>
+        (rows[records + empty_lines - 1] = cells),
+    });
     if (rows.length > MAX_LINES) throw tooManyRows();
     return { name: '', rows: filledRows(rows) };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const row = Number(error.records) + 1;
+    const row = Number(error.records) + Number(error.empty_lines) + 1;
     throw new FileFault('invalid', message('imports.openQuote', { row }));
   }
 }
