@@ -19,6 +19,7 @@ export const analytics = {
   bySource: 'Enquiries by source',
   bySourceCaption: 'Brought the most enquiries',
   admittedFromEach: 'Admitted from each',
+  share: '{{admitted}} of {{enquiries}} ({{rate}})',
   funnel: 'Funnel',
   funnelCaption: 'Came as far as a visit',
   whyLost: 'Why enquiries were lost',

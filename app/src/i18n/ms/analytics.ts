@@ -23,6 +23,7 @@ export const analytics: typeof english = {
   bySource: 'Pertanyaan mengikut sumber',
   bySourceCaption: 'Membawa paling banyak pertanyaan',
   admittedFromEach: 'Kemasukan daripada setiap sumber',
+  share: '{{admitted}} daripada {{enquiries}} ({{rate}})',
   funnel: 'Corong pertanyaan',
   funnelCaption: 'Sampai ke peringkat lawatan',
   whyLost: 'Sebab pertanyaan tidak jadi',

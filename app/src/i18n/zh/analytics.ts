@@ -21,6 +21,7 @@ export const analytics: typeof english = {
   bySource: '咨询来源',
   bySourceCaption: '带来最多咨询',
   admittedFromEach: '各来源的入住数',
+  share: '{{admitted}} / {{enquiries}}（{{rate}}）',
   funnel: '转化漏斗',
   funnelCaption: '已进展到参观',
   whyLost: '流失原因',

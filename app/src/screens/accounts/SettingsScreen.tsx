@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Card,
+  Column,
   IconDisc,
   ListRow,
   RowGroup,
@@ -13,6 +13,7 @@ import {
 } from '../../components/index.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useMember } from '../../redux/hooks.ts';
+import { space } from '../../theme/index.ts';
 import { NotificationSettings } from '../alerts/NotificationSettings.tsx';
 import { LanguageSwitch } from './Language.tsx';
 import { SignOutButton } from './SignOutButton.tsx';
@@ -29,12 +30,12 @@ export function SettingsScreen({
     >
       <ScrollBody>
         <Section title={t('accounts.language')}>
-          <Card>
+          <Column gap={space.xs}>
             <LanguageSwitch />
             <Typography variant="caption" ink="muted">
               {t('accounts.languageHint')}
             </Typography>
-          </Card>
+          </Column>
         </Section>
         <Section title={t('common.menu.account')}>
           <RowGroup>

@@ -100,11 +100,11 @@ export function SourceChart({ report }: Props): ReactElement {
             <Typography variant="small" ink="muted">
               {t('analytics.admittedFromEach')}
             </Typography>
-            {bars.map(({ label, admitted, conversion_rate }) => (
+            {bars.filter(bar => bar.enquiries > 0).map(({ label, admitted, enquiries, conversion_rate }) => (
               <KeyRow
                 key={label}
                 label={label}
-                text={`${admitted} · ${formatPercent(conversion_rate)}`}
+                text={t('analytics.share', { admitted, enquiries, rate: formatPercent(conversion_rate) })}
               />
             ))}
           </Column>

@@ -1,4 +1,4 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
 import {
   ImportProductsScreen,
@@ -36,7 +36,7 @@ export const imports: Area = {
     {
       group: 'centre',
       label: 'imports.title',
-      glyph: FileSpreadsheet,
+      glyph: ArrowDownUp,
       permission: 'residents.write',
       open: () => rootNavigation.navigate('Spreadsheets'),
     },

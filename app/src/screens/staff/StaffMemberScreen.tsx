@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { permissionOver, type StaffMember } from '@santun/domain/staff';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditStaffMutation, useStaffMember } from '../../api/staff.ts';
@@ -22,6 +22,7 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useCan } from '../../redux/hooks.ts';
+import { KIND_GLYPHS } from '../requests/kinds.ts';
 import { FirstSignInCard } from './FirstSignInCard.tsx';
 import { PersonRow } from './PersonRow.tsx';
 
@@ -111,12 +112,13 @@ export function StaffDetail({
             ) : null}
             <RowGroup>
               <ListRow
-                leading={<IconDisc glyph={CalendarOff} />}
+                leading={<IconDisc glyph={KIND_GLYPHS.leave} />}
                 title={t('staff.leave')}
                 onPress={() =>
                   navigation.navigate('PersonLeave', { userId: id })
                 }
               />
+<ListRow leading={<IconDisc glyph={Clock} />} title={t('attendance.title')} onPress={() => navigation.navigate('StaffAttendance', { userId: id })} />
             </RowGroup>
             <AccessButton member={member} />
           </ScrollBody>

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconDisc, ListRow } from '../../components/index.ts';
+import { IconDisc, ListRow, RowGroup } from '../../components/index.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 
 /** What the month's figures leave out until the office settles it. */
@@ -18,7 +18,7 @@ export function BeforePayroll({
   if (toFix + undecided === 0) return null;
   const mark = <IconDisc glyph={TriangleAlert} tone="warning" />;
   return (
-    <Card>
+    <RowGroup>
       {toFix > 0 && (
         <ListRow
           leading={mark}
@@ -41,6 +41,6 @@ export function BeforePayroll({
           }
         />
       )}
-    </Card>
+    </RowGroup>
   );
 }
