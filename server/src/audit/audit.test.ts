@@ -156,3 +156,21 @@ test('a long trail is searched in stretches that miss and repeat nothing', async
     expect(pages.length).toBeGreaterThan(2);
   }
 });
+
+test('a decision says what was asked for', async () => {
+  const other = await addCentre(server);
+  const { id } = await ok(
+    other.nurse.post('/requests', {
+      kind: 'claim',
+      payload: { amount_myr: 40, category: 'transport', date: '2027-02-26' },
+    }),
+  );
+  await ok(other.admin.post(`/requests/${id}/approve`, {}));
+  const { items } = await search({ user_id: other.admin.id }, other.management);
+  expect(items[0].facts).toEqual(
+    expect.arrayContaining([
+      { field: 'status', before: 'pending', value: 'approved' },
+      { field: 'amount_myr', value: 40 },
+    ]),
+  );
+});

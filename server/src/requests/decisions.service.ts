@@ -158,7 +158,9 @@ export class DecisionsService {
       .update(requests)
       .set(changes)
       .where(eq(requests.id, request.id));
-    await auditEdit(scope, action, request, changes);
+    // With what was asked for, so that the entry can be read by itself.
+    const { kind, payload } = request;
+    await auditEdit(scope, action, request, { ...changes, kind, payload });
     await settleAlerts(scope, 'request_submitted', request.id);
     return this.news.spread(scope, request.id);
   }

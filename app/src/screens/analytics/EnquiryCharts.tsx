@@ -100,13 +100,19 @@ export function SourceChart({ report }: Props): ReactElement {
             <Typography variant="small" ink="muted">
               {t('analytics.admittedFromEach')}
             </Typography>
-            {bars.filter(bar => bar.enquiries > 0).map(({ label, admitted, enquiries, conversion_rate }) => (
-              <KeyRow
-                key={label}
-                label={label}
-                text={t('analytics.share', { admitted, enquiries, rate: formatPercent(conversion_rate) })}
-              />
-            ))}
+            {bars
+              .filter(bar => bar.enquiries > 0)
+              .map(({ label, admitted, enquiries, conversion_rate }) => (
+                <KeyRow
+                  key={label}
+                  label={label}
+                  text={t('analytics.share', {
+                    admitted,
+                    enquiries,
+                    rate: formatPercent(conversion_rate),
+                  })}
+                />
+              ))}
           </Column>
         </>
       )}

@@ -107,7 +107,9 @@ export function InventoryScreen({
               { value: false, label: t('common.all') },
               {
                 value: true,
-                label: t('inventory.lowFilter', { total: reading.currentData ? low.length : '…' }),
+                label: t('inventory.lowFilter', {
+                  total: reading.currentData ? low.length : '…',
+                }),
               },
             ]}
             value={onlyLow}

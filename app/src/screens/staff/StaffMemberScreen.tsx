@@ -118,7 +118,13 @@ export function StaffDetail({
                   navigation.navigate('PersonLeave', { userId: id })
                 }
               />
-<ListRow leading={<IconDisc glyph={Clock} />} title={t('attendance.title')} onPress={() => navigation.navigate('StaffAttendance', { userId: id })} />
+              <ListRow
+                leading={<IconDisc glyph={Clock} />}
+                title={t('attendance.title')}
+                onPress={() =>
+                  navigation.navigate('StaffAttendance', { userId: id })
+                }
+              />
             </RowGroup>
             <AccessButton member={member} />
           </ScrollBody>
