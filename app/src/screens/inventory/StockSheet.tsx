@@ -71,7 +71,6 @@ export function StockSheet({
         required
         inputMode="decimal"
         unit={product.unit}
-        autoFocus
         onSubmitEditing={form.submit}
       />
       <TextField
