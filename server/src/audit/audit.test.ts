@@ -88,6 +88,7 @@ test.each([
   [{ words: 'METFORMIN' }, 'dose.record medication.create'],
   [{ words: 'siti devi' }, 'vitals.record'],
   [{ words: 'loya' }, 'dose.record'],
+  [{ words: reading.taken_at.slice(-4) }, ''],
   [{ words: 'meminda' }, 'vitals.amend'],
   [{ words: '% added' }, 'product.create'],
   [{ words: "'; _" }, ''],

@@ -30,6 +30,11 @@ interface Member {
 const all = (...conditions: (SQL | '' | null | undefined)[]): SQL =>
   and(...conditions.map(condition => condition || undefined)) ?? sql`true`;
 
+// Not ids or timestamps, whose digits would match a room or an amount by chance.
+const recordedValues = sql`jsonb_path_query_array(event.detail,
+  'strict $.** ? (@.type() == "number" || (@.type() == "string"
+    && !(@ like_regex "^([0-9a-f-]{36}|[0-9T:.-]{23}Z)$")))')::text`;
+
 function mentions(word: string, members: Member[]): SQL {
   const named = members
     .filter(({ name }) => name.toLowerCase().includes(word))
@@ -40,7 +45,7 @@ function mentions(word: string, members: Member[]): SQL {
     or ${inArray(sql`subject.person_id`, named)}
     or subject.resident_id in (select id from residents where ${holds(sql`name`)})
     or ${holds(sql`subject.item`)}
-    or ${holds(sql`jsonb_path_query_array(event.detail, 'strict $.** ? (@.type() == "string" || @.type() == "number")')::text`)})`;
+    or ${holds(recordedValues)})`;
 }
 
 /** The next stretch of the trail that fits the filters that need no look-up. Its last row is marked if more remains. */
