@@ -105,3 +105,44 @@ test('a nurse signs off from Home, and an amendment opens the report again', asy
   await nurse.tap('Back');
   await nurse.sees('Nothing awaits sign-off');
 });
+
+test('a rejected report is fixed, and keeps its photo and its follow-up', async () => {
+  const admin = await browser.signedInAs(centre.admin, 'incidents/new');
+  await admin.tap('No resident was involved');
+  await admin.tap('Next');
+  await admin.tap('Corridor', 'radio');
+  await admin.tap('Next');
+  await admin.tap('No harm seen', 'radio');
+  await admin.type('Description', 'Loose handrail.');
+  await chooseFiles(admin, 'Choose photo', { 'rail.png': PNG });
+  await admin.control('button', 'Remove photo 1').waitFor();
+  await admin.tap('Next');
+  await admin.tap('Area made safe', 'checkbox');
+  await admin.setOffline(true);
+  await admin.tap('Send report');
+  await admin.tap('Add follow-up');
+  await admin.tap('Management', 'checkbox');
+  await admin.tap('Save');
+  await admin.sees('Offline · 3 records waiting');
+
+  // The report's time is in the future when it first arrives.
+  server.clock.set('2027-03-01 09:00');
+  await admin.setOffline(false);
+  await admin.tap('3 records need your attention');
+  server.clock.set('2027-03-01 10:10');
+  await admin.page.reload();
+  await admin.tap('Fix');
+  for (const step of [2, 3, 4]) {
+    await admin.tap('Next');
+    await admin.sees(`Step ${step} of 4`);
+  }
+  await admin.tap('Send report');
+  await expect.poll(listed).toMatchObject([
+    {
+      description: 'Loose handrail.',
+      entries: [{ told: [{ party: 'management' }] }],
+      photos: [{}],
+    },
+  ]);
+  await admin.seesNo(/your attention/);
+});
