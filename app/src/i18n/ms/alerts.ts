@@ -20,7 +20,7 @@ export const alerts: typeof english = {
     waiting: 'Jururawat telah dimaklumkan',
     waitingHint: 'Belum ada yang mengakui terima. Jika risau, panggil mereka.',
     offline:
-      'Peranti ini di luar talian dan tidak dapat menghubungi jururawat.',
+      'Peranti ini di luar talian atau pelayan tidak menjawab, jadi ia tidak dapat menghubungi jururawat.',
     noNurse: 'Tiada jururawat bertugas yang sedang membuka aplikasi.',
     unanswered: 'Belum ada yang mengakui terima amaran ini.',
   },

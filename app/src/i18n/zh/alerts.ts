@@ -19,7 +19,7 @@ export const alerts: typeof english = {
     sendingHint: '如果此提示一直不消失，请呼叫护士。',
     waiting: '已通知护士',
     waitingHint: '还没有人确认。如果不放心，请直接呼叫。',
-    offline: '此设备离线，无法通知护士。',
+    offline: '此设备离线或服务器没有回应，无法通知护士。',
     noNurse: '值班护士都没有开着应用。',
     unanswered: '还没有人确认这则警报。',
   },
