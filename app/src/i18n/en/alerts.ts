@@ -17,7 +17,8 @@ export const alerts = {
     sendingHint: 'If this message stays, call a nurse.',
     waiting: 'The nurses have been alerted',
     waitingHint: 'Nobody has acknowledged it yet. If you are worried, call.',
-    offline: 'This device is offline or the server is not answering, so it cannot reach the nurses.',
+    offline:
+      'This device is offline or the server is not answering, so it cannot reach the nurses.',
     noNurse: 'No nurse on duty has the app open.',
     unanswered: 'Nobody has acknowledged this alert.',
   },
