@@ -14,6 +14,7 @@ import {
   type Frame,
 } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
+import { memoize } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { Database } from '../platform/database/database.ts';
 import type { Signal } from '../platform/database/scope.ts';
@@ -51,6 +52,9 @@ export class Sockets
   implements OnGatewayConnection, OnModuleDestroy
 {
   private readonly peers = new Map<WebSocket, Peer>();
+  private readonly peersAt = memoize<
+    (centreId: string) => Map<WebSocket, Peer>
+  >(() => new Map());
   private readonly admissions = new WeakMap<WebSocket, Promise<void>>();
   private readonly silent = new WeakSet<WebSocket>();
   private readonly changes = new ChangeLine<WebSocket>((socket, data) =>
@@ -129,8 +133,11 @@ export class Sockets
     // Listed before its centres are read, so that a revocation in between still finds it.
     this.peers.set(socket, peer);
     const memberships = await this.gate.asUser(peer.bearer, ownMemberships);
-    for (const { centre_id, role } of memberships)
+    if (!this.peers.has(socket)) return;
+    for (const { centre_id, role } of memberships) {
       peer.roles.set(centre_id, role);
+      this.peersAt(centre_id).set(socket, peer);
+    }
     this.emit('cameOrWent', peer);
     socket.send(JSON.stringify({ event: 'ready', data: null } satisfies Frame));
   }
@@ -166,7 +173,10 @@ export class Sockets
     const peer = this.peers.get(socket);
     this.peers.delete(socket);
     this.changes.remove(socket);
-    if (peer) this.emit('cameOrWent', peer);
+    if (!peer) return;
+    for (const centreId of peer.roles.keys())
+      this.peersAt(centreId).delete(socket);
+    this.emit('cameOrWent', peer);
   }
 
   private relay(signal: Signal): void {
@@ -175,11 +185,10 @@ export class Sockets
     if (signal.kind !== 'frame') return;
     const { centreId, room, userIds, frame } = signal;
     const audience: WebSocket[] = [];
-    this.peers.forEach(({ bearer, roles, rooms }, socket) => {
+    this.peersAt(centreId).forEach((peer, socket) => {
       if (
-        roles.has(centreId) &&
-        (!room || rooms.has(room)) &&
-        (userIds?.includes(bearer.userId) ?? true)
+        (!room || peer.rooms.has(room)) &&
+        (userIds?.includes(peer.bearer.userId) ?? true)
       )
         audience.push(socket);
     });

@@ -7,7 +7,6 @@ import {
 } from '@santun/domain/files';
 import { message, type Message } from '@santun/domain/text';
 import type { FastifyRequest } from 'fastify';
-import { fileTypeFromBuffer } from 'file-type';
 import { Problem } from '../platform/http/problem.ts';
 
 const KINDS: Record<string, FileKind> = {
@@ -62,6 +61,7 @@ export async function identify(
 ): Promise<{ kind: FileKind; media_type: string }> {
   if (content.length === 0) throw refusal('empty_file', message('files.empty'));
   // A cut-off archive makes the detector throw.
+  const { fileTypeFromBuffer } = await import('file-type');
   const detected = await fileTypeFromBuffer(content).catch(() => undefined);
   const media_type = detected?.mime ?? '';
   const kind = KINDS[media_type];
