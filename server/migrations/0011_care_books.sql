@@ -1,4 +1,3 @@
-CREATE TYPE "public"."care_kind" AS ENUM('meal', 'drink', 'output', 'bowels', 'turn', 'bath', 'weight');--> statement-breakpoint
 CREATE TABLE "care_task_ticks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"centre_id" uuid NOT NULL,
@@ -73,7 +72,7 @@ CREATE TABLE "care_entries" (
 	"sequence" bigserial NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"struck" boolean DEFAULT false NOT NULL,
-	"kind" "care_kind" NOT NULL,
+	"kind" text NOT NULL,
 	"occurred_at" timestamp with time zone NOT NULL,
 	"meal" text,
 	"detail" text,

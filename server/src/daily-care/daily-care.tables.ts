@@ -1,5 +1,5 @@
 import {
-  CARE_KINDS,
+  type CareKind,
   type CareDetail,
   type Meal,
 } from '@santun/domain/daily-care';
@@ -7,7 +7,6 @@ import {
   index,
   integer,
   numeric,
-  pgEnum,
   pgTable,
   smallint,
   text,
@@ -24,13 +23,12 @@ import {
 import { changedIn, instant } from '../platform/database/columns.ts';
 import { residents } from '../residents/residents.tables.ts';
 
-export const careKind = pgEnum('care_kind', CARE_KINDS);
-
 export const careEntries = pgTable(
   'care_entries',
   {
     ...amendableColumns,
-    kind: careKind().notNull(),
+    /** Text, because under row security an index cannot be searched by an enum. */
+    kind: text().$type<CareKind>().notNull(),
     occurred_at: instant().notNull(),
     meal: text().$type<Meal>(),
     detail: text().$type<CareDetail>(),
