@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { asyncNoop, Semaphore } from 'es-toolkit';
+import { asyncNoop, Mutex } from 'es-toolkit';
 import type { FastifyReply } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
@@ -14,8 +14,6 @@ import { Gate, type Bearer } from './gate.ts';
 import { LongRequests, type LongWork } from './long-work.ts';
 import { POLICY, tokenOf, type Policy, type ScopedRequest } from './policy.ts';
 import { Replays } from './replays.ts';
-
-const BACKGROUND_READS_AT_ONCE = 2;
 
 export function centreOf({ headers }: ScopedRequest): string {
   const centreId = headers[CENTRE_HEADER];
@@ -34,7 +32,7 @@ function queuedWriteOf({ body }: ScopedRequest): Bearer['delivers'] {
 /** Applies a route's policy, and runs its handler inside the request's transaction. */
 @Injectable()
 export class AccessInterceptor implements NestInterceptor {
-  private readonly backgroundReads = new Semaphore(BACKGROUND_READS_AT_ONCE);
+  private readonly backgroundReads = new Mutex();
 
   constructor(
     private readonly gate: Gate,

@@ -25,7 +25,7 @@ interface RouteOptions {
 interface MemberOptions extends RouteOptions {
   /** Work that takes seconds and reports its progress. The `@Scope()` is a `LongWork`. */
   long?: boolean;
-  /** A large read that every phone repeats unasked. Few run at once, so that a crowd of them delays no write. */
+  /** A large read that every phone repeats unasked. One runs at a time, so that a crowd of them cannot shut writes out. */
   background?: boolean;
 }
 
