@@ -14,8 +14,8 @@ import type { ReadMeta } from './baseQuery.ts';
 import { client } from './client.ts';
 import { failureOf, isRefusal, type Failure } from './failure.ts';
 
-/** The socket brings changes as they happen. This is for a network that blocks it. */
-export const HELD_POLLING = { pollingInterval: 60_000 };
+/** The socket brings changes as they happen. This is for the passing of time, and a busy server. */
+export const HELD_POLLING = { pollingInterval: 300_000 };
 
 interface Source<Data> {
   url: string;

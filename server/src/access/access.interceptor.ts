@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { asyncNoop, Mutex } from 'es-toolkit';
+import { asyncNoop, memoize, Mutex } from 'es-toolkit';
 import type { FastifyReply } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
@@ -32,7 +32,10 @@ function queuedWriteOf({ body }: ScopedRequest): Bearer['delivers'] {
 /** Applies a route's policy, and runs its handler inside the request's transaction. */
 @Injectable()
 export class AccessInterceptor implements NestInterceptor {
-  private readonly backgroundReads = new Mutex();
+  // A line for each route, so that news of a dose never waits behind a handover.
+  private readonly lineFor = memoize<(route?: string) => Mutex>(
+    () => new Mutex(),
+  );
 
   constructor(
     private readonly gate: Gate,
@@ -98,14 +101,15 @@ export class AccessInterceptor implements NestInterceptor {
 
   /** It waits without a connection to the database, and is skipped if its caller gives up meanwhile. */
   private async inBackground(
-    { socket }: ScopedRequest,
+    { socket, routeOptions }: ScopedRequest,
     read: () => Promise<unknown>,
   ): Promise<unknown> {
-    await this.backgroundReads.acquire();
+    const line = this.lineFor(routeOptions.url);
+    await line.acquire();
     try {
       return socket.destroyed ? undefined : await read();
     } finally {
-      this.backgroundReads.release();
+      line.release();
     }
   }
 }

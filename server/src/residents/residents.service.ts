@@ -9,10 +9,10 @@ import {
   type ResidentEdit,
   type ResidentQuery,
 } from '@santun/domain/residents';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { asJson } from '../platform/database/as-json.ts';
-import { afterCursor, toPage } from '../platform/database/queries.ts';
+import { afterCursor, prepared, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
 import { checkVersion, demand, parse } from '../platform/http/problem.ts';
@@ -25,6 +25,33 @@ import { lockResident, readResident, updateResident } from './resident-rows.ts';
 import { residents } from './residents.tables.ts';
 
 const PAGE_SIZE = 500;
+
+// An empty filter matches everyone.
+const matchesFilters = (['ward', 'floor', 'status'] as const).map(
+  name => sql`${sql.placeholder(name)}::text in ('', ${residents[name]}::text)`,
+);
+
+function pagesWhere(
+  condition?: SQL,
+): (
+  scope: CentreScope,
+  values: Record<string, unknown>,
+) => Promise<{ resident: Resident }[]> {
+  const select = prepared(db =>
+    db
+      .select({ resident: asJson(getTableColumns(residents)) })
+      .from(residents)
+      .where(and(...matchesFilters, condition))
+      .orderBy(residents.name, residents.id)
+      .limit(PAGE_SIZE + 1),
+  );
+  return (scope, values) => select(scope).execute(values);
+}
+
+const readFirstPage = pagesWhere();
+const readLaterPage = pagesWhere(
+  afterCursor(residents, residents.name, 'asc', sql.placeholder('cursor')),
+);
 
 @Injectable()
 export class ResidentsService {
@@ -39,22 +66,16 @@ export class ResidentsService {
   ) {}
 
   async list(
-    { db }: CentreScope,
+    scope: CentreScope,
     { cursor, ward, floor, status }: ResidentQuery,
   ): Promise<Page<Resident>> {
-    const rows = await db
-      .select({ resident: asJson(getTableColumns(residents)) })
-      .from(residents)
-      .where(
-        and(
-          ward ? eq(residents.ward, ward) : undefined,
-          floor ? eq(residents.floor, floor) : undefined,
-          status ? eq(residents.status, status) : undefined,
-          afterCursor(residents, residents.name, 'asc', cursor),
-        ),
-      )
-      .orderBy(residents.name, residents.id)
-      .limit(PAGE_SIZE + 1);
+    const read = cursor ? readLaterPage : readFirstPage;
+    const rows = await read(scope, {
+      cursor,
+      ward: ward ?? '',
+      floor: floor ?? '',
+      status: status ?? '',
+    });
     return toPage(
       rows.map(({ resident }) => resident),
       PAGE_SIZE,

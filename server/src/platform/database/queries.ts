@@ -1,5 +1,5 @@
 import type { Page } from '@santun/domain/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { mapValues } from 'es-toolkit';
 import { notFound } from '../http/problem.ts';
@@ -61,7 +61,7 @@ export function afterCursor(
   table: PgTable & { id: PgColumn },
   column: PgColumn,
   order: 'asc' | 'desc',
-  cursor: string | undefined,
+  cursor: string | Placeholder | undefined,
 ): SQL | undefined {
   if (!cursor) return undefined;
   const last = sql`select seen.${sql.identifier(column.name)}, seen.id from ${table} seen where seen.id = ${cursor}`;
