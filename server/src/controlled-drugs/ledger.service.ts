@@ -123,14 +123,12 @@ export class LedgerService {
     for (const line of after) {
       const derived = derivedOf(line);
       if (!stored.has(line.id))
-        await db
-          .insert(entries)
-          .values({
-            ...line,
-            ...derived,
-            centre_id: centreId,
-            register_id: id,
-          });
+        await db.insert(entries).values({
+          ...line,
+          ...derived,
+          centre_id: centreId,
+          register_id: id,
+        });
       else if (!isEqual(stored.get(line.id), derived))
         await db.update(entries).set(derived).where(eq(entries.id, line.id));
     }

@@ -127,14 +127,12 @@ describe('a socket is closed', () => {
     const frame = { event: 'bulk', data: 'x'.repeat(LIMITS.unreadSocketBytes) };
     // The client shares this thread, so it reads nothing until the loop ends.
     for (let count = 0; count < 40; count++)
-      server
-        .get(Database)
-        .emit('signal', {
-          kind: 'frame',
-          centreId: admin.centreId,
-          userIds: [admin.id],
-          frame,
-        });
+      server.get(Database).emit('signal', {
+        kind: 'frame',
+        centreId: admin.centreId,
+        userIds: [admin.id],
+        frame,
+      });
     expect(await socket.closed).toBe(1006);
   });
 
