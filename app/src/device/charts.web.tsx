@@ -15,7 +15,7 @@ function NotLoaded(): ReactElement {
 
 // The library is large, and no first screen has a chart.
 function onDemand(name: keyof typeof Charts): ComponentType {
-  const Chart = lazy(() =>
+  const Chart = lazy<ComponentType>(() =>
     import('./charts.ts').then(
       charts => ({ default: charts[name] as ComponentType }),
       () => ({ default: NotLoaded }),
