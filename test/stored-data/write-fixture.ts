@@ -114,7 +114,7 @@ test(`writes the fixture of ${version}`, { timeout: 900_000 }, async () => {
   const delivered = mapValues(await rowsIn(driver), rows =>
     rows
       .filter(({ id }) => waiting.includes(id))
-      .map(row => omit(row, ['sequence'])),
+      .map(row => omit(row, ['sequence', 'file_id'])),
   );
 
   const fixture = fixtureOf(version);

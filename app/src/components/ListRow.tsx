@@ -29,7 +29,8 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const { hasLargeText } = useTheme();
-  const under = Children.toArray([children, hasLargeText && trailing]);
+  const hasPills = Children.toArray(children).length > 0;
+  const movedDown = hasLargeText && trailing;
   const row = (
     <Row wrap={false} style={styles.row}>
       {leading}
@@ -42,9 +43,10 @@ export function ListRow({
             {detail}
           </Typography>
         ) : null}
-        {under.length > 0 && (
+        {(hasPills || Boolean(movedDown)) && (
           <Row wrap gap={6} style={styles.pills}>
-            {under}
+            {children}
+            {movedDown}
           </Row>
         )}
       </Column>
