@@ -21,6 +21,7 @@ import { tooOften } from '../platform/http/problem.ts';
 import { Press } from './press.ts';
 import type { Printing } from './sheets/printing.ts';
 import { Sources } from './sources.ts';
+import { SHEETS } from './sheets/index.ts';
 
 const BULKY: PrintoutKind[] = [
   'mar_chart',
@@ -112,9 +113,7 @@ export class PrintoutsService {
       report: (done, total) => reach(done / total),
     };
     const [{ parts, about }] = await Promise.all([
-      import('./sheets/index.ts').then(({ SHEETS }) =>
-        SHEETS[request.kind](printing, request),
-      ),
+      SHEETS[request.kind](printing, request),
       this.press.start(),
     ]);
     const when = printing.moment(now);

@@ -9,7 +9,7 @@ import {
   type ResidentEdit,
   type ResidentQuery,
 } from '@santun/domain/residents';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { asJson } from '../platform/database/as-json.ts';
 import { afterCursor, prepared, toPage } from '../platform/database/queries.ts';
