@@ -19,9 +19,9 @@ import { found } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { tooOften } from '../platform/http/problem.ts';
 import { Press } from './press.ts';
+import { SHEETS } from './sheets/index.ts';
 import type { Printing } from './sheets/printing.ts';
 import { Sources } from './sources.ts';
-import { SHEETS } from './sheets/index.ts';
 
 const BULKY: PrintoutKind[] = [
   'mar_chart',
