@@ -36,8 +36,7 @@ export const TakesFile = (): MethodDecorator =>
     }),
   );
 
-/** The bytes of a multipart request's `file`. */
-export async function receive(request: FastifyRequest): Promise<Buffer> {
+async function readFilePart(request: FastifyRequest): Promise<Buffer> {
   const part = await request
     .file({
       limits: { fileSize: MAX_FILE_BYTES, parts: 5, fieldSize: 1024 },
@@ -53,6 +52,12 @@ export async function receive(request: FastifyRequest): Promise<Buffer> {
       message('files.tooLarge', { max: MAX_FILE_MEGABYTES }),
     );
   return content;
+}
+
+/** The bytes of a multipart request's `file`. */
+export function receive(request: FastifyRequest): Promise<Buffer> {
+  // Whatever is left unread would block the next request on this connection.
+  return readFilePart(request).finally(() => request.raw.unpipe().resume());
 }
 
 /** Judges a file by its content alone: its name and declared type are only claims. */
