@@ -11,7 +11,8 @@ import { startBrowser } from '../support/browser.ts';
 const server = await startServer();
 const browser = await startBrowser(server.url);
 
-test('a dose queued by someone who is then made an admin goes to a nurse, and leaves the phone when declined', async () => {
+/** A carer queues a dose offline, and is made an admin before it is sent. */
+async function queueDoseAndLoseRole() {
   server.clock.set('2027-03-01 07:00');
   const centre = await addCentre(server);
   const { caregiver, nurse, management } = centre;
@@ -28,13 +29,46 @@ test('a dose queued by someone who is then made an admin goes to a nurse, and le
   await ok(
     management.patch(`/staff/${caregiver.id}`, { version: 1, role: 'admin' }),
   );
-  await phone.setOffline(false);
   const held = async () => (await ok(nurse.get('/held-writes'))).items;
-  await expect.poll(held).toHaveLength(1);
+  return {
+    phone,
+    mar,
+    async reconnect() {
+      await phone.setOffline(false);
+      await expect.poll(held).toHaveLength(1);
+    },
+    async decline() {
+      const [{ id }] = await held();
+      await ok(
+        nurse.post(`/held-writes/${id}/decline`, { reason: 'Not given' }),
+      );
+    },
+  };
+}
 
+test('a dose queued by someone who is then made an admin goes to a nurse, and leaves the phone when declined', async () => {
+  const { phone, mar, reconnect, decline } = await queueDoseAndLoseRole();
+  await reconnect();
   await phone.page.goto(`${server.url}/app/${mar}`);
   await phone.sees(/^Given 08:1/);
-  const [{ id }] = await held();
-  await ok(nurse.post(`/held-writes/${id}/decline`, { reason: 'Not given' }));
+  await decline();
+  await phone.sees(/^Due$/);
+});
+
+test('it also leaves a phone that hears of the decline while still waiting for the reply', async () => {
+  const { phone, reconnect, decline } = await queueDoseAndLoseRole();
+  const heardOfDecline = phone.page.waitForResponse(
+    async reply =>
+      reply.url().includes('/held-writes/declined') &&
+      (await reply.json()).items.length > 0,
+  );
+  await phone.page.route('**/held-writes', async route => {
+    const response = await route.fetch();
+    await heardOfDecline;
+    await phone.sees('Pending sync');
+    await route.fulfill({ response });
+  });
+  await reconnect();
+  await decline();
   await phone.sees(/^Due$/);
 });

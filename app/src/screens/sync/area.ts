@@ -5,7 +5,7 @@ import { useDeclinedWritesQuery } from '../../api/sync.ts';
 import { toast } from '../../components/index.ts';
 import { describeFailure } from '../../i18n/i18n.ts';
 import { rootNavigation, type Area } from '../../navigation/routes.ts';
-import { queue } from '../../offline/queue.ts';
+import { queue, useQueuedWrites } from '../../offline/queue.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { HeldWritesScreen } from './HeldWritesScreen.tsx';
 import { UnsentScreen } from './UnsentScreen.tsx';
@@ -34,9 +34,11 @@ function useTellOfRejections(): void {
 
 /** A write that was left for review counts as sent, and would go on showing as recorded. */
 function useForgetDeclined(): void {
-  const declined = useDeclinedWritesQuery().currentData;
+  const ids = useDeclinedWritesQuery().currentData ?? [];
+  // The queue is followed too, as it keeps a write until its reply has come.
+  const declined = useQueuedWrites(undefined, ({ id }) => ids.includes(id));
   useEffect(() => {
-    if (declined) void queue.remove(({ id }) => declined.includes(id));
+    for (const { id } of declined) void queue.remove(write => write.id === id);
   }, [declined]);
 }
 
