@@ -1,12 +1,8 @@
 import keychain from 'react-native-keychain';
 import { Credentials } from '../src/api/credentials.ts';
+import { cacheStorage } from '../src/device/storage.ts';
 import { vault } from '../src/device/vault.ts';
-import {
-  clearCache,
-  readCached,
-  supersedeCached,
-  writeCached,
-} from '../src/offline/cache.ts';
+import { clearCache, readCached, writeCached } from '../src/offline/cache.ts';
 import { takeOverWardLists } from '../src/offline/wardLists.ts';
 
 test('a keychain that has lost its key is emptied by the next sign-in, and no sooner', async () => {
@@ -26,24 +22,45 @@ test('a keychain that has lost its key is emptied by the next sign-in, and no so
   expect(await credentials.signInOf('siti')).toEqual(signIn);
 });
 
-test("the next person gets a large home's last minute of doses, which was not yet stored", async () => {
+describe('a large chart, which is not stored at every dose', () => {
   const [first, next] = ['siti', 'mei'].map(userId => ({
     userId,
     centreId: 'kenanga',
   }));
   const chartOf = caller => JSON.stringify([caller, '/mar']);
-  const given = { value: ['given'], fetchedAt: '2027-03-01T00:10:40.000Z' };
-  await writeCached(chartOf(first), {
-    value: ['due'],
-    fetchedAt: '2027-03-01T00:10:05.000Z',
+  const given = { value: ['given'], fetchedAt: '2027-03-01T00:10:06.000Z' };
+  const storedAt = async () =>
+    JSON.parse(await cacheStorage.getItem(chartOf(first)))?.fetchedAt;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await writeCached(chartOf(first), {
+      value: Array(50_000).fill('due'),
+      fetchedAt: '2027-03-01T00:10:05.000Z',
+    });
+    await writeCached(chartOf(first), given);
   });
-  supersedeCached(chartOf(first), given);
+  afterEach(async () => {
+    await clearCache();
+    jest.useRealTimers();
+  });
 
-  await takeOverWardLists(next);
-  expect(await readCached(chartOf(next))).toEqual(given);
-  expect(await readCached(chartOf(first))).toBeUndefined();
+  test('is stored a little later', async () => {
+    expect(await storedAt()).not.toBe(given.fetchedAt);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(await storedAt()).toBe(given.fetchedAt);
+  });
 
-  supersedeCached(chartOf(next), given);
-  await clearCache();
-  expect(await readCached(chartOf(next))).toBeUndefined();
+  test('passes to the next person with its last doses', async () => {
+    await takeOverWardLists(next);
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(await readCached(chartOf(next))).toEqual(given);
+    expect(await readCached(chartOf(first))).toBeUndefined();
+  });
+
+  test('does not come back after a sign-out', async () => {
+    await clearCache();
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(await readCached(chartOf(first))).toBeUndefined();
+  });
 });

@@ -20,6 +20,7 @@ import { InventoryModule } from './inventory/inventory.module.ts';
 import { LeaveModule } from './leave/leave.module.ts';
 import { MedicationModule } from './medication/medication.module.ts';
 import { MessagesModule } from './messages/messages.module.ts';
+import { NewsModule } from './news/news.module.ts';
 import { NotesModule } from './notes/notes.module.ts';
 import { PayslipsModule } from './payslips/payslips.module.ts';
 import { PrintoutsModule } from './printouts/printouts.module.ts';
@@ -54,6 +55,7 @@ import { VitalsModule } from './vitals/vitals.module.ts';
     LeaveModule,
     MedicationModule,
     MessagesModule,
+    NewsModule,
     NotesModule,
     PayslipsModule,
     PrintoutsModule,

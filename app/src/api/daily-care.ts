@@ -6,10 +6,8 @@ import {
   type HeldCare,
 } from '@santun/domain/daily-care';
 import type { Day } from '@santun/domain/time';
-import { api, follows, refreshes } from './api.ts';
+import { api, follows, followsNews, refreshes } from './api.ts';
 import { heldQuery } from './heldQuery.ts';
-
-const LARGE_HOME_RESIDENTS = 60;
 
 export const {
   useHeldCareQuery,
@@ -19,14 +17,13 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     heldCare: build.query<HeldCare, void>({
-      queryFn: heldQuery({
+      ...heldQuery({
         url: '/daily-care',
+        topic: 'dailyCare',
         merge: mergeCare,
-        isLarge: ({ charts }) => charts.length > LARGE_HOME_RESIDENTS,
+        sequelIn: news => news.daily_care,
       }),
-      // Merging already keeps the charts that did not change.
-      structuralSharing: false,
-      providesTags: [...follows('dailyCare'), ...follows('residents')],
+      providesTags: [...followsNews('dailyCare'), ...follows('residents')],
     }),
     careEntries: build.query<
       CareEntry[],

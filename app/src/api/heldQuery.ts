@@ -1,27 +1,24 @@
 import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
+import type { Topic } from '@santun/domain/core';
+import { leadsInto, type News, type Sequel } from '@santun/domain/news';
 import type { Held } from '@santun/domain/sync';
-import { startOfMinute } from '@santun/domain/time';
 import { isEqual } from 'es-toolkit';
 import { reportCrash } from '../device/crashReports.ts';
-import {
-  forgetCached,
-  readCached,
-  supersedeCached,
-  writeCached,
-} from '../offline/cache.ts';
+import { forgetCached, readCached, writeCached } from '../offline/cache.ts';
 import { callerOf, type SessionState } from '../redux/session.ts';
 import type { ReadMeta } from './baseQuery.ts';
 import { client } from './client.ts';
 import { failureOf, isRefusal, type Failure } from './failure.ts';
+import { takesNews } from './takesNews.ts';
 
-/** The socket brings changes as they happen. This is for the passing of time, and a busy server. */
+/** The socket brings changes as they happen. This is for the passing of time. */
 export const HELD_POLLING = { pollingInterval: 300_000 };
 
-interface Source<Data> {
+interface Source<Data extends Held> {
   url: string;
+  topic: Topic;
   merge: (held: Data | undefined, reply: Data) => Data;
-  /** Storing it would be felt, so that is done only once a minute. */
-  isLarge: (data: Data) => boolean;
+  sequelIn: (news: News) => Sequel<Data> | undefined;
 }
 
 interface State<Data> {
@@ -29,16 +26,8 @@ interface State<Data> {
   api: { queries: Record<string, { data?: Data } | undefined> };
 }
 
-/**
- * A `queryFn` like any stored read, except that it asks only for what has
- * changed: every record made in the centre refreshes it on every phone. Its data
- * is frozen, or Immer would walk through every record.
- */
-export function heldQuery<Data extends Held>({
-  url,
-  merge,
-  isLarge,
-}: Source<Data>) {
+/** Its data is frozen, or Immer would walk through every record. */
+function catchingUp<Data extends Held>({ url, merge }: Source<Data>) {
   return async (
     _args: void,
     { getState, queryCacheKey = '' }: BaseQueryApi,
@@ -62,15 +51,8 @@ export function heldQuery<Data extends Held>({
           caller,
         }),
       );
-      const canWait =
-        held &&
-        isLarge(value) &&
-        startOfMinute(held.as_of) === startOfMinute(value.as_of);
-      if (isEqual(caller, callerOf(state().session))) {
-        const cached = { value, fetchedAt: value.as_of };
-        if (canWait) supersedeCached(key, cached);
-        else writeCached(key, cached).catch(reportCrash);
-      }
+      if (isEqual(caller, callerOf(state().session)))
+        writeCached(key, { value, fetchedAt: value.as_of }).catch(reportCrash);
       return {
         data: Object.freeze(value),
         meta: { fetchedAt: value.as_of, isFromStorage: false },
@@ -79,5 +61,27 @@ export function heldQuery<Data extends Held>({
       if (isRefusal(failureOf(error))) forgetCached([key]).catch(reportCrash);
       return { error: failureOf(error) };
     }
+  };
+}
+
+/** Defines a stored read of the whole centre, which asks only for what has changed and takes the news. */
+export function heldQuery<Data extends Held>(
+  source: Source<Data>,
+): {
+  queryFn: ReturnType<typeof catchingUp<Data>>;
+  onCacheEntryAdded: ReturnType<typeof takesNews<Data>>;
+  structuralSharing: false;
+} {
+  const { url, topic, merge, sequelIn } = source;
+  return {
+    queryFn: catchingUp(source),
+    onCacheEntryAdded: takesNews<Data>(topic, url, (held, news) => {
+      const sequel = sequelIn(news);
+      return sequel && leadsInto(held, sequel)
+        ? merge(held, sequel.reply)
+        : undefined;
+    }),
+    // Merging already keeps whatever did not change.
+    structuralSharing: false,
   };
 }

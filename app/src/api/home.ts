@@ -1,6 +1,10 @@
 import type { Topic } from '@santun/domain/core';
 import type { Home } from '@santun/domain/home';
-import { api, follows } from './api.ts';
+import { abnormalVitalsAfter } from '@santun/domain/news';
+import { api, follows, followsNews } from './api.ts';
+import { takesNews } from './takesNews.ts';
+
+const HOME = { url: '/home' };
 
 const SHOWN_ON_HOME: Topic[] = [
   'attendance',
@@ -12,14 +16,20 @@ const SHOWN_ON_HOME: Topic[] = [
   'requests',
   'residents',
   'shifts',
-  'vitals',
 ];
 
 export const { useHomeQuery } = api.injectEndpoints({
   endpoints: build => ({
     home: build.query<Home, void>({
-      query: () => ({ url: '/home' }),
-      providesTags: SHOWN_ON_HOME.flatMap(topic => follows(topic)),
+      query: () => HOME,
+      onCacheEntryAdded: takesNews<Home>('vitals', HOME, (home, news) => ({
+        ...home,
+        abnormal_vitals: abnormalVitalsAfter(home.abnormal_vitals, news),
+      })),
+      providesTags: [
+        ...SHOWN_ON_HOME.flatMap(topic => follows(topic)),
+        ...followsNews('vitals'),
+      ],
     }),
   }),
 });

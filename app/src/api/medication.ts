@@ -10,10 +10,11 @@ import {
   type OrderVersion,
 } from '@santun/domain/medication';
 import type { Day } from '@santun/domain/time';
-import { api, follows, refreshes } from './api.ts';
+import { api, follows, followsNews, refreshes } from './api.ts';
 import { heldQuery } from './heldQuery.ts';
+import { takesNews } from './takesNews.ts';
 
-const LARGE_CHART_ORDERS = 1000;
+const GLUCOSE = { url: '/mar/glucose', allPages: true };
 
 const ORDERS_CHANGED = [...refreshes('medications'), ...refreshes('mar')];
 
@@ -29,14 +30,13 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     heldChart: build.query<HeldChart, void>({
-      queryFn: heldQuery({
+      ...heldQuery({
         url: '/mar/chart',
+        topic: 'mar',
         merge: mergeChart,
-        isLarge: ({ orders }) => orders.length > LARGE_CHART_ORDERS,
+        sequelIn: news => news.chart,
       }),
-      // Merging already keeps the orders that did not change.
-      structuralSharing: false,
-      providesTags: [...follows('mar'), ...follows('medications')],
+      providesTags: [...followsNews('mar'), ...follows('medications')],
     }),
     dayChart: build.query<Chart, { residentId: string; date: Day }>({
       query: ({ residentId, date }) => ({
@@ -47,8 +47,13 @@ export const {
         follows('mar', residentId),
     }),
     latestGlucose: build.query<LatestGlucose[], void>({
-      query: () => ({ url: '/mar/glucose', allPages: true }),
-      providesTags: [...follows('vitals'), ...follows('medications')],
+      query: () => GLUCOSE,
+      onCacheEntryAdded: takesNews<LatestGlucose[]>(
+        'vitals',
+        GLUCOSE,
+        (_held, news) => news.glucose,
+      ),
+      providesTags: [...followsNews('vitals'), ...follows('medications')],
     }),
     medications: build.query<Medication[], string>({
       query: residentId => ({

@@ -1,10 +1,12 @@
 import { addHours, type Instant } from '@santun/domain/time';
 import { range } from 'es-toolkit';
+import { reportCrash } from '../device/crashReports.ts';
 import { cacheStorage } from '../device/storage.ts';
 
 // Android cannot read a very large row back, so a long list is stored in parts.
 const PART_LENGTH = 200_000;
 const PART_MARK = '\n';
+const REST_MS_PER_PART = 1000;
 const KEPT_HOURS = 14 * 24;
 
 interface Cached {
@@ -17,7 +19,8 @@ interface Head {
   parts: number;
 }
 
-const unwritten = new Map<string, Cached>();
+/** Storing a large value would be felt, so its key then rests, and its next value waits here. */
+const resting = new Map<string, { unwritten?: Cached }>();
 
 const partKey = (key: string, index: number): string =>
   `${key}${PART_MARK}${index}`;
@@ -30,7 +33,8 @@ const escapeSurrogates = (json: string): string =>
   );
 
 export async function readCached(key: string): Promise<Cached | undefined> {
-  if (unwritten.has(key)) return unwritten.get(key);
+  const unwritten = resting.get(key)?.unwritten;
+  if (unwritten) return unwritten;
   // Most values have one part, which then takes one trip to storage.
   let stored = await cacheStorage.getMany([key, partKey(key, 0)]);
   const head = stored[key];
@@ -44,16 +48,20 @@ export async function readCached(key: string): Promise<Cached | undefined> {
   };
 }
 
-/** Spares a costly write. Until a restart, it is read in place of the stored value. */
-export function supersedeCached(key: string, cached: Cached): void {
-  unwritten.set(key, cached);
+function rest(key: string, ms: number): void {
+  const pause: { unwritten?: Cached } = {};
+  resting.set(key, pause);
+  setTimeout(() => {
+    if (resting.get(key) !== pause) return;
+    resting.delete(key);
+    if (pause.unwritten) writeCached(key, pause.unwritten).catch(reportCrash);
+  }, ms);
 }
 
-export async function writeCached(
-  key: string,
-  { value, fetchedAt }: Cached,
-): Promise<void> {
-  unwritten.delete(key);
+export async function writeCached(key: string, cached: Cached): Promise<void> {
+  const pause = resting.get(key);
+  if (pause) return void (pause.unwritten = cached);
+  const { value, fetchedAt } = cached;
   const json = escapeSurrogates(JSON.stringify(value));
   const head: Head = { fetchedAt, parts: Math.ceil(json.length / PART_LENGTH) };
   const entries = { [key]: JSON.stringify(head) };
@@ -62,11 +70,12 @@ export async function writeCached(
       index * PART_LENGTH,
       (index + 1) * PART_LENGTH,
     );
+  if (head.parts > 1) rest(key, head.parts * REST_MS_PER_PART);
   await cacheStorage.setMany(entries);
 }
 
 export async function forgetCached(keys: string[]): Promise<void> {
-  for (const key of keys) unwritten.delete(key);
+  for (const key of keys) resting.delete(key);
   const stored = await cacheStorage.getAllKeys();
   await cacheStorage.removeMany(
     stored.filter(key => keys.includes(key.split(PART_MARK)[0] ?? '')),
@@ -101,6 +110,6 @@ export async function forgetOldCached(now: Instant): Promise<void> {
 }
 
 export function clearCache(): Promise<void> {
-  unwritten.clear();
+  resting.clear();
   return cacheStorage.clear();
 }

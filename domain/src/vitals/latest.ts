@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit';
 import type { Resident } from '../residents/index.ts';
 import { addHours, type Instant } from '../time/index.ts';
 import { needsNurse } from './assessment.ts';
@@ -11,6 +12,10 @@ export interface AbnormalVitals {
   resident: Resident;
   /** Newest first, and never empty. */
   readings: StandingReading[];
+}
+
+export function newestAbnormalFirst(list: AbnormalVitals[]): AbnormalVitals[] {
+  return orderBy(list, [({ readings }) => readings[0]?.taken_at], ['desc']);
 }
 
 /** A reading from before this no longer says how a resident is now. */

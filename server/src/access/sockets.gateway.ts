@@ -13,8 +13,9 @@ import {
   type Change,
   type Frame,
 } from '@santun/domain/core';
+import { isNews } from '@santun/domain/news';
 import { message } from '@santun/domain/text';
-import { memoize } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { Database } from '../platform/database/database.ts';
 import type { Signal } from '../platform/database/scope.ts';
@@ -35,20 +36,22 @@ export interface Peer {
   /** By centre. */
   roles: Map<string, Role>;
   rooms: Set<string>;
+  /** The centre whose news it gets. */
+  follows?: string;
   /** False while the app is in the background, where nobody sees what arrives. */
   isInView: boolean;
 }
 
 /** What a client does not read would otherwise pile up in this process. */
-function sendOrDrop(socket: WebSocket, text: string): void {
+function sendOrDrop(socket: WebSocket, text: string | Buffer): void {
   if (socket.bufferedAmount > LIMITS.unreadSocketBytes) socket.terminate();
-  else socket.send(text);
+  else socket.send(text, { binary: false });
 }
 
 /** Every open socket. One hears only its user's centres, and closes when their access changes. */
 @WebSocketGateway(SOCKET_OPTIONS)
 export class Sockets
-  extends EventEmitter<{ cameOrWent: [Peer] }>
+  extends EventEmitter<{ cameOrWent: [Peer]; news: [Change] }>
   implements OnGatewayConnection, OnModuleDestroy
 {
   private readonly peers = new Map<WebSocket, Peer>();
@@ -115,6 +118,16 @@ export class Sockets
   /** Everyone connected to this replica. */
   connected(): Peer[] {
     return [...this.peers.values()];
+  }
+
+  sendToFollowers(centreId: string, frame: Buffer): void {
+    for (const socket of this.followersOf(centreId)) sendOrDrop(socket, frame);
+  }
+
+  /** For changes that the news could not tell. */
+  haveFollowersRead(centreId: string, changes: Change[]): void {
+    const followers = this.followersOf(centreId);
+    for (const change of changes) this.changes.add(followers, change);
   }
 
   onModuleDestroy(): void {
@@ -184,19 +197,42 @@ export class Sockets
       this.closeWhere(({ bearer }) => bearer.userId === signal.userId);
     if (signal.kind !== 'frame') return;
     const { centreId, room, userIds, frame } = signal;
-    const audience: WebSocket[] = [];
-    this.peersAt(centreId).forEach((peer, socket) => {
-      if (
-        (!room || peer.rooms.has(room)) &&
-        (userIds?.includes(peer.bearer.userId) ?? true)
-      )
-        audience.push(socket);
-    });
+    const audience = this.socketsAt(
+      centreId,
+      ({ rooms, bearer }) =>
+        (!room || rooms.has(room)) &&
+        (userIds?.includes(bearer.userId) ?? true),
+    );
     // What is meant for named people, such as an alert, never waits.
     if (frame.event === 'changed' && !userIds)
-      return this.changes.add(audience, frame.data as Change);
+      return this.relayChange(audience, frame.data as Change);
     const text = JSON.stringify(frame);
     for (const socket of audience) sendOrDrop(socket, text);
+  }
+
+  private relayChange(audience: WebSocket[], change: Change): void {
+    if (!isNews(change)) return this.changes.add(audience, change);
+    const [followers, others] = partition(
+      audience,
+      socket => this.peers.get(socket)?.follows === change.centre_id,
+    );
+    this.changes.add(others, change);
+    if (followers.length > 0) this.emit('news', change);
+  }
+
+  private followersOf(centreId: string): WebSocket[] {
+    return this.socketsAt(centreId, ({ follows }) => follows === centreId);
+  }
+
+  private socketsAt(
+    centreId: string,
+    matches: (peer: Peer) => boolean,
+  ): WebSocket[] {
+    const sockets: WebSocket[] = [];
+    this.peersAt(centreId).forEach((peer, socket) => {
+      if (matches(peer)) sockets.push(socket);
+    });
+    return sockets;
   }
 
   private closeWhere(matches: (peer: Peer) => boolean): void {

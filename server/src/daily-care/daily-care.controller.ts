@@ -21,6 +21,7 @@ import { catchUpQuerySchema, type CatchUpQuery } from '@santun/domain/sync';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
+import { catchUp } from '../sync/catch-up.ts';
 import { CareEntriesService } from './care-entries.service.ts';
 import { readHeldCare } from './read-charts.ts';
 import { setTargets } from './targets.ts';
@@ -31,11 +32,11 @@ export class DailyCareController {
 
   @Get('daily-care')
   @Allow('residents.read', { background: true })
-  held(
+  async held(
     @Scope() scope: MemberScope,
     @Query({ schema: catchUpQuerySchema }) query: CatchUpQuery,
   ): Promise<HeldCare> {
-    return readHeldCare(scope, query);
+    return readHeldCare(scope, await catchUp(scope, query));
   }
 
   @Get('residents/:id/daily-care')

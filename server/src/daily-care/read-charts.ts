@@ -9,7 +9,6 @@ import {
   type HeldCare,
   type Weighing,
 } from '@santun/domain/daily-care';
-import type { CatchUpQuery } from '@santun/domain/sync';
 import { addHours } from '@santun/domain/time';
 import {
   and,
@@ -29,7 +28,7 @@ import { asJson } from '../platform/database/as-json.ts';
 import { isAmong } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
-import { catchUp } from '../sync/catch-up.ts';
+import type { CatchUp } from '../sync/catch-up.ts';
 import { careEntries, careTargets } from './daily-care.tables.ts';
 import { careOf, readCareEntries } from './read-entries.ts';
 import { readTargets } from './targets.ts';
@@ -107,10 +106,9 @@ export async function readCareCharts(
 /** Every current resident's chart or, where that is enough, only those that changed since a phone's last reply. */
 export async function readHeldCare(
   scope: CentreScope,
-  query: CatchUpQuery,
+  { held, changed }: CatchUp,
 ): Promise<HeldCare> {
   const { db } = scope;
-  const { held, changed } = await catchUp(scope, query);
   const wanted = held.is_partial
     ? await union(
         db

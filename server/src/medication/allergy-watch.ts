@@ -92,6 +92,7 @@ export class AllergyWatch {
       .set({ override: null })
       .where(and(isActiveOrder, isNotNull(medications.override)));
     announce(scope, 'medications', id);
+    announce(scope, 'mar', id);
     const orders = await scope.db
       .select({ drug: versions.drug, ingredients: versions.ingredients })
       .from(medications)

@@ -15,14 +15,13 @@ import {
   type MarQuery,
   type Period,
 } from '@santun/domain/medication';
-import type { CatchUpQuery } from '@santun/domain/sync';
 import { dayOf } from '@santun/domain/time';
 import { and, desc, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
 import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
-import { catchUp } from '../sync/catch-up.ts';
+import type { CatchUp } from '../sync/catch-up.ts';
 import { vitalReadings } from '../vitals/vitals.tables.ts';
 import { medications, medicationVersions } from './medication.tables.ts';
 import { lastsUntil, readChart } from './read-chart.ts';
@@ -73,8 +72,10 @@ export class ChartsService {
   constructor(private readonly residents: ResidentsService) {}
 
   /** What a phone holds or, where that is enough, only the orders that changed since its last reply. */
-  async ofCentre(scope: CentreScope, query: CatchUpQuery): Promise<HeldChart> {
-    const { held, changed } = await catchUp(scope, query);
+  async ofCentre(
+    scope: CentreScope,
+    { held, changed }: CatchUp,
+  ): Promise<HeldChart> {
     const chart = await readChart(scope, roundsPeriod(scope), {
       only: changed(medications),
       withLastGiven: true,

@@ -19,6 +19,7 @@ import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
 import type { Problem } from '../platform/http/problem.ts';
+import { catchUp } from '../sync/catch-up.ts';
 import { ChartsService } from './charts.service.ts';
 import { DosesService } from './doses.service.ts';
 
@@ -51,11 +52,11 @@ export class MarController {
 
   @Get('mar/chart')
   @Allow('residents.read', { background: true })
-  centreChart(
+  async centreChart(
     @Scope() scope: MemberScope,
     @Query({ schema: catchUpQuerySchema }) query: CatchUpQuery,
   ): Promise<Chart> {
-    return this.charts.ofCentre(scope, query);
+    return this.charts.ofCentre(scope, await catchUp(scope, query));
   }
 
   @Get('mar/glucose')

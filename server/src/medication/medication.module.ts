@@ -18,6 +18,6 @@ import { OrdersService } from './orders.service.ts';
     MissedDosesJob,
     OrdersService,
   ],
-  exports: [DosesService, OrdersService],
+  exports: [ChartsService, DosesService, OrdersService],
 })
 export class MedicationModule {}

@@ -9,7 +9,7 @@ import { residentAbsences } from '../residents/residents.tables.ts';
 // A readmission is stamped as it begins, and may commit after a read that began later.
 const OVERLAP_MINUTES = 2;
 
-interface CatchUp {
+export interface CatchUp {
   held: Held;
   /** The rows written since the phone's last reply. No condition, when it needs them all. */
   changed: (table: { changed_in: PgColumn }) => SQL | undefined;

@@ -4,6 +4,7 @@ import { addHours } from '@santun/domain/time';
 import {
   LONGEST_TREND_DAYS,
   measuresOf,
+  newestAbnormalFirst,
   recentSince,
   SIGNS,
   stillAbnormal,
@@ -28,7 +29,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { groupBy, mapValues, orderBy, pick } from 'es-toolkit';
+import { groupBy, mapValues, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { withAmendments } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
@@ -215,6 +216,6 @@ export class ReadingsService {
         readings: stillAbnormal(byResident[resident.id] ?? []),
       }))
       .filter(entry => entry.readings.length > 0);
-    return orderBy(abnormal, [entry => entry.readings[0]?.taken_at], ['desc']);
+    return newestAbnormalFirst(abnormal);
   }
 }

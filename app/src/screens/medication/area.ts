@@ -23,12 +23,9 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
-// Sooner than other lists, since a colleague's dose that goes unseen can be given twice.
-const CHART_POLLING = { pollingInterval: 60_000 };
-
 /** Holds what every round needs on the phone, whether or not its screen was ever opened. */
 function KeepChart(): null {
-  useHeldChartQuery(undefined, CHART_POLLING);
+  useHeldChartQuery(undefined, HELD_POLLING);
   useLatestGlucoseQuery(undefined, HELD_POLLING);
   return null;
 }
