@@ -18,9 +18,10 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 /** A service worker keeps the app's own files, so that it reopens with no network. */
 const worksOffline = VitePWA({
-  registerType: 'autoUpdate',
   injectRegister: 'script-defer',
   workbox: {
+    // A first visit too must find its charts and languages with no network.
+    clientsClaim: true,
     globPatterns: ['**/*.{html,js,css,png,svg,woff2}'],
     maximumFileSizeToCacheInBytes: 5_000_000,
   },

@@ -48,9 +48,8 @@ test('a long list is stored in small parts, and reopens whole with no network, s
   expect(Math.max(...lengths)).toBe(200_000);
   await carer.seesNo(/Last updated/);
 
-  await carer.page.evaluate(() => navigator.serviceWorker.ready);
   await carer.setOffline(true);
-  await carer.page.reload();
+  await carer.reload();
   await carer.sees(/Last updated.*07:00/);
   await carer.page.getByRole('searchbox').fill('R999');
   await carer.tap(/𠮷𠮷𠮷𠮷𠮷𠮷 999/);
@@ -84,11 +83,20 @@ test('behind a proxy that passes no sockets, a list says that it may be stale, a
   const carer = await browser.signedInAs(centre.caregiver);
   await carer.page.routeWebSocket(/\/ws/, socket => socket.close());
   await carer.page.clock.install();
-  await carer.page.goto(`${server.url}/app/residents`);
+  await carer.goTo('residents');
   await carer.sees('Tan Ah Kow');
   await carer.sees('Lists may be out of date');
 
   await addResident(centre, { name: 'Muthusamy' });
   await carer.page.clock.fastForward(30_000);
   await carer.sees('Muthusamy');
+});
+
+test('a first visit can change language with no network', async () => {
+  const carer = await browser.signedInAs(centre.caregiver);
+  await carer.setOffline(true);
+  await carer.openTab('More');
+  await carer.tap('Settings');
+  await carer.tap('Bahasa Melayu', 'radio');
+  await carer.sees('Tetapan');
 });
