@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { PATIENCE_MS } from './test/support/patience.ts';
 import { chromiumPath, postgresFolder } from './test/support/programs.ts';
 
 /** A suite that needs a program is left out without it, except in CI, where that fails. */
@@ -34,9 +35,9 @@ export default defineConfig({
     ],
   },
   test: {
-    testTimeout: 120_000,
+    testTimeout: 400_000,
     hookTimeout: 120_000,
-    expect: { poll: { timeout: 20_000 } },
+    expect: { poll: { timeout: PATIENCE_MS } },
     projects: [
       suite('domain', ['domain/src/**/*.test.ts']),
       suite(

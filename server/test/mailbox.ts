@@ -10,9 +10,7 @@ export async function startMailbox() {
   /** Waits for the oldest unread mail to an address. */
   async function read(address: string) {
     const position = () => unread.findIndex(({ to }) => to === address);
-    await expect
-      .poll(position, { message: `mail to ${address}`, timeout: 20_000 })
-      .not.toBe(-1);
+    await expect.poll(position, { message: `mail to ${address}` }).not.toBe(-1);
     const [mail] = unread.splice(position(), 1);
     return {
       ...mail,

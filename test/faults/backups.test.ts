@@ -47,7 +47,7 @@ test('a backup of a running server restores only whole, and only into an empty d
   expect(await residentsAt((await serve(target)).url)).toEqual([
     server.resident,
   ]);
-}, 400_000);
+});
 
 test('a backup that is interrupted, or whose server dies, says so and leaves no file', async () => {
   const variables = await newFolder();
@@ -72,11 +72,14 @@ test('a backup that is interrupted, or whose server dies, says so and leaves no 
   );
   expect(await residentsAt(server.url)).toEqual([server.resident]);
 
+  await expect
+    .poll(() => readdir(variables.DATA_DIR), { timeout: 90_000 })
+    .not.toContain('backup-in-progress');
   const orphaned = await begin();
   await server.stop('SIGKILL');
   expect(await orphaned.ended).toMatchObject(refusal('The server stopped'));
   expect(await readdir(drive)).toEqual([]);
-}, 400_000);
+});
 
 test('a backup from the wrong folder makes no empty database to save', async () => {
   const { DATA_DIR } = await newFolder();

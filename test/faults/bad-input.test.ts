@@ -8,7 +8,7 @@ import { addSampleHomes } from '../../dev/sample/index.ts';
 import { emailOf, SAMPLE_PASSWORD } from '../../dev/sample/staff.ts';
 import { HOME_LIST, STOCK_LIST, workbook } from '../../server/test/imports.ts';
 import { ok, PDF, PNG, signIn, startServer } from '../../server/test/index.ts';
-import { serve } from '../support/command.ts';
+import { serveAt } from '../support/command.ts';
 import { mischief } from '../support/mischief.ts';
 import { secretsIn } from '../support/privacy.ts';
 import { watchRouter } from '../support/routes.ts';
@@ -25,8 +25,8 @@ const REQUESTS_PER_SIGN_IN = 1000;
 
 const listRoutes = watchRouter();
 const preparing = await startServer();
-const now = new Date().toISOString();
-preparing.clock.now = () => now;
+// On the real clock, each run would meet other records.
+const now = preparing.clock.set('2027-03-15 08:10');
 await addSampleHomes(preparing);
 const routes = await listRoutes(preparing);
 const records = await recordsOfSampleHome(preparing);
@@ -142,7 +142,7 @@ test(
   `${REQUESTS} malformed requests, frames and files cause no fault, hang or crash in a ${HEAP_MEGABYTES} MB heap`,
   PROOF_TIMEOUT,
   async () => {
-    const server = await serve({
+    const server = await serveAt(now, {
       ...preparing.variables,
       NODE_OPTIONS: `--max-old-space-size=${HEAP_MEGABYTES}`,
     });

@@ -22,7 +22,7 @@ test('the embedded database takes one server, and keeps what it confirmed throug
     code: 0,
     stdout: expect.not.stringContaining('token='),
   });
-}, 240_000);
+});
 
 test('a password is set while the server runs, and while it does not', async () => {
   const variables = await newFolder();
@@ -40,7 +40,7 @@ test('a password is set while the server runs, and while it does not', async () 
   expect(await set(EMAIL, 'milo ais tabur')).toMatchObject({ code: 0 });
   const again = await serve(variables);
   expect(await residentsAt(again.url, 'milo ais tabur')).toEqual([resident]);
-}, 240_000);
+});
 
 test('a wrong setting is named', async () => {
   const { code, stderr } = await santun(['serve'], {

@@ -63,4 +63,4 @@ test('care is recorded throughout a backup, which holds one moment of it', async
   expect(saved).toEqual(admitted.slice(0, saved.length));
   expect(saved.length).toBeLessThan(admitted.length);
   expect(among(audit_events)).toEqual(saved);
-}, 400_000);
+});

@@ -16,12 +16,12 @@ import { watchRouter } from '../support/routes.ts';
 import {
   recordsOfSampleHome,
   sampleRequests,
+  UUIDS,
 } from '../support/sample-requests.ts';
 
 /** The app's own files, and the description of the API. */
 const STATIC_FILES =
   /^GET \/(|app|app\/\*|openapi\.json|files\/viewer\/\w+\/{file})$/;
-const UUIDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 const listRoutes = watchRouter();
 const server = await startServer();

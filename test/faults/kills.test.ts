@@ -1,12 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { Chance } from '../../dev/sample/chance.ts';
 import { addCentre, startServer } from '../../server/test/index.ts';
 import { expectStoredOnce, startBusyWard } from '../support/busy-ward.ts';
 import { serve } from '../support/command.ts';
 import { PROOF_TIMEOUT, report, sized } from '../support/size.ts';
+import { reservedPort } from '../support/ports.ts';
 
 const KILLS = sized(3, 50);
 
@@ -19,7 +19,7 @@ test(
   PROOF_TIMEOUT,
   async () => {
     const chance = new Chance(20270301);
-    const variables = { ...preparing.variables, PORT: await getPort() };
+    const variables = { ...preparing.variables, PORT: await reservedPort() };
     let server = await serve(variables);
     async function kill() {
       await server.stop('SIGKILL');

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { Outbox } from '@santun/server/platform/outbox/outbox';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { startMailCatcher } from '../../dev/mail-catcher.ts';
 import {
@@ -10,8 +9,9 @@ import {
   ok,
   startServer,
 } from '../../server/test/index.ts';
+import { reservedPort } from '../support/ports.ts';
 
-const port = await getPort();
+const port = await reservedPort();
 const server = await startServer({ SMTP_URL: `smtp://127.0.0.1:${port}` });
 const failures = () =>
   server.logLines.filter(line => line.includes('delivery failed')).length;

@@ -144,7 +144,7 @@ test('Home shows a banner when notifications are refused', async () => {
   const carer = await phoneOf(centre.caregiver);
   await carer.seesNo('Notifications are turned off');
   await carer.page.evaluate(() => window.fakePush.setPermission('denied'));
-  await carer.page.reload();
+  await carer.reload();
   await carer.sees('Notifications are turned off');
 });
 

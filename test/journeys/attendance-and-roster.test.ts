@@ -85,6 +85,7 @@ test('someone who forgot to clock out at another centre clocks in here, even off
   await nurse.tap('I forgot to clock out there');
   await nurse.tap('Clock in');
   await nurse.control('button', 'Clock out').waitFor();
+  await nurse.sees('Pending sync');
 
   await nurse.setOffline(false);
   await nurse.seesNo('Pending sync');

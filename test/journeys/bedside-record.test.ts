@@ -28,7 +28,6 @@ const stored = async list =>
 async function offlineAt(tab) {
   const carer = await openTab('caregiver', 'profile');
   await carer.sees('Tan Ah Kow');
-  await carer.page.waitForLoadState('networkidle');
   await carer.setOffline(true);
   await carer.tap(tab, 'tab');
   return carer;
@@ -103,6 +102,7 @@ test('a note written offline is pending, and then syncs once', async () => {
   await carer.setOffline(false);
   await carer.seesNo('Pending sync');
   await carer.seesNo('could not be loaded');
+  await carer.settle();
   expect(await carer.text('Ate all of breakfast').count()).toBe(1);
   expect(await stored('notes')).toMatchObject([
     { type: 'clinical', body: 'Ate all of breakfast' },
@@ -116,7 +116,7 @@ test('an amended note shows its history, and after two hours needs a nurse', asy
   await expect.poll(() => stored('notes')).toMatchObject([{ version: 2 }]);
 
   server.clock.set('2027-03-01 09:05');
-  await carer.page.reload();
+  await carer.reload();
   await carer.tap(/right arm/);
   await carer.sees('Reason: Wrong side');
   await carer.sees('Clinical note: Bruise on left arm');
@@ -144,7 +144,7 @@ test("an offline amendment gives way to a nurse's, and its author is told and ca
   await carer.sees('Someone else changed this first.');
   expect(await stored('notes')).toMatchObject([{ body: 'Skin tear' }]);
 
-  await carer.page.goto(`${server.url}/app/unsent`);
+  await carer.goTo('unsent');
   await carer.tap('Fix');
   await carer.sees('Clinical note: Skin tear');
   await carer.tap('Save');

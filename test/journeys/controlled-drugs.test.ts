@@ -57,7 +57,7 @@ test('a nurse is prompted to put morphine on the register, and a dose refused af
   await nurse.sees('1 controlled-drug entry awaits a witness');
 
   server.clock.set('2027-03-01 08:10');
-  await nurse.page.reload();
+  await nurse.reload();
   await nurse.openTab('Round');
   await nurse.tap(/^Morphine/);
   await nurse.sees('Record as given: 2.5 mL');
@@ -110,9 +110,7 @@ test("the next user of a phone witnesses a colleague's unsent dose offline, and 
     });
   });
   await phone.setOffline(false);
-  await expect
-    .poll(() => needsOf(order), { timeout: 45_000 })
-    .toEqual([null, null]);
+  await expect.poll(() => needsOf(order)).toEqual([null, null]);
   expect((await linesOf(centre.nurse, order))[1]).toMatchObject({
     by: centre.caregiver.id,
     balance: 9,

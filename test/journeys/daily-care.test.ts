@@ -37,10 +37,11 @@ test('offline, a carer sees the turn that is due, records in three taps, and tak
   server.clock.set('2027-03-10 12:30');
   const carer = await browser.signedInAs(centre.caregiver);
   await carer.sees('Turns due (1)');
-  await carer.page.waitForLoadState('networkidle');
   await carer.setOffline(true);
   await carer.openTab('Residents');
   await carer.tap(/Tan Ah Kow.*Assisted/);
+  await carer.control('tab', 'Incidents').waitFor();
+  await carer.settle();
   const lastTab = await carer.control('tab', 'Incidents').boundingBox();
   expect(lastTab.x + lastTab.width).toBeLessThanOrEqual(PHONE.width);
 
@@ -86,7 +87,7 @@ test("a ward's lunch leaves out who is away, shows a colleague's record, and cou
   await carer.tap('Record mine instead');
   await expect.poll(stored).toHaveLength(3);
 
-  await carer.page.goto(`${server.url}/app/residents/${resident.id}?tab=care`);
+  await carer.goTo(`residents/${resident.id}?tab=care`);
   await carer.sees('200 ml today');
   await carer.sees('Recorded again later');
 });
@@ -139,7 +140,7 @@ test('a daily task is due again the next day, and its history is readable', asyn
   await nurse.seesNo('Pending sync');
 
   server.clock.set('2027-03-12 08:00');
-  await nurse.page.reload();
+  await nurse.reload();
   await nurse.sees('Every day · Due today');
   await nurse.tap('History of Check heels');
   await nurse.sees('Days done: 1 of 3');

@@ -87,6 +87,7 @@ test("a nurse's first screenful has the round and who is unwell, and + starts fr
   await ok(centre.admin.post('/roster/publish', { week: '2027-03-01' }));
 
   const nurse = await browser.signedInAs(centre.nurse);
+  await nurse.settle();
   for (const words of ['Abnormal vitals (1)', 'Morning round']) {
     const { y } = await nurse.text(words).first().boundingBox();
     expect(y).toBeLessThan(PHONE.height - 100);

@@ -24,7 +24,6 @@ const listed = async () => (await ok(centre.nurse.get('/incidents'))).items;
 
 test('a photo taken offline survives a reload, and a stalled upload holds up neither its report nor what follows', async () => {
   const admin = await browser.signedInAs(centre.admin, 'incidents/new');
-  await admin.page.evaluate(() => navigator.serviceWorker.ready);
   await admin.tap('No resident was involved');
   await admin.setOffline(true);
   await admin.tap('Next');
@@ -130,7 +129,7 @@ test('a rejected report is fixed, and keeps its photo and its follow-up', async 
   await admin.setOffline(false);
   await admin.tap('3 records need your attention');
   server.clock.set('2027-03-01 10:10');
-  await admin.page.reload();
+  await admin.reload();
   await admin.tap('Fix');
   for (const step of [2, 3, 4]) {
     await admin.tap('Next');

@@ -23,7 +23,7 @@ beforeEach(async () => {
   server.clock.set('2027-03-01 08:05');
 });
 
-function typistAt({ page }) {
+function typistAt({ page, settle }) {
   const focused = () =>
     page.evaluate(() => {
       const element = document.activeElement;
@@ -37,6 +37,7 @@ function typistAt({ page }) {
     type: (text: string) => page.keyboard.type(text),
     isOn: (name: RegExp) => expect.poll(focused).toMatch(name),
     async tabTo(name: RegExp) {
+      await settle();
       const stops = [];
       while (stops.length < MOST_STOPS && !name.test(stops.at(-1) ?? '')) {
         await page.keyboard.press('Tab');
@@ -114,7 +115,7 @@ test('a new screen takes the focus, Enter saves its form, and the focus comes ba
     .poll(() => desk.page.locator('button:focus').textContent())
     .toBe('Add product');
 
-  await desk.page.goto(`${server.url}/app/residents/${resident.id}/edit`);
+  await desk.goTo(`residents/${resident.id}/edit`);
   await desk.field('Room').waitFor();
   await tabTo(/^Room$/);
   await type('207');
@@ -139,12 +140,16 @@ test("a toast on a phone leaves the screen's title and tabs in view", async () =
     centre.caregiver,
     `residents/${resident.id}?tab=notes`,
   );
+  const tab = await phone.control('tab', 'Notes').boundingBox();
   await phone.tap('Add note');
   await phone.page.locator('textarea').fill('Slept well.');
-  await phone.tap('Save');
-  const tab = await phone.control('tab', 'Notes').boundingBox();
-  const toast = phone.page.getByRole('status').filter({ hasText: 'saved' });
-  await expect
-    .poll(async () => (await toast.boundingBox()).y)
-    .toBeGreaterThan(tab.y + tab.height);
+  // The page does the looking, as the toast may be gone before a busy test could.
+  const [toast] = await Promise.all([
+    phone.page.waitForFunction(bottom => {
+      const shown = document.querySelector('[role=status]');
+      return shown?.getBoundingClientRect().y > bottom && shown.textContent;
+    }, tab.y + tab.height),
+    phone.tap('Save'),
+  ]);
+  expect(await toast.jsonValue()).toMatch(/saved/i);
 });

@@ -46,7 +46,7 @@ test('a nurse orders a drug, gives it from the round in two taps, and strikes th
   await nurse.tap('Save');
   await nurse.sees('Every day at 08:00');
 
-  await nurse.page.goto(`${server.url}/app/round`);
+  await nurse.goTo('round');
   await nurse.sees('0 of 1 recorded');
   await nurse.tap(/Amlodipine/);
   await nurse.tap('Record as given');
@@ -173,6 +173,8 @@ test('offline, insulin shows the latest glucose, and a second as-needed dose is 
   await carer.tap(/Mixtard/);
   await carer.sees('Glucose 7.8 mmol/L');
   await carer.setOffline(true);
+  // With no server to correct it, the clock could reach 07:46.
+  await carer.page.clock.setFixedTime(Date.now());
   await carer.sees('Taken 45 min ago');
   await carer.tap('Close');
   await carer.tap('Vitals', 'tab');

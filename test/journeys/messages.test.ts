@@ -36,11 +36,14 @@ async function readBack({ page }) {
   let seen = [];
   await expect
     .poll(async () => {
-      const texts = await log.getByText(/^Number \d+\.$/).allTextContents();
+      // It goes no further than what is drawn, so it cannot outrun the list.
+      const texts = await log.getByText(/^Number \d+\.$/).evaluateAll(rows => {
+        rows.at(-1).scrollIntoView();
+        return rows.map(row => row.textContent);
+      });
       const drawn = texts.map(text => parseInt(text.slice('Number'.length)));
       // Repeats within one look are kept, so that a doubled message would show.
       seen = [...seen, ...drawn.filter(number => !seen.includes(number))];
-      await log.evaluate(list => (list.scrollTop += list.clientHeight));
       return seen.at(-1);
     })
     .toBe(0);
@@ -93,7 +96,6 @@ test('a message typed offline is unsent through a restart, and goes once however
   await send(carer, 'Before');
   await expect.poll(stored).toEqual(['Before']);
   await carer.seesNo('Sending');
-  await carer.page.evaluate(() => navigator.serviceWorker.ready);
   await carer.setOffline(true);
   await carer.sees('Offline');
   await send(carer, 'Need help in room 5');
@@ -105,6 +107,7 @@ test('a message typed offline is unsent through a restart, and goes once however
 
   await carer.setOffline(false);
   await carer.seesNo(/Unsent|Sending/);
+  await carer.settle();
   expect(await stored()).toEqual(['Before', 'Need help in room 5']);
   expect(await carer.text('Need help in room 5').count()).toBe(1);
 });
@@ -116,10 +119,9 @@ test("an unsent message is its author's alone, and hours later waits for their r
     const upstream = socket.connectToServer();
     socket.onMessage(frame => losesFrames || upstream.send(frame));
   });
-  const openThread = () =>
-    phone.page.goto(`${server.url}/app/messages/${channelId}`);
+  const openThread = () => phone.goTo(`messages/${channelId}`);
   async function handOverTo({ email }) {
-    await phone.page.goto(`${server.url}/app/settings`);
+    await phone.goTo('settings');
     await phone.tap('Sign out');
     await phone.sees('Sign out?');
     await phone.tap('Sign out');

@@ -12,7 +12,6 @@ import { startBrowser } from '../support/browser.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
-const JOURNEY_MS = 240_000;
 
 server.clock.set('2027-03-01 12:00');
 const centre = await addCentre(server);
@@ -80,7 +79,7 @@ async function sendToHospital(nurse) {
   await nurse.page
     .frameLocator('iframe')
     .getByRole('img', { name: /Aminah binti Ali.*Levothyroxine/ })
-    .waitFor({ timeout: JOURNEY_MS / 4 });
+    .waitFor();
   await nurse.tap('Back');
   await nurse.tap('Mark as away');
   await nurse.tap('Hospital', 'radio');
@@ -101,7 +100,7 @@ async function noteForHandoverOffline(carer) {
 }
 
 async function giveHandover(nurse) {
-  await nurse.page.goto(`${server.url}/app/`);
+  await nurse.goTo('');
   await nurse.tap('Quick actions');
   await nurse.tap('Handover');
   await nurse.sees('Held while away');
@@ -112,58 +111,52 @@ async function giveHandover(nurse) {
   await nurse.sees('Not yet: Devi Nair');
 }
 
-test(
-  'a night of offline care, a fall and a transfer is all in the morning handover, and so is a note that syncs after it was read',
-  { timeout: JOURNEY_MS },
-  async () => {
-    server.clock.set('2027-03-02 02:00');
-    const carer = await browser.signedInAs(centre.caregiver);
-    const nurse = await browser.signedInAs(centre.nurse);
-    await giveCareOffline(carer);
-    await reportFall(carer);
+test('a night of offline care, a fall and a transfer is all in the morning handover, and so is a note that syncs after it was read', async () => {
+  server.clock.set('2027-03-02 02:00');
+  const carer = await browser.signedInAs(centre.caregiver);
+  const nurse = await browser.signedInAs(centre.nurse);
+  await giveCareOffline(carer);
+  await reportFall(carer);
 
-    await carer.setOffline(false);
-    await nurse.sees(/Aminah binti Ali: Fall, reported by Siti Aminah/);
-    await nurse.tap('Acknowledge');
-    await carer.sees('This alert has been answered');
-    await sendToHospital(nurse);
-    await noteForHandoverOffline(carer);
+  await carer.setOffline(false);
+  await nurse.sees(/Aminah binti Ali: Fall, reported by Siti Aminah/);
+  await nurse.tap('Acknowledge');
+  await carer.sees('This alert has been answered');
+  await sendToHospital(nurse);
+  await noteForHandoverOffline(carer);
 
-    server.clock.set('2027-03-02 06:50');
-    await server.runJobs();
-    expect(await marOf(centre.nurse, aminah)).toMatchObject([
-      { status: 'held' },
-    ]);
-    await giveHandover(nurse);
+  server.clock.set('2027-03-02 06:50');
+  await server.runJobs();
+  expect(await marOf(centre.nurse, aminah)).toMatchObject([{ status: 'held' }]);
+  await giveHandover(nurse);
 
-    const incoming = await browser.signedInAs(devi);
-    await incoming.sees('Handover to read: Ward A');
-    await incoming.setOffline(true);
-    await incoming.tap(/^Handover to read/);
-    for (const words of [
-      'Ring the hospital at nine.',
-      'Serious harm · Bathroom · Hit their head',
-      'Went away',
-      'Held while away',
-      'Levothyroxine · 50 mcg',
-      'Fluids in 200 ml, out 0 ml · Turned once',
-    ])
-      await incoming.sees(words);
-    expect(
-      await incoming.text(/^(Tan Ah Kow|Aminah binti Ali)$/).allTextContents(),
-    ).toEqual([aminah.name, tan.name]);
-    await incoming.tap('I have read this');
-    await incoming.sees('1 of 1 have read it');
-    await incoming.tap('Back');
-    await incoming.seesNo('Handover to read');
+  const incoming = await browser.signedInAs(devi);
+  await incoming.sees('Handover to read: Ward A');
+  await incoming.setOffline(true);
+  await incoming.tap(/^Handover to read/);
+  for (const words of [
+    'Ring the hospital at nine.',
+    'Serious harm · Bathroom · Hit their head',
+    'Went away',
+    'Held while away',
+    'Levothyroxine · 50 mcg',
+    'Fluids in 200 ml, out 0 ml · Turned once',
+  ])
+    await incoming.sees(words);
+  expect(
+    await incoming.text(/^(Tan Ah Kow|Aminah binti Ali)$/).allTextContents(),
+  ).toEqual([aminah.name, tan.name]);
+  await incoming.tap('I have read this');
+  await incoming.sees('1 of 1 have read it');
+  await incoming.tap('Back');
+  await incoming.seesNo('Handover to read');
 
-    await carer.setOffline(false);
-    await carer.seesNo('Pending sync');
-    await incoming.setOffline(false);
-    await incoming.tap(/1 new since you read it/);
-    await incoming.sees('Red mark on the left heel.');
-    await nurse.sees('Not yet: Devi Nair');
-    await incoming.tap('I have read this');
-    await nurse.sees('1 of 1 have read it');
-  },
-);
+  await carer.setOffline(false);
+  await carer.seesNo('Pending sync');
+  await incoming.setOffline(false);
+  await incoming.tap(/1 new since you read it/);
+  await incoming.sees('Red mark on the left heel.');
+  await nurse.sees('Not yet: Devi Nair');
+  await incoming.tap('I have read this');
+  await nurse.sees('1 of 1 have read it');
+});

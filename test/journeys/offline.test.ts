@@ -44,7 +44,6 @@ const listed = async (what: string) =>
 async function carerInDeadSpot() {
   const carer = await browser.signedInAs(centre.caregiver);
   await carer.sees('0 of 3 recorded');
-  await carer.page.evaluate(() => navigator.serviceWorker.ready);
   await carer.setOffline(true);
   await carer.sees('Offline');
   return carer;
@@ -145,7 +144,7 @@ test("the next person on a phone sees the last one's unsent dose, which is then 
   await phone.signIn(centre.nurse.email);
   await phone.sees('1 of 3 recorded');
   await phone.page.unroute('**/records');
-  await phone.page.reload();
+  await phone.reload();
   await expect
     .poll(() => marOf(centre.nurse, residents[0]))
     .toMatchObject([{ status: 'given', by: centre.caregiver.id }]);
@@ -155,6 +154,7 @@ test('a dose given offline by someone deactivated meanwhile goes to a nurse, who
   const carer = await carerInDeadSpot();
   await carer.openTab('Round');
   await give(carer, 'Amlodipine');
+  await carer.sees('Pending sync');
   await ok(
     centre.admin.patch(`/staff/${centre.caregiver.id}`, {
       version: 1,
@@ -183,6 +183,7 @@ test('a rejected note stays with its reason, and is fixed without retyping', asy
   await nurse.tap('Doctor', 'radio');
   await nurse.type('Note', 'Continue the antibiotics.');
   await nurse.tap('Save');
+  await nurse.sees('Pending sync');
   // A more recent change of role would send the note to a nurse for review.
   server.clock.set('2027-02-25 08:00');
   await ok(
@@ -196,6 +197,7 @@ test('a rejected note stays with its reason, and is fixed without retyping', asy
 
   await nurse.tap('1 record needs your attention');
   await nurse.sees('not allowed for your role');
+  await nurse.settle();
   await nurse.tap('Fix');
   await nurse.tap('Save');
   await nurse.sees('Everything has been sent');

@@ -74,6 +74,7 @@ test("a month's payslips are matched, confirmed, opened, replaced and withdrawn"
   );
   await admin.tap('Publish');
   await refreshed;
+  await devi.settle();
   await devi.tap(/^February 2027/);
   expect(await pageSeenBy(devi)).toBe('Net 2,100.00');
   await devi.page.goBack();

@@ -19,7 +19,9 @@ test('an admin with no residents adds one, who is listed under the Ward A filter
   await admin.tap('Add resident');
   await admin.type('Full name', 'Tan Ah Kow');
   await admin.type('IC or passport number', '410403105123');
-  expect(await admin.field('Date of birth').inputValue()).toBe('03/04/1941');
+  await expect
+    .poll(() => admin.field('Date of birth').inputValue())
+    .toBe('03/04/1941');
   await admin.type('Ward', 'Ward A');
   await admin.type('Room', '101');
   await admin.select('Care status', 'Assisted');
@@ -49,7 +51,9 @@ test('the form follows a corrected MyKad number, links to a duplicate and keeps 
   await admin.tap('Back');
 
   await admin.type('IC or passport number', '410304105124');
-  expect(await admin.field('Date of birth').inputValue()).toBe('04/03/1941');
+  await expect
+    .poll(() => admin.field('Date of birth').inputValue())
+    .toBe('04/03/1941');
   await admin.tap('Male', 'radio');
   await admin.sees("This MyKad number is a woman's.");
   await admin.tap('Save');

@@ -63,7 +63,6 @@ test('two people share a round offline, and each dose arrives under its giver', 
     times: ['08:30'],
   });
   await phone.sees('0 of 3 recorded');
-  await phone.page.evaluate(() => navigator.serviceWorker.ready);
   await phone.setOffline(true);
   await phone.openTab('Round');
   await phone.tap(/Amlodipine/);
@@ -115,7 +114,7 @@ test('an idle phone hides an open sheet from eyes, screen readers and keys, and 
   await phone.sees('Santun is locked');
   await phone.page.goBack();
   await phone.sees('Santun is locked');
-  await phone.page.goto(`${server.url}/app/residents/${resident.id}`);
+  await phone.goTo(`residents/${resident.id}`);
   await phone.sees('Santun is locked');
   await phone.seesNo('Tan Ah Kow');
 });
@@ -275,6 +274,6 @@ test('a sign-in stored by version 0.1 is kept', async () => {
     old => localStorage.setItem('santun.credentials', old),
     JSON.stringify({ signIn, deliveryTokens: {} }),
   );
-  await phone.page.goto(`${server.url}/app/payslips`);
+  await phone.goTo('payslips');
   await phone.sees('No payslips yet');
 });

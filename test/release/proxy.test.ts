@@ -4,7 +4,6 @@ import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
 import { PROGRESS_TYPE } from '@santun/domain/core';
 import { MAX_FILE_BYTES } from '@santun/domain/files';
-import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   apiClient,
@@ -18,6 +17,7 @@ import {
 import { serve } from '../support/command.ts';
 import { EMAIL, managerAt, withResident } from '../support/operator.ts';
 import { startPostgres } from '../support/postgres.ts';
+import { reservedPort } from '../support/ports.ts';
 
 const CERTIFICATE =
   'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout privkey.pem -out fullchain.pem';
@@ -26,7 +26,7 @@ const CERTIFICATE =
 async function startNginx([first, second]) {
   const [cwd, port] = [
     await mkdtemp(join(tmpdir(), 'santun-nginx-')),
-    await getPort(),
+    await reservedPort(),
   ];
   execFileSync('openssl', CERTIFICATE.split(' '), { cwd, stdio: 'ignore' });
   vi.stubEnv('NODE_TLS_REJECT_UNAUTHORIZED', '0');
@@ -34,7 +34,7 @@ async function startNginx([first, second]) {
     .replace('127.0.0.1:3000', new URL(first.url).host)
     .replace('#server 127.0.0.1:3001', `server ${new URL(second.url).host}`)
     .replace('listen 443', `listen 127.0.0.1:${port}`)
-    .replace('listen 80', `listen 127.0.0.1:${await getPort()}`)
+    .replace('listen 80', `listen 127.0.0.1:${await reservedPort()}`)
     .replaceAll(/\/etc\/ssl\/santun|\/var\/log\/nginx/g, cwd);
   const scratch = ['client_body', 'proxy', 'fastcgi', 'scgi', 'uwsgi']
     .map(name => `${name}_temp_path ${name};`)

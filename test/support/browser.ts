@@ -1,13 +1,15 @@
 import { chromium, type Page } from 'playwright-core';
 import { afterAll, afterEach, expect } from 'vitest';
 import { PASSWORD } from '../../server/test/index.ts';
+import { comeToRest, keepWatch, toastsShown } from './in-page.ts';
+import { PATIENCE_MS } from './patience.ts';
 import { chromiumPath } from './programs.ts';
 
 export const PHONE = { width: 360, height: 740 };
 export const DESKTOP = { width: 1280, height: 800 };
 
 /** What a person does on a page. Covered screens stay mounted, so only what shows is matched. */
-export function personAt(page: Page) {
+export function personAt(page: Page, { serviceWorkers = 'allow' } = {}) {
   const showing = locator => locator.filter({ visible: true });
   // A sheet is drawn last, over whatever has the same name beneath it.
   const control = (role, name) =>
@@ -15,6 +17,12 @@ export function personAt(page: Page) {
   const field = (label: string) =>
     showing(page.getByLabel(label, { exact: true })).last();
   const text = (words: string | RegExp) => showing(page.getByText(words));
+  const hasShown = async (words: string | RegExp) =>
+    (await text(words).count()) > 0 ||
+    (await page.evaluate(toastsShown)).some(toast =>
+      words instanceof RegExp ? words.test(toast) : toast.includes(words),
+    );
+  const settle = () => page.evaluate(comeToRest);
   return {
     page,
     control,
@@ -28,13 +36,27 @@ export function personAt(page: Page) {
       control('combobox', label).selectOption({ label: option }),
     sees: (words: string | RegExp) =>
       expect
-        .poll(() => text(words).count(), { message: `sees ${words}` })
-        .toBeGreaterThan(0),
+        .poll(() => hasShown(words), { message: `sees ${words}` })
+        .toBe(true),
     seesNo: (words: string | RegExp) =>
       expect
         .poll(() => text(words).count(), { message: `sees no ${words}` })
         .toBe(0),
-    setOffline: (isOffline: boolean) => page.context().setOffline(isOffline),
+    settle,
+    /** These two cut nothing short. A test of sudden restarts uses `page`'s own. */
+    goTo: (path: string) =>
+      settle().then(() => page.goto(new URL(`/app/${path}`, page.url()).href)),
+    reload: () => settle().then(() => page.reload()),
+    /** The network is lost only once the device holds the app and what it was reading. */
+    async setOffline(isOffline: boolean) {
+      if (isOffline) {
+        if (serviceWorkers === 'allow')
+          await page.waitForFunction(() => navigator.serviceWorker.controller);
+        await settle();
+      }
+      await page.context().setOffline(isOffline);
+      if (isOffline) await settle();
+    },
     async signIn(email: string, password = PASSWORD) {
       await this.type('E-mail', email);
       await this.type('Password', password);
@@ -53,6 +75,7 @@ export async function startBrowser(serverUrl: string) {
       .contexts()
       .flatMap(context => context.pages())
       .entries()) {
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
       if (task.result?.state === 'fail')
         await page.screenshot({
           path: `test/output/${task.name.replace(/\W+/g, '-').slice(0, 60)}-${index}.png`,
@@ -70,11 +93,12 @@ export async function startBrowser(serverUrl: string) {
       reducedMotion: 'reduce',
       ...options,
     });
-    context.setDefaultTimeout(20_000);
+    context.setDefaultTimeout(PATIENCE_MS);
+    await context.addInitScript(keepWatch);
     context.on('weberror', webError => pageErrors.push(webError.error()));
     const page = await context.newPage();
     await page.goto(`${serverUrl}/app/${path}`);
-    return personAt(page);
+    return personAt(page, options);
   }
 
   return {

@@ -40,3 +40,11 @@ export async function serve(variables, program = BUILT) {
     .toContain('running at');
   return { ...server, url: /at (\S+)\/app\//.exec(server.output.stdout)[1] };
 }
+
+/** The same, with a clock that runs on from this instant. */
+export function serveAt(now: string, variables) {
+  return serve(
+    { ...variables, CLOCK_OFFSET_MS: Date.parse(now) - Date.now() },
+    [process.execPath, ...SHORT_LIVED, 'bench/servers/santun.js'],
+  );
+}

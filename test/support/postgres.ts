@@ -3,8 +3,8 @@ import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import { postgresFolder } from './programs.ts';
+import { reservedPort } from './ports.ts';
 
 const NOBODY = 65534;
 
@@ -34,7 +34,7 @@ export async function startPostgres(options: string[] = []): Promise<Cluster> {
   const run = (...words: Parameters<typeof command>): Promise<unknown> =>
     promisify(execFile)(...command(...words));
 
-  const port = await getPort();
+  const port = await reservedPort();
   const flags = [
     `port=${port}`,
     'listen_addresses=127.0.0.1',

@@ -8,6 +8,7 @@ import { mapValues, uniq } from 'es-toolkit';
 import type { Chance } from '../../dev/sample/chance.ts';
 
 const IDS_OF_A_KIND = 6;
+export const UUIDS = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** Where a path's ids are found, if not in a table of its name. */
 const KIND_BY_NOUN = {
@@ -17,7 +18,7 @@ const KIND_BY_NOUN = {
   staff: 'memberships',
 };
 
-/** Every row that the first sample home owns, by table. */
+/** Every row that the first sample home owns, by table, in an order that random ids do not change. */
 export function recordsOfSampleHome(server) {
   return server.get(Database).driver.withOwner(async owner => {
     const centres = await rowsOf(
@@ -29,7 +30,8 @@ export function recordsOfSampleHome(server) {
       const rows = await rowsOf(
         owner,
         sql`select row from ${sql.identifier(table)} t, to_jsonb(t) row
-          where row ->> 'centre_id' = ${centres[0].id} order by row`,
+          where row ->> 'centre_id' = ${centres[0].id}
+          order by regexp_replace((row - 'changed_in')::text, ${UUIDS.source}, '', 'g'), t.ctid`,
       );
       records[table] ??= rows.map(({ row }) => row);
     }

@@ -87,9 +87,9 @@ test("a socket hears only its user's centres", async () => {
     .toEqual([
       { centre_id: theirs.id, topic: 'residents', id: theirResident.id },
     ]);
-  expect(ourSocket.received('changed')).toEqual([
-    { centre_id: ours.id, topic: 'residents', id: ourResident.id },
-  ]);
+  await expect
+    .poll(() => ourSocket.received('changed'))
+    .toEqual([{ centre_id: ours.id, topic: 'residents', id: ourResident.id }]);
 });
 
 test('a socket ends with its sign-in', async () => {
