@@ -4,27 +4,31 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './src/components/CrashBoundary.tsx';
-import { Toasts } from './src/components/index.ts';
+import { DeviceTheme, Toasts } from './src/components/index.ts';
 import { PushContext, type PushService } from './src/device/push.ts';
 import { RootNavigator } from './src/navigation/RootNavigator.tsx';
 import { startApp } from './src/redux/start.ts';
 import { store } from './src/redux/store.ts';
 import { Lockable } from './src/screens/ward-phone/Lockable.tsx';
-import { ThemeContext, useDeviceTheme } from './src/theme/index.ts';
+import { useTheme } from './src/theme/index.ts';
 
 export interface AppProps {
   /** The operator's push integration, if they have one. */
   push?: PushService;
 }
 
+function ThemedStatusBar(): ReactElement {
+  const { isDark } = useTheme();
+  return <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />;
+}
+
 export function App({ push }: AppProps): ReactElement {
-  const theme = useDeviceTheme();
   useEffect(startApp, []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-        <ThemeContext value={theme}>
+        <DeviceTheme>
+          <ThemedStatusBar />
           <Provider store={store}>
             <Lockable>
               <PushContext value={push}>
@@ -35,7 +39,7 @@ export function App({ push }: AppProps): ReactElement {
               <Toasts />
             </Lockable>
           </Provider>
-        </ThemeContext>
+        </DeviceTheme>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

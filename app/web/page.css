@@ -13,6 +13,12 @@ body {
   display: flex;
 }
 
+/* An icon is laid out like a view. */
+.lucide {
+  position: relative;
+  flex-shrink: 0;
+}
+
 :focus-visible {
   outline: 2px solid CanvasText;
   outline-offset: 2px;

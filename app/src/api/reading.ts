@@ -11,6 +11,25 @@ export interface Reading<Data> {
   originalArgs?: unknown;
 }
 
+type Result<Data> = Omit<Reading<Data>, 'refetch'>;
+
+/** A query hook's options, under which a refresh that brings nothing new draws nothing again. */
+export const QUIETLY = {
+  selectFromResult: <Data>({
+    currentData,
+    error,
+    isFetching,
+    endpointName,
+    originalArgs,
+  }: Result<Data>): Result<Data> => ({
+    currentData,
+    error,
+    isFetching: isFetching && (currentData === undefined || Boolean(error)),
+    endpointName,
+    originalArgs,
+  }),
+};
+
 /** The items loaded so far of a list that grows as it is scrolled. */
 export function loadedItems<Item>({
   currentData,

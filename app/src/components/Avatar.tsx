@@ -1,7 +1,7 @@
 import { initialsOf } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { radius, themedStyles } from '../theme/index.ts';
+import { radius, squareOf, themedStyles } from '../theme/index.ts';
 import { Typography } from './Typography.tsx';
 
 export function Avatar({
@@ -16,7 +16,7 @@ export function Avatar({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.circle, squareOf(size)]}>
       <Typography
         variant={size > 56 ? 'title' : size < 44 ? 'label' : 'heading'}
         ink="primary"

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   radius,
   size as sizes,
+  squareOf,
+  useFill,
   useInk,
-  useTheme,
   type Ink,
   type Tone,
 } from '../theme/index.ts';
@@ -21,11 +22,7 @@ export const Icon = memo(function Icon({
   ink?: Ink;
   size?: number;
 }): ReactElement {
-  return (
-    <View aria-hidden>
-      <Drawing color={useInk(ink)} size={size} />
-    </View>
-  );
+  return <Drawing aria-hidden color={useInk(ink)} size={size} />;
 });
 
 /** An icon in a tinted circle. */
@@ -38,19 +35,17 @@ export function IconDisc({
   tone?: Tone;
   size?: number;
 }): ReactElement {
-  const backgroundColor = useTheme().tones[tone].fill;
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: radius.round,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[styles.disc, squareOf(size), useFill(tone)]}>
       <Icon glyph={glyph} ink={tone} size={size / 2} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: {
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

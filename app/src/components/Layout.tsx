@@ -1,13 +1,11 @@
-import { memoize } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import {
-  StyleSheet,
   View,
   type FlexAlignType,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { space, themedStyles, useTheme } from '../theme/index.ts';
+import { space, styleBy, themedStyles } from '../theme/index.ts';
 
 interface Props extends ViewProps {
   gap?: number;
@@ -16,14 +14,8 @@ interface Props extends ViewProps {
   align?: FlexAlignType;
 }
 
-// In a browser, a style from a sheet is a class; any other is converted at every render.
-const spacedBy = memoize(
-  (gap: number) =>
-    StyleSheet.create({ box: { rowGap: gap, columnGap: gap } }).box,
-);
-const alignedTo = memoize(
-  (alignItems: FlexAlignType) => StyleSheet.create({ box: { alignItems } }).box,
-);
+const spacedBy = styleBy((gap: number) => ({ rowGap: gap, columnGap: gap }));
+const alignedTo = styleBy((alignItems: FlexAlignType) => ({ alignItems }));
 
 /** Under large text a share is over half the row, so that two of them stack. */
 export const shareOfRow = (hasLargeText: boolean): ViewStyle => ({
@@ -60,7 +52,6 @@ export function Row({
   style,
   ...props
 }: Props & { wrap?: boolean; spread?: boolean }): ReactElement {
-  const { hasLargeText } = useTheme();
   const styles = useStyles();
   return (
     <Column
@@ -68,7 +59,7 @@ export function Row({
       align={align}
       style={[
         styles.row,
-        (wrap ?? hasLargeText) && styles.wrap,
+        wrap !== undefined && (wrap ? styles.wrap : styles.oneLine),
         spread && styles.spread,
         style,
       ]}
@@ -77,14 +68,14 @@ export function Row({
 }
 
 export function Divider(): ReactElement {
-  return (
-    <View style={{ height: 1, backgroundColor: useTheme().colours.hairline }} />
-  );
+  return <View style={useStyles().divider} />;
 }
 
-const useStyles = themedStyles(({ hasLargeText }) => ({
+const useStyles = themedStyles(({ colours, hasLargeText }) => ({
   grow: shareOfRow(hasLargeText),
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: hasLargeText ? 'wrap' : 'nowrap' },
+  oneLine: { flexWrap: 'nowrap' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
+  divider: { height: 1, backgroundColor: colours.hairline },
 }));

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../theme/index.ts';
+import { radius, space, useFill, type Tone } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Typography } from './Typography.tsx';
@@ -33,13 +33,12 @@ export function Notice({
   text,
   children,
 }: Props): ReactElement {
-  const backgroundColor = useTheme().tones[tone].fill;
   return (
     <Row
       align="flex-start"
       gap={10}
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor }]}
+      style={[styles.notice, useFill(tone)]}
     >
       <Icon glyph={glyph} ink={tone} />
       <Column grow gap={space.xs}>

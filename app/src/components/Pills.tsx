@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type Role } from 'react-native';
 import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
@@ -8,7 +8,7 @@ import { Select, type Option } from './Select.tsx';
 import { Tappable } from './Tappable.tsx';
 import { Typography } from './Typography.tsx';
 
-function PillFace({
+const PillFace = memo(function PillFace({
   label,
   selected,
   opens,
@@ -31,7 +31,7 @@ function PillFace({
       {opens && <Icon glyph={ChevronDown} ink={ink} size={16} />}
     </Row>
   );
-}
+});
 
 interface PillProps {
   label: string;
@@ -51,7 +51,7 @@ export function Pill({
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={onPress}
-      style={{ maxWidth: '100%' }}
+      style={useStyles().target}
     >
       <PillFace label={label} selected={selected} />
     </Tappable>
@@ -112,6 +112,7 @@ export function FilterPills<Value>({
 }
 
 const useStyles = themedStyles(({ colours }) => ({
+  target: { maxWidth: '100%' },
   pill: {
     minHeight: size.touch - 2 * space.xs,
     minWidth: size.touch,

@@ -55,7 +55,6 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const close = useLatestCallback(onClose);
@@ -85,17 +84,7 @@ export function Sheet({
         },
       ]}
     >
-      <TightText>
-        <Row style={styles.titleRow}>
-          <Column grow gap={0}>
-            <Typography variant="title" role="heading">
-              {title}
-            </Typography>
-            {subtitle ? <Typography ink="muted">{subtitle}</Typography> : null}
-          </Column>
-          <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
-        </Row>
-      </TightText>
+      <TitleRow title={title} subtitle={subtitle} onClose={close} />
       <InSheetContext value>
         <FullText>{children}</FullText>
       </InSheetContext>
@@ -120,6 +109,27 @@ export function Sheet({
     </Layer>
   );
 }
+
+const TitleRow = memo(function TitleRow({
+  title,
+  subtitle,
+  onClose,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TightText>
+      <Row style={useStyles().titleRow}>
+        <Column grow gap={0}>
+          <Typography variant="title" role="heading">
+            {title}
+          </Typography>
+          {subtitle ? <Typography ink="muted">{subtitle}</Typography> : null}
+        </Column>
+        <IconButton glyph={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+    </TightText>
+  );
+});
 
 const Panel = memo(function Panel({
   holdsTyping,

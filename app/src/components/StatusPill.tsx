@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radius, space, useTheme, type Tone } from '../theme/index.ts';
+import { radius, space, useFill, type Tone } from '../theme/index.ts';
 import { Icon, type Glyph } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import { Typography } from './Typography.tsx';
@@ -15,9 +15,8 @@ export function StatusPill({
   tone?: Tone;
   glyph?: Glyph;
 }): ReactElement {
-  const backgroundColor = useTheme().tones[tone].fill;
   return (
-    <Row wrap={false} gap={space.xs} style={[styles.pill, { backgroundColor }]}>
+    <Row wrap={false} gap={space.xs} style={[styles.pill, useFill(tone)]}>
       {glyph && <Icon glyph={glyph} ink={tone} size={13} />}
       <Typography variant="small" ink={tone}>
         {label}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { size, space, themedStyles } from '../theme/index.ts';
 import type { ChoiceProps } from './Pills.tsx';
@@ -22,15 +22,17 @@ export function TabStrip<Value extends string>({
   const isTight =
     useWindowDimensions().width < options.length * ROOMY_TAB_WIDTH;
   const strip = useRef<ScrollView>(null);
-  const [starts, setStarts] = useState<Partial<Record<Value, number>>>({});
-  const openStart = starts[value] ?? 0;
+  const starts = useRef<Partial<Record<Value, number>>>({});
   // Enlarged text can still push tabs off the edge. The one before stays in sight.
-  useEffect(() => {
+  function revealOpenTab(): void {
+    const start = starts.current[value];
+    if (start === undefined) return;
     strip.current?.scrollTo({
-      x: Math.max(0, openStart - ROOMY_TAB_WIDTH),
+      x: Math.max(0, start - ROOMY_TAB_WIDTH),
       animated: false,
     });
-  }, [openStart]);
+  }
+  useEffect(revealOpenTab, [value]);
 
   return (
     <ScrollView
@@ -50,9 +52,10 @@ export function TabStrip<Value extends string>({
             aria-label={option.label}
             aria-selected={isOpen}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setStarts(known => ({ ...known, [option.value]: layout.x }))
-            }
+            onLayout={({ nativeEvent: { layout } }) => {
+              starts.current[option.value] = layout.x;
+              if (isOpen) revealOpenTab();
+            }}
             style={[styles.tab, isTight && styles.tight, isOpen && styles.open]}
           >
             <Typography

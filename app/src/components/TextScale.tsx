@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import {
   ThemeContext,
   themeOf,
@@ -7,6 +7,21 @@ import {
 } from '../theme/index.ts';
 
 const MOST_IN_TIGHT_PLACES = 1.3;
+
+const DeviceThemeContext = createContext(themeOf(false, 1));
+
+/** Gives the whole app the device's colours and size of text. */
+export function DeviceTheme({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <DeviceThemeContext value={useDeviceTheme()}>
+      <FullText>{children}</FullText>
+    </DeviceThemeContext>
+  );
+}
 
 /** For pinned bars, which would crowd the content out, and for grids, which cannot wrap. */
 export function TightText({ children }: { children: ReactNode }): ReactElement {
@@ -22,5 +37,7 @@ export function TightText({ children }: { children: ReactNode }): ReactElement {
 
 /** Undoes `TightText`, for a sheet that opens from such a place. */
 export function FullText({ children }: { children: ReactNode }): ReactElement {
-  return <ThemeContext value={useDeviceTheme()}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={use(DeviceThemeContext)}>{children}</ThemeContext>
+  );
 }

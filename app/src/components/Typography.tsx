@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  styleBy,
   textStyles,
   useInk,
   useTextSize,
@@ -13,6 +14,8 @@ interface Props extends TextProps {
   ink?: Ink;
   centred?: boolean;
 }
+
+const colouredIn = styleBy((color: string) => ({ color }));
 
 export function Typography({
   variant = 'body',
@@ -36,7 +39,7 @@ export function Typography({
         styles[variant],
         size.style,
         styles.text,
-        { color },
+        colouredIn(color),
         centred && styles.centred,
         style,
       ]}

@@ -1,7 +1,7 @@
 import {
   dayWithTime,
-  languageOf,
   voiceOf,
+  type Language,
   type Voice,
 } from '@santun/domain/text';
 import {
@@ -10,10 +10,12 @@ import {
   type Day,
   type Instant,
 } from '@santun/domain/time';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memoize } from 'es-toolkit';
+import { useSyncExternalStore } from 'react';
 import { useToday } from '../offline/useNow.ts';
 import { useTimezone } from '../redux/hooks.ts';
+import { i18n } from './i18n.ts';
+import { appLanguage } from './phrases.ts';
 
 const NEAR_DAYS = [
   'common.yesterday',
@@ -34,31 +36,36 @@ export interface Format extends Voice {
   money: (amount: number) => string;
 }
 
+// Every row of a list asks for it, so they all share one.
+const formatFor = memoize((key: string): Format => {
+  const [language, timezone, today] = key.split(' ') as [Language, string, Day];
+  const voice = voiceOf(language, timezone);
+  const { day, time } = voice;
+  const nearDay: Format['nearDay'] = value => {
+    const word = NEAR_DAYS[daysBetween(today, value) + 1];
+    return word
+      ? i18n.t(word)
+      : day(
+          value,
+          value.slice(0, 4) === today.slice(0, 4) ? 'weekdayDate' : undefined,
+        );
+  };
+  return {
+    ...voice,
+    nearDay,
+    moment: instant =>
+      dayWithTime(nearDay(dayOf(instant, timezone)), time(instant), language),
+    money: amount => `RM\u00a0${ringgit.format(amount)}`,
+  };
+});
+
+function followLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 /** Dates, times and money, in the app's language and the centre's time zone. */
 export function useFormat(): Format {
-  const { t, i18n } = useTranslation();
-  const timezone = useTimezone();
-  const today = useToday();
-  const language = languageOf(i18n.language);
-
-  return useMemo(() => {
-    const voice = voiceOf(language, timezone);
-    const { day, time } = voice;
-    const nearDay: Format['nearDay'] = value => {
-      const word = NEAR_DAYS[daysBetween(today, value) + 1];
-      return word
-        ? t(word)
-        : day(
-            value,
-            value.slice(0, 4) === today.slice(0, 4) ? 'weekdayDate' : undefined,
-          );
-    };
-    return {
-      ...voice,
-      nearDay,
-      moment: instant =>
-        dayWithTime(nearDay(dayOf(instant, timezone)), time(instant), language),
-      money: amount => `RM\u00a0${ringgit.format(amount)}`,
-    };
-  }, [t, language, timezone, today]);
+  const language = useSyncExternalStore(followLanguage, appLanguage);
+  return formatFor(`${language} ${useTimezone()} ${useToday()}`);
 }

@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Me, Membership } from '@santun/domain/accounts';
+import { isEqual } from 'es-toolkit';
 import type { Caller } from '../api/ApiClient.ts';
 
 export interface SessionState {
@@ -37,7 +38,8 @@ export const sessionSlice = createSlice({
     resumed: (_state, { payload }: PayloadAction<SessionState>) => payload,
     profileRead(state, { payload: me }: PayloadAction<Me>) {
       if (state.me?.id !== me.id) return;
-      state.me = me;
+      // A new object would have every screen drawn again.
+      if (!isEqual(original(state.me), me)) state.me = me;
       if (!membershipOf(state)) state.centreId = null;
     },
     centreChosen(state, { payload: centreId }: PayloadAction<string>) {
