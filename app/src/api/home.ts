@@ -18,7 +18,7 @@ const SHOWN_ON_HOME: Topic[] = [
   'shifts',
 ];
 
-export const { useHomeQuery } = api.injectEndpoints({
+export const homeApi = api.injectEndpoints({
   endpoints: build => ({
     home: build.query<Home, void>({
       query: () => HOME,
@@ -33,3 +33,5 @@ export const { useHomeQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useHomeQuery } = homeApi;

@@ -18,16 +18,7 @@ const GLUCOSE = { url: '/mar/glucose', allPages: true };
 
 const ORDERS_CHANGED = [...refreshes('medications'), ...refreshes('mar')];
 
-export const {
-  useHeldChartQuery,
-  useDayChartQuery,
-  useLatestGlucoseQuery,
-  useMedicationsQuery,
-  useOrderVersionsQuery,
-  useAddOrderMutation,
-  useChangeOrderMutation,
-  useDecideOrderMutation,
-} = api.injectEndpoints({
+export const medicationApi = api.injectEndpoints({
   endpoints: build => ({
     heldChart: build.query<HeldChart, void>({
       ...heldQuery({
@@ -96,3 +87,14 @@ export const {
     }),
   }),
 });
+
+export const {
+  useHeldChartQuery,
+  useDayChartQuery,
+  useLatestGlucoseQuery,
+  useMedicationsQuery,
+  useOrderVersionsQuery,
+  useAddOrderMutation,
+  useChangeOrderMutation,
+  useDecideOrderMutation,
+} = medicationApi;

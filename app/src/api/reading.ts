@@ -13,22 +13,22 @@ export interface Reading<Data> {
 
 type Result<Data> = Omit<Reading<Data>, 'refetch'>;
 
-/** A query hook's options, under which a refresh that brings nothing new draws nothing again. */
-export const QUIETLY = {
-  selectFromResult: <Data>({
-    currentData,
-    error,
-    isFetching,
-    endpointName,
-    originalArgs,
-  }: Result<Data>): Result<Data> => ({
+/** A `selectFromResult` under which a refresh that brings nothing new draws nothing again. */
+export function quietly<Data>({
+  currentData,
+  error,
+  isFetching,
+  endpointName,
+  originalArgs,
+}: Result<Data>): Result<Data> {
+  return {
     currentData,
     error,
     isFetching: isFetching && (currentData === undefined || Boolean(error)),
     endpointName,
     originalArgs,
-  }),
-};
+  };
+}
 
 /** The items loaded so far of a list that grows as it is scrolled. */
 export function loadedItems<Item>({

@@ -10,7 +10,7 @@ import { callerOf } from '../redux/session.ts';
 import type { store, StoreState } from '../redux/store.ts';
 import { api } from './api.ts';
 import { failureOf, isRefusal } from './failure.ts';
-import { useResidentsQuery } from './residents.ts';
+import { residentListApi } from './residents.ts';
 
 type Portrayed = Pick<Resident, 'id' | 'photo_id'>;
 type StoreDispatch = typeof store.dispatch;
@@ -78,7 +78,8 @@ async function storePhotos(
 /** Holds every profile and photo on the phone, whether or not its screen was ever opened. */
 export function KeepResidents(): null {
   const dispatch = useDispatch<StoreDispatch>();
-  const { currentData, fulfilledTimeStamp } = useResidentsQuery();
+  const { currentData, fulfilledTimeStamp } =
+    residentListApi.useResidentsQuery();
   // Runs after each read, so that a reconnection takes up what an outage cut short.
   useEffect(() => {
     if (!currentData) return;

@@ -11,11 +11,11 @@ import type {
 import type { store } from '../redux/store.ts';
 import { api, byCursor, follows, refreshes } from './api.ts';
 import { itemOf } from './itemOf.ts';
-import type { Reading } from './reading.ts';
+import { quietly, type Reading } from './reading.ts';
 
 type About<Body> = Body & { residentId: string };
 
-const listApi = api.injectEndpoints({
+export const residentListApi = api.injectEndpoints({
   endpoints: build => ({
     residents: build.query<Resident[], void>({
       query: () => ({ url: '/residents', allPages: true }),
@@ -24,7 +24,11 @@ const listApi = api.injectEndpoints({
   }),
 });
 
-export const { useResidentsQuery } = listApi;
+export function useResidentsQuery(): Reading<Resident[]> {
+  return residentListApi.useResidentsQuery(undefined, {
+    selectFromResult: quietly,
+  });
+}
 
 const changesResident = {
   invalidatesTags: [...refreshes('residents'), ...refreshes('mar')],
@@ -44,7 +48,7 @@ const changesResident = {
     if (!reply) return;
     const saved = reply.data;
     dispatch(
-      listApi.util.updateQueryData('residents', undefined, list =>
+      residentListApi.util.updateQueryData('residents', undefined, list =>
         list.map(listed =>
           listed.id === saved.id && listed.version < saved.version
             ? saved
@@ -125,5 +129,5 @@ export const {
 
 /** Taken from the centre's list, so that every profile opens offline. Null: there is no such resident. */
 export function useResident(id: string | undefined): Reading<Resident | null> {
-  return itemOf(useResidentsQuery(), id);
+  return itemOf(residentListApi.useResidentsQuery(), id);
 }

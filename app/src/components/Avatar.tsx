@@ -1,6 +1,6 @@
 import { initialsOf } from '@santun/domain/text';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { radius, squareOf, themedStyles } from '../theme/index.ts';
 import { Typography } from './Typography.tsx';
 
@@ -30,7 +30,7 @@ export function Avatar({
           key={name}
           source={{ uri: photoUri }}
           fadeDuration={0}
-          style={StyleSheet.absoluteFill}
+          style={styles.photo}
         />
       ) : null}
     </View>
@@ -41,8 +41,8 @@ const useStyles = themedStyles(({ colours }) => ({
   circle: {
     borderRadius: radius.round,
     backgroundColor: colours.tint,
-    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
   },
+  photo: { position: 'absolute', inset: 0, borderRadius: radius.round },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -22,16 +22,19 @@ export function toast(
 ): void {
   if (isLocked(store.getState())) return;
   AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({
-    type: 'notice',
-    text1: text,
-    props: { tone },
-    visibilityTime: tone === 'success' ? BRIEF_MS : LONG_MS,
-    onPress: () => {
-      Toast.hide();
-      onPress?.();
-    },
-  });
+  // What the toast tells of is drawn first.
+  startTransition(() =>
+    Toast.show({
+      type: 'notice',
+      text1: text,
+      props: { tone },
+      visibilityTime: tone === 'success' ? BRIEF_MS : LONG_MS,
+      onPress: () => {
+        Toast.hide();
+        onPress?.();
+      },
+    }),
+  );
 }
 
 function ToastNotice({

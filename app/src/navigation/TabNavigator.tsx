@@ -1,5 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { useMember } from '../redux/hooks.ts';
 import { useIsWide } from '../theme/index.ts';
 import { rootNavigation, type TabParams } from './routes.ts';
@@ -7,10 +13,26 @@ import { TabBar } from './TabBar.tsx';
 import { tabsFor } from './tabs.ts';
 
 const Tabs = createBottomTabNavigator<TabParams>();
+// By then Home has usually been refreshed.
+const SETTLING_MS = 500;
+
+function useHasSettled(): boolean {
+  const [hasSettled, setHasSettled] = useState(false);
+  useEffect(() => {
+    // A transition gives way to a touch.
+    const timer = setTimeout(
+      () => startTransition(() => setHasSettled(true)),
+      SETTLING_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  return hasSettled;
+}
 
 export function TabNavigator(): ReactElement {
   const { role } = useMember().centre;
   const isWide = useIsWide();
+  const hasSettled = useHasSettled();
   return (
     <Tabs.Navigator
       backBehavior="history"
@@ -19,8 +41,13 @@ export function TabNavigator(): ReactElement {
         !isWide && <TabBar openTab={state.routeNames[state.index]} />
       }
     >
-      {tabsFor(role).map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {tabsFor(role).map(({ name, component, isDrawnAhead }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ lazy: !(isDrawnAhead && hasSettled) }}
+        />
       ))}
     </Tabs.Navigator>
   );

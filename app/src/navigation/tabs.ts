@@ -19,6 +19,8 @@ export interface Tab {
   glyph: Glyph;
   permission: Permission;
   component: ComponentType;
+  /** Drawn in spare time after a start, so that its first opening is as quick as any. */
+  isDrawnAhead?: true;
 }
 
 const TABS: Tab[] = [
@@ -35,6 +37,7 @@ const TABS: Tab[] = [
     glyph: Users,
     permission: 'residents.read',
     component: ResidentsScreen,
+    isDrawnAhead: true,
   },
   {
     name: 'Round',
@@ -42,6 +45,7 @@ const TABS: Tab[] = [
     glyph: Pill,
     permission: 'care.record',
     component: RoundScreen,
+    isDrawnAhead: true,
   },
   {
     name: 'Approvals',

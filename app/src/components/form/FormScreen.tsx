@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { message } from '@santun/domain/text';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { say } from '../../i18n/i18n.ts';
@@ -109,6 +109,12 @@ export function FormScreen<Draft extends FieldValues>({
   );
 }
 
+// Drawing the fields again as a save begins would only delay its result.
+const StillWhileSaving = memo(
+  ({ children }: { isSaving: boolean; children: ReactNode }) => children,
+  (_before, { isSaving }) => isSaving,
+);
+
 /** A short form in a sheet. It asks before losing what was typed. */
 export function FormSheet<Draft extends FieldValues>({
   form,
@@ -133,7 +139,9 @@ export function FormSheet<Draft extends FieldValues>({
         />
       }
     >
-      <PinnedFormContext value={form}>{children}</PinnedFormContext>
+      <StillWhileSaving isSaving={form.isSaving}>
+        <PinnedFormContext value={form}>{children}</PinnedFormContext>
+      </StillWhileSaving>
       {isAsking && (
         <DiscardQuestion
           onDiscard={onClose}

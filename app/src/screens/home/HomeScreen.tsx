@@ -2,6 +2,7 @@ import { timeOf } from '@santun/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeQuery } from '../../api/home.ts';
+import { quietly } from '../../api/reading.ts';
 import {
   Avatar,
   Column,
@@ -40,7 +41,7 @@ export function HomeScreen(): ReactElement {
   const { full_name } = useMember().user;
   const isWide = useIsWide();
   const isCarer = useCan('care.record');
-  const reading = useHomeQuery();
+  const reading = useHomeQuery(undefined, { selectFromResult: quietly });
   const home = reading.currentData;
   const Columns = isWide ? Row : Column;
   const figures = home && <Figures home={home} />;

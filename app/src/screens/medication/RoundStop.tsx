@@ -1,6 +1,5 @@
 import { inMarOrder, type MarEntry } from '@santun/domain/medication';
-import { memo, useMemo, type ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useMemo, type ReactElement } from 'react';
 import { ResidentIdentity } from '../residents/ResidentIdentity.tsx';
 import { DoseRows } from './doses/DoseRows.tsx';
 import type { Stop } from './useRound.ts';
@@ -10,13 +9,8 @@ interface Props {
   onTap: (entry: MarEntry) => void;
 }
 
-const isUnchanged = (before: Props, after: Props): boolean =>
-  before.onTap === after.onTap &&
-  before.stop.resident === after.stop.resident &&
-  shallowEqual(before.stop.entries, after.stop.entries);
-
-/** One resident's card on a round. A dose given to another does not draw it again. */
-export const RoundStop = memo(function RoundStop({
+/** One resident's card on a round. */
+export function RoundStop({
   stop: { resident, sources, entries },
   onTap,
 }: Props): ReactElement {
@@ -33,4 +27,4 @@ export const RoundStop = memo(function RoundStop({
       onTap={onTap}
     />
   );
-}, isUnchanged);
+}

@@ -1,7 +1,7 @@
 import {
   entriesOf,
   isActive,
-  missedAt,
+  ON_TIME_MINUTES,
   pressingRounds,
   roundsPeriod,
   sourcesOf,
@@ -14,12 +14,12 @@ import {
   type Period,
   type RoundSummary,
 } from '@santun/domain/medication';
-import type { Instant } from '@santun/domain/time';
-import { groupBy, isEqual, sortBy } from 'es-toolkit';
+import { addMinutes, type Instant } from '@santun/domain/time';
+import { groupBy, isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useHeldChartQuery } from '../../api/medication.ts';
-import type { Reading } from '../../api/reading.ts';
+import { quietly, type Reading } from '../../api/reading.ts';
 import { useResidentsQuery } from '../../api/residents.ts';
 import { useNow, useToday } from '../../offline/useNow.ts';
 import { useTimezone } from '../../redux/hooks.ts';
@@ -37,44 +37,48 @@ interface Derived {
   period: Period;
   writes: DoseWrite[] | undefined;
   validFrom: Instant;
-  /** When its next dose becomes missed. */
-  validUntil: Instant | undefined;
+  /** The time of the dose that will next become missed. */
+  nextToMiss: Instant | undefined;
   doses: OrderDoses;
 }
 
 // One dose changes one order, so the centre's other thousands are not derived again.
 const derived = new WeakMap<ChartedOrder, Derived>();
 
-function derive(
-  { order, absences }: DoseSource,
-  writes: DoseWrite[] | undefined,
+function deriverFor(
   period: Period,
   moment: Moment,
-): OrderDoses {
+): (source: DoseSource, writes: DoseWrite[] | undefined) => OrderDoses {
   const { now } = moment;
-  const known = derived.get(order);
-  if (
-    known?.period.from === period.from &&
-    known.period.until === period.until &&
-    shallowEqual(known.writes, writes) &&
-    isEqual(known.doses.absences, absences) &&
-    known.validFrom <= now &&
-    (!known.validUntil || now < known.validUntil)
-  )
-    return known.doses;
+  const missedUpTo = addMinutes(now, -ON_TIME_MINUTES);
+  return ({ order, absences }, writes) => {
+    const known = derived.get(order);
+    if (
+      known?.period.from === period.from &&
+      known.period.until === period.until &&
+      shallowEqual(known.writes, writes) &&
+      (known.doses.absences === absences ||
+        isEqual(known.doses.absences, absences)) &&
+      known.validFrom <= now &&
+      (!known.nextToMiss || known.nextToMiss > missedUpTo)
+    )
+      return known.doses;
 
-  const source = {
-    order: writes ? withWrites(order, writes) : order,
-    absences,
+    const source = {
+      order: writes ? withWrites(order, writes) : order,
+      absences,
+    };
+    const entries = entriesOf(source, period, moment);
+    const [nextToMiss] = entries
+      .filter(
+        entry => entry.status === 'due' && entry.scheduled_at > missedUpTo,
+      )
+      .map(({ scheduled_at }) => scheduled_at)
+      .sort();
+    const doses = { ...source, entries };
+    derived.set(order, { period, writes, validFrom: now, nextToMiss, doses });
+    return doses;
   };
-  const entries = entriesOf(source, period, moment);
-  const next = sortBy(entries, ['scheduled_at']).find(
-    entry => entry.status === 'due' && missedAt(entry) > now,
-  );
-  const validUntil = next && missedAt(next);
-  const doses = { ...source, entries };
-  derived.set(order, { period, writes, validFrom: now, validUntil, doses });
-  return doses;
 }
 
 /** A chart's orders and entries as of now, with whatever anyone has queued on this phone. */
@@ -104,12 +108,8 @@ export function useDoses(
       ({ state, body }) => state !== 'sent' || body.scheduled_at >= chart.from,
     );
     const writesTo = groupBy(recent, ({ body }) => body.medication_id);
-    return sources.map(source =>
-      derive(source, writesTo[source.order.id] ?? [], known, {
-        now,
-        timezone,
-      }),
-    );
+    const derive = deriverFor(known, { now, timezone });
+    return sources.map(source => derive(source, writesTo[source.order.id]));
   }, [chart, sources, period, writes, now, timezone]);
 }
 
@@ -118,7 +118,7 @@ export function useHeldDoses(residentId?: string): {
   reading: Reading<Chart>;
   orders: OrderDoses[];
 } {
-  const reading = useHeldChartQuery();
+  const reading = useHeldChartQuery(undefined, { selectFromResult: quietly });
   const now = useNow();
   const timezone = useTimezone();
   const period = useMemo(
@@ -154,7 +154,9 @@ export function usePressingRounds(): RoundSummary[] | undefined {
 
 /** A resident's active orders, from what the phone holds. */
 export function useActiveOrders(residentId: string): ChartedOrder[] {
-  const chart = useHeldChartQuery().currentData;
+  const chart = useHeldChartQuery(undefined, {
+    selectFromResult: quietly,
+  }).currentData;
   const today = useToday();
   return useMemo(
     () =>

@@ -11,8 +11,9 @@ import {
 } from '@santun/domain/medication';
 import { inWalkingOrder, type Resident } from '@santun/domain/residents';
 import { addMinutes, type Instant } from '@santun/domain/time';
-import { flatMap, groupBy, partition, sumBy } from 'es-toolkit';
+import { groupBy, partition, sumBy } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { clock } from '../../api/client.ts';
 import type { Reading } from '../../api/reading.ts';
 import { useResidentsQuery } from '../../api/residents.ts';
@@ -48,6 +49,29 @@ interface WardRound {
 const placeOf = ({ status, ward }: Resident): string =>
   status === 'homecare' ? HOMECARE : ward;
 
+// A resident whose doses are unchanged keeps one stop, so their card is not drawn again.
+const known = new WeakMap<Resident, { from: unknown[]; stop: Stop }>();
+
+function stopFor(
+  resident: Resident,
+  sources: OrderDoses[],
+  shownId: string | undefined,
+  timezone: string,
+): Stop {
+  const from = [shownId, timezone, ...sources];
+  const last = known.get(resident);
+  if (last && shallowEqual(last.from, from)) return last.stop;
+  const isShown = (entry: MarEntry): boolean =>
+    entry.as_needed
+      ? shownId === FOLLOW_UPS && awaitsFollowUp(entry)
+      : roundOf(entry.scheduled_at, timezone).id === shownId &&
+        (entry.status !== 'cancelled' || entry.records.length > 0);
+  const entries = sources.flatMap(source => source.entries.filter(isShown));
+  const stop = { id: resident.id, resident, sources, entries };
+  known.set(resident, { from, stop });
+  return stop;
+}
+
 /** One that is finished while the screen is open stays put, or the next would slide under the thumb. */
 function wasUnfinished({ entries }: Stop, since: Instant): boolean {
   return entries
@@ -76,22 +100,15 @@ export function useRound(
     [people.currentData],
   );
 
-  const round = useMemo(() => {
+  const { stops, ...round } = useMemo(() => {
     const ordersOf = groupBy(orders, ({ order }) => order.resident_id);
-    const everyone = residents
-      .filter(resident => !ward || placeOf(resident) === ward)
-      .map((resident): Stop => {
-        const sources = ordersOf[resident.id] ?? [];
-        return {
-          id: resident.id,
-          resident,
-          sources,
-          entries: flatMap(sources, ({ entries }) => entries),
-        };
-      });
-    const rounds = summariseRounds(everyone, { now, timezone });
+    const here = residents.filter(
+      resident => !ward || placeOf(resident) === ward,
+    );
+    const sources = here.flatMap(({ id }) => ordersOf[id] ?? []);
+    const rounds = summariseRounds(sources, { now, timezone });
     const followUps = sumBy(
-      everyone,
+      sources,
       ({ entries }) => entries.filter(awaitsFollowUp).length,
     );
     const isChoiceOffered =
@@ -99,24 +116,25 @@ export function useRound(
         ? followUps > 0
         : rounds.some(({ id }) => id === chosenId);
     const shownId = isChoiceOffered ? chosenId : currentRound(rounds, now)?.id;
-    const isShown = (entry: MarEntry): boolean =>
-      entry.as_needed
-        ? shownId === FOLLOW_UPS && awaitsFollowUp(entry)
-        : roundOf(entry.scheduled_at, timezone).id === shownId &&
-          (entry.status !== 'cancelled' || entry.records.length > 0);
-    const stops = everyone
-      .map(stop => ({ ...stop, entries: stop.entries.filter(isShown) }))
-      .filter(stop => stop.entries.length > 0);
     return {
       rounds,
       shownId,
       followUps,
-      stops: partition(stops, stop => wasUnfinished(stop, openedAt)).flat(),
+      stops: here
+        .map(resident =>
+          stopFor(resident, ordersOf[resident.id] ?? [], shownId, timezone),
+        )
+        .filter(({ entries }) => entries.length > 0),
     };
-  }, [orders, residents, ward, chosenId, openedAt, now, timezone]);
+  }, [orders, residents, ward, chosenId, now, timezone]);
+  const unfinishedFirst = useMemo(
+    () => partition(stops, stop => wasUnfinished(stop, openedAt)).flat(),
+    [stops, openedAt],
+  );
 
   return {
     ...round,
+    stops: unfinishedFirst,
     residents,
     orders,
     reading: people.currentData ? reading : people,

@@ -6,7 +6,7 @@ import {
   type Order,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card, Column, Typography } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
 import { space } from '../../../theme/index.ts';
@@ -24,7 +24,11 @@ interface Props {
 }
 
 /** The right resident, their allergies, and then the right drug, dose, route and time. */
-export function DoseHeader({ resident, order, entry }: Props): ReactElement {
+export const DoseHeader = memo(function DoseHeader({
+  resident,
+  order,
+  entry,
+}: Props): ReactElement {
   const format = useFormat();
   const version = versionOf(order, entry.order_version);
   return (
@@ -50,4 +54,4 @@ export function DoseHeader({ resident, order, entry }: Props): ReactElement {
       </Card>
     </Column>
   );
-}
+});
