@@ -6,7 +6,6 @@ import {
   FastifyAdapter,
   type NestFastifyApplication,
 } from '@nestjs/platform-fastify';
-import { WsAdapter } from '@nestjs/platform-ws';
 import { noop } from 'es-toolkit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Rates } from './access/rates.ts';
@@ -14,13 +13,11 @@ import { AppModule } from './app.module.ts';
 import { applyBodyLimits } from './platform/http/body-limits.ts';
 import { BROWSER_BUILD, serveBrowserApp } from './platform/http/browser-app.ts';
 import { securityHeaders, stampTime } from './platform/http/headers.ts';
-import {
-  readFrame,
-  readJsonBodies,
-  schemaPipe,
-} from './platform/http/input.ts';
+import { readJsonBodies, schemaPipe } from './platform/http/input.ts';
+import { serialiseReply } from './platform/http/json-text.ts';
 import { serveOpenApi } from './platform/http/openapi.ts';
 import { ProblemFilter } from './platform/http/problem.filter.ts';
+import { SocketAdapter } from './platform/http/socket-adapter.ts';
 import { LIMITS } from './platform/limits.ts';
 import type { Log } from './platform/log.ts';
 import {
@@ -28,7 +25,6 @@ import {
   type Surroundings,
 } from './platform/platform.module.ts';
 
-const SOCKET_FAREWELL_MS = 2000;
 // The quickest level already shrinks a list several times over, which weak Wi-Fi needs.
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
@@ -102,17 +98,10 @@ export async function createServer(
   );
   app.useGlobalFilters(problems);
   app.useGlobalPipes(schemaPipe);
-  app.useWebSocketAdapter(
-    new WsAdapter(app, {
-      messageParser: data => readFrame((data as Buffer).toString()),
-      maxPayload: LIMITS.frameBytes,
-      maxConcurrentMessages: 1,
-      gracefulShutdown: true,
-      gracePeriod: SOCKET_FAREWELL_MS,
-    }),
-  );
+  app.useWebSocketAdapter(new SocketAdapter(app));
 
   const fastify = app.getHttpAdapter().getInstance();
+  fastify.setReplySerializer(serialiseReply);
   logRequests(fastify, log);
   await fastify.register(compress, COMPRESSION);
   fastify.addHook('onRequest', secure);

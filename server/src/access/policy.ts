@@ -4,10 +4,10 @@ import {
   SetMetadata,
   type ExecutionContext,
 } from '@nestjs/common';
-import { ApiBearerAuth, ApiExtension, ApiHeader } from '@nestjs/swagger';
 import { rolesWith, type Permission } from '@santun/domain/access';
 import { CENTRE_HEADER } from '@santun/domain/core';
 import type { FastifyRequest } from 'fastify';
+import { Described } from '../platform/http/openapi.ts';
 
 export const POLICY = Symbol('Policy');
 
@@ -29,35 +29,36 @@ interface MemberOptions extends RouteOptions {
   background?: boolean;
 }
 
-const declare = (policy: Policy, ...more: MethodDecorator[]): MethodDecorator =>
+const declare = (policy: Policy): MethodDecorator =>
   applyDecorators(
     SetMetadata(POLICY, policy),
-    ApiExtension('x-access', policy.kind),
-    ...more,
+    Described(({ ApiBearerAuth, ApiExtension, ApiHeader }) => [
+      ApiExtension('x-access', policy.kind),
+      ...(policy.kind === 'public' ? [] : [ApiBearerAuth()]),
+      ...(policy.kind === 'member'
+        ? [
+            ApiHeader({ name: CENTRE_HEADER, required: true }),
+            ApiExtension('x-roles', rolesWith(policy.permission)),
+          ]
+        : []),
+    ]),
   );
 
 /** Open to anyone. The handler opens its own transactions. */
 export const Public = (): MethodDecorator => declare({ kind: 'public' });
 
 /** Checks only the token, which is the `@Scope()`. The handler opens its own transactions. */
-export const TokenOnly = (): MethodDecorator =>
-  declare({ kind: 'token' }, ApiBearerAuth());
+export const TokenOnly = (): MethodDecorator => declare({ kind: 'token' });
 
 /** Anyone signed in, outside any centre. The `@Scope()` is a `UserScope`. */
 export const SignedIn = (options?: RouteOptions): MethodDecorator =>
-  declare({ kind: 'user', ...options }, ApiBearerAuth());
+  declare({ kind: 'user', ...options });
 
 /** A member whose role has the permission. The `@Scope()` is a `MemberScope`. */
 export const Allow = (
   permission: Permission,
   options?: MemberOptions,
-): MethodDecorator =>
-  declare(
-    { kind: 'member', permission, ...options },
-    ApiBearerAuth(),
-    ApiHeader({ name: CENTRE_HEADER, required: true }),
-    ApiExtension('x-roles', rolesWith(permission)),
-  );
+): MethodDecorator => declare({ kind: 'member', permission, ...options });
 
 export const tokenOf = ({ headers }: FastifyRequest): string =>
   headers.authorization?.replace(/^Bearer /i, '') ?? '';

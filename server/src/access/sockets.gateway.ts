@@ -20,6 +20,7 @@ import type { WebSocket } from 'ws';
 import { Database } from '../platform/database/database.ts';
 import type { Signal } from '../platform/database/scope.ts';
 import { notSignedIn, Problem, tooOften } from '../platform/http/problem.ts';
+import { sendOrDrop } from '../platform/http/socket-adapter.ts';
 import { LIMITS } from '../platform/limits.ts';
 import { Log } from '../platform/log.ts';
 import { ChangeLine } from './change-line.ts';
@@ -40,12 +41,6 @@ export interface Peer {
   follows?: string;
   /** False while the app is in the background, where nobody sees what arrives. */
   isInView: boolean;
-}
-
-/** What a client does not read would otherwise pile up in this process. */
-function sendOrDrop(socket: WebSocket, text: string | Buffer): void {
-  if (socket.bufferedAmount > LIMITS.unreadSocketBytes) socket.terminate();
-  else socket.send(text, { binary: false });
 }
 
 /** Every open socket. One hears only its user's centres, and closes when their access changes. */

@@ -9,43 +9,34 @@ import {
 } from '@santun/domain/amendments';
 import { bedsideTimes } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { eq, getTableColumns, inArray } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { groupBy, isEqual } from 'es-toolkit';
+import { eq, getTableColumns, gt, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { isEqual } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { claimWrite } from '../audit/audit.ts';
+import { asJson } from '../platform/database/as-json.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { conflict, forbidden, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { amendments } from './amendments.tables.ts';
 
-/** Gives each row its history, in one query, or in none if no row was amended. */
-export async function withAmendments<
-  Content,
-  Row extends { id: string; version: number },
->(
-  { db }: CentreScope,
-  rows: Row[],
-): Promise<(Row & { amendments: Amendment<Content>[] })[]> {
-  const ids = rows.filter(({ version }) => version > 1).map(({ id }) => id);
-  const history =
-    ids.length === 0
-      ? []
-      : await db
-          .select({
-            ...getTableColumns(amendments),
-            author_name: nameOf(amendments.author),
-          })
-          .from(amendments)
-          .where(inArray(amendments.record_id, ids))
-          .orderBy(amendments.version);
-  const byRecord = groupBy(history, ({ record_id }) => record_id);
-  return rows.map(row =>
-    Object.assign(row, {
-      amendments: (byRecord[row.id] ?? []) as Amendment<Content>[],
-    }),
-  );
+/** A record's history, oldest first, to select beside its columns. Only an amended row is looked up. */
+export function amendmentsOf<Content>({
+  id,
+  version,
+}: Record<'id' | 'version', PgColumn>): SQL<Amendment<Content>[]> {
+  const history = new QueryBuilder()
+    .select({
+      amendment: asJson({
+        ...getTableColumns(amendments),
+        author_name: nameOf(amendments.author),
+      }),
+    })
+    .from(amendments)
+    .where(eq(amendments.record_id, id))
+    .orderBy(amendments.version);
+  return sql`case when ${gt(version, sql`1`)} then to_json(array${history}) else '[]' end`;
 }
 
 /** Keeps a record as it is until the transaction ends. */

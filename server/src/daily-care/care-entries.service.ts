@@ -15,15 +15,18 @@ import { and, eq } from 'drizzle-orm';
 import { amend } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
 import { claimWrite } from '../audit/audit.ts';
+import { preparedInsert } from '../platform/database/prepared-insert.ts';
 import { found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { notInFuture } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { readResident } from '../residents/resident-rows.ts';
 import { careEntries } from './daily-care.tables.ts';
-import { careOf, readCareEntries } from './read-entries.ts';
+import { careOf, readCareEntries, wholeEntry } from './read-entries.ts';
 
 const PAGE_SIZE = 500;
+
+const insertEntry = preparedInsert(careEntries, wholeEntry);
 
 @Injectable()
 export class CareEntriesService {
@@ -63,23 +66,22 @@ export class CareEntriesService {
       subjectId: id,
       detail,
     });
-    if (isNew) {
-      const times = bedsideTimes(input, scope.now);
-      await scope.db.insert(careEntries).values({
-        ...detail,
-        ...times,
-        id,
-        centre_id: scope.centreId,
-        occurred_at: notInFuture(
-          scope,
-          'occurred_at',
-          input.occurred_at ?? times.acted_at,
-        ),
-        author: scope.userId,
-      });
-      announce(scope, 'dailyCare', residentId);
-    }
-    return this.get(scope, id);
+    if (!isNew) return this.get(scope, id);
+
+    const times = bedsideTimes(input, scope.now);
+    announce(scope, 'dailyCare', residentId);
+    return insertEntry(scope, {
+      ...detail,
+      ...times,
+      id,
+      centre_id: scope.centreId,
+      occurred_at: notInFuture(
+        scope,
+        'occurred_at',
+        input.occurred_at ?? times.acted_at,
+      ),
+      author: scope.userId,
+    });
   }
 
   correct(

@@ -1,4 +1,8 @@
-import { countedEntries, type CareEntry } from '@santun/domain/daily-care';
+import {
+  countedEntries,
+  type CareContent,
+  type CareEntry,
+} from '@santun/domain/daily-care';
 import { addHours, type Instant } from '@santun/domain/time';
 import {
   and,
@@ -11,19 +15,20 @@ import {
 } from 'drizzle-orm';
 import { compact, intersection, omit, unionBy, uniq } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
-import { withAmendments } from '../amendments/amendments.ts';
+import { amendmentsOf } from '../amendments/amendments.ts';
 import { asJson } from '../platform/database/as-json.ts';
 import { isAmong } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { careEntries } from './daily-care.tables.ts';
 
-const entry = asJson({
+export const wholeEntry = asJson({
   ...omit(getTableColumns(careEntries), [
     'centre_id',
     'sequence',
     'changed_in',
   ]),
   author_name: nameOf<string>(careEntries.author),
+  amendments: amendmentsOf<CareContent>(careEntries),
 });
 
 /** Newest first, the struck ones included. */
@@ -33,15 +38,12 @@ export async function readCareEntries(
   most?: number,
 ): Promise<CareEntry[]> {
   const query = scope.db
-    .select({ entry })
+    .select({ entry: wholeEntry })
     .from(careEntries)
     .where(where)
     .orderBy(desc(careEntries.occurred_at), desc(careEntries.sequence));
   const rows = await (most ? query.limit(most) : query);
-  return withAmendments(
-    scope,
-    rows.map(row => row.entry),
-  );
+  return rows.map(row => row.entry);
 }
 
 /** These residents' entries from one moment up to, but not at, another. Either end may be open. */

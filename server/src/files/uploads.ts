@@ -1,5 +1,3 @@
-import { applyDecorators } from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import {
   MAX_FILE_BYTES,
   MAX_FILE_MEGABYTES,
@@ -7,6 +5,7 @@ import {
 } from '@santun/domain/files';
 import { message, type Message } from '@santun/domain/text';
 import type { FastifyRequest } from 'fastify';
+import { Described } from '../platform/http/openapi.ts';
 import { Problem } from '../platform/http/problem.ts';
 
 const KINDS: Record<string, FileKind> = {
@@ -25,7 +24,7 @@ const unreadable = (): never => {
 
 /** Describes a route that calls `receive`. */
 export const TakesFile = (): MethodDecorator =>
-  applyDecorators(
+  Described(({ ApiBody, ApiConsumes }) => [
     ApiConsumes('multipart/form-data'),
     ApiBody({
       schema: {
@@ -34,7 +33,7 @@ export const TakesFile = (): MethodDecorator =>
         properties: { file: { type: 'string', format: 'binary' } },
       },
     }),
-  );
+  ]);
 
 async function readFilePart(request: FastifyRequest): Promise<Buffer> {
   const part = await request

@@ -1,8 +1,8 @@
-import type { Incident } from '@santun/domain/incidents';
+import type { Incident, IncidentContent } from '@santun/domain/incidents';
 import { desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
-import { withAmendments } from '../amendments/amendments.ts';
+import { amendmentsOf } from '../amendments/amendments.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import {
@@ -22,6 +22,7 @@ export async function readIncidents(
     .select({
       ...getTableColumns(incidents),
       author_name: nameOf<string>(incidents.author),
+      amendments: amendmentsOf<IncidentContent>(incidents),
     })
     .from(incidents)
     .where(which)
@@ -47,14 +48,11 @@ export async function readIncidents(
   ]);
   const entriesOf = groupBy(entryRows, row => row.incident_id);
   const photosOf = groupBy(photoRows, row => row.incident_id);
-  return withAmendments(
-    scope,
-    rows.map(row => ({
-      ...row,
-      entries: entriesOf[row.id] ?? [],
-      photos: photosOf[row.id] ?? [],
-    })),
-  );
+  return rows.map(row => ({
+    ...row,
+    entries: entriesOf[row.id] ?? [],
+    photos: photosOf[row.id] ?? [],
+  }));
 }
 
 export async function readIncident(

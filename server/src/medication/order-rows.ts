@@ -4,15 +4,12 @@ import type {
   OrderVersion,
 } from '@santun/domain/medication';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { groupBy, mapValues, omit, pick, pickBy } from 'es-toolkit';
+import { groupBy, omit, pick, pickBy } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { asJson } from '../platform/database/as-json.ts';
 import { THIS_TRANSACTION } from '../platform/database/columns.ts';
-import {
-  found,
-  placeholdersFor,
-  prepared,
-} from '../platform/database/queries.ts';
+import { preparedInsert } from '../platform/database/prepared-insert.ts';
+import { found, prepared } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { residentAbsences } from '../residents/residents.tables.ts';
 import {
@@ -119,18 +116,4 @@ export function lockOrder(
   return lockById(scope, { id });
 }
 
-const insertIntoRecords = prepared(db =>
-  db.insert(doseRecords).values(placeholdersFor(getTableColumns(doseRecords))),
-);
-
-export async function insertRecord(
-  scope: MemberScope,
-  record: typeof doseRecords.$inferInsert & { id: string },
-): Promise<void> {
-  await insertIntoRecords(scope).execute(
-    mapValues(
-      getTableColumns(doseRecords),
-      (column, name) => record[name] ?? column.default ?? null,
-    ),
-  );
-}
+export const insertRecord = preparedInsert(doseRecords);

@@ -15,15 +15,18 @@ import { and, eq } from 'drizzle-orm';
 import { amend } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
 import { claimWrite } from '../audit/audit.ts';
+import { preparedInsert } from '../platform/database/prepared-insert.ts';
 import { found, toPage } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { demand } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { notes } from './notes.tables.ts';
-import { readNotes } from './read-notes.ts';
+import { readNotes, wholeNote } from './read-notes.ts';
 
 const PAGE_SIZE = 30;
+
+const insertNote = preparedInsert(notes, wholeNote);
 
 @Injectable()
 export class NotesService {
@@ -55,23 +58,21 @@ export class NotesService {
     demand(scope, permissionToWrite(input.type));
     await this.residents.get(scope, residentId);
     const detail = { ...input, resident_id: residentId };
-    if (
-      await claimWrite(scope, id, {
-        action: 'notes.record',
-        subjectId: id,
-        detail,
-      })
-    ) {
-      await scope.db.insert(notes).values({
-        ...detail,
-        ...bedsideTimes(input, scope.now),
-        id,
-        centre_id: scope.centreId,
-        author: scope.userId,
-      });
-      announce(scope, 'notes', residentId);
-    }
-    return this.get(scope, id);
+    const isNew = await claimWrite(scope, id, {
+      action: 'notes.record',
+      subjectId: id,
+      detail,
+    });
+    if (!isNew) return this.get(scope, id);
+
+    announce(scope, 'notes', residentId);
+    return insertNote(scope, {
+      ...detail,
+      ...bedsideTimes(input, scope.now),
+      id,
+      centre_id: scope.centreId,
+      author: scope.userId,
+    });
   }
 
   correct(

@@ -13,6 +13,7 @@ import {
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
+import type { JsonText } from '../platform/http/json-text.ts';
 import { PhotosService } from './photos.service.ts';
 import { ResidentsService } from './residents.service.ts';
 
@@ -28,7 +29,7 @@ export class ResidentsController {
   list(
     @Scope() scope: MemberScope,
     @Query({ schema: residentQuerySchema }) query: ResidentQuery,
-  ): Promise<Page<Resident>> {
+  ): Promise<JsonText<Page<Resident>>> {
     return this.residents.list(scope, query);
   }
 

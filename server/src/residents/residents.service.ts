@@ -11,10 +11,11 @@ import {
 } from '@santun/domain/residents';
 import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
-import { asJson } from '../platform/database/as-json.ts';
-import { afterCursor, prepared, toPage } from '../platform/database/queries.ts';
+import { asJson, asJsonPage } from '../platform/database/as-json.ts';
+import { afterCursor, found, prepared } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
+import type { JsonText } from '../platform/http/json-text.ts';
 import { checkVersion, demand, parse } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { AbsencesService } from './absences.service.ts';
@@ -36,16 +37,20 @@ function pagesWhere(
 ): (
   scope: CentreScope,
   values: Record<string, unknown>,
-) => Promise<{ resident: Resident }[]> {
-  const select = prepared(db =>
-    db
-      .select({ resident: asJson(getTableColumns(residents)) })
+) => Promise<JsonText<Page<Resident>>> {
+  const select = prepared(db => {
+    const items = db
+      .select({ item: asJson(getTableColumns(residents)) })
       .from(residents)
       .where(and(...matchesFilters, condition))
       .orderBy(residents.name, residents.id)
-      .limit(PAGE_SIZE + 1),
-  );
-  return (scope, values) => select(scope).execute(values);
+      .limit(PAGE_SIZE + 1);
+    return db
+      .select({ page: asJsonPage(items, PAGE_SIZE) })
+      .from(sql`(select) once`);
+  });
+  return async (scope, values) =>
+    found(await select(scope).execute(values)).page;
 }
 
 const readFirstPage = pagesWhere();
@@ -65,21 +70,17 @@ export class ResidentsService {
     private readonly photos: PhotosService,
   ) {}
 
-  async list(
+  list(
     scope: CentreScope,
     { cursor, ward, floor, status }: ResidentQuery,
-  ): Promise<Page<Resident>> {
+  ): Promise<JsonText<Page<Resident>>> {
     const read = cursor ? readLaterPage : readFirstPage;
-    const rows = await read(scope, {
+    return read(scope, {
       cursor,
       ward: ward ?? '',
       floor: floor ?? '',
       status: status ?? '',
     });
-    return toPage(
-      rows.map(({ resident }) => resident),
-      PAGE_SIZE,
-    );
   }
 
   get(scope: CentreScope, id: string): Promise<Resident> {

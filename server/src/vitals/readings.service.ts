@@ -15,6 +15,7 @@ import {
   type TrendPoint,
   type TrendQuery,
   type VitalReading,
+  type VitalsContent,
 } from '@santun/domain/vitals';
 import {
   and,
@@ -31,12 +32,12 @@ import {
 } from 'drizzle-orm';
 import { groupBy, mapValues, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
-import { withAmendments } from '../amendments/amendments.ts';
+import { amendmentsOf } from '../amendments/amendments.ts';
 import { olderThan } from '../amendments/older-than.ts';
-import { asJson } from '../platform/database/as-json.ts';
-import type { Db } from '../platform/database/driver.ts';
-import { found, prepared, toPage } from '../platform/database/queries.ts';
+import { asJson, asJsonPage } from '../platform/database/as-json.ts';
+import { found, prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
+import type { JsonText } from '../platform/http/json-text.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
 import { vitalReadings as readings } from './vitals.tables.ts';
@@ -45,10 +46,11 @@ const PAGE_SIZE = 30;
 const TREND_SLICES = 60;
 const DAY_SECONDS = 86_400;
 
-export const readingColumns = {
+export const wholeReading = asJson({
   ...getTableColumns(readings),
-  recorded_by_name: nameOf(readings.recorded_by),
-};
+  recorded_by_name: nameOf<string>(readings.recorded_by),
+  amendments: amendmentsOf<VitalsContent>(readings),
+});
 
 const newestFirst = [desc(readings.taken_at), desc(readings.sequence)];
 
@@ -67,38 +69,41 @@ function measured(sign: Sign): SQL | undefined {
   );
 }
 
-function readingsWhere(
-  condition: (db: Db) => SQL | undefined,
+function pagesWhere(
+  condition?: SQL,
 ): (
   scope: CentreScope,
   values: Record<string, unknown>,
-) => Promise<VitalReading[]> {
-  const select = prepared(db =>
-    db
-      .select({ reading: asJson(readingColumns) })
+) => Promise<JsonText<Page<VitalReading>>> {
+  const select = prepared(db => {
+    const items = db
+      .select({ item: wholeReading })
       .from(readings)
-      .where(condition(db))
+      .where(and(ofResident, condition))
       .orderBy(...newestFirst)
-      .limit(sql.placeholder('most')),
-  );
-  return async (scope, values) => {
-    const rows = await select(scope).execute({ most: PAGE_SIZE, ...values });
-    return withAmendments(
-      scope,
-      rows.map(({ reading }) => reading),
-    );
-  };
+      .limit(sql.placeholder('most'));
+    return db
+      .select({ page: asJsonPage(items, sql.placeholder('size')) })
+      .from(residents)
+      .where(eq(residents.id, sql.placeholder('residentId')));
+  });
+  return async (scope, values) =>
+    found(await select(scope).execute(values)).page;
 }
 
-const readOne = readingsWhere(() => eq(readings.id, sql.placeholder('id')));
-const readNewest = readingsWhere(() => ofResident);
-const readOlder = readingsWhere(() =>
-  and(
-    ofResident,
-    olderThan(readings, readings.taken_at, sql.placeholder('cursor')),
-  ),
+const readNewest = pagesWhere();
+const readOlder = pagesWhere(
+  olderThan(readings, readings.taken_at, sql.placeholder('cursor')),
 );
-const readLastOfEach = readingsWhere(db => {
+
+const selectOne = prepared(db =>
+  db
+    .select({ reading: wholeReading })
+    .from(readings)
+    .where(eq(readings.id, sql.placeholder('id'))),
+);
+
+const selectLastOfEach = prepared(db => {
   const lastOfEach = SIGNS.map(sign =>
     db
       .select({ id: readings.id })
@@ -107,7 +112,11 @@ const readLastOfEach = readingsWhere(db => {
       .orderBy(...newestFirst)
       .limit(1),
   );
-  return sql`${readings.id} in ${lastOfEach}`;
+  return db
+    .select({ reading: wholeReading })
+    .from(readings)
+    .where(sql`${readings.id} in ${lastOfEach}`)
+    .orderBy(...newestFirst);
 });
 
 // As an array, these few ids become an index key. A join would read everyone's day.
@@ -137,20 +146,17 @@ export class ReadingsService {
   constructor(private readonly residents: ResidentsService) {}
 
   async get(scope: CentreScope, id: string): Promise<VitalReading> {
-    return found(await readOne(scope, { id }));
+    return found(await selectOne(scope).execute({ id })).reading;
   }
 
-  async list(
+  list(
     scope: CentreScope,
     residentId: string,
     { cursor, limit }: ReadingsQuery,
-  ): Promise<Page<VitalReading>> {
+  ): Promise<JsonText<Page<VitalReading>>> {
     const read = cursor ? readOlder : readNewest;
     const size = limit ?? PAGE_SIZE;
-    const rows = await read(scope, { residentId, cursor, most: size + 1 });
-    // Any reading shows that the resident is this centre's.
-    if (rows.length === 0) await this.residents.get(scope, residentId);
-    return toPage(rows, size);
+    return read(scope, { residentId, cursor, size, most: size + 1 });
   }
 
   /** The readings that hold the past year's last value of each sign. */
@@ -159,11 +165,11 @@ export class ReadingsService {
     residentId: string,
   ): Promise<Page<VitalReading>> {
     await this.residents.get(scope, residentId);
-    const items = await readLastOfEach(scope, {
+    const rows = await selectLastOfEach(scope).execute({
       residentId,
       since: addHours(scope.now, -24 * LONGEST_TREND_DAYS),
     });
-    return { items, next: null };
+    return { items: rows.map(({ reading }) => reading), next: null };
   }
 
   /**

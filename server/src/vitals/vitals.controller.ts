@@ -19,6 +19,7 @@ import {
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
+import type { JsonText } from '../platform/http/json-text.ts';
 import { ReadingsService } from './readings.service.ts';
 import { VitalsService } from './vitals.service.ts';
 
@@ -35,7 +36,7 @@ export class VitalsController {
     @Scope() scope: MemberScope,
     @PathId() residentId: string,
     @Query({ schema: readingsQuerySchema }) query: ReadingsQuery,
-  ): Promise<Page<VitalReading>> {
+  ): Promise<JsonText<Page<VitalReading>>> {
     return this.readings.list(scope, residentId, query);
   }
 

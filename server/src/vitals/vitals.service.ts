@@ -14,32 +14,27 @@ import {
   type VitalReading,
   type VitalsContent,
 } from '@santun/domain/vitals';
-import { getTableColumns } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { eq, sql } from 'drizzle-orm';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { amend } from '../amendments/amendments.ts';
 import { claimWrite } from '../audit/audit.ts';
-import {
-  found,
-  placeholdersFor,
-  prepared,
-} from '../platform/database/queries.ts';
+import { preparedInsert } from '../platform/database/prepared-insert.ts';
+import { found, prepared } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { notInFuture } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
-import { readingColumns, ReadingsService } from './readings.service.ts';
+import { residents } from '../residents/residents.tables.ts';
+import { ReadingsService, wholeReading } from './readings.service.ts';
 import { vitalReadings } from './vitals.tables.ts';
 
-const insertReading = prepared(db =>
+const insertReading = preparedInsert(vitalReadings, wholeReading);
+
+const selectScale = prepared(db =>
   db
-    .insert(vitalReadings)
-    .values(
-      placeholdersFor(
-        omit(getTableColumns(vitalReadings), ['sequence', 'version', 'struck']),
-      ),
-    )
-    .returning(readingColumns),
+    .select({ spo2_scale: residents.spo2_scale })
+    .from(residents)
+    .where(eq(residents.id, sql.placeholder('residentId'))),
 );
 
 /** Records and amends readings, and tells the nurses of abnormal ones. */
@@ -56,17 +51,16 @@ export class VitalsService {
     residentId: string,
     { id = randomUUID(), ...input }: NewReading,
   ): Promise<VitalReading> {
-    const { spo2_scale } = await this.residents.get(scope, residentId);
     const detail = { ...input, resident_id: residentId };
-    const isNew = await claimWrite(scope, id, {
-      action: 'vitals.record',
-      subjectId: id,
-      detail,
-    });
+    const [resident, isNew] = await Promise.all([
+      selectScale(scope).execute({ residentId }),
+      claimWrite(scope, id, { action: 'vitals.record', subjectId: id, detail }),
+    ]);
+    const { spo2_scale } = found(resident);
     if (!isNew) return this.readings.get(scope, id);
 
     const times = bedsideTimes(input, scope.now);
-    const inserted = await insertReading(scope).execute({
+    const reading = await insertReading(scope, {
       ...detail,
       ...times,
       ...assess({ ...input, spo2_scale }),
@@ -79,8 +73,7 @@ export class VitalsService {
       ),
       spo2_scale,
       recorded_by: scope.userId,
-    } satisfies typeof vitalReadings.$inferInsert);
-    const reading = { ...found(inserted), amendments: [] };
+    });
     if (needsNurse(reading)) await this.alertNurses(scope, reading);
     announce(scope, 'vitals', residentId);
     return reading;

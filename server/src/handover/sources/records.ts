@@ -4,11 +4,7 @@ import { WORRYING_CARE, type Happening } from '@santun/domain/handover';
 import { everyoneTold, INCIDENTS } from '@santun/domain/incidents';
 import { NOTES } from '@santun/domain/notes';
 import type { Span } from '@santun/domain/roster';
-import {
-  URGENT_POINTS,
-  VITALS,
-  type VitalReading,
-} from '@santun/domain/vitals';
+import { URGENT_POINTS, VITALS } from '@santun/domain/vitals';
 import {
   and,
   eq,
@@ -23,7 +19,6 @@ import {
 } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { amendments } from '../../amendments/amendments.tables.ts';
-import { withAmendments } from '../../amendments/amendments.ts';
 import { careEntries } from '../../daily-care/daily-care.tables.ts';
 import {
   careOf,
@@ -38,7 +33,7 @@ import { readIncidents } from '../../incidents/read-incidents.ts';
 import { notes } from '../../notes/notes.tables.ts';
 import { readNotes } from '../../notes/read-notes.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
-import { readingColumns } from '../../vitals/readings.service.ts';
+import { wholeReading } from '../../vitals/readings.service.ts';
 import { vitalReadings } from '../../vitals/vitals.tables.ts';
 import { carriedFrom, within, type Candidate, type Source } from './source.ts';
 
@@ -131,7 +126,7 @@ export const markedNotes: Source = async (scope, shift, residentIds) => {
 export const flaggedVitals: Source = async (scope, shift, residentIds) => {
   const { resident_id, taken_at, flagged, news2, version } = vitalReadings;
   const rows = await scope.db
-    .select(readingColumns)
+    .select({ reading: wholeReading })
     .from(vitalReadings)
     .where(
       and(
@@ -141,8 +136,7 @@ export const flaggedVitals: Source = async (scope, shift, residentIds) => {
         touching(scope, shift, vitalReadings, taken_at),
       ),
     );
-  const readings: VitalReading[] = await withAmendments(scope, rows);
-  return readings.map(reading =>
+  return rows.map(({ reading }) =>
     candidateOf(VITALS, reading, {
       type: 'vitals',
       reading: { ...VITALS.contentOf(reading), spo2_scale: reading.spo2_scale },

@@ -1,9 +1,20 @@
-import { is, sql, type SQL } from 'drizzle-orm';
+import type { Page } from '@santun/domain/core';
+import {
+  is,
+  sql,
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { PgColumn } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { JsonText } from '../http/json-text.ts';
 import { INSTANT_TYPE } from './columns.ts';
 
 type Field = PgColumn | SQL;
+
+/** A query that selects one `asJson` object as `item`. */
+type Items<Item> = SQLWrapper & { _: { result: { item: Item }[] } };
 
 const asWritten = (field: Field): Field =>
   is(field, PgColumn) && field.getSQLType() === INSTANT_TYPE
@@ -21,4 +32,20 @@ export function asJson<Fields extends Record<string, Field>>(
     ([name, field]) => sql`${asWritten(field)} as ${sql.identifier(name)}`,
   );
   return sql`(select row_to_json(fields) from (select ${sql.join(named, sql`, `)}) fields)`;
+}
+
+/** As `toPage`, for a list that is sent on unread. The query is limited to one row more than `size`. */
+export function asJsonPage<Item extends { id: string }>(
+  query: Items<Item>,
+  size: number | Placeholder,
+): SQL<JsonText<Page<Item>>> {
+  const last = sql`${size}::int`;
+  // Without the offset, the query would run once for each mention of its items.
+  return sql`(
+    select json_build_object(
+      'items', items[:${last}],
+      'next', case when cardinality(items) > ${last} then items[${last}] -> 'id' end
+    )::text
+    from (select array${query} as items offset 0) page
+  )`.mapWith((text: string) => new JsonText<Page<Item>>(text));
 }

@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Log } from '../log.ts';
 import { OperatorError } from '../settings.ts';
 import { checkAppRole, prepareAccount } from './app-role.ts';
-import { BatchingSocket } from './batching-socket.ts';
+import { BatchingClient } from './batching-client.ts';
 import {
   DatabaseUnavailable,
   RESTRICT_CONNECTION,
@@ -58,7 +58,7 @@ export class PostgresDriver implements Driver {
       ...this.config,
       max: POOL_SIZE,
       pipeline: true,
-      stream: () => new BatchingSocket(),
+      Client: BatchingClient,
       query_timeout: QUERY_TIMEOUT_MS,
     });
     this.pool.on('error', this.noteLoss);

@@ -1,7 +1,6 @@
 import type { Page } from '@santun/domain/core';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { mapValues } from 'es-toolkit';
 import { notFound } from '../http/problem.ts';
 import type { Db } from './driver.ts';
 import type { Transaction } from './scope.ts';
@@ -33,14 +32,6 @@ export function prepared<Query>(
     queries.set(db, query);
     return query;
   };
-}
-
-/** For a prepared insert: each column takes the value of its own name. */
-export function placeholdersFor<Name extends string>(
-  columns: Record<Name, PgColumn>,
-): Record<Name, SQL> {
-  // Wrapped, or Drizzle would send a missing decimal as the text "null".
-  return mapValues(columns, (_column, name) => sql`${sql.placeholder(name)}`);
 }
 
 /** As `inArray`, with one parameter however many ids there are. */

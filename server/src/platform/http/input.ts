@@ -4,9 +4,8 @@ import {
   type PipeTransform,
 } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { isUuid, type Frame } from '@santun/domain/core';
+import { isUuid } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { attempt } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { Schema } from 'yup';
 import { nestsTooDeeply } from '../limits.ts';
@@ -30,12 +29,6 @@ export function readJsonBodies(app: NestFastifyApplication): void {
         done(nestsTooDeeply(value) ? tooDeep() : error, value),
     );
   });
-}
-
-/** Nothing for a frame that cannot be read, which is then ignored. */
-export function readFrame(text: string): Frame | undefined {
-  const [, frame] = attempt(() => JSON.parse(text) as Frame | null);
-  return frame && !nestsTooDeeply(frame) ? frame : undefined;
 }
 
 /** Applies the Yup schema named in `@Body({ schema })` or `@Query({ schema })`. */

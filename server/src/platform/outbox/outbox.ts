@@ -2,7 +2,7 @@ import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { addMinutes } from '@santun/domain/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { withTimeout } from 'es-toolkit';
-import { createTransport } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import { Database } from '../database/database.ts';
 import type { Transaction } from '../database/scope.ts';
 import { Jobs } from '../jobs.ts';
@@ -24,10 +24,20 @@ const SILENCE_MS = 15_000;
 type Kind = Delivery['kind'];
 type Waiting = typeof outbox.$inferSelect;
 
+async function transportTo(url: string): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  return createTransport({
+    url,
+    connectionTimeout: SILENCE_MS,
+    greetingTimeout: SILENCE_MS,
+    socketTimeout: SILENCE_MS,
+  });
+}
+
 /** Mail and push are stored with their cause, then sent without delaying any request. */
 @Injectable()
 export class Outbox implements OnModuleDestroy {
-  private readonly smtp?: ReturnType<typeof createTransport>;
+  private readonly smtp?: Promise<Transporter>;
   // One line for each kind, so that a dead mail server holds up no push.
   private readonly lines = new Map<Kind, Promise<void>>();
   private isClosing = false;
@@ -39,14 +49,7 @@ export class Outbox implements OnModuleDestroy {
     @Inject(PUSH_SENDER) private readonly pushSender: PushSender | null,
     jobs: Jobs,
   ) {
-    if (settings.smtpUrl) {
-      const timeouts = {
-        connectionTimeout: SILENCE_MS,
-        greetingTimeout: SILENCE_MS,
-        socketTimeout: SILENCE_MS,
-      };
-      this.smtp = createTransport({ url: settings.smtpUrl, ...timeouts });
-    }
+    if (settings.smtpUrl) this.smtp = transportTo(settings.smtpUrl);
     // A process with no sender for a kind, such as a backup, leaves it to those that have one.
     if (this.smtp) this.lines.set('mail', Promise.resolve());
     if (pushSender) this.lines.set('push', Promise.resolve());
@@ -170,7 +173,9 @@ export class Outbox implements OnModuleDestroy {
         SILENCE_MS,
       );
     else
-      await this.smtp?.sendMail({
+      await (
+        await this.smtp
+      )?.sendMail({
         from: this.settings.mailFrom,
         ...delivery.mail,
       });

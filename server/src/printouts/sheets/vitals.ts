@@ -45,8 +45,8 @@ export async function vitalsHistory(
   p: Printing,
   { id }: Resident,
 ): Promise<Table[]> {
-  const readings = await readHistory(p, (scope, query) =>
-    p.sources.readings.list(scope, id, query),
+  const readings = await readHistory(p, async (scope, query) =>
+    (await p.sources.readings.list(scope, id, query)).toJSON(),
   );
   return listTable({
     columns: [
