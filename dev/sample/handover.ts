@@ -1,7 +1,7 @@
 import { marksOf, wardOf, type CareShift } from '@santun/domain/handover';
 import { placesOf } from '@santun/domain/residents';
 import { addMinutes } from '@santun/domain/time';
-import { carersOn } from '@santun/server/handover/build-handovers';
+import { carersOn } from '@santun/server/handover/people';
 import { HandoverService } from '@santun/server/handover/handover.service';
 import { NotesService } from '@santun/server/notes/notes.service';
 import type { SampleHome } from './home.ts';

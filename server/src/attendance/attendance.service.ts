@@ -96,8 +96,9 @@ export class AttendanceService {
         })
         .from(shifts)
         .innerJoin(memberships, eq(memberships.user_id, shifts.user_id))
-        .where(and(isUnderWay(scope), eq(memberships.active, true)))
-        .orderBy(shifts.start),
+        .where(and(isUnderWay, memberships.active))
+        .orderBy(shifts.start)
+        .execute({ now, yesterday: yesterdayAt(scope) }),
       recordsWhere(scope, gte(attendance.day, yesterdayAt(scope))),
     ]);
     const [to_fix, present] = partition(unsettled, record =>

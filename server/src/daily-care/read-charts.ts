@@ -15,6 +15,7 @@ import {
   desc,
   eq,
   getTableColumns,
+  gte,
   inArray,
   lt,
   ne,
@@ -22,26 +23,30 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { alias, union } from 'drizzle-orm/pg-core';
+import { alias, QueryBuilder, union } from 'drizzle-orm/pg-core';
 import { groupBy, keyBy, pick } from 'es-toolkit';
 import { asJson } from '../platform/database/as-json.ts';
-import { isAmong } from '../platform/database/queries.ts';
+import { isAmong, prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
-import type { CatchUp } from '../sync/catch-up.ts';
+import { hasChanged, type CatchUp } from '../sync/catch-up.ts';
 import { careEntries, careTargets } from './daily-care.tables.ts';
-import { careOf, readCareEntries } from './read-entries.ts';
+import { careEntriesReader } from './read-entries.ts';
 import { readTargets } from './targets.ts';
 
+const { resident_id, occurred_at, sequence } = careEntries;
+const chosen = sql.placeholder('residentIds');
+const from = sql.placeholder('from');
+const isRecent = and(isAmong(resident_id, chosen), gte(occurred_at, from));
 const latest = alias(careEntries, 'latest');
 const weighing = asJson(
   pick(getTableColumns(careEntries), ['id', 'occurred_at', 'weight_kg']),
 );
 
 /** One step down an index for each resident and kind, however long the history. */
-function isLandmark({ db }: CentreScope, residentIds: string[]): SQL {
+function isLandmark(): SQL {
   const ofEachKind = Object.entries(LANDMARKS).map(([kind, details]) =>
-    db
+    new QueryBuilder()
       .select({ id: latest.id })
       .from(latest)
       .where(
@@ -57,8 +62,46 @@ function isLandmark({ db }: CentreScope, residentIds: string[]): SQL {
   );
   return sql`${careEntries.id} = any(array(
     select unnest(array[${sql.join(ofEachKind, sql`, `)}])
-    from ${residents} where ${isAmong(residents.id, residentIds)}))`;
+    from ${residents} where ${isAmong(residents.id, chosen)}))`;
 }
+
+const readRecent = careEntriesReader(isRecent);
+const readOlder = careEntriesReader(and(isLandmark(), lt(occurred_at, from)));
+
+const selectWeighings = prepared(db =>
+  db
+    .select({
+      resident_id,
+      all: sql<
+        Weighing[]
+      >`json_agg(${weighing} order by ${occurred_at}, ${sequence})`,
+    })
+    .from(careEntries)
+    .where(
+      and(isRecent, eq(careEntries.kind, 'weight'), not(careEntries.struck)),
+    )
+    .groupBy(resident_id),
+);
+
+const selectChanged = prepared(db =>
+  union(
+    db
+      .select({ id: resident_id })
+      .from(careEntries)
+      .where(hasChanged(careEntries)),
+    db
+      .select({ id: careTargets.resident_id })
+      .from(careTargets)
+      .where(hasChanged(careTargets)),
+  ),
+);
+
+const selectCurrent = prepared(db =>
+  db
+    .select({ id: residents.id })
+    .from(residents)
+    .where(ne(residents.status, 'inactive')),
+);
 
 /** What `dailyStatus` needs, for each of these residents. */
 export async function readCareCharts(
@@ -66,32 +109,15 @@ export async function readCareCharts(
   residentIds: string[],
 ): Promise<CareChart[]> {
   if (residentIds.length === 0) return [];
-  const from = heldSince(scope);
-  const weighedFrom = addHours(scope.now, -24 * WEIGHT_HISTORY_DAYS);
-  const { resident_id, occurred_at, sequence } = careEntries;
+  const held = { residentIds, from: heldSince(scope) };
   const [targets, recent, older, weighings] = await Promise.all([
     readTargets(scope, residentIds),
-    readCareEntries(scope, careOf(residentIds, { from })),
-    readCareEntries(
-      scope,
-      and(isLandmark(scope, residentIds), lt(occurred_at, from)),
-    ),
-    scope.db
-      .select({
-        resident_id,
-        all: sql<
-          Weighing[]
-        >`json_agg(${weighing} order by ${occurred_at}, ${sequence})`,
-      })
-      .from(careEntries)
-      .where(
-        and(
-          careOf(residentIds, { from: weighedFrom }),
-          eq(careEntries.kind, 'weight'),
-          not(careEntries.struck),
-        ),
-      )
-      .groupBy(resident_id),
+    readRecent(scope, held),
+    readOlder(scope, held),
+    selectWeighings(scope).execute({
+      residentIds,
+      from: addHours(scope.now, -24 * WEIGHT_HISTORY_DAYS),
+    }),
   ]);
   const entriesOf = groupBy([...recent, ...older], row => row.resident_id);
   const weighingsOf = keyBy(weighings, row => row.resident_id);
@@ -106,24 +132,11 @@ export async function readCareCharts(
 /** Every current resident's chart or, where that is enough, only those that changed since a phone's last reply. */
 export async function readHeldCare(
   scope: CentreScope,
-  { held, changed }: CatchUp,
+  { held, changes }: CatchUp,
 ): Promise<HeldCare> {
-  const { db } = scope;
-  const wanted = held.is_partial
-    ? await union(
-        db
-          .select({ id: careEntries.resident_id })
-          .from(careEntries)
-          .where(changed(careEntries)),
-        db
-          .select({ id: careTargets.resident_id })
-          .from(careTargets)
-          .where(changed(careTargets)),
-      )
-    : await db
-        .select({ id: residents.id })
-        .from(residents)
-        .where(ne(residents.status, 'inactive'));
+  const wanted = await (changes ? selectChanged : selectCurrent)(scope).execute(
+    changes,
+  );
   const ids = wanted.map(({ id }) => id);
   return { ...held, charts: (await readCareCharts(scope, ids)).map(packChart) };
 }

@@ -17,7 +17,12 @@ import { compact, intersection, omit, unionBy, uniq } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { amendmentsOf } from '../amendments/amendments.ts';
 import { asJson } from '../platform/database/as-json.ts';
-import { isAmong } from '../platform/database/queries.ts';
+import type { Db } from '../platform/database/driver.ts';
+import {
+  isAmong,
+  prepared,
+  type Select,
+} from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { careEntries } from './daily-care.tables.ts';
 
@@ -31,19 +36,39 @@ export const wholeEntry = asJson({
   amendments: amendmentsOf<CareContent>(careEntries),
 });
 
-/** Newest first, the struck ones included. */
-export async function readCareEntries(
-  scope: CentreScope,
+function entriesWhere(
+  db: Db,
   where: SQL | undefined,
   most?: number,
-): Promise<CareEntry[]> {
-  const query = scope.db
+): Select<{ entry: CareEntry }> {
+  const query = db
     .select({ entry: wholeEntry })
     .from(careEntries)
     .where(where)
     .orderBy(desc(careEntries.occurred_at), desc(careEntries.sequence));
-  const rows = await (most ? query.limit(most) : query);
+  return most ? query.limit(most) : query;
+}
+
+/** Newest first, the struck ones included. */
+export async function readCareEntries(
+  { db }: CentreScope,
+  where: SQL | undefined,
+  most?: number,
+): Promise<CareEntry[]> {
+  const rows = await entriesWhere(db, where, most).execute();
   return rows.map(row => row.entry);
+}
+
+/** As `readCareEntries`, for a busy query. */
+export function careEntriesReader(
+  where: SQL | undefined,
+): (
+  scope: CentreScope,
+  values: Record<string, unknown>,
+) => Promise<CareEntry[]> {
+  const select = prepared(db => entriesWhere(db, where));
+  return async (scope, values) =>
+    (await select(scope).execute(values)).map(row => row.entry);
 }
 
 /** These residents' entries from one moment up to, but not at, another. Either end may be open. */

@@ -3,26 +3,30 @@ import {
   type CareTargets,
   type CareTargetsEdit,
 } from '@santun/domain/daily-care';
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { auditEdit, changesTo } from '../audit/audit.ts';
-import { isAmong } from '../platform/database/queries.ts';
+import { isAmong, prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { checkVersion } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { lockResident } from '../residents/resident-rows.ts';
 import { careTargets } from './daily-care.tables.ts';
 
-export async function readTargets(
-  { db }: CentreScope,
-  residentIds: string[],
-): Promise<Map<string, CareTargets>> {
-  const rows = await db
+const selectTargets = prepared(db =>
+  db
     .select(
       omit(getTableColumns(careTargets), ['id', 'centre_id', 'changed_in']),
     )
     .from(careTargets)
-    .where(isAmong(careTargets.resident_id, residentIds));
+    .where(isAmong(careTargets.resident_id, sql.placeholder('residentIds'))),
+);
+
+export async function readTargets(
+  scope: CentreScope,
+  residentIds: string[],
+): Promise<Map<string, CareTargets>> {
+  const rows = await selectTargets(scope).execute({ residentIds });
   return new Map(
     rows.map(({ resident_id, ...targets }) => [resident_id, targets]),
   );

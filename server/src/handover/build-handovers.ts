@@ -1,4 +1,3 @@
-import { rolesWith } from '@santun/domain/access';
 import {
   gravityOf,
   idInMark,
@@ -9,15 +8,11 @@ import {
   type CareSummary,
   type Handover,
   type HandoverItem,
-  type ShiftKey,
-  type Signature,
 } from '@santun/domain/handover';
 import { naturalKey } from '@santun/domain/residents';
 import type { Instant } from '@santun/domain/time';
-import { and, eq, getTableColumns, gte, inArray, ne, or } from 'drizzle-orm';
+import { getTableColumns, gte, ne, or } from 'drizzle-orm';
 import { groupBy, mapValues, pick, sortBy, uniq } from 'es-toolkit';
-import { nameOf } from '../accounts/names.ts';
-import { memberships } from '../centres/centres.tables.ts';
 import {
   careOf,
   readCareEntries,
@@ -25,10 +20,8 @@ import {
 } from '../daily-care/read-entries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
-import { shifts } from '../roster/roster.tables.ts';
-import { isToBeWorked } from '../roster/shift-queries.ts';
-import { handoverSignatures as signatures } from './handover.tables.ts';
 import { movesSince } from './moves.ts';
+import { signaturesOn, type Rostered } from './people.ts';
 import { dosesAndOrders, stoppedOrders } from './sources/medication.ts';
 import { admissions, comingsAndGoings } from './sources/presence.ts';
 import {
@@ -49,48 +42,6 @@ const SOURCES = [
   worryingCare,
   markedNotes,
 ];
-
-/** A carer on a shift. With no ward, they cover every ward. */
-export interface Rostered {
-  id: string;
-  full_name: string;
-  ward: string;
-}
-
-export function carersOn(
-  { db }: CentreScope,
-  { day, shift }: ShiftKey,
-): Promise<Rostered[]> {
-  const full_name = nameOf<string>(shifts.user_id);
-  return db
-    .select({ id: shifts.user_id, full_name, ward: shifts.ward })
-    .from(shifts)
-    .innerJoin(memberships, eq(memberships.user_id, shifts.user_id))
-    .where(
-      and(
-        eq(shifts.day, day),
-        eq(shifts.kind, shift),
-        isToBeWorked(day),
-        memberships.active,
-        inArray(memberships.role, rolesWith('care.record')),
-      ),
-    )
-    .orderBy(full_name);
-}
-
-export function signaturesOn(
-  { db }: CentreScope,
-  { day, shift }: ShiftKey,
-): Promise<(Signature & { ward: string })[]> {
-  return db
-    .select({
-      ...getTableColumns(signatures),
-      author_name: nameOf<string>(signatures.author),
-    })
-    .from(signatures)
-    .where(and(eq(signatures.day, day), eq(signatures.shift, shift)))
-    .orderBy(signatures.acted_at, signatures.sequence);
-}
 
 /** What happened during a shift, and what became known only then. */
 async function happenings(

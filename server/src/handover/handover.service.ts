@@ -22,13 +22,9 @@ import { invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { onShiftUserIds } from '../roster/on-shift.ts';
 import { PresetsService } from '../roster/presets.service.ts';
-import {
-  buildHandovers,
-  carersOn,
-  signaturesOn,
-  type Relief,
-} from './build-handovers.ts';
+import { buildHandovers, type Relief } from './build-handovers.ts';
 import { handoverSignatures } from './handover.tables.ts';
+import { carersOn, signaturesOn } from './people.ts';
 import { SharedBuilds } from './shared-builds.ts';
 
 async function reliefBy(scope: CentreScope, next: CareShift): Promise<Relief> {

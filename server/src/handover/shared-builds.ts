@@ -1,9 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import type { Handover } from '@santun/domain/handover';
 import { addMinutes, startOfMinute, type Instant } from '@santun/domain/time';
-import { and, gte, like, or } from 'drizzle-orm';
+import { and, count, gte, like, or, sql } from 'drizzle-orm';
 import { auditEvents } from '../audit/audit.tables.ts';
+import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
+
+const countUrgent = prepared(db => {
+  const { at, action } = auditEvents;
+  return db
+    .select({ events: count() })
+    .from(auditEvents)
+    .where(
+      and(
+        gte(at, sql.placeholder('from')),
+        or(like(action, 'handover.%'), like(action, 'incidents.%')),
+      ),
+    );
+});
 
 /**
  * Every carer's phone polls for the same few handovers, so those that ask within
@@ -16,24 +30,19 @@ export class SharedBuilds {
 
   /** `inputs` is all that tells one of a centre's builds from another. */
   async get(
-    { db, centreId, now }: CentreScope,
+    scope: CentreScope,
     inputs: unknown[],
     build: () => Promise<Handover[]>,
   ): Promise<readonly Handover[]> {
-    const minute = startOfMinute(now);
-    const { at, action } = auditEvents;
-    const news = await db.$count(
-      auditEvents,
-      and(
-        // A write is stamped as it begins, and may commit in the next minute.
-        gte(at, addMinutes(minute, -1)),
-        or(like(action, 'handover.%'), like(action, 'incidents.%')),
-      ),
-    );
+    const minute = startOfMinute(scope.now);
+    const urgent = await countUrgent(scope).execute({
+      // A write is stamped as it begins, and may commit in the next minute.
+      from: addMinutes(minute, -1),
+    });
     if (minute !== this.minute) this.builds.clear();
     this.minute = minute;
 
-    const key = JSON.stringify([centreId, news, ...inputs]);
+    const key = JSON.stringify([scope.centreId, urgent, ...inputs]);
     const built = this.builds.get(key) ?? build();
     this.builds.set(key, built);
     return built.catch((error: unknown) => {

@@ -18,7 +18,7 @@ import {
   medicationVersions as versions,
 } from './medication.tables.ts';
 import type { LockedOrder } from './order-rows.ts';
-import { lastsUntil } from './read-chart.ts';
+import { lastsUntil } from './chosen-orders.ts';
 
 const allergensIn = ({ matches }: AllergyCheck): string =>
   uniq(matches.map(({ allergen }) => allergen)).join(', ');

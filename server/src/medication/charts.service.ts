@@ -24,7 +24,8 @@ import { residents } from '../residents/residents.tables.ts';
 import type { CatchUp } from '../sync/catch-up.ts';
 import { vitalReadings } from '../vitals/vitals.tables.ts';
 import { medications, medicationVersions } from './medication.tables.ts';
-import { lastsUntil, readChart } from './read-chart.ts';
+import { lastsUntil } from './chosen-orders.ts';
+import { readChart } from './read-chart.ts';
 
 const periodAsked = (
   { now, timezone }: CentreScope,
@@ -74,10 +75,10 @@ export class ChartsService {
   /** What a phone holds or, where that is enough, only the orders that changed since its last reply. */
   async ofCentre(
     scope: CentreScope,
-    { held, changed }: CatchUp,
+    { held, changes }: CatchUp,
   ): Promise<HeldChart> {
     const chart = await readChart(scope, roundsPeriod(scope), {
-      only: changed(medications),
+      changes,
       withLastGiven: true,
     });
     return { ...chart, ...held };

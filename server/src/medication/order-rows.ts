@@ -27,6 +27,8 @@ const ORDER_FIELDS = [
   'override',
 ] as const;
 
+export type OrderHead = Pick<ChartedOrder, (typeof ORDER_FIELDS)[number]>;
+
 export const orderColumns = pick(getTableColumns(medications), ORDER_FIELDS);
 
 export const versionColumns = {
@@ -67,7 +69,7 @@ export function withoutBlanks(record: object): DoseRecord {
 }
 
 export function assembleOrders(
-  orders: Pick<ChartedOrder, (typeof ORDER_FIELDS)[number]>[],
+  orders: OrderHead[],
   versions: { of: string; version: OrderVersion }[],
   records: { of: string; record: object }[],
 ): ChartedOrder[] {

@@ -1,5 +1,5 @@
 import type { Chart, Period } from '@santun/domain/medication';
-import { addDays, dayOf, startOfDay, type Day } from '@santun/domain/time';
+import { addDays, dayOf, startOfDay } from '@santun/domain/time';
 import {
   and,
   between,
@@ -12,46 +12,25 @@ import {
   ne,
   or,
   sql,
-  type Placeholder,
-  type SQL,
 } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import { uniqBy } from 'es-toolkit';
 import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
-import {
-  residentAbsences as absences,
-  residents,
-} from '../residents/residents.tables.ts';
+import { readChosen, type Choice } from './chosen-orders.ts';
 import {
   doseRecords as records,
   medications,
   medicationVersions as versions,
 } from './medication.tables.ts';
-import {
-  absenceColumns,
-  assembleOrders,
-  orderColumns,
-  recordRow,
-  versionRow,
-} from './order-rows.ts';
+import { assembleOrders, recordRow, versionRow } from './order-rows.ts';
 
-interface Selection {
-  /** With neither, every current resident. */
-  residentId?: string;
-  residentIds?: string[];
-  /** In place of the orders that last into the period. */
-  only?: SQL;
+interface Selection extends Choice {
   /** Adds the latest doses of each order that is not daily, however long ago they were. */
   withLastGiven?: boolean;
 }
 
 // Enough to find the last one given behind a few that were struck through.
 const LATEST_RECORDS = 5;
-
-export function lastsUntil(day: Day | Placeholder): SQL | undefined {
-  return or(isNull(medications.last_day), gte(medications.last_day, day));
-}
 
 const orderIds = sql`any(${sql.placeholder('ids')}::uuid[])`;
 const onTheseDays = between(
@@ -125,36 +104,11 @@ const selectLastGiven = prepared(db =>
 export async function readChart(
   scope: CentreScope,
   { from, until }: Period,
-  { residentId, residentIds, only, withLastGiven }: Selection = {},
+  { withLastGiven, ...choice }: Selection = {},
 ): Promise<Chart> {
-  const { db, timezone } = scope;
+  const { timezone } = scope;
   const firstDay = dayOf(from, timezone);
-  const currentResidents = db
-    .select({ id: residents.id })
-    .from(residents)
-    .where(ne(residents.status, 'inactive'));
-  const isChosen = (resident: PgColumn): SQL =>
-    residentId
-      ? eq(resident, residentId)
-      : inArray(resident, residentIds ?? currentResidents);
-  const [orders, absent] = await Promise.all([
-    db
-      .select(orderColumns)
-      .from(medications)
-      .where(
-        and(isChosen(medications.resident_id), only ?? lastsUntil(firstDay)),
-      ),
-    db
-      .select(absenceColumns)
-      .from(absences)
-      .where(
-        and(
-          isChosen(absences.resident_id),
-          or(isNull(absences.ends_at), gt(absences.ends_at, from)),
-        ),
-      ),
-  ]);
-
+  const [orders, absent] = await readChosen(scope, choice, { from, firstDay });
   if (orders.length === 0) return { from, orders: [], absences: absent };
 
   const values = {

@@ -1,16 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { DEFAULT_PRESETS, type ShiftPresets } from '@santun/domain/roster';
 import { auditEdit, changesTo } from '../audit/audit.ts';
+import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { checkVersion } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { shiftPresets } from './roster.tables.ts';
 import { lockRoster } from './shift-queries.ts';
 
+const selectPresets = prepared(db => db.select().from(shiftPresets));
+
 @Injectable()
 export class PresetsService {
-  async get({ db }: CentreScope): Promise<ShiftPresets> {
-    const [stored] = await db.select().from(shiftPresets);
+  async get(scope: CentreScope): Promise<ShiftPresets> {
+    const [stored] = await selectPresets(scope).execute();
     return stored?.presets ?? DEFAULT_PRESETS;
   }
 

@@ -41,15 +41,15 @@ export function yesterdayAt({ now, timezone }: CentreScope): Day {
   return addDays(dayOf(now, timezone), -1);
 }
 
-export function isUnderWay(scope: CentreScope): SQL | undefined {
-  const yesterday = yesterdayAt(scope);
-  return and(
-    between(shifts.day, yesterday, addDays(yesterday, 1)),
-    lte(shifts.start, scope.now),
-    gt(shifts.end, scope.now),
-    isToBeWorked(yesterday),
-  );
-}
+const yesterday = sql.placeholder('yesterday');
+
+/** Takes the values `now` and `yesterday`. */
+export const isUnderWay = and(
+  between(shifts.day, yesterday, sql`${yesterday}::date + 1`),
+  lte(shifts.start, sql.placeholder('now')),
+  gt(shifts.end, sql.placeholder('now')),
+  isToBeWorked(yesterday),
+);
 
 /**
  * Two writes that meet in an exclusion constraint can deadlock. Roster writes are

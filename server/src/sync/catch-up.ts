@@ -11,8 +11,13 @@ const OVERLAP_MINUTES = 2;
 
 export interface CatchUp {
   held: Held;
-  /** The rows written since the phone's last reply. No condition, when it needs them all. */
-  changed: (table: { changed_in: PgColumn }) => SQL | undefined;
+  /** The values for `hasChanged`. None, when the phone needs every row. */
+  changes?: { mark: number; next: number };
+}
+
+/** The rows written since a phone's last reply. */
+export function hasChanged({ changed_in }: { changed_in: PgColumn }): SQL {
+  return between(changed_in, sql.placeholder('mark'), sql.placeholder('next'));
 }
 
 const selectState = prepared(db =>
@@ -52,7 +57,6 @@ export async function catchUp(
     readmissions === 0;
   return {
     held: { as_of: now, mark: oldest, is_partial },
-    changed: ({ changed_in }) =>
-      is_partial ? between(changed_in, mark, next) : undefined,
+    changes: is_partial ? { mark, next } : undefined,
   };
 }

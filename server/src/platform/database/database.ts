@@ -7,7 +7,7 @@ import type { Log } from '../log.ts';
 import type { Settings } from '../settings.ts';
 import { MIGRATIONS_FOLDER, type Driver } from './driver.ts';
 import { PostgresDriver } from './postgres-driver.ts';
-import { found, rowsOf } from './queries.ts';
+import { found, prepared, rowsOf } from './queries.ts';
 import { rowSecurityBinds, RowSecurityBypassed } from './row-security.ts';
 import type { CentreScope, Signal, Transaction } from './scope.ts';
 
@@ -29,16 +29,21 @@ function commitAndNotify(signals: Signal[]): string {
   ].join(';');
 }
 
+const selectAsSystem = prepared(db =>
+  db
+    .select({ timezone: sql<string | null>`timezone`, bound: rowSecurityBinds })
+    .from(
+      sql`(select (select timezone from enter_as_system(${sql.placeholder('centreId')}) limit 1)) entry`,
+    ),
+);
+
 /** Lets the rest of a transaction see one centre, with no member behind it. */
 export async function enterAsSystem(
   transaction: Transaction,
   centreId: string,
 ): Promise<CentreScope> {
   const { timezone, bound } = found(
-    await rowsOf<{ timezone: string | null; bound: boolean }>(
-      transaction,
-      sql`select (select timezone from enter_as_system(${centreId}) limit 1), ${rowSecurityBinds} as bound`,
-    ),
+    await selectAsSystem(transaction).execute({ centreId }),
   );
   if (!bound) throw new RowSecurityBypassed();
   const { db, now, signals } = transaction;

@@ -19,6 +19,15 @@ export function found<Row>([row]: Row[]): Row {
   return row;
 }
 
+export interface Statement<Row> {
+  execute(values?: Record<string, unknown>): Promise<Row[]>;
+}
+
+/** A query that can be run as it is, or given to `prepared`. */
+export interface Select<Row> extends Statement<Row> {
+  prepare(name: string): Statement<Row>;
+}
+
 let statementCount = 0;
 
 /** Builds and plans a busy query once for each connection. */
@@ -35,7 +44,7 @@ export function prepared<Query>(
 }
 
 /** As `inArray`, with one parameter however many ids there are. */
-export function isAmong(column: PgColumn, ids: string[]): SQL {
+export function isAmong(column: PgColumn, ids: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
