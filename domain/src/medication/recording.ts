@@ -1,23 +1,14 @@
 import type { Actor } from '../access/index.ts';
-import { mayAmend } from '../amendments/index.ts';
+import { believedTime, mayAmend } from '../amendments/index.ts';
 import type { BedsideTimes, FieldProblems } from '../core/index.ts';
 import { message } from '../text/index.ts';
-import {
-  addHours,
-  addMinutes,
-  minutesBetween,
-  type Instant,
-} from '../time/index.ts';
+import { addHours, minutesBetween, type Instant } from '../time/index.ts';
 import { concernsAbout, type DoseAtHand } from './concerns.ts';
 import type { DoseReport } from './dose-schemas.ts';
 import type { Concern, DoseRecord, MarEntry } from './dose.ts';
 import { ON_TIME_MINUTES } from './entries.ts';
 import { versionOf } from './order.ts';
 import { recordsInTurn, rivalReports, standingRecord } from './records.ts';
-
-/** After this, a claim to have amended in time and offline is no longer taken. */
-const OFFLINE_GRACE_HOURS = 48;
-const CLOCK_SLACK_MINUTES = 5;
 
 /** A person's window runs from their first record of the dose, and only while theirs stands. */
 export function mayAmendDose(
@@ -29,13 +20,10 @@ export function mayAmendDose(
   const standing = standingRecord(records);
   const first = recordsInTurn(records).find(({ by }) => by === standing?.by);
   if (!standing || !first) return false;
-  const isBelievable =
-    addMinutes(actedAt, CLOCK_SLACK_MINUTES) >= standing.acted_at &&
-    addHours(actedAt, OFFLINE_GRACE_HOURS) >= syncedAt;
   return mayAmend(
     { author: first.by, acted_at: first.acted_at },
     actor,
-    isBelievable ? actedAt : syncedAt,
+    believedTime({ acted_at: actedAt, synced_at: syncedAt }, standing),
   );
 }
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
+  believedTime,
   isMadeOn,
   mayAmend,
-  type KeptRecord,
   type Amendment,
   type AmendmentInput,
+  type KeptRecord,
   type RecordKind,
 } from '@santun/domain/amendments';
 import { bedsideTimes } from '@santun/domain/core';
@@ -78,7 +79,8 @@ export async function amend<
     author: kind.authorOf(current).id,
     acted_at: current.acted_at,
   };
-  if (!mayAmend(first, scope, times.acted_at, kind.permission))
+  const actedAt = believedTime(times, current.amendments.at(-1) ?? current);
+  if (!mayAmend(first, scope, actedAt, kind.permission))
     throw forbidden(message('amendments.nurseOnly'));
   if (!isMadeOn(current, input))
     throw conflict('stale_version', message('core.staleVersion'), { current });

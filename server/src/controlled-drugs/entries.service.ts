@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { believedTime } from '@santun/domain/amendments';
 import {
   differenceOf,
   entryPostings,
@@ -86,7 +87,7 @@ export class EntriesService {
 
   strike(scope: MemberScope, entryId: string, body: Strike): Promise<DrugLine> {
     return this.mark(scope, entryId, 'strike', body, (line, signature) => {
-      if (!mayStrike(line, scope, signature.acted_at))
+      if (!mayStrike(line, scope, believedTime(signature, line)))
         throw forbidden(
           message(
             line.kind === 'dose'

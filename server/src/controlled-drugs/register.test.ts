@@ -188,6 +188,11 @@ describe('a mistake', () => {
     const entry = await enter('receipt', 5);
     server.clock.advance(121);
     expect((await mark(caregiver, 'strike', entry)).status).toBe(403);
+    server.clock.advance(48 * 60);
+    const backdated = { note: 'Slip', acted_at: entry.acted_at };
+    expect((await mark(caregiver, 'strike', entry, backdated)).status).toBe(
+      403,
+    );
     expect((await mark(nurse, 'strike', entry, { note: '' })).status).toBe(400);
     await ok(mark(nurse, 'strike', entry));
     expect((await lineOf(entry)).balance).toBe(10);

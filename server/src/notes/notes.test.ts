@@ -163,6 +163,20 @@ describe('amendments', () => {
     ).toBe(201);
   });
 
+  test('a time before the last change, or over 48 hours before its sync, does not reopen the window', async () => {
+    const note = await write();
+    server.clock.set('2027-03-01 14:00');
+    const amended = await ok(amend(nurse, note, { body: 'Left leg' }));
+    const inTime = { acted_at: at('2027-03-01 09:30') };
+    expect((await amend(caregiver, amended, inTime)).status).toBe(403);
+
+    const [first, second] = [await write(inTime), await write(inTime)];
+    server.clock.set('2027-03-03 09:30');
+    expect((await amend(caregiver, first, inTime)).status).toBe(201);
+    server.clock.advance(1);
+    expect((await amend(caregiver, second, inTime)).status).toBe(403);
+  });
+
   test('of two amendments at once one stands, and the other is shown it', async () => {
     const note = await write();
     const replies = await Promise.all([
