@@ -64,11 +64,13 @@ export const filledRows = (grid: Cell[][]): SheetRow[] =>
     cells.some(isFilled) ? { number: index + 1, cells } : [],
   );
 
+export const isFailedFormula = (cell: Cell): boolean =>
+  FORMULA_ERROR.test(textOf(cell));
+
 /** Harm that a cell of any field can come to on its way here. */
 export function damageTo(cell: Cell): Message | undefined {
-  const text = textOf(cell);
-  if (text.includes('\ufffd')) return message('imports.notUtf8');
-  if (FORMULA_ERROR.test(text)) return message('imports.formulaError');
+  if (textOf(cell).includes('\ufffd')) return message('imports.notUtf8');
+  if (isFailedFormula(cell)) return message('imports.formulaError');
   return undefined;
 }
 

@@ -6,7 +6,7 @@ import {
 } from '../imports/index.ts';
 import { allergyState } from '../residents/index.ts';
 import { message, type Message } from '../text/index.ts';
-import { isFilled, textOf, type SheetRow } from './cells.ts';
+import { isFailedFormula, isFilled, textOf, type SheetRow } from './cells.ts';
 import { AMOUNT_FIELDS, type RowCells } from './fields.ts';
 import { excerptOf } from './layout.ts';
 
@@ -58,13 +58,24 @@ export function gather(row: SheetRow, columns: FileColumn[]): GatheredRow {
 const firstTextOf = ({ cells }: SheetRow): string =>
   textOf(cells.find(isFilled));
 
+const hasIdentity = (list: ListName, byField: RowCells): boolean =>
+  'name' in byField || KEY_FIELDS[list] in byField;
+
 /** Words in no matched column, such as "Former residents" across the page. */
 const isNote = (row: GatheredRow): boolean =>
   Object.keys(row.byField).length === 0 && /\p{L}/u.test(firstTextOf(row));
 
+/** Formulas that are filled down past the last record fail, for want of a name or a number. */
+const saysAnything = (list: ListName, { byField }: GatheredRow): boolean =>
+  hasIdentity(list, byField) || !Object.values(byField).every(isFailedFormula);
+
 /** Not so a row with only a running number, or the headings again atop a printed page. */
-export const isRecord = (row: GatheredRow, columns: FileColumn[]): boolean =>
-  (Object.keys(row.byField).length > 0 || isNote(row)) &&
+export const isRecord = (
+  list: ListName,
+  row: GatheredRow,
+  columns: FileColumn[],
+): boolean =>
+  (saysAnything(list, row) || isNote(row)) &&
   columns.some(({ heading }, index) => heading !== excerptOf(row.cells[index]));
 
 /** Why a row is passed over, for a person to check. */
@@ -86,8 +97,7 @@ export function faultOf(
   // A comma outside quotes has pushed the row's later cells along.
   if (cells.slice(columns.length).some(isFilled))
     return message('imports.extraCells');
-  if (!('name' in byField || KEY_FIELDS[list] in byField))
-    return message('imports.notRecord');
+  if (!hasIdentity(list, byField)) return message('imports.notRecord');
   if (cells.filter(isFilled).length === 1) return message('imports.oneCell');
   return undefined;
 }

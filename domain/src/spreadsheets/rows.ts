@@ -114,7 +114,7 @@ export function readList<List extends ListName>(
   const records = withWardsCarriedDown(
     withoutDittos(rows)
       .map(row => gather(row, columns))
-      .filter(row => isRecord(row, columns)),
+      .filter(row => isRecord(list, row, columns)),
   );
   const readField = fieldReader(
     records.map(({ byField }) => byField),

@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { HOME_LIST, preview, sendList, workbook } from '../../test/imports.ts';
 import { addCentre, PDF, PNG, startServer } from '../../test/index.ts';
@@ -121,6 +121,33 @@ test.each([
     status,
     body: { message: expect.stringContaining(cause) },
   });
+});
+
+test("a workbook's failed formula is an error in a record, and nothing in a spare row", async () => {
+  const parts = unzipSync(
+    await workbook({
+      List: [
+        [...grid[0], 'Alahan'],
+        [...grid[1], 777],
+        grid[2],
+        [null, null, 777],
+      ],
+    }),
+  );
+  const name = 'xl/worksheets/sheet1.xml';
+  const failed = strFromU8(parts[name]).replaceAll(
+    '><v>777<',
+    ' t="e"><v>#REF!<',
+  );
+  const report = await preview(
+    admin,
+    'residents',
+    zipSync({ ...parts, [name]: strToU8(failed) }),
+  );
+  expect(report.errors).toMatchObject([
+    { row: 2, field: 'allergies', value: '#REF!' },
+  ]);
+  expect(report.rows).toMatchObject([{ name: '陈美玲' }]);
 });
 
 test('of several sheets that could be the list, the caller chooses', async () => {

@@ -6,7 +6,15 @@ import {
   type Sheet,
 } from '@santun/domain/spreadsheets';
 import { message } from '@santun/domain/text';
-import { Unzip, UnzipInflate, unzipSync } from 'fflate';
+import { mapValues } from 'es-toolkit';
+import {
+  strFromU8,
+  strToU8,
+  Unzip,
+  UnzipInflate,
+  unzipSync,
+  zipSync,
+} from 'fflate';
 import readSheets from 'read-excel-file/universal';
 
 // Several times what the largest list takes.
@@ -34,13 +42,24 @@ function refuseIfVast(archive: Uint8Array): void {
   }
 }
 
+/** The reader gives a failed formula as a blank, so its cell is first retyped as text, such as `#REF!`. */
+function withErrorsAsText(archive: Uint8Array): Uint8Array {
+  const parts = mapValues(unzipSync(archive), (part, name) =>
+    /worksheets\/[^/]+\.xml$/.test(String(name))
+      ? strToU8(strFromU8(part).replaceAll(' t="e"', ' t="str"'))
+      : part,
+  );
+  return zipSync(parts, { level: 0 });
+}
+
 const cellOf = (value: unknown): Cell =>
   typeof value === 'boolean' ? String(value) : ((value ?? '') as Cell);
 
 export async function readWorkbook(archive: Uint8Array): Promise<Sheet[]> {
   try {
     refuseIfVast(archive);
-    return (await readSheets(archive)).map(({ sheet, data }) => ({
+    const sheets = await readSheets(withErrorsAsText(archive));
+    return sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: filledRows(data.map(row => row.map(cellOf))),
     }));
