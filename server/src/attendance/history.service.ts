@@ -10,9 +10,9 @@ import {
 import type { Page } from '@santun/domain/core';
 import type { Shift } from '@santun/domain/roster';
 import { dayOf, monthEnd, monthStart, type Day } from '@santun/domain/time';
-import { and, between, desc, eq } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import { awayBetween } from '../leave/leave-between.ts';
-import { afterCursor, toPage } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { demand } from '../platform/http/problem.ts';
 import { shifts } from '../roster/roster.tables.ts';
@@ -54,29 +54,27 @@ export class HistoryService {
     query: HistoryQuery,
   ): Promise<Page<HistoryRecord>> {
     const asked = allowed(scope, query);
-    const [work, records] = await Promise.all([
+    const [work, { items, next }] = await Promise.all([
       rosteredAndWorked(scope, asked),
-      scope.db
-        .select(recordColumns)
-        .from(attendance)
-        .where(
-          and(
-            eq(attendance.user_id, asked.userId),
-            between(attendance.day, ...asked.days),
-            afterCursor(attendance, attendance.clock_in, 'desc', query.cursor),
-          ),
-        )
-        .orderBy(desc(attendance.clock_in), desc(attendance.id))
-        .limit(PAGE_SIZE + 1),
+      readPage(scope.db.select(recordColumns).from(attendance), {
+        where: and(
+          eq(attendance.user_id, asked.userId),
+          between(attendance.day, ...asked.days),
+        ),
+        by: attendance.clock_in,
+        order: 'desc',
+        cursor: query.cursor,
+        size: PAGE_SIZE,
+      }),
     ]);
     const late = lateArrivals(...work);
-    return toPage(
-      records.map(record => ({
+    return {
+      items: items.map(record => ({
         ...record,
         late_minutes: late.get(record.id) ?? 0,
       })),
-      PAGE_SIZE,
-    );
+      next,
+    };
   }
 
   async missed(scope: MemberScope, query: PersonMonth): Promise<Page<Shift>> {

@@ -24,6 +24,7 @@ import {
 } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
 import { enquiries, enquiryEvents } from './enquiries.tables.ts';
@@ -129,20 +130,20 @@ export class EnquiryBoardService {
     { cursor }: PageQuery,
   ): Promise<Page<EnquiryEvent>> {
     await this.get(scope, id);
-    const rows = await scope.db
-      .select({
-        ...getTableColumns(enquiryEvents),
-        by_name: nameOf<string>(enquiryEvents.by),
-      })
-      .from(enquiryEvents)
-      .where(
-        and(
-          eq(enquiryEvents.enquiry_id, id),
-          afterCursor(enquiryEvents, enquiryEvents.version, 'desc', cursor),
-        ),
-      )
-      .orderBy(desc(enquiryEvents.version))
-      .limit(PAGE_SIZE + 1);
-    return toPage(rows, PAGE_SIZE);
+    return readPage(
+      scope.db
+        .select({
+          ...getTableColumns(enquiryEvents),
+          by_name: nameOf<string>(enquiryEvents.by),
+        })
+        .from(enquiryEvents),
+      {
+        where: eq(enquiryEvents.enquiry_id, id),
+        by: enquiryEvents.version,
+        order: 'desc',
+        cursor,
+        size: PAGE_SIZE,
+      },
+    );
   }
 }

@@ -9,7 +9,8 @@ import type {
 import { message } from '@santun/domain/text';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
-import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { found } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
@@ -28,16 +29,13 @@ export class ProductsService {
     scope: MemberScope,
     { cursor }: PageQuery,
   ): Promise<Page<Product>> {
-    const rows = await scope.db
-      .select()
-      .from(products)
-      .where(afterCursor(products, products.name, 'asc', cursor))
-      .orderBy(products.name, products.id)
-      .limit(PAGE_SIZE + 1);
-    return toPage(
-      rows.map(row => shownTo(scope, row)),
-      PAGE_SIZE,
-    );
+    const { items, next } = await readPage(scope.db.select().from(products), {
+      by: products.name,
+      order: 'asc',
+      cursor,
+      size: PAGE_SIZE,
+    });
+    return { items: items.map(row => shownTo(scope, row)), next };
   }
 
   async get(scope: MemberScope, id: string): Promise<Product> {

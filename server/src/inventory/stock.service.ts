@@ -9,11 +9,12 @@ import {
   type StockMovement,
 } from '@santun/domain/inventory';
 import { message } from '@santun/domain/text';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { claimWrite } from '../audit/audit.ts';
-import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { found } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
 import { conflict, invalid } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
@@ -33,23 +34,18 @@ const movementColumns = {
 export class StockService {
   constructor(private readonly lowStock: LowStockService) {}
 
-  async history(
+  history(
     { db }: CentreScope,
     productId: string,
     { cursor }: PageQuery,
   ): Promise<Page<StockMovement>> {
-    const rows = await db
-      .select(movementColumns)
-      .from(stockMovements)
-      .where(
-        and(
-          eq(stockMovements.product_id, productId),
-          afterCursor(stockMovements, stockMovements.sequence, 'desc', cursor),
-        ),
-      )
-      .orderBy(desc(stockMovements.sequence), desc(stockMovements.id))
-      .limit(PAGE_SIZE + 1);
-    return toPage(rows, PAGE_SIZE);
+    return readPage(db.select(movementColumns).from(stockMovements), {
+      where: eq(stockMovements.product_id, productId),
+      by: stockMovements.sequence,
+      order: 'desc',
+      cursor,
+      size: PAGE_SIZE,
+    });
   }
 
   /** Throws a 409 `insufficient_stock` rather than go below zero. */

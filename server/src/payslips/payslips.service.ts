@@ -7,10 +7,11 @@ import type {
   PayslipMonthQuery,
 } from '@santun/domain/payslips';
 import { monthStart } from '@santun/domain/time';
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { FilesService } from '../files/files.service.ts';
-import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { found } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { payslips } from './payslips.tables.ts';
 
@@ -24,40 +25,30 @@ const publishedTo = (userId: string): SQL | undefined =>
 export class PayslipsService {
   constructor(private readonly files: FilesService) {}
 
-  async own(
+  own(
     { db, userId }: MemberScope,
     { cursor }: PageQuery,
   ): Promise<Page<Payslip>> {
-    const rows = await db
-      .select()
-      .from(payslips)
-      .where(
-        and(
-          publishedTo(userId),
-          afterCursor(payslips, payslips.month, 'desc', cursor),
-        ),
-      )
-      .orderBy(desc(payslips.month))
-      .limit(OWN_PAGE_SIZE + 1);
-    return toPage(rows, OWN_PAGE_SIZE);
+    return readPage(db.select().from(payslips), {
+      where: publishedTo(userId),
+      by: payslips.month,
+      order: 'desc',
+      cursor,
+      size: OWN_PAGE_SIZE,
+    });
   }
 
-  async ofMonth(
+  ofMonth(
     { db }: MemberScope,
     { month, cursor }: PayslipMonthQuery,
   ): Promise<Page<Payslip>> {
-    const rows = await db
-      .select()
-      .from(payslips)
-      .where(
-        and(
-          eq(payslips.month, monthStart(month)),
-          afterCursor(payslips, payslips.file_name, 'asc', cursor),
-        ),
-      )
-      .orderBy(payslips.file_name, payslips.id)
-      .limit(MONTH_PAGE_SIZE + 1);
-    return toPage(rows, MONTH_PAGE_SIZE);
+    return readPage(db.select().from(payslips), {
+      where: eq(payslips.month, monthStart(month)),
+      by: payslips.file_name,
+      order: 'asc',
+      cursor,
+      size: MONTH_PAGE_SIZE,
+    });
   }
 
   async open(scope: MemberScope, id: string): Promise<OpenedPayslip> {

@@ -13,12 +13,13 @@ import {
 } from '@santun/domain/residents';
 import { message, type MessageKey } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
-import { and, desc, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { settleAlerts } from '../alerts/settle.ts';
 import { audit, claimWrite } from '../audit/audit.ts';
-import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { found } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
 import {
@@ -55,21 +56,21 @@ export class AbsencesService {
     { cursor }: PageQuery,
   ): Promise<Page<AbsenceEntry>> {
     await readResident(scope, residentId);
-    const rows = await scope.db
-      .select({
-        ...getTableColumns(absences),
-        reviewer_name: nameOf<string | null>(absences.reviewed_by),
-      })
-      .from(absences)
-      .where(
-        and(
-          eq(absences.resident_id, residentId),
-          afterCursor(absences, absences.starts_at, 'desc', cursor),
-        ),
-      )
-      .orderBy(desc(absences.starts_at), desc(absences.id))
-      .limit(PAGE_SIZE + 1);
-    return toPage(rows, PAGE_SIZE);
+    return readPage(
+      scope.db
+        .select({
+          ...getTableColumns(absences),
+          reviewer_name: nameOf<string | null>(absences.reviewed_by),
+        })
+        .from(absences),
+      {
+        where: eq(absences.resident_id, residentId),
+        by: absences.starts_at,
+        order: 'desc',
+        cursor,
+        size: PAGE_SIZE,
+      },
+    );
   }
 
   async markAway(

@@ -17,7 +17,8 @@ import { and, between, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
 import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
-import { afterCursor, rowsOf, toPage } from '../platform/database/queries.ts';
+import { rowsOf } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
 import { StaffService } from '../staff/staff.service.ts';
@@ -85,24 +86,21 @@ export class RosterService {
   }
 
   /** In order of their start, from this week's Monday unless asked otherwise. */
-  async list(
+  list(
     { db, role, now, timezone }: MemberScope,
     { from, to, cursor }: ShiftQuery,
   ): Promise<Page<Shift>> {
-    const rows = await db
-      .select()
-      .from(shifts)
-      .where(
-        and(
-          gte(shifts.day, from ?? mondayOf(dayOf(now, timezone))),
-          to ? lte(shifts.day, to) : undefined,
-          can(role, 'roster.write') ? undefined : isPublished,
-          afterCursor(shifts, shifts.start, 'asc', cursor),
-        ),
-      )
-      .orderBy(shifts.start, shifts.id)
-      .limit(PAGE_SIZE + 1);
-    return toPage(rows, PAGE_SIZE);
+    return readPage(db.select().from(shifts), {
+      where: and(
+        gte(shifts.day, from ?? mondayOf(dayOf(now, timezone))),
+        to ? lte(shifts.day, to) : undefined,
+        can(role, 'roster.write') ? undefined : isPublished,
+      ),
+      by: shifts.start,
+      order: 'asc',
+      cursor,
+      size: PAGE_SIZE,
+    });
   }
 
   /** Fills a week with drafts of the one before. Doing it again adds nothing. */

@@ -17,7 +17,8 @@ import { nameOf } from '../accounts/names.ts';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { audit } from '../audit/audit.ts';
 import { enterAsSystem } from '../platform/database/database.ts';
-import { afterCursor, found, toPage } from '../platform/database/queries.ts';
+import { found } from '../platform/database/queries.ts';
+import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope, UserScope } from '../platform/database/scope.ts';
 import { forbidden, Problem } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
@@ -102,22 +103,14 @@ export class HeldWritesService {
     });
   }
 
-  async list(
-    { db }: MemberScope,
-    { cursor }: PageQuery,
-  ): Promise<Page<HeldWrite>> {
-    const rows = await db
-      .select(shown)
-      .from(heldWrites)
-      .where(
-        and(
-          isUndecided,
-          afterCursor(heldWrites, heldWrites.acted_at, 'asc', cursor),
-        ),
-      )
-      .orderBy(heldWrites.acted_at, heldWrites.id)
-      .limit(PAGE_SIZE + 1);
-    return toPage(rows, PAGE_SIZE);
+  list({ db }: MemberScope, { cursor }: PageQuery): Promise<Page<HeldWrite>> {
+    return readPage(db.select(shown).from(heldWrites), {
+      where: isUndecided,
+      by: heldWrites.acted_at,
+      order: 'asc',
+      cursor,
+      size: PAGE_SIZE,
+    });
   }
 
   /** Only their ids, so that any phone can stop showing the ones that it sent. */
