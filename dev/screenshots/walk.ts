@@ -13,7 +13,7 @@ export const VIEWERS = [
   'caregiver',
   'admin',
 ] as const;
-export type Viewer = (typeof VIEWERS)[number];
+type Viewer = (typeof VIEWERS)[number];
 
 export const STATES = [
   'normal',
@@ -40,7 +40,7 @@ export interface Walk {
   wants: (screen: string, viewer: Viewer) => boolean;
 }
 
-export interface Sight {
+interface Sight {
   page: Page;
   viewer: Viewer;
   screen: string;

@@ -1,18 +1,11 @@
 import { addDays, dayOf, DEFAULT_TIMEZONE } from '@santun/domain/time';
-import { apiClient, ok } from '../../server/test/index.ts';
+import { ok, signIn } from '../../server/test/index.ts';
 
 const IDS_TRIED_PER_TABLE = 2;
 const ANSWERS_PER_ROUTE = 3;
 
-export async function signedIn(url: string, { email, password, centre_id }) {
-  const { access_token } = await ok(
-    apiClient(url).post('/auth/login', { email, password }),
-  );
-  return apiClient(url, async () => ({
-    authorization: `Bearer ${access_token}`,
-    'x-centre-id': centre_id,
-  }));
-}
+export const signedIn = (url: string, { email, password, centre_id }) =>
+  signIn(url, email, centre_id, password);
 
 /** A value for each query parameter that a route insists on, going by its name. */
 function queryFor({ parameters = [] }, today: string, residentId: string) {

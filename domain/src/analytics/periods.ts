@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { InferType } from 'yup';
 import { day, record } from '../core/index.ts';
 import { message } from '../text/index.ts';
@@ -55,9 +56,8 @@ const MOST_TREND_MONTHS = 12;
 /** The first days of the period's last months so far, reaching back before it if it is too short to show a trend. */
 export function trendMonths({ from, to }: Period, today: Day): Day[] {
   const last = to < today ? to : today;
-  return Array.from({ length: MOST_TREND_MONTHS }, (_, back) =>
-    monthStart(last, -back),
-  )
+  return range(MOST_TREND_MONTHS)
+    .map(back => monthStart(last, -back))
     .filter(
       (month, back) => back < FEWEST_TREND_MONTHS || month >= monthStart(from),
     )

@@ -2,7 +2,7 @@ import { isEqual, isPlainObject, partition } from 'es-toolkit';
 
 /** The only parts of an event's detail that leave the server, in the order in which they are read. */
 // prettier-ignore
-export const AUDIT_FIELDS = [
+const AUDIT_FIELDS = [
   'kind', 'type', 'status', 'state', 'stage', 'outcome', 'done',
   // People
   'name', 'full_name', 'user_id', 'email', 'role', 'staff_no', 'joined_on', 'active',

@@ -3,7 +3,7 @@ import { dayOf, type Day, type Instant } from '../time/index.ts';
 import { dueDayOf, type Repeat } from './repeats.ts';
 
 export const GOAL_OUTCOMES = ['achieved', 'discontinued'] as const;
-export type GoalOutcome = (typeof GOAL_OUTCOMES)[number];
+type GoalOutcome = (typeof GOAL_OUTCOMES)[number];
 
 export interface TickState {
   done: boolean;

@@ -19,7 +19,7 @@ const REASONS_STRONGEST_FIRST = [
 const SHORTEST_NAME = 3;
 const SHORTEST_NAME_WITH_A_SLIP = 7;
 
-export type MatchReason = (typeof REASONS_STRONGEST_FIRST)[number];
+type MatchReason = (typeof REASONS_STRONGEST_FIRST)[number];
 
 export interface AllergyMatch {
   /** The words of the allergy text that matched. */

@@ -111,7 +111,7 @@ export function needsResident(kind: IncidentKind): boolean {
   return kind !== 'other';
 }
 
-export const reportSchema = incidentSchema.shape({
+const reportSchema = incidentSchema.shape({
   resident_id: uuid().when('kind', ([kind], id) =>
     kind && needsResident(kind as IncidentKind)
       ? id.required(message('incidents.chooseResident'))

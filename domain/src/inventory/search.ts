@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit';
+import { holdsEveryWord } from '../text/index.ts';
 import type { Product } from './product.ts';
 
 interface ProductFilter {
@@ -12,14 +13,11 @@ export function filterProducts(
   products: readonly Product[],
   { search = '', category, onlyLow }: ProductFilter,
 ): Product[] {
-  const words = search.toLowerCase().split(/\s+/);
-  const matching = products.filter(product => {
-    const searchable = `${product.name} ${product.sku}`.toLowerCase();
-    return (
+  const matching = products.filter(
+    product =>
       (!category || product.category === category) &&
       (!onlyLow || product.low_stock) &&
-      words.every(word => searchable.includes(word))
-    );
-  });
+      holdsEveryWord([product.name, product.sku], search),
+  );
   return partition(matching, ({ discontinued }) => !discontinued).flat();
 }

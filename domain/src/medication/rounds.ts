@@ -21,7 +21,7 @@ const ROUND_STARTS = [
   ['morning', '05:00'],
   ['overnight', '00:00'],
 ] as const;
-export type RoundName = (typeof ROUND_STARTS)[number][0];
+type RoundName = (typeof ROUND_STARTS)[number][0];
 
 const UNRESOLVED_KEPT_HOURS = 24;
 

@@ -3,7 +3,7 @@ import type { Permission } from '../access/index.ts';
 import { choice, instant, record, text, uuid, version } from '../core/index.ts';
 import type { Instant } from '../time/index.ts';
 
-export const AWAY_REASONS = ['hospital', 'home_leave'] as const;
+const AWAY_REASONS = ['hospital', 'home_leave'] as const;
 export type AwayReason = (typeof AWAY_REASONS)[number];
 
 export const LEAVING_REASONS = [

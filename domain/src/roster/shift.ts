@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import {
   addDays,
   instantAt,
@@ -73,8 +74,5 @@ export function overlaps(one: Span, other: Span): boolean {
 }
 
 export function totalMinutes(spans: readonly Span[]): number {
-  return spans.reduce(
-    (total, { start, end }) => total + minutesBetween(start, end),
-    0,
-  );
+  return sumBy(spans, ({ start, end }) => minutesBetween(start, end));
 }

@@ -1,5 +1,5 @@
-import { deburr } from 'es-toolkit';
 import { can, ROLES, type Permission, type Role } from '../access/index.ts';
+import { holdsEveryWord } from '../text/index.ts';
 import type { StaffMember } from './types.ts';
 
 export const TEMPORARY_PASSWORD_HOURS = 72;
@@ -27,17 +27,13 @@ export function losesAuthority(before: Standing, after: Standing): boolean {
   return reach(after) < reach(before);
 }
 
-const fold = (text: string): string => deburr(text).toLowerCase();
-
 /** Every typed word must be some part of the name, the staff number or the e-mail. */
 export function matchesPerson(
   person: Pick<StaffMember, 'full_name' | 'staff_no' | 'email'>,
   search: string,
 ): boolean {
-  const known = fold(
-    [person.full_name, person.staff_no, person.email].join(' '),
+  return holdsEveryWord(
+    [person.full_name, person.staff_no, person.email],
+    search,
   );
-  return fold(search)
-    .split(/\s+/)
-    .every(word => known.includes(word));
 }

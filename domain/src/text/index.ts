@@ -3,4 +3,5 @@ export * from './initials.ts';
 export * from './languages.ts';
 export * from './message.ts';
 export * from './phrases.ts';
+export * from './search.ts';
 export * from './voice.ts';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { AlertProgress, AlertResponse } from '@santun/domain/alerts';
 import { message } from '@santun/domain/text';
-import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { audit } from '../audit/audit.ts';
 import { found } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -10,6 +10,7 @@ import { announce } from '../platform/live-events.ts';
 import { alertRecipients, alerts } from './alerts.tables.ts';
 import { InboxService, progressColumns } from './inbox.service.ts';
 import { PresenceService } from './presence.service.ts';
+import { answerWhere } from './settle.ts';
 
 @Injectable()
 export class AcknowledgementsService {
@@ -20,16 +21,7 @@ export class AcknowledgementsService {
 
   /** The first acknowledgement stands, and a later one is told whose it was. */
   async acknowledge(scope: MemberScope, id: string): Promise<AlertProgress> {
-    const { db, now, userId } = scope;
-    const [answered] = await db
-      .update(alerts)
-      .set({
-        answer_due_at: null,
-        acknowledged_at: now,
-        acknowledged_by: userId,
-      })
-      .where(and(eq(alerts.id, id), isNotNull(alerts.answer_due_at)))
-      .returning({ kind: alerts.kind, subject_id: alerts.subject_id });
+    const [answered] = await answerWhere(scope, eq(alerts.id, id));
     if (answered) {
       await audit(scope, {
         action: 'alert.acknowledge',
@@ -39,7 +31,10 @@ export class AcknowledgementsService {
       announce(scope, 'alerts');
     }
     const progress = found(
-      await db.select(progressColumns).from(alerts).where(eq(alerts.id, id)),
+      await scope.db
+        .select(progressColumns)
+        .from(alerts)
+        .where(eq(alerts.id, id)),
     );
     if (!progress.acknowledged_at)
       throw conflict('not_clinical', message('alerts.notClinical'));

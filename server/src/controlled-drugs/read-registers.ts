@@ -24,7 +24,8 @@ import {
   medications,
   medicationVersions as versions,
 } from '../medication/medication.tables.ts';
-import { found } from '../platform/database/queries.ts';
+import { isCurrentVersion } from '../medication/read-orders.ts';
+import { found, isAmong } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
 import {
@@ -38,8 +39,8 @@ const WAITING_LINES = 50;
 
 export type StoredLine = DrugLine & { register_id: string };
 
-const idsOf = (rows: readonly { id: string }[]): SQL =>
-  sql`${sql.param(rows.map(({ id }) => id))}::uuid[]`;
+const idsOf = (rows: readonly { id: string }[]): string[] =>
+  rows.map(({ id }) => id);
 
 const isInUse = ({ now, timezone }: CentreScope): SQL<boolean> =>
   sql`${and(
@@ -71,13 +72,7 @@ export function readRegisters(
     })
     .from(registers)
     .innerJoin(medications, eq(medications.id, registers.id))
-    .innerJoin(
-      versions,
-      and(
-        eq(versions.medication_id, medications.id),
-        eq(versions.version, medications.version),
-      ),
-    )
+    .innerJoin(versions, isCurrentVersion)
     .innerJoin(residents, eq(residents.id, medications.resident_id))
     .where(and(isNotNull(versions.stock_unit), which))
     .orderBy(desc(registers.opened_at), desc(registers.id))
@@ -112,7 +107,7 @@ export async function readLines(
         by_name: nameOf<string | null>(marks.by),
       })
       .from(marks)
-      .where(sql`${marks.entry_id} = any(${idsOf(rows)})`)
+      .where(isAmong(marks.entry_id, idsOf(rows)))
       .orderBy(marks.sequence),
     ({ entry_id }) => entry_id,
   );
@@ -141,7 +136,7 @@ export function withCurrentLines(
     sql`(select id from ${entries} where register_id = chosen.id and ${which}
       order by at desc, sequence desc limit ${count})`;
   const isCurrent = sql`${entries.id} = any(array(
-    select line.id from unnest(${idsOf(chosen)}) chosen (id), lateral (
+    select line.id from unnest(${sql.param(idsOf(chosen))}::uuid[]) chosen (id), lateral (
       ${latest(sql`true`, RECENT_LINES)}
       union ${latest(sql`needs = 'witness'`, WAITING_LINES)}
       union ${latest(sql`needs = 'explanation'`, WAITING_LINES)}
@@ -155,6 +150,6 @@ export async function readResidentRegisters(
   residentId: string,
 ): Promise<LinedRegister[]> {
   const theirs = await readRegisters(scope, eq(residents.id, residentId));
-  const isTheirs = sql`${entries.register_id} = any(${idsOf(theirs)})`;
+  const isTheirs = isAmong(entries.register_id, idsOf(theirs));
   return withLines(scope, theirs, isTheirs);
 }

@@ -1,5 +1,6 @@
 import { vacatedSince, type LeaveSpan } from '@santun/domain/leave';
-import { addDays, mondayOf, type Day } from '@santun/domain/time';
+import { weekAround } from '@santun/domain/roster';
+import { mondayOf, type Day } from '@santun/domain/time';
 import { sql } from 'drizzle-orm';
 import { rowsOf } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
@@ -10,7 +11,7 @@ export async function rosteredDaysAround(
   userId: string,
   { from, to }: LeaveSpan,
 ): Promise<Day[]> {
-  const [first, last] = [mondayOf(from), addDays(mondayOf(to), 6)];
+  const [first, last] = [mondayOf(from), weekAround(to)[1]];
   const since = vacatedSince(from, scope.now, scope.timezone);
   const rows = await rowsOf<{ day: Day }>(
     scope,

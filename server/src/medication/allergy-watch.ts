@@ -13,12 +13,13 @@ import { conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
+import { lastsUntil } from './chosen-orders.ts';
 import {
   medications,
   medicationVersions as versions,
 } from './medication.tables.ts';
 import type { LockedOrder } from './order-rows.ts';
-import { lastsUntil } from './chosen-orders.ts';
+import { isCurrentVersion } from './read-orders.ts';
 
 const allergensIn = ({ matches }: AllergyCheck): string =>
   uniq(matches.map(({ allergen }) => allergen)).join(', ');
@@ -96,13 +97,7 @@ export class AllergyWatch {
     const orders = await scope.db
       .select({ drug: versions.drug, ingredients: versions.ingredients })
       .from(medications)
-      .innerJoin(
-        versions,
-        and(
-          eq(versions.medication_id, medications.id),
-          isNull(versions.replaced_at),
-        ),
-      )
+      .innerJoin(versions, isCurrentVersion)
       .where(isActiveOrder);
     const facts = orders
       .map(order => ({

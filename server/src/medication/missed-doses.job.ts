@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { wardOf } from '@santun/domain/handover';
 import {
   byRound,
   chartEntries,
@@ -175,20 +176,15 @@ export class MissedDosesJob {
         status: residents.status,
       })
       .from(residents);
-    const wards = new Map(
-      people.map(({ id, ward, status }) => [
-        id,
-        status === 'homecare' ? '' : ward,
-      ]),
-    );
-    const wardOf = ({ resident_id }: MarEntry): string =>
+    const wards = new Map(people.map(person => [person.id, wardOf(person)]));
+    const wardFor = ({ resident_id }: MarEntry): string =>
       wards.get(resident_id) ?? '';
     for (const { round, entries } of byRound(missed, scope.timezone)) {
-      const ofEachWard = uniq(entries.map(wardOf)).map(ward =>
+      const ofEachWard = uniq(entries.map(wardFor)).map(ward =>
         alertOfWard(
           round,
           ward,
-          entries.filter(entry => wardOf(entry) === ward),
+          entries.filter(entry => wardFor(entry) === ward),
         ),
       );
       await this.alerts.raise(scope, ...ofEachWard);

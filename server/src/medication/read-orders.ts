@@ -11,6 +11,12 @@ import { orderColumns, versionColumns } from './order-rows.ts';
 
 export const ORDERS_PER_PAGE = 100;
 
+/** Joins an order to the version that is in force. */
+export const isCurrentVersion = and(
+  eq(versions.medication_id, medications.id),
+  eq(versions.version, medications.version),
+);
+
 /** Orders as they stand now, newest first: a page and one more. */
 export async function readOrders(
   { db, now, timezone }: CentreScope,
@@ -24,13 +30,7 @@ export async function readOrders(
       stopped_by_name: nameOf<string | null>(medications.stopped_by),
     })
     .from(medications)
-    .innerJoin(
-      versions,
-      and(
-        eq(versions.medication_id, medications.id),
-        eq(versions.version, medications.version),
-      ),
-    )
+    .innerJoin(versions, isCurrentVersion)
     .where(which)
     .orderBy(desc(medications.created_at), desc(medications.id))
     .limit(ORDERS_PER_PAGE + 1);
