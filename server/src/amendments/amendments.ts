@@ -79,7 +79,8 @@ export async function amend<
     author: kind.authorOf(current).id,
     acted_at: current.acted_at,
   };
-  const actedAt = believedTime(times, current.amendments.at(-1) ?? current);
+  const seen = current.amendments.slice(0, input.version - 1);
+  const actedAt = believedTime(times, seen.at(-1) ?? current);
   if (!mayAmend(first, scope, actedAt, kind.permission))
     throw forbidden(message('amendments.nurseOnly'));
   if (!isMadeOn(current, input))

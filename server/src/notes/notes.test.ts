@@ -169,6 +169,7 @@ describe('amendments', () => {
     const amended = await ok(amend(nurse, note, { body: 'Left leg' }));
     const inTime = { acted_at: at('2027-03-01 09:30') };
     expect((await amend(caregiver, amended, inTime)).status).toBe(403);
+    expect((await amend(caregiver, note, inTime)).status).toBe(409);
 
     const [first, second] = [await write(inTime), await write(inTime)];
     server.clock.set('2027-03-03 09:30');
