@@ -1,7 +1,6 @@
 import { pick, sortBy } from 'es-toolkit';
 import type { KeptRecord, RecordKind } from '../amendments/index.ts';
 import type { BedsideTimes } from '../core/index.ts';
-import { message, type Message } from '../text/index.ts';
 import type { Instant } from '../time/index.ts';
 import type {
   Circumstance,
@@ -97,19 +96,6 @@ export function stateOf({
 /** Everyone who was told, in the report or since, in the order of the telling. */
 export function everyoneTold({ told, entries }: Incident): Telling[] {
   return sortBy([...told, ...entries.flatMap(entry => entry.told)], ['at']);
-}
-
-/** What a nurse needs first, after the kind. */
-export function incidentFacts({
-  harm,
-  place,
-  circumstances,
-}: IncidentContent): Message[] {
-  return [
-    message(`incidents.harms.${harm}`),
-    message(`incidents.places.${place}`),
-    ...circumstances.map(name => message(`incidents.circumstances.${name}`)),
-  ];
 }
 
 /** True when a correction says something graver than the nurses were told. */

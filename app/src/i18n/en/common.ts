@@ -13,6 +13,7 @@ export const common = {
   clear: 'Clear',
   loading: 'Loading',
   today: 'Today',
+  howLongAgo: 'Or how long ago',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
   dayPattern: 'DD/MM/YYYY',

@@ -25,7 +25,6 @@ export const dailyCare = {
     what: 'What',
     volume: 'Amount',
     when: 'When',
-    howLongAgo: 'Or how long ago',
     remark: 'Remark',
   },
   concerns: {

@@ -18,7 +18,6 @@ export const incidents = {
   },
   helpFirst: 'If someone is hurt, help them and call a nurse first.',
   noResident: 'No resident was involved',
-  ago: '{{duration}} ago',
   descriptionPrompt: 'What you saw or were told, and any injury',
   actionNote: 'Anything else that was done',
   toldName: '{{party}}: name',
@@ -32,7 +31,6 @@ export const incidents = {
   noFollowUps: 'Note here what happens next, and who else is told.',
   addFollowUp: 'Add follow-up',
   whatFollowed: 'What happened next',
-  toldLine: 'Told: {{who}}',
   signOff: 'Sign off',
   findings: 'Findings, and what will prevent another',
   findingsHint:

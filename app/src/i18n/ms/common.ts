@@ -15,6 +15,7 @@ export const common: typeof english = {
   clear: 'Kosongkan',
   loading: 'Memuatkan',
   today: 'Hari ini',
+  howLongAgo: 'Atau berapa lama tadi',
   yesterday: 'Semalam',
   tomorrow: 'Esok',
   dayPattern: 'HH/BB/TTTT',

@@ -27,7 +27,6 @@ export const dailyCare: typeof english = {
     what: 'Jenis',
     volume: 'Jumlah',
     when: 'Bila',
-    howLongAgo: 'Atau berapa lama tadi',
     remark: 'Ulasan',
   },
   concerns: {

@@ -20,7 +20,6 @@ export const incidents: typeof english = {
   },
   helpFirst: 'Jika ada yang cedera, bantu mereka dan panggil jururawat dahulu.',
   noResident: 'Tiada penghuni terlibat',
-  ago: '{{duration}} lalu',
   descriptionPrompt:
     'Apa yang dilihat atau diberitahu, dan sebarang kecederaan',
   actionNote: 'Tindakan lain',
@@ -37,7 +36,6 @@ export const incidents: typeof english = {
     'Catat di sini apa yang berlaku seterusnya, dan siapa lagi yang dimaklumkan.',
   addFollowUp: 'Tambah susulan',
   whatFollowed: 'Apa yang berlaku seterusnya',
-  toldLine: 'Dimaklumkan: {{who}}',
   signOff: 'Sahkan',
   findings: 'Dapatan dan langkah pencegahan',
   findingsHint:

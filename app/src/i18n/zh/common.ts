@@ -15,6 +15,7 @@ export const common: typeof english = {
   clear: '清除',
   loading: '加载中',
   today: '今天',
+  howLongAgo: '或选多久以前',
   yesterday: '昨天',
   tomorrow: '明天',
   dayPattern: '日/月/年',

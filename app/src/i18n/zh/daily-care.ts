@@ -26,7 +26,6 @@ export const dailyCare: typeof english = {
     what: '种类',
     volume: '分量',
     when: '发生于',
-    howLongAgo: '或选多久以前',
     remark: '备注',
   },
   concerns: {

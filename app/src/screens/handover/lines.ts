@@ -5,6 +5,7 @@ import {
   type HandedDose,
   type HandoverItem,
 } from '@santun/domain/handover';
+import { accountOf } from '@santun/domain/incidents';
 import { orderInFull } from '@santun/domain/medication';
 import { dotted } from '@santun/domain/text';
 import {
@@ -23,7 +24,7 @@ import type { Glyph } from '../../components/index.ts';
 import { i18n, say } from '../../i18n/i18n.ts';
 import { labelled } from '../../i18n/phrases.ts';
 import type { Format } from '../../i18n/useFormat.ts';
-import { accountOf, KIND_GLYPHS } from '../incidents/wording.ts';
+import { KIND_GLYPHS } from '../incidents/wording.ts';
 import { concernName } from '../medication/wording.ts';
 import type { ResidentTab } from '../residents/ResidentScreen.tsx';
 import { wardName } from './names.ts';

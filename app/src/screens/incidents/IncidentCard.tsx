@@ -1,4 +1,4 @@
-import { stateOf } from '@santun/domain/incidents';
+import { circumstancesOf, stateOf } from '@santun/domain/incidents';
 import { dotted } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import { RecordMarks, struckStyle } from '../amendments/RecordMarks.tsx';
 import type { LocalIncident } from './useIncidents.ts';
 import { useSubject } from './useSubject.ts';
-import { circumstancesOf, HARM_TONES, KIND_GLYPHS } from './wording.ts';
+import { HARM_TONES, KIND_GLYPHS } from './wording.ts';
 
 interface Props {
   incident: LocalIncident;
@@ -68,12 +68,13 @@ export function IncidentCard({
   selected,
   ...props
 }: Props & { onPress: () => void; selected?: boolean }): ReactElement {
+  const format = useFormat();
   const { incident } = props;
   return (
     <Card onPress={onPress} selected={selected}>
       <IncidentHeading {...props} />
       <Typography numberOfLines={2} style={incident.struck && struckStyle}>
-        {incident.description || circumstancesOf(incident)}
+        {incident.description || circumstancesOf(incident, format)}
       </Typography>
     </Card>
   );

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { everyoneTold, stateOf } from '@santun/domain/incidents';
+import {
+  actionsTaken,
+  circumstancesOf,
+  describeTelling,
+  everyoneTold,
+  stateOf,
+} from '@santun/domain/incidents';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +39,6 @@ import {
   type LocalIncident,
 } from './useIncidents.ts';
 import { useSubject } from './useSubject.ts';
-import { actionsTaken, circumstancesOf, describeTelling } from './wording.ts';
 
 function Account({ incident }: { incident: LocalIncident }): ReactElement {
   const { t } = useTranslation();
@@ -53,12 +58,12 @@ function Account({ incident }: { incident: LocalIncident }): ReactElement {
       {incident.circumstances.length > 0 && (
         <Fact
           label={t('incidents.fields.circumstances')}
-          value={circumstancesOf(incident)}
+          value={circumstancesOf(incident, format)}
         />
       )}
       <Fact
         label={t('incidents.fields.actions')}
-        value={actionsTaken(incident)}
+        value={actionsTaken(incident, format)}
       />
       <Fact
         label={t('incidents.fields.told')}

@@ -1,5 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { incidentSchema, type Report } from '@santun/domain/incidents';
+import {
+  describeIncident,
+  incidentSchema,
+  type Report,
+} from '@santun/domain/incidents';
 import Building from 'lucide-react-native/icons/building';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +23,6 @@ import { IncidentForm } from './form/IncidentForm.tsx';
 import { PhotosField } from './form/PhotosField.tsx';
 import type { TakenPhoto } from './PhotoButtons.tsx';
 import { useMoveAdditions, useSubject } from './useSubject.ts';
-import { describeIncident } from './wording.ts';
 
 function ReportForm({
   residentId,

@@ -1,4 +1,5 @@
 import {
+  describeIncident,
   INCIDENTS,
   type Incident,
   type IncidentContent,
@@ -7,7 +8,6 @@ import { useFormat } from '../../i18n/useFormat.ts';
 import type { Amending } from '../amendments/useAmend.ts';
 import type { LocalIncident } from './useIncidents.ts';
 import { useSubject } from './useSubject.ts';
-import { describeIncident } from './wording.ts';
 
 export function useAmending(
   record: LocalIncident,

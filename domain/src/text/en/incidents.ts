@@ -89,6 +89,7 @@ export const incidents = {
     repositioned: 'Repositioned',
     made_safe: 'Area made safe',
   },
+  toldLine: 'Told: {{who}}',
   parties: {
     nurse: 'Nurse',
     doctor: 'Doctor',

@@ -93,6 +93,7 @@ export const incidents: typeof english = {
     repositioned: 'Posisi diubah',
     made_safe: 'Kawasan dipastikan selamat',
   },
+  toldLine: 'Dimaklumkan: {{who}}',
   parties: {
     nurse: 'Jururawat',
     doctor: 'Doktor',

@@ -85,6 +85,7 @@ export const incidents: typeof english = {
     repositioned: '已调整体位',
     made_safe: '已排除现场危险',
   },
+  toldLine: '已通知：{{who}}',
   parties: {
     nurse: '护士',
     doctor: '医生',

@@ -1,10 +1,11 @@
 import {
+  actionsTaken,
+  circumstancesOf,
+  describeIncident,
   everyoneTold,
-  incidentFacts,
   stateOf,
+  whoWasTold,
   type Incident,
-  type IncidentContent,
-  type Telling,
 } from '@santun/domain/incidents';
 import { dotted } from '@santun/domain/text';
 import { fileOfPhoto, readIncident } from '../../incidents/read-incidents.ts';
@@ -25,32 +26,8 @@ import {
 
 const PHOTO_HEIGHT = 200;
 
-export function actionsOf(
-  p: Printing,
-  { actions, action_note }: IncidentContent,
-): string {
-  const named = actions.map(action => p.say(`incidents.actions.${action}`));
-  return dotted(...named, action_note);
-}
-
-const whoWasTold = (p: Printing, { party, name }: Telling): string =>
-  dotted(p.say(`incidents.parties.${party}`), name);
-
-function describeIncident(p: Printing, said: IncidentContent): string {
-  return dotted(
-    p.say(`incidents.kinds.${said.kind}`),
-    p.moment(said.occurred_at),
-    ...incidentFacts(said).map(p.tell),
-    said.description,
-    actionsOf(p, said),
-    ...said.told.map(told =>
-      p.labelled(whoWasTold(p, told), p.moment(told.at)),
-    ),
-  );
-}
-
 function summary(p: Printing, incident: Incident): Table[] {
-  const { kind, harm, place, circumstances, description, struck } = incident;
+  const { kind, harm, place, description, struck } = incident;
   const state = fact(
     p.say('residents.status'),
     strong(p.say(`incidents.states.${stateOf(incident)}`), 12),
@@ -85,12 +62,10 @@ function summary(p: Printing, incident: Incident): Table[] {
     ]),
     account(
       p.say('incidents.fields.description'),
-      dotted(
-        ...circumstances.map(name => p.say(`incidents.circumstances.${name}`)),
-      ),
+      circumstancesOf(incident, p),
       description,
     ),
-    account(p.say('incidents.fields.actions'), actionsOf(p, incident)),
+    account(p.say('incidents.fields.actions'), actionsTaken(incident, p)),
   ];
 }
 
@@ -102,7 +77,7 @@ function aftermath(p: Printing, incident: Incident): Table[] {
       columns: [when, [p.say('printouts.who'), 0]],
       rows: everyoneTold(incident).map(told => [
         cell(p.moment(told.at)),
-        cell(whoWasTold(p, told)),
+        cell(whoWasTold(told, p)),
       ]),
       empty: p.say('common.notRecorded'),
     }),
@@ -129,7 +104,7 @@ function aftermath(p: Printing, incident: Incident): Table[] {
       columns: [[p.say('printouts.change'), 0]],
       rows: incident.amendments.map(amendment => [
         cell(
-          ...amendmentLines(p, amendment, said => describeIncident(p, said)),
+          ...amendmentLines(p, amendment, said => describeIncident(said, p)),
         ),
       ]),
     }),

@@ -1,4 +1,4 @@
-import { incidentFacts } from '@santun/domain/incidents';
+import { actionsTaken, incidentFacts } from '@santun/domain/incidents';
 import type { Resident } from '@santun/domain/residents';
 import { dotted } from '@santun/domain/text';
 import { addHours } from '@santun/domain/time';
@@ -12,7 +12,6 @@ import type { Table } from '../pdf/document.ts';
 import { currentMedicines } from './current-medicines.ts';
 import { describeEntry } from './daily-care.ts';
 import { identityStrip, profileTables } from './identity.ts';
-import { actionsOf } from './incident-report.ts';
 import type { Printing, Sheet } from './printing.ts';
 import { lastIntake } from './recent-care.ts';
 import { blanks, cell, listTable, small, strong } from './tables.ts';
@@ -79,7 +78,7 @@ async function recentIncidents(
           ),
         ),
         incident.description,
-        small(actionsOf(p, incident)),
+        small(actionsTaken(incident, p)),
         // What followed, such as drowsiness, is often the reason for the transfer.
         ...incident.entries.map(
           ({ kind, acted_at, body }) =>
