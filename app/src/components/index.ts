@@ -35,6 +35,7 @@ export * from './form/ChoiceFields.tsx';
 export * from './form/DateFields.tsx';
 export * from './form/Field.tsx';
 export * from './form/FormScreen.tsx';
+export * from './form/RecentInstantField.tsx';
 export * from './form/SteppedFormScreen.tsx';
 export * from './form/TextBox.tsx';
 export * from './form/TextField.tsx';

@@ -6,25 +6,19 @@ import {
   type CareKind,
 } from '@santun/domain/daily-care';
 import type { Resident } from '@santun/domain/residents';
-import { addMinutes } from '@santun/domain/time';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
   ChoiceField,
-  ChoicePills,
   FormScreen,
-  InstantField,
   optionsOf,
+  RecentInstantField,
   TextField,
   type Form,
 } from '../../components/index.ts';
-import { useFormat } from '../../i18n/useFormat.ts';
-import { useNow } from '../../offline/useNow.ts';
 import { ResidentIdentity } from '../residents/ResidentIdentity.tsx';
 import { detailName, kindName, mealName } from './wording.ts';
-
-const MINUTES_AGO = [15, 30, 60, 120];
 
 export type Start = Partial<CareFields> & { kind: CareKind; reason?: string };
 type Draft = Record<keyof Start, string> & { kind: CareKind };
@@ -113,8 +107,6 @@ export function EntryForm({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const [openedAt] = useState(useNow());
   return (
     <FormScreen form={form} title={title}>
       <Card>
@@ -125,24 +117,10 @@ export function EntryForm({
         <WhatFields form={form} />
       </Card>
       <Card>
-        <InstantField
+        <RecentInstantField
           form={form}
           name="occurred_at"
           label={t('dailyCare.fields.when')}
-        />
-        <ChoicePills
-          label={t('dailyCare.fields.howLongAgo')}
-          options={MINUTES_AGO.map(minutes => ({
-            value: addMinutes(openedAt, -minutes),
-            label: format.duration(minutes),
-          }))}
-          value={form.watch('occurred_at')}
-          onChange={at =>
-            form.setValue('occurred_at', at, {
-              shouldDirty: true,
-              shouldValidate: true,
-            })
-          }
         />
         <TextField
           form={form}

@@ -12,6 +12,7 @@ import {
   Card,
   ChoiceField,
   optionsOf,
+  RecentInstantField,
   SteppedFormScreen,
   TextField,
   type Form,
@@ -21,7 +22,6 @@ import { useSubject } from '../useSubject.ts';
 import type { Draft } from './draft.ts';
 import { KindField } from './KindField.tsx';
 import { ToldFields } from './ToldFields.tsx';
-import { WhenField } from './WhenField.tsx';
 
 interface Props {
   form: Form<Draft>;
@@ -68,7 +68,12 @@ export function IncidentForm({
         label={t('incidents.fields.place')}
         options={optionsOf(places, name => t(`incidents.places.${name}`))}
       />
-      <WhenField form={form} />
+      <RecentInstantField
+        form={form}
+        name="occurred_at"
+        label={t('incidents.fields.occurred_at')}
+        required
+      />
     </Card>
   );
   const details = (
