@@ -5,9 +5,12 @@ import { minutesBetween } from '../time/index.ts';
 // Any less is the ordinary time that a write takes to arrive.
 const LATE_SYNC_MINUTES = 2;
 
+/** What was made online has only its own time. */
+export type Timed = Pick<BedsideTimes, 'acted_at'> & Partial<BedsideTimes>;
+
 /** What a reader of a record's history should know of its times. */
 export function timingNotes(
-  { acted_at, synced_at, clock_offset_ms: offset }: BedsideTimes,
+  { acted_at, synced_at = acted_at, clock_offset_ms: offset = 0 }: Timed,
   { say, moment, duration }: Voice,
 ): Record<'lateSync' | 'wrongClock', string | false> {
   return {

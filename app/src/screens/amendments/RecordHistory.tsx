@@ -1,5 +1,5 @@
-import { timingNotes } from '@santun/domain/amendments';
-import type { BedsideTimes } from '@santun/domain/core';
+import { timingNotes, type Timed } from '@santun/domain/amendments';
+import { dotted } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,13 +7,14 @@ import { Column, Row, Typography } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 
-export interface HistoryStep extends BedsideTimes {
+export interface HistoryStep extends Timed {
   id: string;
   /** What was done, such as "Amended". */
   title: string;
-  /** The name of whoever did it. */
-  by: string;
+  /** The name of whoever did it, unless the title has it. */
+  by?: string;
   reason?: string | null;
+  remark?: string | null;
   /** What the record said until then. */
   before?: string;
 }
@@ -27,7 +28,7 @@ function Step({ step }: { step: HistoryStep }): ReactElement {
     <Column grow gap={2}>
       <Typography variant="strong">{step.title}</Typography>
       <Typography variant="caption" ink="muted">
-        {`${step.by} · ${format.moment(step.acted_at)}`}
+        {dotted(step.by, format.moment(step.acted_at))}
       </Typography>
       {lateSync && (
         <Typography variant="caption" ink="muted">
@@ -44,6 +45,7 @@ function Step({ step }: { step: HistoryStep }): ReactElement {
           {t('amendments.because', { reason: step.reason })}
         </Typography>
       ) : null}
+      {step.remark ? <Typography>{step.remark}</Typography> : null}
       {step.before ? (
         <Column gap={2} style={styles.before}>
           <Typography variant="small" ink="muted">

@@ -1,8 +1,9 @@
 import type { StaffRequest } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Section, Typography } from '../../components/index.ts';
+import { Card, Section } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
+import { RecordHistory } from '../amendments/RecordHistory.tsx';
 
 export function RequestHistory({
   request,
@@ -13,7 +14,7 @@ export function RequestHistory({
   const format = useFormat();
   const { is_absence, requester_name, withdrawn_at } = request;
   const outcome = withdrawn_at ? 'approved' : request.status;
-  const steps = [
+  const events = [
     {
       event: 'pending',
       at: is_absence ? null : request.created_at,
@@ -33,23 +34,20 @@ export function RequestHistory({
       remark: request.withdrawal_reason ?? t('requests.requesterLeft'),
     },
   ] as const;
+  const steps = events.flatMap(({ event, at, name, remark }) =>
+    at
+      ? {
+          id: event,
+          acted_at: at,
+          title: t(`requests.steps.${event}`, { name }),
+          remark,
+        }
+      : [],
+  );
   return (
     <Section title={t('requests.history')}>
       <Card>
-        {steps.map(
-          ({ event, at, name, remark }) =>
-            at !== null && (
-              <Column key={event} gap={2}>
-                <Typography variant="strong">
-                  {t(`requests.steps.${event}`, { name })}
-                </Typography>
-                <Typography variant="caption" ink="muted">
-                  {format.moment(at)}
-                </Typography>
-                {remark ? <Typography>{remark}</Typography> : null}
-              </Column>
-            ),
-        )}
+        <RecordHistory steps={steps} />
       </Card>
     </Section>
   );

@@ -2,24 +2,20 @@ import {
   timingNotes,
   type Amendable,
   type Amendment,
+  type Timed,
 } from '@santun/domain/amendments';
-import type { BedsideTimes } from '@santun/domain/core';
 import { dotted } from '@santun/domain/text';
 import type { Content } from '../pdf/document.ts';
 import type { Printing } from './printing.ts';
 import { small, type Optional } from './tables.ts';
 
 /** That a record reached the server late, or from a phone whose clock was wrong. */
-export function timingOf(p: Printing, times: BedsideTimes): string {
+export function timingOf(p: Printing, times: Timed): string {
   const { lateSync, wrongClock } = timingNotes(times, p);
   return dotted(lateSync, wrongClock);
 }
 
-export function signed(
-  p: Printing,
-  name: string | null,
-  times: BedsideTimes,
-): string {
+export function signed(p: Printing, name: string | null, times: Timed): string {
   return dotted(name, p.moment(times.acted_at), timingOf(p, times));
 }
 

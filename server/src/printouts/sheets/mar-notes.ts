@@ -33,9 +33,7 @@ function recordLines(
   record: DoseRecord,
   records: DoseRecord[],
 ): Optional<Content>[] {
-  const { id, lost, status, reason, override_reason, by_name, acted_at } =
-    record;
-  const { synced_at = acted_at, clock_offset_ms = 0 } = record;
+  const { id, lost, status, reason, override_reason, by_name } = record;
   const isOutcome = !isFollowUp(record) && status !== 'entered_in_error';
   const amends =
     isOutcome && standingRecord(records.slice(0, records.indexOf(record)));
@@ -53,10 +51,7 @@ function recordLines(
     override_reason &&
       p.labelled(p.say('medication.allergy.overriddenPill'), override_reason),
   );
-  return [
-    { text, struck: isReplaced },
-    small(signed(p, by_name, { acted_at, synced_at, clock_offset_ms })),
-  ];
+  return [{ text, struck: isReplaced }, small(signed(p, by_name, record))];
 }
 
 /** Everything that anyone said of each dose, in the order in which it reached the server. */

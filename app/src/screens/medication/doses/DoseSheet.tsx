@@ -108,8 +108,8 @@ function OpenDose(props: DoseSheetProps): ReactElement {
     by: record.by_name,
     reason: dotted(record.reason, record.override_reason),
     acted_at: record.acted_at,
-    synced_at: record.synced_at ?? record.acted_at,
-    clock_offset_ms: record.clock_offset_ms ?? 0,
+    synced_at: record.synced_at,
+    clock_offset_ms: record.clock_offset_ms,
   }));
   return (
     <Sheet title={t('medication.dose.details')} onClose={onClose}>

@@ -11,7 +11,7 @@ import {
   type Order,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
-import { dayOf, type Instant } from '@santun/domain/time';
+import { dayOf } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
@@ -104,20 +104,12 @@ function OrderHistory({ order }: Pick<Props, 'order'>): ReactElement {
   const format = useFormat();
   const versions =
     useOrderVersionsQuery(order.id).currentData ?? order.versions;
-  const stepAt = (
-    at: Instant,
-    id: string,
-  ): Omit<HistoryStep, 'title' | 'by'> => ({
-    id,
-    acted_at: at,
-    synced_at: at,
-    clock_offset_ms: 0,
-  });
   const steps = sortBy(versions, ['version']).map(
     (version, index, all): HistoryStep => {
       const before = all[index - 1];
       return {
-        ...stepAt(version.entered_at, String(version.version)),
+        id: String(version.version),
+        acted_at: version.entered_at,
         title: t(
           version.version === 1
             ? 'medication.order.ordered'
@@ -130,7 +122,8 @@ function OrderHistory({ order }: Pick<Props, 'order'>): ReactElement {
   );
   if (order.stopped_at)
     steps.push({
-      ...stepAt(order.stopped_at, 'stop'),
+      id: 'stop',
+      acted_at: order.stopped_at,
       title: t('medication.order.stopped'),
       by: order.stopped_by_name ?? '',
       reason: order.stop_reason,
