@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { on } from 'node:events';
 import { ROLES } from '@santun/domain/access';
 import { credentials, users } from '../src/accounts/accounts.tables.ts';
 import { hashPassword } from '../src/accounts/secrets.ts';
@@ -31,6 +33,17 @@ async function addAccount(server: TestServer, full_name: string) {
   });
 }
 
+/** On PostgreSQL a signal comes back some time after its commit, and could reach a socket opened since. */
+async function hearEarlierSignals(server: TestServer) {
+  const database = server.get(Database);
+  const heard = on(database, 'signal');
+  const userId = randomUUID();
+  await database.transaction(async ({ signals }) =>
+    signals.push({ kind: 'accessChanged', userId }),
+  );
+  for await (const [signal] of heard) if (signal.userId === userId) return;
+}
+
 /** A person at one centre, whose calls stay signed in however the clock moves. */
 function actingAt(
   server: TestServer,
@@ -60,7 +73,10 @@ function actingAt(
     centreId,
     token,
     ...api,
-    socket: async () => openSocket(server.url, await token()),
+    async socket(replica = server) {
+      await hearEarlierSignals(replica);
+      return openSocket(replica.url, await token());
+    },
   };
 }
 

@@ -243,10 +243,7 @@ describe("a reading's author", () => {
     expect(await isConnected()).toBe(false);
 
     await wait(0);
-    const socket = await openSocket(
-      (replica ?? server).url,
-      await centre.nurse.token(),
-    );
+    const socket = await centre.nurse.socket(replica);
     await expect.poll(isConnected).toBe(true);
     socket.close();
     await expect.poll(isConnected).toBe(false);

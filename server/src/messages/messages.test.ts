@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  addCentre,
-  addMember,
-  ok,
-  openSocket,
-  startServer,
-} from '../../test/index.ts';
+import { addCentre, addMember, ok, startServer } from '../../test/index.ts';
 
 const server = await startServer();
 const replica = server.variables.DATABASE_URL
@@ -31,8 +25,8 @@ async function awaitFrames(socket, event, count = 1) {
   return socket.received(event);
 }
 
-async function joined(person, { url } = server) {
-  const socket = await openSocket(url, await person.token());
+async function joined(person, through = server) {
+  const socket = await person.socket(through);
   socket.send('join', { channelId });
   await awaitFrames(socket, 'joined');
   return socket;
