@@ -15,7 +15,7 @@ import {
 } from '@santun/domain/core';
 import { isNews } from '@santun/domain/news';
 import { message } from '@santun/domain/text';
-import { memoize, partition } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 import { Database } from '../platform/database/database.ts';
 import type { Signal } from '../platform/database/scope.ts';
@@ -192,27 +192,29 @@ export class Sockets
       this.closeWhere(({ bearer }) => bearer.userId === signal.userId);
     if (signal.kind !== 'frame') return;
     const { centreId, room, userIds, frame } = signal;
+    // What is meant for named people, such as an alert, never waits.
+    if (frame.event === 'changed' && !userIds)
+      return this.relayChange(frame.data as Change);
     const audience = this.socketsAt(
       centreId,
       ({ rooms, bearer }) =>
         (!room || rooms.has(room)) &&
         (userIds?.includes(bearer.userId) ?? true),
     );
-    // What is meant for named people, such as an alert, never waits.
-    if (frame.event === 'changed' && !userIds)
-      return this.relayChange(audience, frame.data as Change);
     const text = JSON.stringify(frame);
     for (const socket of audience) sendOrDrop(socket, text);
   }
 
-  private relayChange(audience: WebSocket[], change: Change): void {
-    if (!isNews(change)) return this.changes.add(audience, change);
-    const [followers, others] = partition(
-      audience,
-      socket => this.peers.get(socket)?.follows === change.centre_id,
+  private relayChange(change: Change): void {
+    const { centre_id } = change;
+    const isForNews = isNews(change);
+    const readers = this.socketsAt(
+      centre_id,
+      ({ follows }) => !isForNews || follows !== centre_id,
     );
-    this.changes.add(others, change);
-    if (followers.length > 0) this.emit('news', change);
+    this.changes.add(readers, change);
+    if (readers.length < this.peersAt(centre_id).size)
+      this.emit('news', change);
   }
 
   private followersOf(centreId: string): WebSocket[] {
