@@ -35,6 +35,20 @@ export interface AttendanceRecord {
   version: number;
 }
 
+/** All that hours, lateness and absence are worked out from. */
+export const CLOCKED_FIELDS = [
+  'id',
+  'user_id',
+  'day',
+  'clock_in',
+  'clock_out',
+  'overran',
+  'voided',
+] as const;
+export const ROSTERED_FIELDS = ['user_id', 'day', 'start', 'end'] as const;
+export type Clocked = Pick<AttendanceRecord, (typeof CLOCKED_FIELDS)[number]>;
+export type Rostered = Pick<Shift, (typeof ROSTERED_FIELDS)[number]>;
+
 export interface HistoryRecord extends AttendanceRecord {
   /** Absent from a record that only the phone has. */
   late_minutes?: number;
@@ -57,7 +71,7 @@ export function latestClockOut(clockIn: Instant): Instant {
 }
 
 export function needsFixing(
-  { clock_in, clock_out, overran }: AttendanceRecord,
+  { clock_in, clock_out, overran }: Clocked,
   now: Instant,
 ): boolean {
   return clock_out ? overran : now > latestClockOut(clock_in);
@@ -68,18 +82,18 @@ const wholeMinutes = (from: Instant, to: Instant): number =>
   minutesBetween(startOfMinute(from), startOfMinute(to));
 
 /** Records that are open, voided or waiting to be fixed add nothing. */
-export function workedMinutes(records: readonly AttendanceRecord[]): number {
+export function workedMinutes(records: readonly Clocked[]): number {
   return sumBy(records, ({ clock_in, clock_out, overran, voided }) =>
     clock_out && !overran && !voided ? wholeMinutes(clock_in, clock_out) : 0,
   );
 }
 
-export function workedDays(records: readonly AttendanceRecord[]): number {
+export function workedDays(records: readonly Clocked[]): number {
   const counted = records.filter(record => workedMinutes([record]) > 0);
   return new Set(counted.map(({ day }) => day)).size;
 }
 
-function presenceOf({ clock_in, clock_out, overran }: AttendanceRecord): Span {
+function presenceOf({ clock_in, clock_out, overran }: Clocked): Span {
   return {
     start: clock_in,
     end: clock_out && !overran ? clock_out : latestClockOut(clock_in),
@@ -88,9 +102,9 @@ function presenceOf({ clock_in, clock_out, overran }: AttendanceRecord): Span {
 
 /** The record with which a shift's person first turned up for it. */
 export function arrivalFor(
-  shift: Shift,
-  records: readonly AttendanceRecord[],
-): AttendanceRecord | undefined {
+  shift: Rostered,
+  records: readonly Clocked[],
+): Clocked | undefined {
   const during = records.filter(
     record =>
       record.user_id === shift.user_id &&
@@ -101,12 +115,12 @@ export function arrivalFor(
 }
 
 /** The shifts that ended with neither an arrival nor approved leave. */
-export function missedShifts(
-  shifts: readonly Shift[],
-  records: readonly AttendanceRecord[],
+export function missedShifts<Planned extends Rostered>(
+  shifts: readonly Planned[],
+  records: readonly Clocked[],
   leave: readonly RosterLeave[],
   now: Instant,
-): Shift[] {
+): Planned[] {
   return shifts.filter(
     shift =>
       shift.end <= now &&
@@ -117,8 +131,8 @@ export function missedShifts(
 
 /** Minutes late, by the id of each record that was. */
 export function lateArrivals(
-  shifts: readonly Shift[],
-  records: readonly AttendanceRecord[],
+  shifts: readonly Rostered[],
+  records: readonly Clocked[],
 ): Map<string, number> {
   const late = new Map<string, number>();
   for (const shift of shifts) {

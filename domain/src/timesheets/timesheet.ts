@@ -6,7 +6,8 @@ import {
   needsFixing,
   workedDays,
   workedMinutes,
-  type AttendanceRecord,
+  type Clocked,
+  type Rostered,
 } from '../attendance/index.ts';
 import { day, record } from '../core/index.ts';
 import type { LeaveType } from '../leave/index.ts';
@@ -14,10 +15,9 @@ import {
   totalMinutes,
   type RosterHoliday,
   type RosterLeave,
-  type Shift,
 } from '../roster/index.ts';
 import type { StaffMember } from '../staff/index.ts';
-import { monthEnd, monthStart, type Day, type Instant } from '../time/index.ts';
+import { monthEnd, type Day, type Instant } from '../time/index.ts';
 
 /** Any day of the month names it. */
 export const timesheetQuerySchema = record({ month: day().required() });
@@ -52,9 +52,9 @@ interface MonthOfWork {
   month: Day;
   staff: StaffMember[];
   /** The published ones. */
-  shifts: Shift[];
+  shifts: Rostered[];
   /** With those of the day before and the day after. */
-  records: AttendanceRecord[];
+  records: Clocked[];
   /** Taken at this centre. */
   leave: (Required<RosterLeave> & { counted_days: Day[] })[];
   /** Leave at any centre, which excuses a shift here. */
@@ -74,7 +74,10 @@ function rowFor(
     work.leave,
     ({ status }) => status === 'approved',
   );
-  const inMonth = records.filter(({ day }) => monthStart(day) === work.month);
+  const lastDay = monthEnd(work.month);
+  const inMonth = records.filter(
+    ({ day }) => work.month <= day && day <= lastDay,
+  );
   const late = [...lateArrivals(shifts, records).values()];
   const leave_days: TimesheetRow['leave_days'] = {};
   for (const { type, counted_days } of leave)

@@ -84,21 +84,20 @@ export class PasswordsService {
     { userId, sessionId }: Bearer,
     { current_password, new_password }: PasswordChange,
   ): Promise<void> {
-    await this.attempts.limitFailures(
+    const passwordHash = await this.attempts.limitFailures(
       { [`password ${userId}`]: TRIES_PER_ACCOUNT_AND_NETWORK },
       async () => {
         const credential = await this.liveCredential(eq(users.id, userId));
-        if (
-          !(await passwordMatches(credential?.password_hash, current_password))
-        )
-          throw invalid({
-            current_password: message('accounts.wrongPassword'),
-          });
+        const [isRight, newHash] = await Promise.all([
+          passwordMatches(credential?.password_hash, current_password),
+          hashPassword(new_password),
+        ]);
+        if (isRight) return newHash;
+        throw invalid({ current_password: message('accounts.wrongPassword') });
       },
     );
     if (new_password === current_password)
       throw invalid({ new_password: message('accounts.samePassword') });
-    const passwordHash = await hashPassword(new_password);
     await this.database.transaction(async transaction => {
       await this.replace(transaction, userId, passwordHash, sessionId);
       const kept = await transaction.db

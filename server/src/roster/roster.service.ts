@@ -6,6 +6,7 @@ import {
   weekAround,
   type CopyOutcome,
   type DraftsOutcome,
+  type PlannedShift,
   type RosterLeave,
   type RosterWeek,
   type Shift,
@@ -17,6 +18,7 @@ import { and, between, gte, lte, not, sql, type SQL } from 'drizzle-orm';
 import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
 import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
+import { insertionOf } from '../platform/database/insert-all.ts';
 import { rowsOf } from '../platform/database/queries.ts';
 import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
@@ -54,6 +56,18 @@ async function leaveSeenBy(
       return [{ ...away, type: here.find(held => held.id === id)?.type }];
     return status === 'approved' ? [away] : [];
   });
+}
+
+async function placeUnlessOverlapping(
+  scope: MemberScope,
+  drafts: PlannedShift[],
+): Promise<Pick<Shift, 'id'>[]> {
+  if (drafts.length === 0) return [];
+  const rows = drafts.map(draft => ({ ...draft, centre_id: scope.centreId }));
+  return rowsOf(
+    scope,
+    sql`${insertionOf(shifts, rows)} on conflict do nothing returning id`,
+  );
 }
 
 @Injectable()
@@ -118,16 +132,7 @@ export class RosterService {
       staff,
       scope.timezone,
     );
-    const copies =
-      drafts.length === 0
-        ? []
-        : await scope.db
-            .insert(shifts)
-            .values(
-              drafts.map(draft => ({ ...draft, centre_id: scope.centreId })),
-            )
-            .onConflictDoNothing()
-            .returning();
+    const copies = await placeUnlessOverlapping(scope, drafts);
     await this.record(scope, 'copy', week, copies);
     return { copied: copies.length, skipped: lastWeek.length - copies.length };
   }
@@ -153,7 +158,7 @@ export class RosterService {
     const drafts = await scope.db
       .delete(shifts)
       .where(isDraftOf(week))
-      .returning();
+      .returning({ id: shifts.id });
     await this.record(scope, 'discard', week, drafts);
     return { shifts: drafts.length };
   }
@@ -162,7 +167,7 @@ export class RosterService {
     scope: MemberScope,
     verb: 'copy' | 'publish' | 'discard',
     week: Day,
-    changed: Shift[],
+    changed: Pick<Shift, 'id'>[],
   ): Promise<void> {
     if (changed.length === 0) return;
     await audit(scope, {

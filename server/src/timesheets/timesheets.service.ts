@@ -1,8 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { CLOCKED_FIELDS, ROSTERED_FIELDS } from '@santun/domain/attendance';
 import type { Language } from '@santun/domain/text';
 import { monthEnd, monthStart, type Day } from '@santun/domain/time';
 import { timesheetOf, type Timesheet } from '@santun/domain/timesheets';
-import { isAround, recordsWhere } from '../attendance/records.ts';
+import { and, between } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import { attendance } from '../attendance/attendance.tables.ts';
+import { isAround } from '../attendance/records.ts';
 import { audit } from '../audit/audit.ts';
 import { CalendarService } from '../leave/calendar.service.ts';
 import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
@@ -10,7 +14,8 @@ import type { CentreScope } from '../platform/database/scope.ts';
 import type { CsvRows } from '../platform/http/csv.ts';
 import { approvedClaimTotals } from '../requests/claim-totals.ts';
 import { holidaysBetween } from '../roster/holidays-between.ts';
-import { isPublished, shiftsBetween } from '../roster/shift-queries.ts';
+import { shifts as roster } from '../roster/roster.tables.ts';
+import { isPublished } from '../roster/shift-queries.ts';
 import { StaffService } from '../staff/staff.service.ts';
 import { timesheetCsv } from './timesheet-csv.ts';
 
@@ -27,8 +32,14 @@ export class TimesheetsService {
     const [staff, shifts, records, leave, away, claims, holidays] =
       await Promise.all([
         this.staff.list(scope),
-        shiftsBetween(scope, days, isPublished),
-        recordsWhere(scope, isAround(days)),
+        scope.db
+          .select(pick(roster, ROSTERED_FIELDS))
+          .from(roster)
+          .where(and(between(roster.day, ...days), isPublished)),
+        scope.db
+          .select(pick(attendance, CLOCKED_FIELDS))
+          .from(attendance)
+          .where(isAround(days)),
         leaveBetween(scope, ...days),
         awayBetween(scope, ...days),
         approvedClaimTotals(scope, month),

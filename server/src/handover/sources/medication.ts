@@ -13,13 +13,14 @@ import {
 } from '@santun/domain/medication';
 import type { Span } from '@santun/domain/roster';
 import { addDays, addMinutes, dayOf } from '@santun/domain/time';
-import { and, between, inArray, max, min } from 'drizzle-orm';
+import { and, between, max, min } from 'drizzle-orm';
 import {
   doseRecords,
   medications,
 } from '../../medication/medication.tables.ts';
 import { readChart } from '../../medication/read-chart.ts';
 import { readOrders } from '../../medication/read-orders.ts';
+import { isAmong } from '../../platform/database/queries.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
 import { carriedFrom, within, type Candidate, type Source } from './source.ts';
 
@@ -108,7 +109,7 @@ export const stoppedOrders: Source = async (scope, shift, residentIds) => {
   const stopped = await readOrders(
     scope,
     and(
-      inArray(medications.resident_id, residentIds),
+      isAmong(medications.resident_id, residentIds),
       within(shift, medications.stopped_at),
     ),
   );

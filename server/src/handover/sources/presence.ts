@@ -14,6 +14,7 @@ import {
   or,
 } from 'drizzle-orm';
 import { auditEvents, isOfProfile } from '../../audit/audit.tables.ts';
+import { isAmong } from '../../platform/database/queries.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
 import {
   residentAbsences as absences,
@@ -77,7 +78,7 @@ export const comingsAndGoings: Source = async (scope, shift, residentIds) => {
     .from(absences)
     .where(
       and(
-        inArray(absences.resident_id, residentIds),
+        isAmong(absences.resident_id, residentIds),
         lt(absences.starts_at, shift.end),
         or(isNull(absences.ends_at), gte(absences.ends_at, carriedFrom(shift))),
       ),
@@ -135,7 +136,7 @@ export const admissions: Source = async (scope, shift, residentIds) => {
     )
     .where(
       and(
-        inArray(residents.id, residentIds),
+        isAmong(residents.id, residentIds),
         between(
           residents.admitted_on,
           dayOf(carriedFrom(shift), timezone),

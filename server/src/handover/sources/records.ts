@@ -32,6 +32,7 @@ import {
 import { readIncidents } from '../../incidents/read-incidents.ts';
 import { notes } from '../../notes/notes.tables.ts';
 import { readNotes } from '../../notes/read-notes.ts';
+import { isAmong } from '../../platform/database/queries.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
 import { wholeReading } from '../../vitals/readings.service.ts';
 import { vitalReadings } from '../../vitals/vitals.tables.ts';
@@ -89,7 +90,7 @@ export const reportedIncidents: Source = async (scope, shift, residentIds) => {
     scope,
     and(
       or(
-        inArray(incidents.resident_id, residentIds),
+        isAmong(incidents.resident_id, residentIds),
         isNull(incidents.resident_id),
       ),
       or(
@@ -113,7 +114,7 @@ export const markedNotes: Source = async (scope, shift, residentIds) => {
   const found = await readNotes(
     scope,
     and(
-      inArray(notes.resident_id, residentIds),
+      isAmong(notes.resident_id, residentIds),
       or(notes.for_handover, gt(notes.version, 1)),
       touching(scope, shift, notes, notes.acted_at),
     ),
@@ -130,7 +131,7 @@ export const flaggedVitals: Source = async (scope, shift, residentIds) => {
     .from(vitalReadings)
     .where(
       and(
-        inArray(resident_id, residentIds),
+        isAmong(resident_id, residentIds),
         within({ ...shift, start: carriedFrom(shift) }, taken_at),
         or(flagged, gte(news2, URGENT_POINTS), gt(version, 1)),
         touching(scope, shift, vitalReadings, taken_at),

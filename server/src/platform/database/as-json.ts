@@ -6,7 +6,7 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { PgColumn } from 'drizzle-orm/pg-core';
+import { PgColumn, PgDialect } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { JsonText } from '../http/json-text.ts';
 import { INSTANT_TYPE } from './columns.ts';
@@ -21,6 +21,12 @@ const asWritten = (field: Field): Field =>
     ? sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
     : field;
 
+/** Drizzle would otherwise write each part out again for every query that holds it. */
+function writtenOnce<Value>(expression: SQL<Value>): SQL<Value> {
+  const { sql: text, params } = new PgDialect().sqlToQuery(expression);
+  return params.length > 0 ? expression : (sql.raw(text) as SQL<Value>);
+}
+
 /**
  * Selects these fields as one object that the database builds. For a long list
  * that costs this process a fraction of reading and mapping each field.
@@ -31,7 +37,9 @@ export function asJson<Fields extends Record<string, Field>>(
   const named = Object.entries(fields).map(
     ([name, field]) => sql`${asWritten(field)} as ${sql.identifier(name)}`,
   );
-  return sql`(select row_to_json(fields) from (select ${sql.join(named, sql`, `)}) fields)`;
+  return writtenOnce(
+    sql`(select row_to_json(fields) from (select ${sql.join(named, sql`, `)}) fields)`,
+  );
 }
 
 /** As `toPage`, for a list that is sent on unread. The query is limited to one row more than `size`. */
