@@ -1,9 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { Reading } from '../api/reading.ts';
 import { space } from '../theme/index.ts';
 import { Column } from './Layout.tsx';
+import { listWindow } from './listWindow.ts';
 import { Loaded, ReadingAge } from './Loaded.tsx';
 import { columnStyle } from './Screen.tsx';
 
@@ -17,7 +18,7 @@ interface Props<Item> {
   items: readonly Item[];
   /** While this stays the same function, only rows whose item has changed are drawn again. */
   renderItem: (item: Item) => ReactNode;
-  /** Roughly. The first frame draws only the rows that fill the window. */
+  /** Roughly. */
   rowHeight?: number;
   header?: ReactNode;
   empty: ReactNode;
@@ -49,10 +50,7 @@ export function CardList<Item extends { id: string }>({
       key={language}
       data={items}
       keyExtractor={idOf}
-      initialNumToRender={Math.round(
-        Dimensions.get('window').height / rowHeight,
-      )}
-      windowSize={5}
+      {...listWindow(rowHeight)}
       renderItem={({ item }) => <KeptRow item={item} renderItem={renderItem} />}
       ListHeaderComponent={
         <Column style={styles.header}>

@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, type Role } from 'react-native';
 import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
+import { keptControl } from './keptControl.tsx';
 import { Row } from './Layout.tsx';
 import { Select, type Option } from './Select.tsx';
 import { Tappable } from './Tappable.tsx';
@@ -65,7 +66,7 @@ export interface ChoiceProps<Value> {
 }
 
 /** A pill that opens a list too long for pills. The value `''` is no filter, and shows the label. */
-export function SelectPill(
+export const SelectPill = keptControl(function SelectPill(
   props: ChoiceProps<string> & { label: string },
 ): ReactElement {
   const chosen = props.value
@@ -80,7 +81,7 @@ export function SelectPill(
       />
     </Select>
   );
-}
+});
 
 /** One scrolling row of filters, which runs out to the screen's edges. */
 export function FilterPills<Value>({

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {
   createContext,
+  memo,
   use,
   useCallback,
   useState,
@@ -123,6 +124,18 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+const BackButton = memo(function BackButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      glyph={ArrowLeft}
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+});
+
 export interface ScreenProps extends FrameProps {
   title: string;
   subtitle?: string;
@@ -140,18 +153,10 @@ export function Screen({
   isPane,
   ...frame
 }: ScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const header = (
     <Row gap={space.xs} style={[styles.titleRow, !isPane && styles.withBack]}>
-      {!isPane && (
-        <IconButton
-          glyph={ArrowLeft}
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
-      )}
+      {!isPane && <BackButton />}
       <Column grow gap={0}>
         <Typography variant="title" role="heading">
           {title}

@@ -14,9 +14,10 @@ import {
 } from '../theme/index.ts';
 import { Icon } from './Icon.tsx';
 import { IconButton } from './IconButton.tsx';
+import { keptControl } from './keptControl.tsx';
 import { Row } from './Layout.tsx';
 
-export function SearchField({
+export const SearchField = keptControl(function SearchField({
   label,
   value,
   onChange,
@@ -56,7 +57,7 @@ export function SearchField({
       )}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(({ colours }) => ({
   box: {

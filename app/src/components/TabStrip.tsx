@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { size, space, themedStyles } from '../theme/index.ts';
+import { keptControl } from './keptControl.tsx';
 import type { ChoiceProps } from './Pills.tsx';
 import { Tappable } from './Tappable.tsx';
 import { Typography } from './Typography.tsx';
@@ -13,7 +14,7 @@ const stacked = (label: string): string =>
   label.replace(/^(\S+) |^([\u4e00-\u9fff]{2})(?=..)/, '$1$2\n');
 
 /** Tabs within a screen. It belongs last in the screen's `toolbar`. */
-export function TabStrip<Value extends string>({
+export const TabStrip = keptControl(function TabStrip<Value extends string>({
   options,
   value,
   onChange,
@@ -70,7 +71,7 @@ export function TabStrip<Value extends string>({
       })}
     </ScrollView>
   );
-}
+});
 
 const useStyles = themedStyles(({ colours }) => ({
   strip: {

@@ -29,6 +29,7 @@ export * from './Tappable.tsx';
 export * from './TextScale.tsx';
 export * from './Toasts.tsx';
 export * from './Typography.tsx';
+export * from './listWindow.ts';
 export * from './useAction.ts';
 export * from './useSettled.ts';
 export * from './form/ChoiceFields.tsx';

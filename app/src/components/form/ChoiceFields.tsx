@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/index.ts';
 import { Icon } from '../Icon.tsx';
+import { keptControl } from '../keptControl.tsx';
 import { Row } from '../Layout.tsx';
 import { Pill } from '../Pills.tsx';
 import { Select, type Option } from '../Select.tsx';
@@ -28,12 +29,9 @@ interface PillsProps<Value> extends Omit<
 }
 
 /** A few options as pills, under a label. */
-export function ChoicePills<Value extends Choice>({
-  options,
-  value,
-  onChange,
-  ...frame
-}: PillsProps<Value>): ReactElement {
+export const ChoicePills = keptControl(function ChoicePills<
+  Value extends Choice,
+>({ options, value, onChange, ...frame }: PillsProps<Value>): ReactElement {
   const takesSeveral = Array.isArray(value);
   return (
     <FieldFrame {...frame}>
@@ -60,7 +58,7 @@ export function ChoicePills<Value extends Choice>({
       </Row>
     </FieldFrame>
   );
-}
+});
 
 /** Pills in a form. It takes several when the draft holds an array. */
 export function ChoiceField<Draft extends FieldValues>({

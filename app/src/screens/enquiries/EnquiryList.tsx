@@ -98,6 +98,7 @@ export function EnquiryList({ showsStage, ...list }: Props): ReactElement {
     <>
       <CardList
         {...list}
+        rowHeight={180}
         renderItem={enquiry => (
           <EnquiryCard
             enquiry={enquiry}

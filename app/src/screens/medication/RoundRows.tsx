@@ -1,7 +1,8 @@
 import type { RoundSummary } from '@santun/domain/medication';
 import { dotted } from '@santun/domain/text';
+import { isEqual } from 'es-toolkit';
 import Pill from 'lucide-react-native/icons/pill';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   IconDisc,
@@ -23,7 +24,7 @@ const openRound = (id: string): void =>
   rootNavigation.navigate('MedicationRound', { id });
 
 /** A card with a row for each round. Draws nothing when there is none. */
-export function RoundRows({
+export const RoundRows = memo(function RoundRows({
   rounds,
   onOpen = openRound,
 }: Props): ReactElement | null {
@@ -65,4 +66,4 @@ export function RoundRows({
       })}
     </RowGroup>
   );
-}
+}, isEqual);

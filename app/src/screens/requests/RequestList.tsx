@@ -25,6 +25,7 @@ export function RequestList({
       {...list}
       reading={reading}
       items={useMemo(() => pages?.flatMap(({ items }) => items) ?? [], [pages])}
+      rowHeight={190}
       renderItem={request => (
         <RequestCard
           request={request}

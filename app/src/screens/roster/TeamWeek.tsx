@@ -8,6 +8,7 @@ import { FlatList, View } from 'react-native';
 import {
   Column,
   EmptyState,
+  listWindow,
   Notice,
   SearchField,
 } from '../../components/index.ts';
@@ -165,7 +166,7 @@ export function TeamWeek({
             hint={t('roster.noMatchHint')}
           />
         }
-        windowSize={5}
+        {...listWindow(isWide ? 60 : 140)}
         keyboardShouldPersistTaps="handled"
       />
       {opened && (

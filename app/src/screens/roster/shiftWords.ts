@@ -13,9 +13,8 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useTranslation } from 'react-i18next';
 import type { Glyph } from '../../components/index.ts';
-import { say } from '../../i18n/i18n.ts';
+import { i18n, say } from '../../i18n/i18n.ts';
 import { appLanguage } from '../../i18n/phrases.ts';
 import { useTimezone } from '../../redux/hooks.ts';
 
@@ -47,7 +46,6 @@ interface ShiftWords {
 }
 
 export function useShiftWords(): ShiftWords {
-  const { t } = useTranslation();
   const timezone = useTimezone();
   return {
     hoursAndWard: shift =>
@@ -55,8 +53,10 @@ export function useShiftWords(): ShiftWords {
     leave: ({ type, status }) => {
       const leave = type
         ? say(message(`leave.types.${type}`))
-        : t('roster.onLeave');
-      return status === 'approved' ? leave : t('roster.leaveAsked', { leave });
+        : i18n.t('roster.onLeave');
+      return status === 'approved'
+        ? leave
+        : i18n.t('roster.leaveAsked', { leave });
     },
   };
 }

@@ -91,6 +91,7 @@ export function MealList({ reading, cared }: WardListProps): ReactElement {
     <CardList
       reading={reading}
       items={cared}
+      rowHeight={280}
       renderItem={care => <MealCard care={care} {...sitting} />}
       header={
         total > 0 && (
