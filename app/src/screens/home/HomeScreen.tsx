@@ -1,5 +1,5 @@
 import { timeOf } from '@santun/domain/time';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHomeQuery } from '../../api/home.ts';
 import { quietly } from '../../api/reading.ts';
@@ -36,9 +36,9 @@ function useGreeting(): string {
   );
 }
 
-export function HomeScreen(): ReactElement {
+// The greeting looks at the clock each minute, which is no reason to draw all this again.
+const HomeBody = memo(function HomeBody(): ReactElement {
   const { t } = useTranslation();
-  const { full_name } = useMember().user;
   const isWide = useIsWide();
   const isCarer = useCan('care.record');
   const reading = useHomeQuery(undefined, { selectFromResult: quietly });
@@ -47,38 +47,45 @@ export function HomeScreen(): ReactElement {
   const figures = home && <Figures home={home} />;
   const needsAction = home && <NeedsAction home={home} />;
   return (
+    <ScrollBody fullWidth>
+      <PushRefusedBanner />
+      <ReadingAge reading={reading} />
+      <Columns gap={space.gutter} align={isWide ? 'flex-start' : undefined}>
+        <Column grow={isWide} gap={space.gutter}>
+          <Loaded reading={reading}>
+            {({ clock }) => <ClockCard status={clock} />}
+          </Loaded>
+          {/* A carer's first screenful goes to the round and to who is unwell. */}
+          {!isCarer && figures}
+          {!isCarer && needsAction}
+          <Rounds />
+          {home && <AbnormalVitals home={home} />}
+        </Column>
+        <Column grow={isWide} gap={space.gutter}>
+          {isCarer && needsAction}
+          {isCarer && <TurnsDue />}
+          {isCarer && figures}
+          <Section title={t('common.quickActions')}>
+            <QuickActions most={4} />
+          </Section>
+          {home && <Approvals home={home} />}
+          {home && <LowStock home={home} />}
+        </Column>
+      </Columns>
+    </ScrollBody>
+  );
+});
+
+export function HomeScreen(): ReactElement {
+  const { full_name } = useMember().user;
+  return (
     <TabScreen
       fullWidth
       overline={useGreeting()}
       title={full_name}
       leading={<Avatar name={full_name} size={44} />}
     >
-      <ScrollBody fullWidth>
-        <PushRefusedBanner />
-        <ReadingAge reading={reading} />
-        <Columns gap={space.gutter} align={isWide ? 'flex-start' : undefined}>
-          <Column grow={isWide} gap={space.gutter}>
-            <Loaded reading={reading}>
-              {({ clock }) => <ClockCard status={clock} />}
-            </Loaded>
-            {/* A carer's first screenful goes to the round and to who is unwell. */}
-            {!isCarer && figures}
-            {!isCarer && needsAction}
-            <Rounds />
-            {home && <AbnormalVitals home={home} />}
-          </Column>
-          <Column grow={isWide} gap={space.gutter}>
-            {isCarer && needsAction}
-            {isCarer && <TurnsDue />}
-            {isCarer && figures}
-            <Section title={t('common.quickActions')}>
-              <QuickActions most={4} />
-            </Section>
-            {home && <Approvals home={home} />}
-            {home && <LowStock home={home} />}
-          </Column>
-        </Columns>
-      </ScrollBody>
+      <HomeBody />
     </TabScreen>
   );
 }
