@@ -43,10 +43,12 @@ function expectSameRows(table: string, rows, original) {
 
 const byId = rows => sortBy(rows, ['id']);
 
-/** A chart lists an order's records in no set order. */
-const withRecordsSorted = body =>
+/** A chart lists its orders, and their records, in no set sequence. */
+const withChartsSorted = body =>
   cloneDeepWith(body, (value, key) =>
-    key === 'records' && Array.isArray(value) ? byId(value) : undefined,
+    ['orders', 'records'].includes(key) && Array.isArray(value)
+      ? byId(value)
+      : undefined,
   );
 
 describe.each(storedVersions())('what version %s stored', version => {
@@ -96,8 +98,8 @@ describe.each(storedVersions())('what version %s stored', version => {
           if (email !== login.email) continue;
           const answer = pick(await person.get(path), ['status', 'body']);
           expect
-            .soft(withRecordsSorted(answer), `${path} as ${email}`)
-            .toMatchObject(withRecordsSorted({ status: 200, body }));
+            .soft(withChartsSorted(answer), `${path} as ${email}`)
+            .toMatchObject(withChartsSorted({ status: 200, body }));
         }
       }
     });

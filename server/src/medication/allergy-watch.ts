@@ -13,7 +13,7 @@ import { conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
-import { lastsUntil } from './chosen-orders.ts';
+import { lastsUntil } from './read-chart.ts';
 import {
   medications,
   medicationVersions as versions,

@@ -19,13 +19,13 @@ import { dayOf } from '@santun/domain/time';
 import { and, desc, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
 import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
+import type { JsonText } from '../platform/http/json-text.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
 import type { CatchUp } from '../sync/catch-up.ts';
 import { vitalReadings } from '../vitals/vitals.tables.ts';
 import { medications, medicationVersions } from './medication.tables.ts';
-import { lastsUntil } from './chosen-orders.ts';
-import { readChart } from './read-chart.ts';
+import { lastsUntil, readCentreChart, readChart } from './read-chart.ts';
 
 const periodAsked = (
   { now, timezone }: CentreScope,
@@ -76,12 +76,9 @@ export class ChartsService {
   async ofCentre(
     scope: CentreScope,
     { held, changes }: CatchUp,
-  ): Promise<HeldChart> {
-    const chart = await readChart(scope, roundsPeriod(scope), {
-      changes,
-      withLastGiven: true,
-    });
-    return { ...chart, ...held };
+  ): Promise<JsonText<HeldChart>> {
+    const chart = await readCentreChart(scope, roundsPeriod(scope), changes);
+    return chart.with(held);
   }
 
   async ofResident(

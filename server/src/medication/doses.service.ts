@@ -36,7 +36,7 @@ import { announce } from '../platform/live-events.ts';
 import { entryOf, replyTo } from './dose-replies.ts';
 import { medications } from './medication.tables.ts';
 import { openOrder, orderOfDose, type OpenOrder } from './open-order.ts';
-import { insertRecord, withoutBlanks } from './order-rows.ts';
+import { insertRecord } from './order-rows.ts';
 
 type NewRecord = Omit<
   DoseRecord,
@@ -234,15 +234,12 @@ export class DosesService {
     fields: NewRecord,
   ): Promise<void> {
     const day = dayOf(entry.scheduled_at, scope.timezone);
-    const record = {
+    const record = await insertRecord(scope, {
       ...fields,
       ...pick(entry, ['order_version', 'scheduled_at']),
       dose_id: entry.id,
       by: scope.userId,
       synced_at: scope.now,
-    };
-    await insertRecord(scope, {
-      ...record,
       centre_id: scope.centreId,
       medication_id: order.id,
       position: entry.records.length,
@@ -254,7 +251,7 @@ export class DosesService {
         .update(medications)
         .set({ last_day: day })
         .where(eq(medications.id, order.id));
-    order.records.push(withoutBlanks({ ...record, by_name: row.caller_name }));
+    order.records.push(record);
     announce(scope, 'mar', order.resident_id);
   }
 }

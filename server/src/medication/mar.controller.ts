@@ -10,6 +10,7 @@ import {
   type CheckedEntry,
   type DoseReport,
   type EffectReport,
+  type HeldChart,
   type LatestGlucose,
   type MarEntry,
   type MarQuery,
@@ -18,6 +19,7 @@ import { catchUpQuerySchema, type CatchUpQuery } from '@santun/domain/sync';
 import { Allow, Scope } from '../access/policy.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { PathId } from '../platform/http/input.ts';
+import type { JsonText } from '../platform/http/json-text.ts';
 import type { Problem } from '../platform/http/problem.ts';
 import { catchUp } from '../sync/catch-up.ts';
 import { ChartsService } from './charts.service.ts';
@@ -55,7 +57,7 @@ export class MarController {
   async centreChart(
     @Scope() scope: MemberScope,
     @Query({ schema: catchUpQuerySchema }) query: CatchUpQuery,
-  ): Promise<Chart> {
+  ): Promise<JsonText<HeldChart>> {
     return this.charts.ofCentre(scope, await catchUp(scope, query));
   }
 

@@ -37,8 +37,7 @@ import {
   missedDoses,
   missedDoseSweeps,
 } from './medication.tables.ts';
-import { lastsUntil } from './chosen-orders.ts';
-import { readChart } from './read-chart.ts';
+import { lastsUntil, readChart } from './read-chart.ts';
 
 const HOURS_PER_STEP = 48;
 /** After a longer outage, older rounds would only bury the ones that can still be put right. */

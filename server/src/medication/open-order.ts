@@ -14,26 +14,24 @@ import {
   inArray,
   isNotNull,
   ne,
+  not,
   or,
   sql,
   type Placeholder,
   type SQL,
 } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { asJson } from '../platform/database/as-json.ts';
 import { found, prepared } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { residentAbsences, residents } from '../residents/residents.tables.ts';
+import { doseRecords as records, medications } from './medication.tables.ts';
 import {
-  doseRecords as records,
-  medications,
-  medicationVersions as versions,
-} from './medication.tables.ts';
-import {
-  absenceColumns,
-  assembleOrders,
+  absencesWhere,
+  chartedOrder,
   lockOrder,
   orderLock,
-  recordRow,
-  versionRow,
+  recordsWhere,
   type LockedOrder,
 } from './order-rows.ts';
 import { readChart } from './read-chart.ts';
@@ -46,56 +44,38 @@ export interface OpenOrder extends Omit<DoseAtHand, 'entry'> {
 
 const NEARBY_DAYS = LONGEST_GAP_DAYS + 1;
 
-const selectVersions = prepared(db =>
-  db
-    .select(versionRow)
-    .from(versions)
-    .where(eq(versions.medication_id, sql.placeholder('id')))
-    .orderBy(versions.version),
-);
+const from = sql.placeholder('from');
+const isNearby = between(records.day, from, sql.placeholder('to'));
+const other = alias(medications, 'other');
 
-const selectRecords = prepared(db =>
+const selectSurroundings = prepared(db =>
   db
-    .select(recordRow)
-    .from(records)
-    .where(
-      or(
-        eq(records.dose_id, sql.placeholder('doseId')),
-        and(
-          eq(records.medication_id, sql.placeholder('id')),
-          between(records.day, sql.placeholder('from'), sql.placeholder('to')),
+    .select({
+      all: asJson({
+        order: chartedOrder(
+          sql`${recordsWhere(isNearby)} || ${recordsWhere(
+            and(eq(records.dose_id, sql.placeholder('doseId')), not(isNearby)),
+          )}`,
         ),
-      ),
-    )
-    .orderBy(records.position),
-);
-
-const selectAbsences = prepared(db =>
-  db
-    .select(absenceColumns)
-    .from(residentAbsences)
-    .where(eq(residentAbsences.resident_id, sql.placeholder('resident_id'))),
-);
-
-const selectResident = prepared(db =>
-  db
-    .select({ residentName: residents.name, allergies: residents.allergies })
-    .from(residents)
-    .where(eq(residents.id, sql.placeholder('resident_id'))),
-);
-
-const selectStopped = prepared(db =>
-  db
-    .select({ id: medications.id })
+        residentName: residents.name,
+        allergies: residents.allergies,
+        absences: absencesWhere(eq(residentAbsences.resident_id, residents.id)),
+        stopped: sql<string[]>`array${db
+          .select({ id: other.id })
+          .from(other)
+          .where(
+            and(
+              eq(other.resident_id, residents.id),
+              ne(other.id, medications.id),
+              isNotNull(other.stopped_at),
+              gte(other.last_day, from),
+            ),
+          )}`,
+      }),
+    })
     .from(medications)
-    .where(
-      and(
-        eq(medications.resident_id, sql.placeholder('resident_id')),
-        ne(medications.id, sql.placeholder('id')),
-        isNotNull(medications.stopped_at),
-        gte(medications.last_day, sql.placeholder('from')),
-      ),
-    ),
+    .innerJoin(residents, eq(residents.id, medications.resident_id))
+    .where(eq(medications.id, sql.placeholder('id'))),
 );
 
 async function readNearby(
@@ -147,30 +127,14 @@ export async function openOrder(
     ? await lockOrder(scope, orderId)
     : await lockByDose(scope, { doseId, prefix: prefixOf(doseId) });
   const day = dayOf(around, scope.timezone);
-  const values = {
-    ...row,
-    doseId,
-    from: addDays(day, -NEARBY_DAYS),
-    to: addDays(day, NEARBY_DAYS),
-  };
-  const [versionRows, recordRows, absences, resident, stopped] =
-    await Promise.all([
-      selectVersions(scope).execute(values),
-      selectRecords(scope).execute(values),
-      selectAbsences(scope).execute(values),
-      selectResident(scope).execute(values),
-      selectStopped(scope).execute(values),
-    ]);
-  return {
-    ...found(resident),
-    row,
-    absences,
-    others: await readNearby(
-      scope,
-      row.resident_id,
-      stopped.map(({ id }) => id),
-      around,
-    ),
-    order: found(assembleOrders([row], versionRows, recordRows)),
-  };
+  const { stopped, ...open } = found(
+    await selectSurroundings(scope).execute({
+      id: row.id,
+      doseId,
+      from: addDays(day, -NEARBY_DAYS),
+      to: addDays(day, NEARBY_DAYS),
+    }),
+  ).all;
+  const others = await readNearby(scope, row.resident_id, stopped, around);
+  return { ...open, row, others };
 }

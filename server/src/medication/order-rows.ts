@@ -1,10 +1,11 @@
 import type {
+  Chart,
   ChartedOrder,
   DoseRecord,
   OrderVersion,
 } from '@santun/domain/medication';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { groupBy, omit, pick, pickBy } from 'es-toolkit';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit';
 import { nameOf } from '../accounts/names.ts';
 import { asJson } from '../platform/database/as-json.ts';
 import { THIS_TRANSACTION } from '../platform/database/columns.ts';
@@ -18,18 +19,14 @@ import {
   medicationVersions,
 } from './medication.tables.ts';
 
-const ORDER_FIELDS = [
+export const orderColumns = pick(getTableColumns(medications), [
   'id',
   'resident_id',
   'dose_prefix',
   'created_at',
   'stopped_at',
   'override',
-] as const;
-
-export type OrderHead = Pick<ChartedOrder, (typeof ORDER_FIELDS)[number]>;
-
-export const orderColumns = pick(getTableColumns(medications), ORDER_FIELDS);
+]);
 
 export const versionColumns = {
   ...omit(getTableColumns(medicationVersions), [
@@ -42,49 +39,47 @@ export const versionColumns = {
   entered_by_name: nameOf(medicationVersions.entered_by),
 };
 
-export const versionRow = {
-  of: medicationVersions.medication_id,
-  version: asJson(versionColumns),
-};
+const recordFields = asJson({
+  ...omit(getTableColumns(doseRecords), [
+    'centre_id',
+    'medication_id',
+    'position',
+    'day',
+  ]),
+  clock_offset_ms: sql`nullif(${doseRecords.clock_offset_ms}, 0)`,
+  reason: sql`nullif(${doseRecords.reason}, '')`,
+  override_reason: sql`nullif(${doseRecords.override_reason}, '')`,
+  lost: sql`nullif(${doseRecords.lost}, false)`,
+  by_name: nameOf(doseRecords.by),
+});
+// Most fields of most records are blank, and every phone holds thousands.
+const wholeRecord = sql<DoseRecord>`json_strip_nulls(${recordFields})`;
 
-export const recordRow = {
-  of: doseRecords.medication_id,
-  record: asJson({
-    ...omit(getTableColumns(doseRecords), [
-      'centre_id',
-      'medication_id',
-      'position',
-      'day',
-    ]),
-    by_name: nameOf(doseRecords.by),
-  }),
-};
-
-export const absenceColumns = omit(getTableColumns(residentAbsences), [
-  'centre_id',
-]);
-
-export function withoutBlanks(record: object): DoseRecord {
-  return pickBy(record, Boolean) as DoseRecord;
+/** The chosen records of the order that is being selected. */
+export function recordsWhere(which: SQL | undefined): SQL {
+  return sql`array(select ${wholeRecord} from ${doseRecords}
+    where ${and(eq(doseRecords.medication_id, medications.id), which)}
+    order by ${doseRecords.position})`;
 }
 
-export function assembleOrders(
-  orders: OrderHead[],
-  versions: { of: string; version: OrderVersion }[],
-  records: { of: string; record: object }[],
-): ChartedOrder[] {
-  const versionsOf = groupBy(versions, ({ of }) => of);
-  const recordsOf = groupBy(records, ({ of }) => of);
-  return orders
-    .map(order =>
-      Object.assign(pick(order, ORDER_FIELDS), {
-        versions: (versionsOf[order.id] ?? []).map(({ version }) => version),
-        records: (recordsOf[order.id] ?? []).map(({ record }) =>
-          withoutBlanks(record),
-        ),
-      }),
-    )
-    .filter(order => order.versions.length > 0);
+/** Selects an order with its `recordsWhere`, and with all its versions or the chosen ones. */
+export function chartedOrder(records: SQL, versions?: SQL): SQL<ChartedOrder> {
+  return asJson({
+    ...orderColumns,
+    versions: sql<
+      OrderVersion[]
+    >`array(select ${asJson(versionColumns)} from ${medicationVersions}
+      where ${and(eq(medicationVersions.medication_id, medications.id), versions)}
+      order by ${medicationVersions.version})`,
+    records: records as SQL<DoseRecord[]>,
+  });
+}
+
+export function absencesWhere(which: SQL | undefined): SQL<Chart['absences']> {
+  const absence = asJson(
+    omit(getTableColumns(residentAbsences), ['centre_id']),
+  );
+  return sql`array(select ${absence} from ${residentAbsences} where ${which})`;
 }
 
 export type LockedOrder = typeof medications.$inferSelect & {
@@ -118,4 +113,4 @@ export function lockOrder(
   return lockById(scope, { id });
 }
 
-export const insertRecord = preparedInsert(doseRecords);
+export const insertRecord = preparedInsert(doseRecords, wholeRecord);

@@ -51,7 +51,9 @@ export class NewsService {
       centre_id: scope.centreId,
       as_of: scope.now,
       residents,
-      chart: sequel('mar', since => this.charts.ofCentre(scope, since)),
+      chart: sequel('mar', async since =>
+        (await this.charts.ofCentre(scope, since)).toJSON(),
+      ),
       daily_care: sequel('dailyCare', since => readHeldCare(scope, since)),
       glucose:
         vitals && this.charts.latestGlucose(scope).then(({ items }) => items),

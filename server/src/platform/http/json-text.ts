@@ -2,6 +2,13 @@
 export class JsonText<Value> {
   constructor(readonly text: string) {}
 
+  /** Adds fields to an object. Neither may be empty. */
+  with<More extends object>(more: More): JsonText<More & Value> {
+    return new JsonText(
+      `${JSON.stringify(more).slice(0, -1)},${this.text.slice(1)}`,
+    );
+  }
+
   toJSON(): Value {
     return JSON.parse(this.text) as Value;
   }

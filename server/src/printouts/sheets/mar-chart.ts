@@ -24,8 +24,7 @@ import {
   doseRecords,
   medications,
 } from '../../medication/medication.tables.ts';
-import { lastsUntil } from '../../medication/chosen-orders.ts';
-import { readChart } from '../../medication/read-chart.ts';
+import { lastsUntil, readChart } from '../../medication/read-chart.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
 import { invalid } from '../../platform/http/problem.ts';
 import { readResident } from '../../residents/resident-rows.ts';
