@@ -47,7 +47,7 @@ const byId = rows => sortBy(rows, ['id']);
 const withChartsSorted = body =>
   cloneDeepWith(body, (value, key) =>
     ['orders', 'records'].includes(key) && Array.isArray(value)
-      ? byId(value)
+      ? byId(value.map(withChartsSorted))
       : undefined,
   );
 
