@@ -33,6 +33,11 @@ const COMPRESSION: FastifyCompressOptions = {
   globalDecompression: false,
 };
 
+/** Yup checks all input. With no compilers given, Fastify would load Ajv's 200 files at start. */
+function refuseJsonSchema(): never {
+  throw new Error('A route takes a Yup schema, not a JSON schema.');
+}
+
 /** Nest's own messages may quote what a user sent, so they pass through our log. */
 function nestLogger(log: Log): LoggerService {
   return {
@@ -83,6 +88,12 @@ export async function createServer(
       },
       // The database closes last, so whatever still arrives can be served.
       return503OnClosing: false,
+      schemaController: {
+        compilersFactory: {
+          buildValidator: refuseJsonSchema,
+          buildSerializer: refuseJsonSchema,
+        },
+      },
       trustProxy: settings.trustedProxies,
       // A path that cannot be decoded is answered before any hook runs.
       frameworkErrors: (

@@ -7,7 +7,6 @@ import {
   type EnquiryEvent,
   type NewEnquiry,
 } from '@santun/domain/enquiries';
-import { diallableNumber } from '@santun/domain/phones';
 import type { Resident } from '@santun/domain/residents';
 import { message } from '@santun/domain/text';
 import { eq } from 'drizzle-orm';
@@ -18,6 +17,7 @@ import type { MemberScope } from '../platform/database/scope.ts';
 import { checkVersion, conflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
+import { diallable } from './diallable.ts';
 import { enquiries, enquiryEvents } from './enquiries.tables.ts';
 import { EnquiryBoardService } from './enquiry-board.service.ts';
 
@@ -54,7 +54,7 @@ export class EnquiriesService {
       ...settleProgress(fields),
       id,
       centre_id: scope.centreId,
-      phone_e164: diallableNumber(fields.phone),
+      phone_e164: await diallable(fields.phone),
       created_at: scope.now,
       stage_changed_at: scope.now,
     });
@@ -98,7 +98,7 @@ export class EnquiriesService {
     const changes = changesTo(current, {
       ...wanted,
       ...settleProgress(wanted),
-      phone_e164: diallableNumber(wanted.phone),
+      phone_e164: await diallable(wanted.phone),
     });
     if (!comment && Object.keys(changes).length === 0) return current;
     if (changes.stage) {

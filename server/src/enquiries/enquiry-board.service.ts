@@ -9,7 +9,6 @@ import {
   type PhoneLookup,
   type SourceFilter,
 } from '@santun/domain/enquiries';
-import { diallableNumber } from '@santun/domain/phones';
 import { dayOf } from '@santun/domain/time';
 import {
   and,
@@ -27,6 +26,7 @@ import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import { readPage } from '../platform/database/read-page.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
+import { diallable } from './diallable.ts';
 import { enquiries, enquiryEvents } from './enquiries.tables.ts';
 
 const PAGE_SIZE = 50;
@@ -115,7 +115,7 @@ export class EnquiryBoardService {
   }
 
   async lookUp(scope: CentreScope, phone: string): Promise<PhoneLookup> {
-    const phone_e164 = diallableNumber(phone);
+    const phone_e164 = await diallable(phone);
     return {
       phone_e164,
       enquiries: phone_e164

@@ -1,6 +1,8 @@
 import { randomBytes, webcrypto } from 'node:crypto';
 import { addMinutes } from '@santun/domain/time';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { JOSEError } from 'jose/errors';
+import { SignJWT } from 'jose/jwt/sign';
+import { jwtVerify } from 'jose/jwt/verify';
 import { LruMap } from 'toad-cache';
 import type { Clock } from './clock.ts';
 import type { Database } from './database/database.ts';
@@ -77,7 +79,7 @@ export class Signer {
       this.genuine.set(token, payload);
       return payload;
     } catch (error) {
-      if (error instanceof errors.JOSEError) return null;
+      if (error instanceof JOSEError) return null;
       throw error;
     }
   }

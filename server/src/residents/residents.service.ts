@@ -33,7 +33,7 @@ const matchesFilters = (['ward', 'floor', 'status'] as const).map(
 );
 
 function pagesWhere(
-  condition?: SQL,
+  ...conditions: (SQL | undefined)[]
 ): (
   scope: CentreScope,
   values: Record<string, unknown>,
@@ -42,7 +42,7 @@ function pagesWhere(
     const items = db
       .select({ item: asJson(getTableColumns(residents)) })
       .from(residents)
-      .where(and(...matchesFilters, condition))
+      .where(and(...conditions))
       .orderBy(residents.name, residents.id)
       .limit(PAGE_SIZE + 1);
     return db
@@ -53,8 +53,11 @@ function pagesWhere(
     found(await select(scope).execute(values)).page;
 }
 
-const readFirstPage = pagesWhere();
+// What phones ask for. A query with filters is planned afresh each time.
+const readUnfiltered = pagesWhere();
+const readFirstPage = pagesWhere(...matchesFilters);
 const readLaterPage = pagesWhere(
+  ...matchesFilters,
   afterCursor(residents, residents.name, 'asc', sql.placeholder('cursor')),
 );
 
@@ -74,6 +77,7 @@ export class ResidentsService {
     scope: CentreScope,
     { cursor, ward, floor, status }: ResidentQuery,
   ): Promise<JsonText<Page<Resident>>> {
+    if (!(cursor || ward || floor || status)) return readUnfiltered(scope, {});
     const read = cursor ? readLaterPage : readFirstPage;
     return read(scope, {
       cursor,

@@ -18,7 +18,7 @@ type Items<Item> = SQLWrapper & { _: { result: { item: Item }[] } };
 
 const asWritten = (field: Field): Field =>
   is(field, PgColumn) && field.getSQLType() === INSTANT_TYPE
-    ? sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    ? sql`to_char(${field} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
     : field;
 
 /** Drizzle would otherwise write each part out again for every query that holds it. */
