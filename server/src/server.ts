@@ -94,6 +94,8 @@ export async function createServer(
           buildSerializer: refuseJsonSchema,
         },
       },
+      // Nothing here is Express-style middleware.
+      skipMiddie: true,
       trustProxy: settings.trustedProxies,
       // A path that cannot be decoded is answered before any hook runs.
       frameworkErrors: (

@@ -12,7 +12,13 @@ import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
 import { Gate, type Bearer } from './gate.ts';
 import { LongRequests, type LongWork } from './long-work.ts';
-import { POLICY, tokenOf, type Policy, type ScopedRequest } from './policy.ts';
+import {
+  POLICY,
+  tokenOf,
+  type MemberOptions,
+  type Policy,
+  type ScopedRequest,
+} from './policy.ts';
 import { Replays } from './replays.ts';
 
 export function centreOf({ headers }: ScopedRequest): string {
@@ -27,6 +33,14 @@ function queuedWriteOf({ body }: ScopedRequest): Bearer['delivers'] {
   return typeof actedAt === 'string'
     ? { actedAt: Date.parse(actedAt) }
     : undefined;
+}
+
+/** Reads and bedside writes act only through their transaction. A background read may share its work. */
+function isRepeatable(
+  { queued, background }: MemberOptions,
+  { method }: ScopedRequest,
+): boolean {
+  return queued ?? (method === 'GET' && !background);
 }
 
 /** Applies a route's policy, and runs its handler inside the request's transaction. */
@@ -78,15 +92,18 @@ export class AccessInterceptor implements NestInterceptor {
       await inTransaction(asyncNoop);
       return this.longRequests.run(response, inTransaction, handle);
     }
-    const enter = (): Promise<unknown> =>
-      policy.kind === 'user'
-        ? this.gate.asUser(bearer, handle)
-        : this.gate.asMember(
-            bearer,
-            centreOf(request),
-            policy.permission,
-            handle,
-          );
+    const enter = (): Promise<unknown> => {
+      if (policy.kind === 'user') return this.gate.asUser(bearer, handle);
+      const way = isRepeatable(policy, request)
+        ? 'asReturningMember'
+        : 'asMember';
+      return this.gate[way](
+        bearer,
+        centreOf(request),
+        policy.permission,
+        handle,
+      );
+    };
     const reply = await (policy.kind === 'member' && policy.background
       ? this.inBackground(request, enter)
       : enter());

@@ -1,23 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import type { Permission, Role } from '@santun/domain/access';
+import { can, type Permission } from '@santun/domain/access';
 import type { Membership } from '@santun/domain/accounts';
 import { message } from '@santun/domain/text';
-import type { Instant } from '@santun/domain/time';
 import { sql } from 'drizzle-orm';
-import { sessions, type SessionState } from '../accounts/accounts.tables.ts';
+import { LruMap } from 'toad-cache';
 import { Database } from '../platform/database/database.ts';
-import { prepared, rowsOf } from '../platform/database/queries.ts';
-import {
-  rowSecurityBinds,
-  RowSecurityBypassed,
-} from '../platform/database/row-security.ts';
-import type {
-  MemberScope,
-  Transaction,
-  UserScope,
-} from '../platform/database/scope.ts';
+import { rowsOf, together } from '../platform/database/queries.ts';
+import type { MemberScope, UserScope } from '../platform/database/scope.ts';
 import { demand, notSignedIn, Problem } from '../platform/http/problem.ts';
 import { Signer } from '../platform/signer.ts';
+import { enter, enterAsBefore, NotAsBefore } from './entry.ts';
 
 /** What a token proves. */
 export interface Bearer {
@@ -32,47 +24,9 @@ interface Claims {
   sid: string;
 }
 
-// The phone's corrected clock is right only to within a slow reply.
-const CLOCK_SLACK_MS = 30_000;
+type Standing = Pick<MemberScope, 'role' | 'timezone'>;
 
-const enterAsUser = prepared(db =>
-  db
-    .select({
-      state: sql<SessionState>`state`,
-      endedAt: sql<Instant | null>`ended_at`.mapWith(sessions.ended_at),
-      role: sql<Role | null>`role`,
-      timezone: sql<string>`timezone`,
-      isBound: rowSecurityBinds,
-    })
-    .from(
-      sql`enter_as_user(${sql.placeholder('sessionId')}, ${sql.placeholder('userId')}, ${sql.placeholder('centreId')})`,
-    ),
-);
-
-async function enter(
-  transaction: Transaction,
-  bearer: Bearer,
-  centreId: string | null,
-): Promise<{ role: Role | null; timezone: string }> {
-  const [entry] = await enterAsUser(transaction).execute({
-    ...bearer,
-    centreId,
-  });
-  if (entry?.state === 'needs_password')
-    throw new Problem(
-      403,
-      'password_change_required',
-      message('core.passwordChangeRequired'),
-    );
-  const wasQueuedInTime =
-    entry?.state === 'signed_out' &&
-    bearer.delivers &&
-    bearer.delivers.actedAt <= Date.parse(entry.endedAt) + CLOCK_SLACK_MS;
-  if (!entry || !(entry.state === 'open' || wasQueuedInTime))
-    throw notSignedIn();
-  if (!entry.isBound) throw new RowSecurityBypassed();
-  return entry;
-}
+const REMEMBERED_SIGN_INS = 5000;
 
 export function ownMemberships(scope: UserScope): Promise<Membership[]> {
   return rowsOf<Membership>(scope, sql`select * from own_memberships()`);
@@ -81,6 +35,9 @@ export function ownMemberships(scope: UserScope): Promise<Membership[]> {
 /** The only way from a token to a transaction, for requests and sockets alike. */
 @Injectable()
 export class Gate {
+  /** By sign-in and centre. Only a guess, which the database checks at every use. */
+  private readonly standings = new LruMap<Standing>(REMEMBERED_SIGN_INS);
+
   constructor(
     private readonly database: Database,
     private readonly signer: Signer,
@@ -129,6 +86,8 @@ export class Gate {
       const { role, timezone } = await enter(transaction, bearer, centreId);
       if (!role)
         throw new Problem(403, 'not_a_member', message('core.notMember'));
+      if (!bearer.delivers)
+        this.standings.set(bearer.sessionId + centreId, { role, timezone });
       const scope: MemberScope = {
         ...transaction,
         userId: bearer.userId,
@@ -139,5 +98,35 @@ export class Gate {
       demand(scope, permission);
       return work(scope);
     });
+  }
+
+  /**
+   * As `asMember`, a round trip sooner: the work starts as the member that this sign-in last was.
+   * If that has changed, its queries fail and it starts again, so it may act only through `scope.db`.
+   */
+  async asReturningMember<Result>(
+    bearer: Bearer,
+    centreId: string,
+    permission: Permission,
+    work: (scope: MemberScope) => Promise<Result>,
+  ): Promise<Result> {
+    const { userId, sessionId, delivers } = bearer;
+    const standing = this.standings.get(sessionId + centreId);
+    if (!standing || delivers || !can(standing.role, permission))
+      return this.asMember(bearer, centreId, permission, work);
+    try {
+      return await this.database.transaction(async transaction => {
+        const scope = { ...transaction, ...standing, userId, centreId };
+        const [, result] = await together(
+          enterAsBefore(scope, bearer),
+          work(scope),
+        );
+        return result;
+      });
+    } catch (error) {
+      if (!(error instanceof NotAsBefore)) throw error;
+      this.standings.delete(sessionId + centreId);
+      return this.asMember(bearer, centreId, permission, work);
+    }
   }
 }

@@ -22,7 +22,7 @@ interface RouteOptions {
   queued?: boolean;
 }
 
-interface MemberOptions extends RouteOptions {
+export interface MemberOptions extends RouteOptions {
   /** Work that takes seconds and reports its progress. The `@Scope()` is a `LongWork`. */
   long?: boolean;
   /** A large read that every phone repeats unasked. One runs at a time, so that a crowd of them cannot shut writes out. */

@@ -19,7 +19,7 @@ import { AlertsService } from '../alerts/alerts.service.ts';
 import { amend } from '../amendments/amendments.ts';
 import { claimWrite } from '../audit/audit.ts';
 import { preparedInsert } from '../platform/database/prepared-insert.ts';
-import { found, prepared } from '../platform/database/queries.ts';
+import { found, prepared, together } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { notInFuture } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
@@ -52,10 +52,10 @@ export class VitalsService {
     { id = randomUUID(), ...input }: NewReading,
   ): Promise<VitalReading> {
     const detail = { ...input, resident_id: residentId };
-    const [resident, isNew] = await Promise.all([
+    const [resident, isNew] = await together(
       selectScale(scope).execute({ residentId }),
       claimWrite(scope, id, { action: 'vitals.record', subjectId: id, detail }),
-    ]);
+    );
     const { spo2_scale } = found(resident);
     if (!isNew) return this.readings.get(scope, id);
 

@@ -48,6 +48,26 @@ export function isAmong(column: PgColumn, ids: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
+/**
+ * As `Promise.all`, for steps of more than one query. Their first queries share a round trip
+ * and run in this order. A failure waits for the other steps, so that none outlives the transaction.
+ */
+export async function together<Results extends unknown[]>(
+  ...steps: {
+    [Index in keyof Results]: Promise<Results[Index]>;
+  }
+): Promise<Results> {
+  return (await Promise.allSettled(steps)).map(outcome => {
+    if (outcome.status === 'rejected') throw outcome.reason;
+    return outcome.value;
+  }) as Results;
+}
+
+/** The database's code for why it refused a query. */
+export function sqlStateOf(error: unknown): string | undefined {
+  return (error as { cause?: { code?: string } }).cause?.code;
+}
+
 /** True when the database refused a write because of this constraint. */
 export function violates(error: unknown, constraint: string): boolean {
   return (

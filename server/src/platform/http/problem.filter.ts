@@ -14,6 +14,7 @@ import {
 import { mapValues } from 'es-toolkit';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../database/driver.ts';
+import { sqlStateOf } from '../database/queries.ts';
 import { Log } from '../log.ts';
 import {
   conflict,
@@ -32,7 +33,7 @@ export function asProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (error instanceof DatabaseUnavailable) return unavailable();
   // The database holds the invariants, so a lost race surfaces as one of its refusals.
-  const sqlState = (error as { cause?: { code?: string } }).cause?.code;
+  const sqlState = sqlStateOf(error);
   if (sqlState === DEADLOCK) return unavailable();
   if (sqlState === FOREIGN_KEY_VIOLATION) return notFound();
   if (sqlState === UNIQUE_VIOLATION || sqlState === EXCLUSION_VIOLATION)
