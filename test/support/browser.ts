@@ -9,7 +9,7 @@ export const PHONE = { width: 360, height: 740 };
 export const DESKTOP = { width: 1280, height: 800 };
 
 /** What a person does on a page. Covered screens stay mounted, so only what shows is matched. */
-export function personAt(page: Page, { serviceWorkers = 'allow' } = {}) {
+export function personAt(page: Page) {
   const showing = locator => locator.filter({ visible: true });
   // A sheet is drawn last, over whatever has the same name beneath it.
   const control = (role, name) =>
@@ -47,13 +47,9 @@ export function personAt(page: Page, { serviceWorkers = 'allow' } = {}) {
     goTo: (path: string) =>
       settle().then(() => page.goto(new URL(`/app/${path}`, page.url()).href)),
     reload: () => settle().then(() => page.reload()),
-    /** The network is lost only once the device holds the app and what it was reading. */
+    /** The network is lost only once the device holds what it was reading. */
     async setOffline(isOffline: boolean) {
-      if (isOffline) {
-        if (serviceWorkers === 'allow')
-          await page.waitForFunction(() => navigator.serviceWorker.controller);
-        await settle();
-      }
+      if (isOffline) await settle();
       await page.context().setOffline(isOffline);
       if (isOffline) await settle();
     },
@@ -98,7 +94,10 @@ export async function startBrowser(serverUrl: string) {
     context.on('weberror', webError => pageErrors.push(webError.error()));
     const page = await context.newPage();
     await page.goto(`${serverUrl}/app/${path}`);
-    return personAt(page, options);
+    // A page that is loading just as the service worker takes over is never served by it.
+    if (options.serviceWorkers !== 'block')
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+    return personAt(page);
   }
 
   return {
