@@ -6,7 +6,7 @@ import {
 } from '@nestjs/common';
 import { CENTRE_HEADER, isUuid } from '@santun/domain/core';
 import { message } from '@santun/domain/text';
-import { asyncNoop, memoize, Mutex } from 'es-toolkit';
+import { asyncNoop, memoize, Semaphore } from 'es-toolkit';
 import type { FastifyReply } from 'fastify';
 import { from, lastValueFrom, type Observable } from 'rxjs';
 import { forbidden, Problem } from '../platform/http/problem.ts';
@@ -20,6 +20,8 @@ import {
   type ScopedRequest,
 } from './policy.ts';
 import { Replays } from './replays.ts';
+
+const BACKGROUND_READS_AT_ONCE = 3;
 
 export function centreOf({ headers }: ScopedRequest): string {
   const centreId = headers[CENTRE_HEADER];
@@ -46,9 +48,9 @@ function isRepeatable(
 /** Applies a route's policy, and runs its handler inside the request's transaction. */
 @Injectable()
 export class AccessInterceptor implements NestInterceptor {
-  // A line for each route, so that news of a dose never waits behind a handover.
-  private readonly lineFor = memoize<(route?: string) => Mutex>(
-    () => new Mutex(),
+  // A line for each route, so that a chart never waits behind a handover.
+  private readonly lineFor = memoize<(route?: string) => Semaphore>(
+    () => new Semaphore(BACKGROUND_READS_AT_ONCE),
   );
 
   constructor(

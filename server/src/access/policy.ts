@@ -25,7 +25,7 @@ interface RouteOptions {
 export interface MemberOptions extends RouteOptions {
   /** Work that takes seconds and reports its progress. The `@Scope()` is a `LongWork`. */
   long?: boolean;
-  /** A large read that every phone repeats unasked. One runs at a time, so that a crowd of them cannot shut writes out. */
+  /** A large read that every phone repeats unasked. Few run at a time, so that a crowd of them cannot shut writes out. */
   background?: boolean;
 }
 

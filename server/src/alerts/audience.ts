@@ -1,9 +1,10 @@
 import { can, type Permission, type Role } from '@santun/domain/access';
 import { canMute, type AlertGroup } from '@santun/domain/alerts';
 import type { Language } from '@santun/domain/text';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { users } from '../accounts/accounts.tables.ts';
 import { centres, memberships } from '../centres/centres.tables.ts';
+import { prepared } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { onShiftUserIds } from '../roster/on-shift.ts';
 import { alertPreferences } from './alerts.tables.ts';
@@ -41,14 +42,8 @@ function choose(members: Recipient[], audience: Audience): Recipient[] {
   return nurses.length > 0 ? nurses : choose(members, NURSES_AND_MANAGEMENT);
 }
 
-/** The active members in an audience, and whether each has muted this group. */
-export async function recipientsOf(
-  scope: CentreScope,
-  audience: Audience,
-  group: AlertGroup,
-): Promise<Recipient[]> {
-  const onShift = await onShiftUserIds(scope);
-  const rows = await scope.db
+const selectMembers = prepared(db =>
+  db
     .select({
       id: users.id,
       role: memberships.role,
@@ -64,10 +59,22 @@ export async function recipientsOf(
       alertPreferences,
       and(
         eq(alertPreferences.user_id, users.id),
-        eq(alertPreferences.group, group),
+        eq(alertPreferences.group, sql.placeholder('group')),
       ),
     )
-    .where(eq(memberships.active, true));
+    .where(eq(memberships.active, true)),
+);
+
+/** The active members in an audience, and whether each has muted this group. */
+export async function recipientsOf(
+  scope: CentreScope,
+  audience: Audience,
+  group: AlertGroup,
+): Promise<Recipient[]> {
+  const [onShift, rows] = await Promise.all([
+    onShiftUserIds(scope),
+    selectMembers(scope).execute({ group }),
+  ]);
   const members = rows.map(({ muted, ...row }) => {
     const member = { ...row, isOnShift: onShift.includes(row.id) };
     return { ...member, isMuted: muted === true && canMute(group, member) };
