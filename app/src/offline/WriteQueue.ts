@@ -6,11 +6,11 @@ import type { ApiClient } from '../api/ApiClient.ts';
 import { Backoff } from '../api/Backoff.ts';
 import { Emitter } from '../api/Emitter.ts';
 import { failureOf, isRefusal, type Failure } from '../api/failure.ts';
-import { isPartKey, partKeys, partsOf } from './attachments.ts';
 import { BlockedWrites } from './BlockedWrites.ts';
 import type { CorrectedClock } from './CorrectedClock.ts';
 import { deliver } from './deliver.ts';
 import { oneAtATime } from './oneAtATime.ts';
+import { isPartKey, partCount, partKeys, partsOf } from './parts.ts';
 
 // As long as the phone holds doses for: until then a cached list may predate the write.
 const SENT_KEPT_HOURS = 72;
@@ -66,6 +66,8 @@ type QueueStorage = Pick<
 const isWaiting = ({ state }: QueuedWrite): boolean => state === 'waiting';
 const isUpload = (write: QueuedWrite): boolean =>
   Boolean(write.attachment_length);
+const attachmentKeys = ({ id, attachment_length = 0 }: QueuedWrite): string[] =>
+  partKeys(id, partCount(attachment_length));
 
 /**
  * Bedside writes, stored before they are sent and until the server has them.
@@ -141,7 +143,7 @@ export class WriteQueue {
   }
 
   async attachmentOf(write: QueuedWrite): Promise<string> {
-    const keys = partKeys(write);
+    const keys = attachmentKeys(write);
     const parts = await this.storage.getMany(keys);
     return keys.map(key => parts[key]).join('');
   }
@@ -154,7 +156,7 @@ export class WriteQueue {
       );
       if (gone.length === 0) return this.writes;
       await this.storage.removeMany(
-        gone.flatMap(write => [write.id, ...partKeys(write)]),
+        gone.flatMap(write => [write.id, ...attachmentKeys(write)]),
       );
       this.stored.emit();
       return difference(this.writes, gone);
@@ -237,12 +239,12 @@ export class WriteQueue {
     const json = JSON.stringify(write);
     if (attachment)
       await this.storage.setMany({
-        ...partsOf(write, attachment),
+        ...partsOf(write.id, attachment),
         [write.id]: json,
       });
     else await this.storage.setItem(write.id, json);
     if (isUpload(write) && write.state === 'sent')
-      await this.storage.removeMany(partKeys(write));
+      await this.storage.removeMany(attachmentKeys(write));
     this.stored.emit();
     return [...this.writes.filter(({ id }) => id !== write.id), write];
   }

@@ -1,11 +1,14 @@
 import { addHours, type Instant } from '@santun/domain/time';
-import { range } from 'es-toolkit';
 import { reportCrash } from '../device/crashReports.ts';
 import { cacheStorage } from '../device/storage.ts';
+import {
+  isPartKey,
+  partCount,
+  partKeys,
+  partsOf,
+  wholeKeyOf,
+} from './parts.ts';
 
-// Android cannot read a very large row back, so a long list is stored in parts.
-const PART_LENGTH = 200_000;
-const PART_MARK = '\n';
 const REST_MS_PER_PART = 1000;
 const KEPT_HOURS = 14 * 24;
 
@@ -22,9 +25,6 @@ interface Head {
 /** Storing a large value would be felt, so its key then rests, and its next value waits here. */
 const resting = new Map<string, { unwritten?: Cached }>();
 
-const partKey = (key: string, index: number): string =>
-  `${key}${PART_MARK}${index}`;
-
 // Escaped, so that no cut can fall between the halves of a rare character.
 const escapeSurrogates = (json: string): string =>
   json.replace(
@@ -36,11 +36,11 @@ export async function readCached(key: string): Promise<Cached | undefined> {
   const unwritten = resting.get(key)?.unwritten;
   if (unwritten) return unwritten;
   // Most values have one part, which then takes one trip to storage.
-  let stored = await cacheStorage.getMany([key, partKey(key, 0)]);
+  let stored = await cacheStorage.getMany([key, ...partKeys(key, 1)]);
   const head = stored[key];
   if (!head) return undefined;
   const { fetchedAt, parts } = JSON.parse(head) as Head;
-  const keys = range(parts).map(index => partKey(key, index));
+  const keys = partKeys(key, parts);
   if (parts > 1) stored = await cacheStorage.getMany(keys);
   return {
     fetchedAt,
@@ -63,29 +63,24 @@ export async function writeCached(key: string, cached: Cached): Promise<void> {
   if (pause) return void (pause.unwritten = cached);
   const { value, fetchedAt } = cached;
   const json = escapeSurrogates(JSON.stringify(value));
-  const head: Head = { fetchedAt, parts: Math.ceil(json.length / PART_LENGTH) };
-  const entries = { [key]: JSON.stringify(head) };
-  for (const index of range(head.parts))
-    entries[partKey(key, index)] = json.slice(
-      index * PART_LENGTH,
-      (index + 1) * PART_LENGTH,
-    );
+  const head: Head = { fetchedAt, parts: partCount(json.length) };
   if (head.parts > 1) rest(key, head.parts * REST_MS_PER_PART);
-  await cacheStorage.setMany(entries);
+  await cacheStorage.setMany({
+    [key]: JSON.stringify(head),
+    ...partsOf(key, json),
+  });
 }
 
 export async function forgetCached(keys: string[]): Promise<void> {
   for (const key of keys) resting.delete(key);
   const stored = await cacheStorage.getAllKeys();
   await cacheStorage.removeMany(
-    stored.filter(key => keys.includes(key.split(PART_MARK)[0] ?? '')),
+    stored.filter(key => keys.includes(wholeKeyOf(key))),
   );
 }
 
 export async function cachedKeys(): Promise<string[]> {
-  return (await cacheStorage.getAllKeys()).filter(
-    key => !key.includes(PART_MARK),
-  );
+  return (await cacheStorage.getAllKeys()).filter(key => !isPartKey(key));
 }
 
 /** If both keys hold something, the newer stays. */
