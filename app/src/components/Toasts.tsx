@@ -14,6 +14,8 @@ import { useToastLine } from './toastLine.ts';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 7000;
+// The usual spring keeps a slow phone drawing for three times as long.
+const SLIDE = { type: 'timing', duration: 180 } as const;
 
 export function toast(
   text: string,
@@ -67,7 +69,12 @@ export function Toasts(): ReactElement {
       style={useStyles().region}
     >
       <TightText>
-        <Toast config={config} type="notice" topOffset={space.sm} />
+        <Toast
+          config={config}
+          type="notice"
+          topOffset={space.sm}
+          animationConfig={SLIDE}
+        />
       </TightText>
     </View>
   );

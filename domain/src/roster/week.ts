@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import type { Role } from '../access/index.ts';
 import type { LeaveType } from '../leave/index.ts';
 import type { StaffMember } from '../staff/index.ts';
@@ -96,10 +97,9 @@ export function peopleOf(
   search: string = '',
 ): StaffMember[] {
   const sought = search.trim().toLowerCase();
+  const shiftsOf = groupBy(shifts, ({ user_id }) => user_id);
   const listed = staff.filter(({ user_id, full_name, active }) => {
-    const wards = shifts
-      .filter(shift => shift.user_id === user_id)
-      .map(({ ward }) => ward);
+    const wards = (shiftsOf[user_id] ?? []).map(({ ward }) => ward);
     return (
       (active || wards.length > 0) &&
       [full_name, ...wards].some(text => text.toLowerCase().includes(sought))
@@ -146,9 +146,9 @@ export function coverOn(
       shift =>
         shift.kind === kind || (shift.start <= middle && middle < shift.end),
     );
+    const ids = new Set(covering.map(({ user_id }) => user_id));
     const people = staff.filter(
-      ({ user_id, active }) =>
-        active && covering.some(shift => shift.user_id === user_id),
+      ({ user_id, active }) => active && ids.has(user_id),
     );
     return {
       kind,

@@ -164,12 +164,14 @@ export function DoseForm({
     if (amended || status === 'entered_in_error')
       return t('medication.dose.saveChange');
     // The field may be scrolled out of sight, so the button itself says what it confirms.
-    const taken = validate(stockQuantity().required(), quantity);
-    return isGiving && entry.stock_unit && taken.ok
-      ? t('controlledDrugs.dose.record', {
+    if (isGiving && entry.stock_unit) {
+      const taken = validate(stockQuantity().required(), quantity);
+      if (taken.ok)
+        return t('controlledDrugs.dose.record', {
           amount: say(describeAmount(taken.value, entry.stock_unit)),
-        })
-      : t(`medication.dose.record.${status}`);
+        });
+    }
+    return t(`medication.dose.record.${status}`);
   }
 
   function followChange(changed: MarEntry): void {
