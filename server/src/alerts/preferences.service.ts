@@ -6,21 +6,26 @@ import {
   type PreferenceChange,
 } from '@santun/domain/alerts';
 import { message } from '@santun/domain/text';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { prepared } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { conflict, forbidden } from '../platform/http/problem.ts';
 import { onShiftUserIds } from '../roster/on-shift.ts';
 import { alertPreferences } from './alerts.tables.ts';
 
+const selectStored = prepared(db =>
+  db
+    .select()
+    .from(alertPreferences)
+    .where(eq(alertPreferences.user_id, sql.placeholder('userId'))),
+);
+
 @Injectable()
 export class PreferencesService {
   async list(scope: MemberScope): Promise<AlertPreference[]> {
-    const { db, role, userId } = scope;
+    const { role, userId } = scope;
     const [stored, onShift] = await Promise.all([
-      db
-        .select()
-        .from(alertPreferences)
-        .where(eq(alertPreferences.user_id, userId)),
+      selectStored(scope).execute({ userId }),
       onShiftUserIds(scope),
     ]);
     const member = { role, isOnShift: onShift.includes(userId) };
