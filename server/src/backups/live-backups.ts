@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import { Worker } from 'node:worker_threads';
 import { Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { Mutex, noop } from 'es-toolkit';
@@ -16,14 +16,19 @@ const WORKER = new URL('../../dist/backups/backup.worker.js', import.meta.url);
 /** The log keeps only an error's kind, so this one has its own. */
 class NoRoomForBackup extends OperatorError {}
 
-async function* backupOf(dataDir: string): AsyncGenerator<Buffer> {
+async function backUpOnThread(
+  dataDir: string,
+  destination: Writable,
+  signal: AbortSignal,
+): Promise<void> {
   const worker = new Worker(WORKER, { workerData: dataDir, stdout: true });
-  const ended = once(worker, 'exit');
-  ended.catch(noop);
   try {
-    yield* worker.stdout as AsyncIterable<Buffer>;
     // A failed thread's output also ends, and must not pass for a whole backup.
-    await ended;
+    await Promise.all([
+      pipeline(worker.stdout, destination, { signal, end: false }),
+      once(worker, 'exit'),
+    ]);
+    await finished(destination.end(), { readable: false });
   } finally {
     await worker.terminate();
   }
@@ -50,7 +55,7 @@ export class LiveBackups implements OnModuleDestroy {
     const { signal } = this.stopping;
     return this.inTurn(async () => {
       await this.copyDatabase(signal);
-      await pipeline(backupOf(this.scratch), destination, { signal });
+      await backUpOnThread(this.scratch, destination, signal);
     });
   }
 
