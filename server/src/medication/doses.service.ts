@@ -23,6 +23,7 @@ import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { claimWrite } from '../audit/audit.ts';
+import { together } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { Hook } from '../platform/hook.ts';
 import {
@@ -76,13 +77,15 @@ export class DosesService {
     doseId: string,
     { id = randomUUID(), ...body }: DoseReport,
   ): Promise<MarEntry | Problem> {
-    const isNew = await claimWrite(scope, id, {
-      action: 'dose.record',
-      subjectId: doseId,
-      detail: body,
-    });
     const report = timed(scope, id, body);
-    const open = await openOrder(scope, doseId, report.given_at);
+    const [isNew, open] = await together(
+      claimWrite(scope, id, {
+        action: 'dose.record',
+        subjectId: doseId,
+        detail: body,
+      }),
+      openOrder(scope, doseId, report.given_at),
+    );
     if (isNew) {
       const listed = entryOf(scope, open, doseId);
       const seen =
