@@ -14,7 +14,7 @@ import { tabsFor } from './tabs.ts';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 // By then Home has usually been refreshed.
-const SETTLING_MS = 500;
+const SETTLING_MS = 1000;
 
 function useHasSettled(): boolean {
   const [hasSettled, setHasSettled] = useState(false);
