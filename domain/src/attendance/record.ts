@@ -100,18 +100,26 @@ function presenceOf({ clock_in, clock_out, overran }: Clocked): Span {
   };
 }
 
+function arrivalFinder(
+  records: readonly Clocked[],
+): (shift: Rostered) => Clocked | undefined {
+  const stays = sortBy(records, ['clock_in'])
+    .filter(({ voided }) => !voided)
+    .map(record => ({ record, presence: presenceOf(record) }));
+  return shift =>
+    stays.find(
+      ({ record, presence }) =>
+        overlaps(shift, presence) && record.user_id === shift.user_id,
+    )?.record;
+}
+
 /** The record with which a shift's person first turned up for it. */
 export function arrivalFor(
   shift: Rostered,
   records: readonly Clocked[],
 ): Clocked | undefined {
-  const during = records.filter(
-    record =>
-      record.user_id === shift.user_id &&
-      !record.voided &&
-      overlaps(shift, presenceOf(record)),
-  );
-  return sortBy(during, ['clock_in'])[0];
+  const own = records.filter(({ user_id }) => user_id === shift.user_id);
+  return arrivalFinder(own)(shift);
 }
 
 /** The shifts that ended with neither an arrival nor approved leave. */
@@ -121,11 +129,9 @@ export function missedShifts<Planned extends Rostered>(
   leave: readonly RosterLeave[],
   now: Instant,
 ): Planned[] {
+  const arrivalOf = arrivalFinder(records);
   return shifts.filter(
-    shift =>
-      shift.end <= now &&
-      !arrivalFor(shift, records) &&
-      !isOnLeave(leave, shift),
+    shift => shift.end <= now && !arrivalOf(shift) && !isOnLeave(leave, shift),
   );
 }
 
@@ -134,9 +140,10 @@ export function lateArrivals(
   shifts: readonly Rostered[],
   records: readonly Clocked[],
 ): Map<string, number> {
+  const arrivalOf = arrivalFinder(records);
   const late = new Map<string, number>();
   for (const shift of shifts) {
-    const arrival = arrivalFor(shift, records);
+    const arrival = arrivalOf(shift);
     if (!arrival) continue;
     const minutes = wholeMinutes(shift.start, arrival.clock_in);
     if (minutes > LATE_AFTER_MINUTES) late.set(arrival.id, minutes);
