@@ -1,12 +1,14 @@
 import { beforeEach, expect, test } from 'vitest';
 import {
   addCentre,
+  addMember,
   addResident,
   ok,
   PASSWORD,
   startServer,
 } from '../../server/test/index.ts';
 import { addOrder, marOf } from '../../server/test/medication.ts';
+import { seesCentre } from '../support/accounts.ts';
 import { personAt, startBrowser } from '../support/browser.ts';
 import { setPin } from '../support/ward-phone.ts';
 
@@ -89,6 +91,19 @@ test('two people share a round offline, and each dose arrives under its giver', 
       ['Amlodipine', centre.caregiver.id],
       ['Metformin', centre.nurse.id],
     ]);
+});
+
+test('a member of two centres sets a PIN, and it opens the centre that they were in', async () => {
+  const other = await addCentre(server, 'Pusat Jagaan Damai');
+  await addMember(server, other.id, 'nurse', centre.nurse);
+  const phone = await browser.open();
+  await phone.signIn(centre.nurse.email);
+  await phone.tap(new RegExp(other.name));
+  await setPin(phone, PINS.nurse);
+
+  await phone.tap(/Lock, or change user/);
+  await phone.type('Your PIN', PINS.nurse);
+  await seesCentre(phone, other.name);
 });
 
 test('an idle phone hides an open sheet from eyes, screen readers and keys, and keeps what was typed', async () => {

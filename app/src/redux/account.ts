@@ -7,7 +7,6 @@ import { forgiveWrongTries } from '../api/pins.ts';
 import { toast } from '../components/Toasts.tsx';
 import { i18n } from '../i18n/i18n.ts';
 import { deviceChanged } from './device.ts';
-import { isLocked } from './lock.ts';
 import { changeSession } from './persistence.ts';
 import {
   centreChosen,
@@ -23,7 +22,10 @@ export const readMe = (userId: string): Promise<Me> =>
   client.request({ url: '/me', caller: { userId } });
 
 /** With a temporary password it only keeps the tokens, which can do no more than change it. */
-export async function signIn(data: Login): Promise<SignIn> {
+export async function signIn(
+  data: Login,
+  { keepsScreens = false } = {},
+): Promise<SignIn> {
   const tokens = await client.request<SignIn>({
     method: 'POST',
     url: '/auth/login',
@@ -33,12 +35,11 @@ export async function signIn(data: Login): Promise<SignIn> {
   (await credentials.replaceSignIn(tokens)).forEach(endOnServer);
   if (tokens.must_change_password) return tokens;
   const me = await readMe(tokens.user_id);
-  const state = store.getState();
-  const kept = { ...state.session, me };
-  // A password that only opens the lock leaves the screens behind it as they are.
-  const onlyUnlocks =
-    isLocked(state) && state.session.me?.id === me.id && membershipOf(kept);
-  await changeSession(onlyUnlocks ? resumed(kept) : signedIn(me));
+  const { session } = store.getState();
+  const kept = { ...session, me };
+  // For a password that only opens the lock or confirms a new PIN.
+  const stays = keepsScreens && session.me?.id === me.id && membershipOf(kept);
+  await changeSession(stays ? resumed(kept) : signedIn(me));
   await forgiveWrongTries(credentials, tokens.user_id);
   return tokens;
 }

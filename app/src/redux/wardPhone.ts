@@ -22,7 +22,7 @@ const REVIEW_MS = 5 * 60_000;
 
 /** Takes the password, or whoever found the phone open could give themselves a way back in. */
 export async function setPin(login: Login, typed: string): Promise<void> {
-  await signIn(login);
+  await signIn(login, { keepsScreens: true });
   const pin = await hashPin(typed);
   const { device, session } = store.getState();
   const { me, centreId } = session;

@@ -31,7 +31,10 @@ function ByPassword({ person }: { person: Me }): ReactElement {
     schema: passwordOnlySchema,
     draft: { password: '' },
     async onSubmit({ password }) {
-      const tokens = await signIn({ email: person.email, password });
+      const tokens = await signIn(
+        { email: person.email, password },
+        { keepsScreens: true },
+      );
       // The sign-in screen is where a temporary password is replaced.
       if (tokens.must_change_password) await signOut(person.id);
     },
