@@ -12,7 +12,7 @@ export const imports = {
   limits: 'Excel (.xlsx) or CSV, up to {{megabytes}} MB and {{rows}} rows',
   needed: 'Columns needed, in any order',
   template: 'No list yet?',
-  templateHint: 'Fill in the template, and save it as .xlsx.',
+  templateHint: 'Fill in the template, and save it as an Excel workbook.',
   downloadTemplate: 'Download the template',
   chooseFile: 'Choose a file',
   anotherFile: 'Choose another file',

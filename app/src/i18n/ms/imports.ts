@@ -15,7 +15,7 @@ export const imports: typeof english = {
     'Excel (.xlsx) atau CSV, sehingga {{megabytes}} MB dan {{rows}} baris',
   needed: 'Lajur yang diperlukan, dalam apa-apa susunan',
   template: 'Belum ada senarai?',
-  templateHint: 'Isi templat, kemudian simpan sebagai .xlsx.',
+  templateHint: 'Isi templat, kemudian simpan sebagai buku kerja Excel.',
   downloadTemplate: 'Muat turun templat',
   chooseFile: 'Pilih fail',
   anotherFile: 'Pilih fail lain',

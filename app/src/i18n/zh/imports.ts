@@ -14,7 +14,7 @@ export const imports: typeof english = {
   limits: 'Excel（.xlsx）或 CSV，最多 {{megabytes}} MB、{{rows}} 行',
   needed: '必需的列（顺序不限）',
   template: '还没有名单？',
-  templateHint: '填写模板后，另存为 .xlsx。',
+  templateHint: '填写模板后，另存为 Excel 工作簿。',
   downloadTemplate: '下载模板',
   chooseFile: '选择文件',
   anotherFile: '选择其他文件',

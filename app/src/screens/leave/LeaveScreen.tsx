@@ -38,9 +38,11 @@ function AccountCard({
   const [isAdjusting, setIsAdjusting] = useState(false);
   return (
     <Card>
-      {account.balances.filter(isInUse).map(balance => (
-        <BalanceMeter key={balance.type} balance={balance} />
-      ))}
+      <Column gap={space.gutter}>
+        {account.balances.filter(isInUse).map(balance => (
+          <BalanceMeter key={balance.type} balance={balance} />
+        ))}
+      </Column>
       {account.balances.some(({ adjustment }) => adjustment !== 0) && (
         <Fact label={t('leave.adjusted')} value={account.adjustment_reason} />
       )}
