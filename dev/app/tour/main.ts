@@ -1,12 +1,11 @@
 import { startInBrowser } from '../../../app/web/start.ts';
-import { api } from '../../../app/src/api/api.ts';
 import { i18n } from '../../../app/src/i18n/i18n.ts';
 import { rootNavigation } from '../../../app/src/navigation/routes.ts';
-import { clearCache } from '../../../app/src/offline/cache.ts';
 import { deviceChanged } from '../../../app/src/redux/device.ts';
 import { membershipOf } from '../../../app/src/redux/session.ts';
 import { store } from '../../../app/src/redux/store.ts';
 import type { Guide } from '../../screenshots/guide.ts';
+import { startForgetting, type Forget } from './forgetting.ts';
 import { itineraryFor } from './itinerary.ts';
 import { settle, stall, tap } from './page.ts';
 import { enter } from './scenes.ts';
@@ -14,6 +13,7 @@ import type { Stop, Undo } from './stop.ts';
 
 let itinerary: Stop[] = [];
 let undoScene: Undo | undefined;
+let forget: Forget | undefined;
 
 /** Starts from a new stack, so that no sheet or half-filled form of the last stop remains. */
 function open(name: string, params?: object): void {
@@ -48,6 +48,7 @@ globalThis.guide = {
       await undoScene();
       await settle();
     }
+    await forget?.(stop);
     undoScene = await stop.scene?.();
     if (stop.scene) await settle();
     if (stop.route) open(stop.route, stop.params);
@@ -55,8 +56,7 @@ globalThis.guide = {
     for (const words of stop.taps ?? []) await tap(words);
   },
   async forgetReads() {
-    await clearCache();
-    store.dispatch(api.util.resetApiState());
+    forget = await startForgetting();
   },
 } satisfies Guide;
 
