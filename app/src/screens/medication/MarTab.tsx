@@ -30,6 +30,7 @@ import { useToday } from '../../offline/useNow.ts';
 import { useCan, useTimezone } from '../../redux/hooks.ts';
 import { ForResident } from '../residents/ForResident.tsx';
 import { PresenceNotice } from '../residents/PresenceNotice.tsx';
+import { AllergyNotice } from '../residents/ResidentIdentity.tsx';
 import { AllergyClashes } from './AllergyClashes.tsx';
 import { AsNeededOrders, useAsNeeded } from './doses/AsNeededOrders.tsx';
 import { DoseRows } from './doses/DoseRows.tsx';
@@ -85,6 +86,7 @@ export function MarTab({
     <>
       <ScrollBody>
         <PresenceNotice resident={resident} />
+        <AllergyNotice resident={resident} />
         <AllergyClashes resident={resident} />
         <Stepper label={format.nearDay(day)} onStep={step} />
         <ReadingAge reading={reading} />

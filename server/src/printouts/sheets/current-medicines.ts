@@ -21,6 +21,7 @@ import { addDays, addHours, startOfDay } from '@santun/domain/time';
 import { partition, sortBy } from 'es-toolkit';
 import { readChart } from '../../medication/read-chart.ts';
 import type { Cell, Content, Table } from '../pdf/document.ts';
+import { allergyCell } from './identity.ts';
 import { because } from './history.ts';
 import { allergyWarning, directionsOf, readStops } from './orders.ts';
 import type { Printing } from './printing.ts';
@@ -93,8 +94,9 @@ function lastOmission(
 
 export async function currentMedicines(
   p: Printing,
-  { id, allergies, review_due_since }: Resident,
+  resident: Resident,
 ): Promise<Table[]> {
+  const { id, allergies, review_due_since } = resident;
   // Reaches into tomorrow, whose first dose may have been given early.
   const period = periodOf(
     startOfDay(addDays(p.today, -RECENT.days), p.timezone),
@@ -147,6 +149,7 @@ export async function currentMedicines(
     ...listTable({
       title: p.say('printouts.transfer.medicines', { total: active.length }),
       columns,
+      reminder: allergyCell(p, resident),
       rows: active.map(rowOf),
       empty: p.say('printouts.nothingRecorded'),
     }),

@@ -198,6 +198,15 @@ test('the transfer sheet says when each medicine last went in, and at what dose'
   );
 });
 
+test('every page of medicines on a transfer sheet names the allergies', async () => {
+  const allergic = await addResident(centre, { allergies: 'Prawns' });
+  for (let count = 1; count <= 25; count++)
+    await addOrder(nurse, allergic, { dose: `${count} mg` });
+
+  const { pages } = await print('transfer_sheet', { resident_id: allergic.id });
+  expect(pages[1].text).toMatch(/Allergies Prawns .*Amlodipine/);
+});
+
 test('the rounds follow the rooms, keep whoever is away, and leave no box for a recorded dose', async () => {
   const neighbour = await addResident(centre, {
     name: 'Wong Siew Lan',

@@ -65,15 +65,24 @@ interface List {
   title?: string;
   columns: [heading: string, width: number][];
   rows: Cell[][];
+  /** Repeated over the columns on each page. */
+  reminder?: Cell;
   /** Said in place of no rows. Without it, an empty list is left out. */
   empty?: string;
 }
 
-export function listTable({ title, columns, rows, empty }: List): Table[] {
+export function listTable({
+  title,
+  columns,
+  rows,
+  reminder,
+  empty,
+}: List): Table[] {
   if (rows.length === 0)
     return empty ? [factTable(title, 1, [cell(empty)])] : [];
   const widths = columns.map(([, width]) => width);
   const head = [columns.map(([text]) => heading(text))];
+  if (reminder) head.unshift([{ ...reminder, span: columns.length }]);
   return [{ ...tableOf('ruled', widths, rows), title, head }];
 }
 

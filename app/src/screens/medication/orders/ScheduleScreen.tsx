@@ -37,6 +37,7 @@ import { useToday } from '../../../offline/useNow.ts';
 import { useCan } from '../../../redux/hooks.ts';
 import { ForResident } from '../../residents/ForResident.tsx';
 import { PresenceNotice } from '../../residents/PresenceNotice.tsx';
+import { AllergyNotice } from '../../residents/ResidentIdentity.tsx';
 import { useActiveOrders } from '../useDoses.ts';
 import { doseAndRoute } from '../wording.ts';
 import { OrderSheet, type ListedOrder } from './OrderSheet.tsx';
@@ -151,7 +152,12 @@ function Schedule({ resident }: { resident: Resident }): ReactElement {
       <CardList
         reading={list === 'active' ? held : all}
         items={orders}
-        header={<PresenceNotice resident={resident} />}
+        header={
+          <>
+            <PresenceNotice resident={resident} />
+            <AllergyNotice resident={resident} />
+          </>
+        }
         renderItem={order => {
           const version = currentVersion(order);
           return (
