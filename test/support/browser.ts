@@ -16,7 +16,15 @@ export function personAt(page: Page) {
     showing(page.getByRole(role, { name, exact: true })).last();
   const field = (label: string) =>
     showing(page.getByLabel(label, { exact: true })).last();
-  const text = (words: string | RegExp) => showing(page.getByText(words));
+  // In a string, a space already matches a no-break space.
+  const text = (words: string | RegExp) =>
+    showing(
+      page.getByText(
+        words instanceof RegExp
+          ? new RegExp(words.source.replaceAll(' ', '\\s'), words.flags)
+          : words,
+      ),
+    );
   const hasShown = async (words: string | RegExp) =>
     (await text(words).count()) > 0 ||
     (await page.evaluate(toastsShown)).some(toast =>

@@ -1,3 +1,4 @@
+import { withWholeFacts } from '@santun/domain/text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,7 +29,7 @@ export function ListRow({
   children,
   onPress,
 }: Props): ReactElement {
-  const { hasLargeText } = useTheme();
+  const { hasLargeText, textScale } = useTheme();
   const hasPills = Children.toArray(children).length > 0;
   const movedDown = hasLargeText && trailing;
   const row = (
@@ -40,7 +41,7 @@ export function ListRow({
         </Typography>
         {detail ? (
           <Typography variant="caption" ink="muted">
-            {detail}
+            {withWholeFacts(detail, textScale)}
           </Typography>
         ) : null}
         {(hasPills || Boolean(movedDown)) && (

@@ -39,3 +39,20 @@ export function dotted(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "5 mg" is misread when a line ends inside it. */
+export function withWholeAmounts(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0');
+}
+
+const SHORT_FACT_LENGTH = 20;
+
+/** Lets a line end between dotted facts, but not inside a short one. */
+export function withWholeFacts(line: string, textScale = 1): string {
+  if (!line.includes('·')) return line;
+  return line.replace(/[^·\n ][^·\n]*[^·\n ]/g, fact =>
+    fact.length * textScale <= SHORT_FACT_LENGTH
+      ? fact.replace(/ /g, '\u00a0')
+      : withWholeAmounts(fact),
+  );
+}

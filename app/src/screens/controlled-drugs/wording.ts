@@ -3,7 +3,7 @@ import {
   type DrugEntry,
   type Register,
 } from '@santun/domain/controlled-drugs';
-import { dotted } from '@santun/domain/text';
+import { dotted, withWholeAmounts } from '@santun/domain/text';
 import { i18n, say } from '../../i18n/i18n.ts';
 
 export function amountIn({ unit }: Register, quantity: number): string {
@@ -12,11 +12,9 @@ export function amountIn({ unit }: Register, quantity: number): string {
 
 /** Whose stock it is, and the dose, which tells two orders of one drug apart. */
 export function orderOf({ resident_name, dose }: Register): string {
-  // "5 mg" is misread when a line ends inside it.
-  const unbroken = dose.replace(/(\d) /g, '$1\u00a0');
   return dotted(
     resident_name,
-    i18n.t('controlledDrugs.doseOf', { dose: unbroken }),
+    i18n.t('controlledDrugs.doseOf', { dose: withWholeAmounts(dose) }),
   );
 }
 
