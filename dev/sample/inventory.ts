@@ -31,8 +31,8 @@ const SHELVES: [category: ProductCategory, skuPrefix: string, Line[]][] = [
     'DRG',
     [
       ['Paracetamol 500 mg', 'strips', 120, 40, 1.1, 2],
-      ['Lactulose syrup, 200 ml', 'bottles', 17, 6, 13.4, 18],
-      ['Normal saline, 500 ml', 'bottles', 32, 12, 4.8, 7],
+      ['Lactulose syrup, 200 mL', 'bottles', 17, 6, 13.4, 18],
+      ['Normal saline, 500 mL', 'bottles', 32, 12, 4.8, 7],
       ['Zinc oxide cream', 'tubes', 21, 8, 8.9, 13],
     ],
   ],

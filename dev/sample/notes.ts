@@ -8,7 +8,7 @@ import { HISTORY_DAYS, type SampleHome } from './home.ts';
 
 const CLINICAL = [
   'Slept well. Finished all of breakfast and joined the chair exercises.',
-  'Makan tengah hari separuh sahaja. Minum 600 ml setakat ini. Akan galakkan minum lagi petang ini.',
+  'Makan tengah hari separuh sahaja. Minum 600 mL setakat ini. Akan galakkan minum lagi petang ini.',
   'Showered with one person helping. Skin intact, with no redness at the heels or sacrum.',
   'Family visited for an hour and brought porridge. In good spirits afterwards.',
   'Mengadu lutut kanan sengal selepas berjalan. Tiada bengkak. Jururawat sudah dimaklumkan.',

@@ -53,7 +53,7 @@ export const IN_HOUSE: SampleOrder[][] = [
       instructions: '30 minutes before the meal',
     }),
     order('Perindopril', '4 mg', '08:00'),
-    asNeeded('Lactulose', '15 ml', 'Constipation', 12, 2),
+    asNeeded('Lactulose', '15 mL', 'Constipation', 12, 2),
   ],
   [
     order('Fentanyl', '12 mcg/h', '09:00', {

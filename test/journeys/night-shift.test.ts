@@ -51,7 +51,7 @@ async function giveCareOffline(carer) {
   await carer.tap(/^Turn/);
   await carer.tap('Left side');
   await carer.tap(/^Drink/);
-  await carer.tap('200 ml');
+  await carer.tap('200 mL');
   await carer.sees('Offline · 2 records waiting');
   await carer.tap('Back');
 }
@@ -140,7 +140,7 @@ test('a night of offline care, a fall and a transfer is all in the morning hando
     'Went away',
     'Held while away',
     'Levothyroxine · 50 mcg',
-    'Fluids in 200 ml, out 0 ml · Turned once',
+    'Fluids in 200 mL, out 0 mL · Turned once',
   ])
     await incoming.sees(words);
   expect(

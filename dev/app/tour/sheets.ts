@@ -55,6 +55,10 @@ function atTheBedside({ resident: id, register, incident }: Records): Stop[] {
     beyond(care, 'fluids', [t('dailyCare.views.fluids')]),
     beyond(care, 'weight', [t('dailyCare.views.weight')]),
     beyond(care, 'meal', [t('dailyCare.kinds.meal')], 'care.record'),
+    beyond(care, 'weigh', [t('dailyCare.kinds.weight')], 'care.record'),
+    beyond(care, 'output', [t('dailyCare.kinds.output')], 'care.record'),
+    beyond(care, 'bowels', [t('dailyCare.kinds.bowels')], 'care.record'),
+    beyond(care, 'targets', [t('dailyCare.targets.title')], 'carePlans.write'),
     beyond(care, 'drink', [t('dailyCare.kinds.drink')], 'care.record'),
     beyond(at('MedicationSchedule', { id }), 'order', [oral]),
     beyond(

@@ -1,4 +1,4 @@
-import { maxBy, round } from 'es-toolkit';
+import { maxBy, range, round } from 'es-toolkit';
 import { addHours, type Instant } from '../time/index.ts';
 
 export interface Weighing {
@@ -52,4 +52,10 @@ export function significantLoss(
 /** So far from the last weight that the scale, or the typing, should be checked. */
 export function isDoubtfulWeight(kg: number, last: Weighing): boolean {
   return Math.abs(percentLost(last.weight_kg, kg)) >= DOUBTFUL_PERCENT;
+}
+
+/** Every tenth for at least 1 kg either way. They run in fives from a half kilogram, so that the last weight has no fixed place. */
+export function weightsNear({ weight_kg }: Weighing): number[] {
+  const lowestTenths = 5 * Math.floor(2 * weight_kg) - 10;
+  return range(25).map(step => (lowestTenths + step) / 10);
 }

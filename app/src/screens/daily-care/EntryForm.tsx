@@ -59,7 +59,7 @@ function WhatFields({ form }: { form: Form<Draft> }): ReactElement {
           form={form}
           name="volume_ml"
           label={t('dailyCare.fields.volume')}
-          unit="ml"
+          unit="mL"
           inputMode="numeric"
           required={isDrink}
         />

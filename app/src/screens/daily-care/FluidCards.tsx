@@ -120,7 +120,7 @@ export function WeekFluids({
     <Card>
       <Column role="table" aria-label={t('dailyCare.views.fluids')}>
         <Row role="row" gap={space.sm}>
-          {['ml', ...COLUMNS.map(name => t(`dailyCare.fluids.${name}`))].map(
+          {['mL', ...COLUMNS.map(name => t(`dailyCare.fluids.${name}`))].map(
             (heading, index) => (
               <Typography
                 key={heading}

@@ -61,7 +61,7 @@ export function TargetsSheet({
         form={form}
         name="fluid_target_ml"
         label={t('dailyCare.targets.fluidTarget')}
-        unit="ml"
+        unit="mL"
         inputMode="numeric"
       />
       <TextField
@@ -69,7 +69,7 @@ export function TargetsSheet({
         name="fluid_limit_ml"
         label={t('dailyCare.targets.fluidLimit')}
         hint={t('dailyCare.targets.fluidHint')}
-        unit="ml"
+        unit="mL"
         inputMode="numeric"
       />
     </FormSheet>

@@ -3,7 +3,6 @@ import type { CareKind } from '@santun/domain/daily-care';
 import { memoize } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { v4 as newId } from 'uuid';
 import {
   Button,
@@ -15,7 +14,7 @@ import {
   type Option,
 } from '../../components/index.ts';
 import { describeFailure } from '../../i18n/i18n.ts';
-import { space } from '../../theme/index.ts';
+import { size, space, themedStyles } from '../../theme/index.ts';
 import type { Care } from './useDailyCare.ts';
 import { useRecordCare, type NewCare } from './useRecordCare.ts';
 import { kindName } from './wording.ts';
@@ -51,18 +50,29 @@ export function FullFormButton({
 interface Props extends QuickEntryProps {
   /** Each makes at most one entry of each kind. */
   values: Option<NewCare[]>[];
+  prompt?: string;
+  /** The way to any other value, if that is not the full form. */
+  other?: ReactNode;
   /** What to know or choose first. */
   children?: ReactNode;
+}
+
+function shapeOf(entry?: NewCare): 'weight' | 'figure' | 'words' {
+  if (entry?.weight_kg) return 'weight';
+  return entry?.volume_ml ? 'figure' : 'words';
 }
 
 /** A sheet of large buttons, any of which saves at once. */
 export function UsualValues({
   values,
+  prompt,
+  other,
   children,
   ...props
 }: Props): ReactElement {
   const { care, kind, onSaved, onClose } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
   const record = useRecordCare(care.resident);
   // The ids last as long as the sheet, so that quick taps make one record.
   const [idOf] = useState(() =>
@@ -86,25 +96,31 @@ export function UsualValues({
       {save.failure && (
         <Notice tone="danger" text={describeFailure(save.failure)} />
       )}
-      <FieldFrame label={t('dailyCare.tapToSave')}>
+      <FieldFrame label={prompt ?? t('dailyCare.tapToSave')}>
         <Row wrap align="stretch" gap={space.sm}>
           {values.map(({ label, value }) => (
             <Button
               key={label}
               variant="secondary"
               label={label}
-              style={value[0]?.volume_ml ? styles.figure : styles.words}
+              style={styles[shapeOf(value[0])]}
               onPress={() => save.run(value)}
             />
           ))}
         </Row>
       </FieldFrame>
-      <FullFormButton {...props} />
+      {other ?? <FullFormButton {...props} />}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ textScale }) => ({
   words: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.sm },
   figure: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: space.sm },
-});
+  weight: {
+    flexGrow: 1,
+    flexBasis: '17%',
+    minWidth: size.touch * textScale,
+    paddingHorizontal: 0,
+  },
+}));

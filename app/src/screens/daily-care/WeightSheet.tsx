@@ -1,26 +1,29 @@
 import { validate } from '@santun/domain/core';
-import { careEntrySchema, isDoubtfulWeight } from '@santun/domain/daily-care';
-import { round } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import {
+  careEntrySchema,
+  isDoubtfulWeight,
+  weightsNear,
+} from '@santun/domain/daily-care';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   Button,
   FormSheet,
   Notice,
-  Row,
   TextField,
   useForm,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useRecordCare } from './useRecordCare.ts';
-import { FullFormButton, type QuickEntryProps } from './UsualValues.tsx';
-import { kg, kindName, signed } from './wording.ts';
-
-const STEPS_KG = [-1, -0.1, 0, 0.1, 1];
+import {
+  FullFormButton,
+  UsualValues,
+  type QuickEntryProps,
+} from './UsualValues.tsx';
+import { kg, kindName } from './wording.ts';
 
 /** It opens empty, so that Save alone cannot record a weight that nobody measured. */
-export function WeightSheet(props: QuickEntryProps): ReactElement {
+function TypedWeight(props: QuickEntryProps): ReactElement {
   const { care, kind, onSaved, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
@@ -37,14 +40,6 @@ export function WeightSheet(props: QuickEntryProps): ReactElement {
   const last = care.weighings.at(-1);
   const draft = validate(careEntrySchema, form.watch());
   const entered = draft.ok ? draft.value.weight_kg : null;
-
-  function step(by: number, lastKg: number): void {
-    const next = by === 0 ? lastKg : round((entered ?? lastKg) + by, 2);
-    form.setValue('weight_kg', String(next), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-  }
 
   return (
     <FormSheet
@@ -72,25 +67,34 @@ export function WeightSheet(props: QuickEntryProps): ReactElement {
         inputMode="decimal"
         required
       />
-      {last && (
-        <Row gap={6} align="stretch">
-          {STEPS_KG.map(by => (
-            <Button
-              key={by}
-              compact
-              variant="secondary"
-              label={by === 0 ? t('dailyCare.weight.same') : signed(by)}
-              style={styles.step}
-              onPress={() => step(by, last.weight_kg)}
-            />
-          ))}
-        </Row>
-      )}
       <FullFormButton {...props} />
     </FormSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  step: { flex: 1, paddingHorizontal: 0 },
-});
+/** The last weight is neither shown nor marked among the values, so that it is not copied. */
+export function WeightSheet(props: QuickEntryProps): ReactElement {
+  const { t } = useTranslation();
+  const [isTyping, setIsTyping] = useState(false);
+  // Fixed when the sheet opens, so that a colleague's entry moves nothing under the thumb.
+  const [last] = useState(props.care.weighings.at(-1));
+  if (isTyping || !last) return <TypedWeight {...props} />;
+  return (
+    <UsualValues
+      {...props}
+      prompt={t('dailyCare.weight.tapReading')}
+      values={weightsNear(last).map(weight_kg => ({
+        label: weight_kg.toFixed(1),
+        value: [{ kind: 'weight', weight_kg }],
+      }))}
+      other={
+        <Button
+          compact
+          variant="plain"
+          label={t('dailyCare.weight.other')}
+          onPress={() => setIsTyping(true)}
+        />
+      }
+    />
+  );
+}

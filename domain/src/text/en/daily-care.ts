@@ -1,8 +1,8 @@
 export const dailyCare = {
   limitTooLow: 'The limit cannot be below the target.',
-  ml: '{{value}} ml',
+  ml: '{{value}} mL',
   kg: '{{value}} kg',
-  inAndOut: 'Fluids in {{in_ml}} ml, out {{out_ml}} ml',
+  inAndOut: 'Fluids in {{in_ml}} mL, out {{out_ml}} mL',
   unmeasured: 'Output not measured: {{times}}',
   replaced: 'Recorded again later',
   targets: {

@@ -2,9 +2,9 @@ import type { dailyCare as english } from '../en/daily-care.ts';
 
 export const dailyCare: typeof english = {
   limitTooLow: 'Had tidak boleh kurang daripada sasaran.',
-  ml: '{{value}} ml',
+  ml: '{{value}} mL',
   kg: '{{value}} kg',
-  inAndOut: 'Cecair masuk {{in_ml}} ml, keluar {{out_ml}} ml',
+  inAndOut: 'Cecair masuk {{in_ml}} mL, keluar {{out_ml}} mL',
   unmeasured: 'Keluaran tidak disukat: {{times}}',
   replaced: 'Direkodkan semula kemudian',
   targets: {

@@ -2,9 +2,9 @@ import type { dailyCare as english } from '../en/daily-care.ts';
 
 export const dailyCare: typeof english = {
   limitTooLow: '上限不能低于目标。',
-  ml: '{{value}} ml',
+  ml: '{{value}} mL',
   kg: '{{value}} kg',
-  inAndOut: '入量 {{in_ml}} ml，出量 {{out_ml}} ml',
+  inAndOut: '入量 {{in_ml}} mL，出量 {{out_ml}} mL',
   unmeasured: '未计量的排出：{{times}} 次',
   replaced: '之后已重新记录',
   targets: {

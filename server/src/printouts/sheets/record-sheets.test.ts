@@ -105,7 +105,7 @@ test('the transfer sheet has what followed a fall, a fluid limit and the last in
   await add('daily-care', { kind: 'meal', meal: 'dinner', detail: 'half' });
   server.clock.set('2027-03-06 07:00');
   const { text } = await print('transfer_sheet');
-  expectAll(text, '07:00: Now drowsy', 'Daily fluid limit: 900 ml');
+  expectAll(text, '07:00: Now drowsy', 'Daily fluid limit: 900 mL');
   expect(text).toMatch(/18:30 Dinner · Ate half 1 Mar 2027\D+07:00 Bowels/);
 });
 
@@ -117,8 +117,8 @@ test('the whole record says which of two records of a meal counts, and that outp
   await add('daily-care', { kind: 'output', detail: 'wet_pad' });
   expectAll(
     (await print('whole_record')).text,
-    'Fluids in 250 ml, out 0 ml Output not measured: 1',
-    '100 ml Recorded again later',
+    'Fluids in 250 mL, out 0 mL Output not measured: 1',
+    '100 mL Recorded again later',
   );
 });
 
@@ -245,7 +245,7 @@ test('the whole record holds every area, past the first page of each list, with 
     'Reason: Wrong night Before this change: Entry 0.',
     'Entry 1. Entered in error · Kavitha Raman',
     'Pulse 72/min',
-    'Water · 200 ml',
+    'Water · 200 mL',
     'Order the frame Removed from the plan Done · Siti Aminah',
     'Walk to lunch Every day Removed from the plan 1 Mar 2027 Done',
     'Awaiting witness 1 tablet 19 tablets',

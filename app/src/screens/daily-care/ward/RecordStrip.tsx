@@ -143,7 +143,7 @@ const useStyles = themedStyles(({ colours }) => ({
     flexGrow: 1,
     minWidth: size.touch,
     minHeight: size.touch,
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.field,
