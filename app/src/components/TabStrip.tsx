@@ -42,7 +42,7 @@ export const TabStrip = keptControl(function TabStrip<Value extends string>({
       role="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={[styles.tabs, isTight && styles.tight]}
+      contentContainerStyle={[styles.tabs, !isTight && styles.inset]}
     >
       {options.map(option => {
         const isOpen = option.value === value;
@@ -79,10 +79,11 @@ const useStyles = themedStyles(({ colours }) => ({
     marginHorizontal: -space.gutter,
     marginBottom: -space.sm,
   },
-  tabs: { flexGrow: 1, paddingHorizontal: space.gap },
+  tabs: { flexGrow: 1 },
+  inset: { paddingHorizontal: space.gap },
   tab: {
     flexGrow: 1,
-    minWidth: 44,
+    minWidth: size.touch,
     minHeight: size.touch,
     paddingHorizontal: space.sm,
     alignItems: 'center',

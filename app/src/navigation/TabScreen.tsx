@@ -40,11 +40,7 @@ const TabHeader = memo(function TabHeader({
             {overline}
           </Typography>
         ) : null}
-        <Typography
-          variant={overline ? 'heading' : 'title'}
-          role="heading"
-          numberOfLines={1}
-        >
+        <Typography variant={overline ? 'heading' : 'title'} role="heading">
           {title}
         </Typography>
         <Tappable

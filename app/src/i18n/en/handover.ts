@@ -21,7 +21,7 @@ export const handover = {
   unsent_other:
     '{{count}} records on this device are not sent yet, and are not in this handover.',
   offline:
-    'This copy is from {{when}}. You will be told of anything newer once you are online.',
+    'This is a saved copy ({{when}}). You will be told of anything newer once you are online.',
   acknowledge: 'I have read this',
   acknowledged: 'Marked as read',
   unseen_one: '{{count}} new since you read it',

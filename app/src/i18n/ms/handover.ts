@@ -25,7 +25,7 @@ export const handover: typeof english = {
   unsent_other:
     '{{count}} rekod pada peranti ini belum dihantar, dan tiada dalam serah tugas ini.',
   offline:
-    'Salinan ini bertarikh {{when}}. Anda akan dimaklumkan tentang perkara baharu apabila kembali dalam talian.',
+    'Ini salinan tersimpan ({{when}}). Anda akan dimaklumkan tentang perkara baharu apabila kembali dalam talian.',
   acknowledge: 'Saya sudah baca',
   acknowledged: 'Ditanda sudah dibaca',
   unseen_one: '{{count}} baharu sejak anda membacanya',

@@ -32,7 +32,11 @@ function Value({
   return (
     <Column
       gap={0}
-      style={{ width: VALUE_WIDTH * textScale, paddingBottom: space.xs }}
+      style={{
+        width: '32%',
+        minWidth: VALUE_WIDTH * textScale,
+        paddingBottom: space.xs,
+      }}
     >
       <Typography variant="small" ink="muted">
         {t(`vitals.findings.${finding}`)}
@@ -42,9 +46,17 @@ function Value({
         ink={reading.struck ? 'muted' : ink}
         style={reading.struck && struckStyle}
       >
-        {isSign(finding)
-          ? `${figureOf(reading, finding)} ${UNITS[finding]}`
-          : say(describeFinding(reading, finding))}
+        {isSign(finding) ? (
+          <>
+            {figureOf(reading, finding)}
+            <Typography
+              variant="small"
+              ink="muted"
+            >{` ${UNITS[finding]}`}</Typography>
+          </>
+        ) : (
+          say(describeFinding(reading, finding))
+        )}
       </Typography>
     </Column>
   );

@@ -7,7 +7,7 @@ import { rootNavigation } from '../../navigation/routes.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { locked } from '../../redux/lock.ts';
 import { store } from '../../redux/store.ts';
-import { space, themedStyles } from '../../theme/index.ts';
+import { size, space, themedStyles } from '../../theme/index.ts';
 import { useHolder, useIsShared } from './useHolders.ts';
 
 /** Over every header, so that nobody records care under a colleague's name. */
@@ -57,6 +57,7 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingHorizontal: space.gutter,
     backgroundColor: colours.tint,
   },
-  shared: { minHeight: 32 },
+  // On a shared phone it is the lock, and is tapped all day.
+  shared: { minHeight: size.touch },
   name: { flex: 1 },
 }));

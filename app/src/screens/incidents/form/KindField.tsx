@@ -95,5 +95,9 @@ const useStyles = themedStyles(({ colours, hasLargeText }) => ({
     borderColor: colours.outline,
     backgroundColor: colours.surface,
   },
-  chosen: { borderColor: colours.primary, backgroundColor: colours.tint },
+  chosen: {
+    padding: space.gap - 1,
+    borderWidth: 2,
+    borderColor: colours.primary,
+  },
 }));
