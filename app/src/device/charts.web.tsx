@@ -1,6 +1,6 @@
 import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+import { ActivityIndicator, Text } from 'react-native';
 import { textStyles, useInk } from '../theme/index.ts';
 import type * as Charts from './charts.ts';
 
@@ -13,6 +13,18 @@ function NotLoaded(): ReactElement {
   );
 }
 
+function Loading(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-busy
+      aria-label={t('common.loading')}
+      color={useInk('primary')}
+      style={{ flexGrow: 1 }}
+    />
+  );
+}
+
 // The library is large, and no first screen has a chart.
 function onDemand(name: keyof typeof Charts): ComponentType {
   const Chart = lazy<ComponentType>(() =>
@@ -22,7 +34,7 @@ function onDemand(name: keyof typeof Charts): ComponentType {
     ),
   );
   return props => (
-    <Suspense>
+    <Suspense fallback={<Loading />}>
       <Chart {...props} />
     </Suspense>
   );

@@ -38,6 +38,8 @@ function isLoading(): boolean {
     openRequests > 0 ||
     status.start === 'pending' ||
     reads.some(read => String(read?.status) === 'pending') ||
+    // A chart whose code is on its way.
+    document.querySelector('[role=progressbar][aria-busy=true]') !== null ||
     document.fonts.status === 'loading' ||
     Array.from(document.images).some(image => !image.complete)
   );
