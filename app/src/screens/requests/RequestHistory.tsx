@@ -2,7 +2,6 @@ import type { StaffRequest } from '@santun/domain/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../components/index.ts';
-import { useFormat } from '../../i18n/useFormat.ts';
 import { RecordHistory } from '../amendments/RecordHistory.tsx';
 
 export function RequestHistory({
@@ -11,7 +10,6 @@ export function RequestHistory({
   request: StaffRequest;
 }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { is_absence, requester_name, withdrawn_at } = request;
   const outcome = withdrawn_at ? 'approved' : request.status;
   const events = [
