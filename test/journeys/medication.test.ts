@@ -24,8 +24,14 @@ const marTab = person =>
 
 test('a dose due at 08:00 with no action taken shows missed at 09:01, and then needs a reason', async () => {
   await addOrder(centre.nurse, resident);
-  server.clock.set('2027-03-01 09:01');
+  server.clock.set('2027-03-01 08:50');
   const carer = await marTab(centre.caregiver);
+  await carer.sees(/^Due$/);
+  await carer.settle();
+  server.clock.set('2027-03-01 09:01');
+  // Any reply corrects the phone's clock.
+  await carer.tap('Notes', 'tab');
+  await carer.tap('MAR', 'tab');
   await carer.tap(/Amlodipine 08:00.* Missed/);
   await carer.tap('Record as given');
   await carer.sees('This is over 60 minutes late');
