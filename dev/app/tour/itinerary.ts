@@ -34,7 +34,7 @@ export function itineraryFor(role: Role | undefined, records: Records): Stop[] {
     : STAGES.flatMap(stage =>
         routesFor(stage, undefined)
           .flatMap(route => stopsAt(route, listed))
-          .map(stop => ({ ...stop, scene: STAGE_SCENES[stage] })),
+          .map(stop => ({ scene: STAGE_SCENES[stage], ...stop })),
       );
   return sortBy(
     uniqBy(stops, ({ name }) => name),

@@ -1,3 +1,4 @@
+import { installationApi } from '../../../app/src/api/installation.ts';
 import { i18n } from '../../../app/src/i18n/i18n.ts';
 import {
   rootNavigation,
@@ -37,6 +38,20 @@ export const STAGE_SCENES: Record<Stage, Stop['scene']> = {
     return () => signOut(user_id);
   },
 };
+
+/** The tour's server is set up, and sends no mail. This has the app believe otherwise. */
+export function serverThat(fact: 'needs_setup' | 'sends_mail'): Stop['scene'] {
+  const believe = (isSo: boolean): unknown =>
+    store.dispatch(
+      installationApi.util.updateQueryData('serverInfo', undefined, info => {
+        info[fact] = isSo;
+      }),
+    );
+  return () => {
+    believe(true);
+    return () => believe(false);
+  };
+}
 
 async function lock(): Promise<Undo> {
   const { me, centreId } = store.getState().session;

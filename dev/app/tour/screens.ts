@@ -3,6 +3,7 @@ import { DEFAULT_TIMEZONE } from '@santun/domain/time';
 import { clock } from '../../../app/src/api/client.ts';
 import type { ResidentTab } from '../../../app/src/screens/residents/ResidentScreen.tsx';
 import type { Records } from '../../screenshots/guide.ts';
+import { serverThat } from './scenes.ts';
 import { at, type Stop } from './stop.ts';
 
 // A record, so that a new tab fails the type check until it is named here.
@@ -78,6 +79,13 @@ export function screensOf(records: Records): Stop[] {
     at('StaffMember', { id: colleague }),
     at('EditStaff', { id: colleague }),
     at('EditCentre', { id: records.centre }),
-    at('Setup', { token: 'unchecked' }, 'form'),
+    {
+      ...at('Setup', { token: 'unchecked' }, 'form'),
+      scene: serverThat('needs_setup'),
+    },
+    {
+      ...at('ResetPassword', undefined, 'form'),
+      scene: serverThat('sends_mail'),
+    },
   ];
 }

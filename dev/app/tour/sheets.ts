@@ -88,7 +88,7 @@ function inTheOffice(records: Records): Stop[] {
     beyond(at('AddResident'), 'refused', [t('common.save')]),
     beyond(at('ApplyForLeave'), 'calendar', [t('common.openCalendar')]),
     beyond(team, 'day', [today]),
-    beyond(team, 'shift', [`· ${t('roster.kinds.morning')}`], 'roster.write'),
+    beyond(team, 'shift', [`· ${t('roster.kinds.morning')} ·`], 'roster.write'),
     beyond(team, 'place', [t('roster.noShift')], 'roster.write'),
     beyond(team, 'presets', [t('roster.presets')], 'roster.write'),
     beyond(at('StaffAttendance', { userId: records.colleague }), 'add', [
@@ -125,6 +125,11 @@ function inTheOffice(records: Records): Stop[] {
       [t('messages.addChannel')],
       'channels.manage',
     ),
+    beyond(at('StaffMember', { id: records.colleague }), 'deactivate', [
+      t('staff.deactivate.action'),
+    ]),
+    beyond(at('StaffPayslips'), 'file', ['.pdf']),
+    beyond(at('Audit'), 'entry', [ANY_TIME]),
     beyond(at('Analytics'), 'period', [t('analytics.chooseDates')]),
   ];
 }
