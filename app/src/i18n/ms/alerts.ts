@@ -2,7 +2,7 @@ import type { alerts as english } from '../en/alerts.ts';
 
 export const alerts: typeof english = {
   title: 'Makluman',
-  markAllRead: 'Tanda semua dibaca',
+  markAllRead: 'Tanda dibaca',
   none: 'Tiada makluman',
   noneHint: 'Perkara yang memerlukan perhatian anda akan dipaparkan di sini.',
   unread: 'Baharu',

@@ -90,10 +90,10 @@ export function ChannelCard({ channel, ...card }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, textScale }) => ({
   time: { flexShrink: 0 },
   count: {
-    minWidth: 22,
+    minWidth: 22 * textScale,
     alignItems: 'center',
     paddingVertical: 3,
     paddingHorizontal: 6,

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -10,7 +9,6 @@ import {
   Card,
   CardList,
   EmptyState,
-  Icon,
   IconDisc,
   ListRow,
   Screen,
@@ -41,7 +39,6 @@ export function PayslipsScreen({
               detail={t('payslips.issued', {
                 when: published_at && format.moment(published_at),
               })}
-              trailing={<Icon glyph={ChevronRight} ink="muted" size={18} />}
             />
           </Card>
         )}
