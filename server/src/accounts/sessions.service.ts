@@ -22,6 +22,17 @@ interface RefreshClaims {
   gen: number;
 }
 
+async function forgetLapsed(transaction: Transaction): Promise<void> {
+  const { db, now } = transaction;
+  const lapsed = await db
+    .delete(sessions)
+    .where(lt(sessions.refreshed_at, addMinutes(now, -REFRESH_MINUTES)))
+    .returning();
+  // A socket outlives the token that opened it.
+  for (const { user_id, ended_at } of lapsed)
+    if (!ended_at) accessChanged(transaction, user_id);
+}
+
 @Injectable()
 export class SessionsService {
   constructor(
@@ -30,11 +41,7 @@ export class SessionsService {
     jobs: Jobs,
   ) {
     jobs.every('forget old sign-ins', 24 * 60, () =>
-      database.transaction(async ({ db, now }) =>
-        db
-          .delete(sessions)
-          .where(lt(sessions.refreshed_at, addMinutes(now, -REFRESH_MINUTES))),
-      ),
+      database.transaction(forgetLapsed),
     );
   }
 
