@@ -12,12 +12,15 @@ const OVERLAP_MINUTES = 2;
 export interface CatchUp {
   held: Held;
   /** The values for `hasChanged`. None, when the phone needs every row. */
-  changes?: { mark: number; next: number };
+  changes?: { mark: number };
 }
+
+// A restored row may bear any number. This is read with the rows, or one written again meanwhile would be left out.
+const NEXT_TRANSACTION = sql`(select pg_snapshot_xmax(pg_current_snapshot())::text::bigint)`;
 
 /** The rows written since a phone's last reply. */
 export function hasChanged({ changed_in }: { changed_in: PgColumn }): SQL {
-  return between(changed_in, sql.placeholder('mark'), sql.placeholder('next'));
+  return between(changed_in, sql.placeholder('mark'), NEXT_TRANSACTION);
 }
 
 const selectState = prepared(db =>
@@ -25,7 +28,6 @@ const selectState = prepared(db =>
     .select({
       // Unlike a time, the oldest open transaction cannot be passed by a slow commit.
       oldest: sql<number>`pg_snapshot_xmin(open)::text::float8`,
-      next: sql<number>`pg_snapshot_xmax(open)::text::float8`,
       readmissions: db.$count(
         residentAbsences,
         and(
@@ -44,7 +46,7 @@ export async function catchUp(
 ): Promise<CatchUp> {
   const { now, timezone } = scope;
   const from = addMinutes(since ?? now, -OVERLAP_MINUTES);
-  const { oldest, next, readmissions } = found(
+  const { oldest, readmissions } = found(
     await selectState(scope).execute({ from }),
   );
   // A phone starts afresh each day, and after a readmission, which brings back records that it lacks.
@@ -57,6 +59,6 @@ export async function catchUp(
     readmissions === 0;
   return {
     held: { as_of: now, mark: oldest, is_partial },
-    changes: is_partial ? { mark, next } : undefined,
+    changes: is_partial ? { mark } : undefined,
   };
 }
