@@ -48,7 +48,25 @@ async function phoneWithDoseDue() {
       headers: { [SERVER_TIME_HEADER]: server.clock.now() },
     }),
   );
-  return { phone, hears, nurse, resident, dose };
+  return { phone, hears, centre, nurse, resident, dose };
+}
+
+/** Has the phone read its chart, and holds the reply back. Gives a function that lets it arrive. */
+async function slowRead({ phone, nurse, resident }) {
+  const slow = [];
+  await phone.page.route(
+    CHART,
+    async route => slow.push({ route, response: await route.fetch() }),
+    { times: 1 },
+  );
+  await addOrder(nurse, resident, { drug: 'Senna', times: ['22:00'] });
+  await expect.poll(() => slow.length).toBe(1);
+  const [{ route, response }] = slow;
+  return async () => {
+    await route.fulfill({ response });
+    await (await route.request().response()).finished();
+    await phone.page.evaluate(() => new Promise(requestAnimationFrame));
+  };
 }
 
 test("a colleague's dose shows without the phone asking for it", async () => {
@@ -58,21 +76,42 @@ test("a colleague's dose shows without the phone asking for it", async () => {
 });
 
 test('a slow reply from before the dose does not undo it', async () => {
-  const { phone, hears, nurse, resident, dose } = await phoneWithDoseDue();
-  const slow = [];
-  await phone.page.route(
-    CHART,
-    async route => slow.push({ route, response: await route.fetch() }),
-    { times: 1 },
-  );
-  await addOrder(nurse, resident, { drug: 'Senna', times: ['22:00'] });
-  await expect.poll(() => slow.length).toBe(1);
+  const ward = await phoneWithDoseDue();
+  const { phone, hears, nurse, dose } = ward;
+  const arrive = await slowRead(ward);
   await ok(recordDose(nurse, dose));
   await hears('"status":"given"');
-  const [{ route, response }] = slow;
-  await route.fulfill({ response });
-  await (await route.request().response()).finished();
-  await phone.page.evaluate(() => new Promise(requestAnimationFrame));
+  await arrive();
   await phone.sees(/^Given 08:1/);
   await phone.sees(/^Senna/);
+});
+
+test('news that waited for a slow reply does not undo the read after it', async () => {
+  const ward = await phoneWithDoseDue();
+  const { phone, hears, centre, nurse, resident } = ward;
+  const other = await addResident(centre, { name: 'Lim Ah Moi' });
+  await phone.page.unroute(CHART);
+  const arrive = await slowRead(ward);
+  await addOrder(nurse, resident, { drug: 'Tonic', times: ['08:30'] });
+  await hears('"drug":"Tonic"');
+  const doses = await marOf(nurse, resident);
+  const dose = doses.find(({ drug }) => drug === 'Tonic');
+
+  // Just after a readmission there is no news, and the phone is told to read again.
+  for (const change of [
+    { version: 1, status: 'inactive', left_reason: 'discharged' },
+    { version: 2, status: 'active' },
+  ])
+    await ok(centre.admin.patch(`/residents/${other.id}`, change));
+  await hears(`"topic":"mar","id":"${other.id}"`);
+  await ok(recordDose(nurse, dose));
+  await hears(`"topic":"mar","id":"${resident.id}"`);
+  // Changes are acted on in batches, and this one shows when.
+  await Promise.all([
+    phone.page.waitForRequest('**/residents'),
+    addResident(centre, { name: 'Tan Ah Kow' }),
+  ]);
+  await arrive();
+  await phone.settle();
+  await phone.sees(/^Given 08:1/);
 });

@@ -1,6 +1,6 @@
 import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
 import type { Topic } from '@santun/domain/core';
-import { leadsInto, type News, type Sequel } from '@santun/domain/news';
+import { heldAfter, type News, type Sequel } from '@santun/domain/news';
 import type { Held } from '@santun/domain/sync';
 import { isEqual } from 'es-toolkit';
 import { reportCrash } from '../device/crashReports.ts';
@@ -75,12 +75,9 @@ export function heldQuery<Data extends Held>(
   const { url, topic, merge, sequelIn } = source;
   return {
     queryFn: catchingUp(source),
-    onCacheEntryAdded: takesNews<Data>(topic, url, (held, news) => {
-      const sequel = sequelIn(news);
-      return sequel && leadsInto(held, sequel)
-        ? merge(held, sequel.reply)
-        : undefined;
-    }),
+    onCacheEntryAdded: takesNews<Data>(topic, url, (held, news) =>
+      heldAfter(held, sequelIn(news), merge),
+    ),
     // Merging already keeps whatever did not change.
     structuralSharing: false,
   };

@@ -12,7 +12,12 @@ import { live } from './client.ts';
 interface Lifecycle<Data> {
   dispatch: ThunkDispatch<unknown, unknown, UnknownAction>;
   getState: () => unknown;
-  getCacheEntry: () => { data?: Data; endpointName?: string };
+  getCacheEntry: () => {
+    data?: Data;
+    endpointName?: string;
+    requestId?: string;
+    isSuccess: boolean;
+  };
   updateCachedData: (recipe: () => Data) => unknown;
   cacheEntryRemoved: Promise<void>;
 }
@@ -37,16 +42,19 @@ export function takesNews<Data extends object>(
         ),
       );
 
-    async function take(news: News): Promise<void> {
+    async function take(news: News, lastRequest?: string): Promise<void> {
       // A reply that is on its way may be older than this, and must not undo it.
       while (fetching()) await fetching();
-      const held = entry.getCacheEntry().data;
+      const { data: held, requestId, isSuccess } = entry.getCacheEntry();
+      // One that was asked for since is newer, and must not be undone.
+      if (isSuccess && requestId !== lastRequest) return;
       const { session } = entry.getState() as { session: SessionState };
       const caller = callerOf(session);
       if (caller?.centreId !== news.centre_id) return;
       const value = held && apply(held, news);
       if (!value)
         return void dispatch(api.util.invalidateTags(followsNews(topic)));
+      if (value === held) return;
       const fetchedAt = news.as_of;
       // Frozen, or Immer would walk through every record.
       entry.updateCachedData(() => Object.freeze(value));
@@ -57,8 +65,10 @@ export function takesNews<Data extends object>(
 
     let taking = Promise.resolve();
     const stop = live.frames.listen(({ event, data }) => {
-      if (event === 'news' && (data as News).residents[topic])
-        taking = taking.then(() => take(data as News)).catch(reportCrash);
+      const news = data as News;
+      if (event !== 'news' || !news.residents[topic]) return;
+      const { requestId } = entry.getCacheEntry();
+      taking = taking.then(() => take(news, requestId)).catch(reportCrash);
     });
     await entry.cacheEntryRemoved;
     stop();

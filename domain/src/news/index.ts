@@ -45,6 +45,16 @@ export function leadsInto(held: Mark, { after }: Sequel<Held>): boolean {
   return held.mark >= after.mark && held.as_of >= after.as_of;
 }
 
+/** Nothing when the phone has to ask. A sequel that a later reply has overtaken would undo that reply. */
+export function heldAfter<Data extends Held>(
+  held: Data,
+  sequel: Sequel<Data> | undefined,
+  merge: (held: Data, reply: Data) => Data,
+): Data | undefined {
+  if (!sequel || !leadsInto(held, sequel)) return undefined;
+  return held.mark > sequel.reply.mark ? held : merge(held, sequel.reply);
+}
+
 export function abnormalVitalsAfter(
   held: AbnormalVitals[],
   { residents, abnormal_vitals = [] }: News,

@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { mergeCare } from '@santun/domain/daily-care';
 import { mergeChart } from '@santun/domain/medication';
-import { abnormalVitalsAfter, leadsInto } from '@santun/domain/news';
+import { abnormalVitalsAfter, heldAfter, leadsInto } from '@santun/domain/news';
 import { range, sortBy } from 'es-toolkit';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { addCentre, addResident, ok, startServer } from '../../test/index.ts';
 import { addOrder, marOf, recordDose } from '../../test/medication.ts';
+import { ChartsService } from '../medication/charts.service.ts';
+import { catchUp } from '../sync/catch-up.ts';
 
 const server = await startServer();
 let centre;
@@ -36,13 +39,13 @@ const changesTo = (socket, topic) =>
   socket.received('changed').filter(change => change.topic === topic);
 
 /** What a phone holds after the news so far, without ever asking again. */
-function heldAfter(socket, first, part, merge) {
+function afterNews(socket, first, part, merge) {
   return socket
     .received('news')
     .flatMap(news => news[part] ?? [])
     .reduce((held, sequel) => {
       expect(leadsInto(held, sequel)).toBe(true);
-      return merge(held, sequel.reply);
+      return heldAfter(held, sequel, merge);
     }, first);
 }
 
@@ -64,10 +67,10 @@ test('the news alone brings a chart and daily care to what the server holds', as
   const orders = byId(await read('/mar/chart'));
   expect(orders.flatMap(({ records }) => records)).toHaveLength(12);
   await expect
-    .poll(() => byId(heldAfter(socket, chart, 'chart', mergeChart)))
+    .poll(() => byId(afterNews(socket, chart, 'chart', mergeChart)))
     .toEqual(orders);
   await expect
-    .poll(() => heldAfter(socket, care, 'daily_care', mergeCare).charts)
+    .poll(() => afterNews(socket, care, 'daily_care', mergeCare).charts)
     .toEqual((await read('/daily-care')).charts);
   expect(changesTo(socket, 'dailyCare')).toEqual([]);
 });
@@ -83,6 +86,53 @@ test('a phone that missed a frame can tell', async () => {
   expect(
     socket.received('news').map(news => leadsInto(chart, news.chart)),
   ).toEqual([true, false]);
+});
+
+test('a frame that arrives behind a later reply does not undo a dose', async () => {
+  const socket = await follower();
+  await addOrder(centre.nurse, resident);
+  await expect.poll(() => socket.received('news')).toHaveLength(1);
+  const [{ chart: late }] = socket.received('news');
+  server.clock.set('2027-03-01 08:10');
+  const [dose] = await marOf(centre.nurse, resident);
+  await ok(recordDose(centre.nurse, dose));
+  // Any open write on the same PostgreSQL holds the mark back.
+  await expect
+    .poll(async () => (await read('/mar/chart')).mark)
+    .toBeGreaterThan(late.reply.mark);
+
+  const held = await read('/mar/chart');
+  const { orders } = heldAfter(held, late, mergeChart);
+  expect(orders[0].records).toMatchObject([{ status: 'given' }]);
+});
+
+test('a dose that is sent again during a read stays in that read', async () => {
+  await addOrder(centre.nurse, resident);
+  server.clock.set('2027-03-01 08:10');
+  const { as_of: since, mark } = await read('/mar/chart');
+  const [dose] = await marOf(centre.nurse, resident);
+  const write = { id: randomUUID() };
+  const send = () => ok(recordDose(centre.nurse, dose, write));
+  const inCentre = work => server.asSystem(centre.id, work);
+
+  await send();
+  const begun = await inCentre(scope => catchUp(scope, { since, mark }));
+  await send();
+  await send();
+  const chart = await inCentre(scope =>
+    server.get(ChartsService).ofCentre(scope, begun),
+  );
+  expect(chart.toJSON()).toMatchObject({
+    is_partial: true,
+    orders: [{ records: [write] }],
+  });
+});
+
+test('the news ends with a sign-in that has lapsed', async () => {
+  const socket = await follower();
+  server.clock.set('2027-04-01 07:00');
+  await server.runJobs();
+  await expect.poll(() => Promise.race([socket.closed, 'open'])).toBe(1012);
 });
 
 test('abnormal vitals come and go, and glucose follows', async () => {
@@ -123,7 +173,7 @@ test('on a new day the phones are told to read again, and the news then resumes'
   const chart = await read('/mar/chart');
   await addOrder(centre.nurse, resident, { drug: 'Senna' });
   await expect
-    .poll(() => heldAfter(socket, chart, 'chart', mergeChart).orders)
+    .poll(() => afterNews(socket, chart, 'chart', mergeChart).orders)
     .toHaveLength(2);
 });
 
