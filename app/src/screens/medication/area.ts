@@ -23,9 +23,13 @@ declare module '../../navigation/routes.ts' {
   }
 }
 
+// A colleague's dose that a failed read leaves unseen can be given twice.
+const RETRYING = { pollingInterval: 30_000 };
+
 /** Holds what every round needs on the phone, whether or not its screen was ever opened. */
 function KeepChart(): null {
-  useHeldChartQuery(undefined, HELD_POLLING);
+  const { error } = useHeldChartQuery();
+  useHeldChartQuery(undefined, error ? RETRYING : HELD_POLLING);
   useLatestGlucoseQuery(undefined, HELD_POLLING);
   return null;
 }
