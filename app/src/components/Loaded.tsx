@@ -1,4 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,20 +10,23 @@ import { describeFailure } from '../i18n/i18n.ts';
 import { useFormat } from '../i18n/useFormat.ts';
 import { useIsOnline, useStoreValue } from '../redux/hooks.ts';
 import { readKey } from '../redux/status.ts';
-import { useInk } from '../theme/index.ts';
+import { space, useInk } from '../theme/index.ts';
 import { Button } from './Button.tsx';
 import { EmptyState } from './EmptyState.tsx';
+import { IconDisc } from './Icon.tsx';
+import { IconButton } from './IconButton.tsx';
+import { Column, Row } from './Layout.tsx';
 import { Screen } from './Screen.tsx';
 import { Typography } from './Typography.tsx';
 
-export function Spinner(): ReactElement {
+export function Spinner({ compact }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
-      size="large"
+      size={compact ? 'small' : 'large'}
       color={useInk('primary')}
-      style={styles.spinner}
+      style={compact ? styles.compact : styles.spinner}
     />
   );
 }
@@ -50,9 +54,8 @@ export function ReadingAge({
 
 function NotLoaded({
   reading: { currentData, error, isFetching, refetch },
-}: {
-  reading: Reading<unknown>;
-}): ReactElement {
+  compact,
+}: Pick<Props<unknown>, 'reading' | 'compact'>): ReactElement {
   const { t } = useTranslation();
   if (currentData === null || failureOf(error).status === 404)
     return (
@@ -62,20 +65,27 @@ function NotLoaded({
         hint={t('common.missingHint')}
       />
     );
-  if (!error) return <Spinner />;
-  return (
-    <EmptyState
-      glyph={CloudOff}
-      title={t('common.loadFailed')}
-      hint={describeFailure(failureOf(error))}
-    >
-      <Button
-        compact
-        variant="secondary"
-        label={t('common.retry')}
-        busy={isFetching}
-        onPress={() => void refetch()}
-      />
+  if (!error) return <Spinner compact={compact} />;
+  const cause = describeFailure(failureOf(error));
+  const retry = { label: t('common.retry'), onPress: () => void refetch() };
+  return compact ? (
+    <Row>
+      <IconDisc glyph={CloudOff} />
+      <Column grow gap={0}>
+        <Typography variant="strong">{t('common.loadFailed')}</Typography>
+        <Typography variant="caption" ink="muted">
+          {cause}
+        </Typography>
+      </Column>
+      {isFetching ? (
+        <Spinner compact />
+      ) : (
+        <IconButton filled glyph={RotateCw} {...retry} />
+      )}
+    </Row>
+  ) : (
+    <EmptyState glyph={CloudOff} title={t('common.loadFailed')} hint={cause}>
+      <Button compact variant="secondary" busy={isFetching} {...retry} />
     </EmptyState>
   );
 }
@@ -85,6 +95,8 @@ interface Props<Data> {
   reading: Reading<Data>;
   /** Give this when the children are a whole screen, so that there is a header meanwhile. */
   screenTitle?: string;
+  /** For one part of a screen that shows other things meanwhile. */
+  compact?: boolean;
   children: (data: NonNullable<Data>) => ReactNode;
 }
 
@@ -92,15 +104,17 @@ interface Props<Data> {
 export function Loaded<Data>({
   reading,
   screenTitle,
+  compact,
   children,
 }: Props<Data>): ReactNode {
   const { currentData, error } = reading;
   if (currentData != null && !(error && isRefusal(failureOf(error))))
     return children(currentData);
-  const state = <NotLoaded reading={reading} />;
+  const state = <NotLoaded reading={reading} compact={compact} />;
   return screenTitle ? <Screen title={screenTitle}>{state}</Screen> : state;
 }
 
 const styles = StyleSheet.create({
   spinner: { padding: 48 },
+  compact: { padding: space.gap },
 });

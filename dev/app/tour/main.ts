@@ -19,7 +19,9 @@ let forget: Forget | undefined;
 function open(name: string, params?: object): void {
   const [first = name] = rootNavigation.getRootState()?.routeNames ?? [];
   const beneath = first === name ? [] : [{ name: first }];
-  rootNavigation.resetRoot({ routes: [...beneath, { name, params }] });
+  // A copy, since a navigator acts on each object of parameters only once.
+  const route = { name, params: params && { ...params } };
+  rootNavigation.resetRoot({ routes: [...beneath, route] });
 }
 
 globalThis.guide = {

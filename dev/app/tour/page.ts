@@ -57,7 +57,7 @@ export async function settle(): Promise<void> {
 }
 
 const nameOf = (control: HTMLElement): string =>
-  control.ariaLabel ?? control.textContent;
+  (control.ariaLabel ?? control.textContent).replaceAll('\u00a0', ' ');
 
 /** The control of this name or, failing that, the first that holds these words. */
 function controlSaying(words: string): HTMLElement | undefined {

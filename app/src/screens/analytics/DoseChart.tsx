@@ -56,7 +56,7 @@ export function DoseChart({ from, to }: Period): ReactElement {
       isEmpty={isEmpty}
     >
       {width => (
-        <Loaded reading={reading}>
+        <Loaded compact reading={reading}>
           {doses => <Outcomes width={width} doses={doses} />}
         </Loaded>
       )}

@@ -39,7 +39,7 @@ export function AttendanceScreen({
         <History
           userId={user.id}
           header={
-            <Loaded reading={reading}>
+            <Loaded compact reading={reading}>
               {({ clock }) => <ClockCard status={clock} />}
             </Loaded>
           }

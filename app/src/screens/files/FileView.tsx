@@ -81,7 +81,7 @@ export function FileRow({
   const { t } = useTranslation();
   const serverUrl = useServerUrl();
   return (
-    <Loaded reading={reading}>
+    <Loaded compact reading={reading}>
       {({ kind, url }) => (
         <ListRow
           leading={<Thumbnail kind={kind} uri={serverUrl + url} />}

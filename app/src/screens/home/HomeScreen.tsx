@@ -52,7 +52,7 @@ const HomeBody = memo(function HomeBody(): ReactElement {
       <ReadingAge reading={reading} />
       <Columns gap={space.gutter} align={isWide ? 'flex-start' : undefined}>
         <Column grow={isWide} gap={space.gutter}>
-          <Loaded reading={reading}>
+          <Loaded compact reading={reading}>
             {({ clock }) => <ClockCard status={clock} />}
           </Loaded>
           {/* A carer's first screenful goes to the round and to who is unwell. */}

@@ -59,7 +59,7 @@ export function RecordAbsenceScreen({
       subtitle={t('leave.absenceHint')}
     >
       <LeaveFields form={form}>
-        <Loaded reading={reading}>
+        <Loaded compact reading={reading}>
           {staff => (
             <SelectField
               required

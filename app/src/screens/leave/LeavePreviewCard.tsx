@@ -68,7 +68,7 @@ export function LeavePreviewCard({
   const reading = useLeavePreviewQuery(query, { skip: !isOnline });
   if (!isOnline) return <Notice text={t('leave.countNeedsConnection')} />;
   return (
-    <Loaded reading={reading}>
+    <Loaded compact reading={reading}>
       {preview =>
         preview.overlap ? (
           <Notice tone="warning" text={say(overlapMessage(preview.overlap))} />

@@ -100,7 +100,7 @@ export function LeaveScreen({
           <Column gap={space.section}>
             <Column gap={space.sm}>
               {stepper}
-              <Loaded reading={reading}>
+              <Loaded compact reading={reading}>
                 {account => <AccountCard account={account} isOwn={isOwn} />}
               </Loaded>
             </Column>

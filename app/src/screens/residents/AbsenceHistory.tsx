@@ -92,7 +92,7 @@ export function AbsenceHistory({
   const reading = useResidentAbsencesInfiniteQuery(resident.id);
   return (
     <Card>
-      <Loaded reading={reading}>
+      <Loaded compact reading={reading}>
         {({ pages }) => {
           const absences = pages.flatMap(({ items }) => items);
           if (absences.length === 0)
