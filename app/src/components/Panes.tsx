@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/index.ts';
 import { StatusStripContext } from './Screen.tsx';
@@ -12,11 +12,12 @@ export function Panes({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  const strips = use(StatusStripContext)?.ofDetail ?? null;
   return (
     <View style={styles.panes}>
       <View style={styles.list}>{list}</View>
       <View style={styles.detail}>
-        <StatusStripContext value={null}>{children}</StatusStripContext>
+        <StatusStripContext value={strips}>{children}</StatusStripContext>
       </View>
     </View>
   );

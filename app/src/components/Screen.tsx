@@ -33,11 +33,15 @@ export const columnStyle = {
   paddingHorizontal: space.gutter,
 } satisfies ViewStyle;
 
-/** What the navigator shows around every header, such as who is signed in and that the phone is offline. */
-export const StatusStripContext = createContext<{
+interface Strips {
   above: ReactNode;
-  below: ReactNode;
-} | null>(null);
+  below?: ReactNode;
+  /** For a detail beside its list. */
+  ofDetail?: Strips;
+}
+
+/** What the navigator shows around every header, such as who is signed in and that the phone is offline. */
+export const StatusStripContext = createContext<Strips | null>(null);
 
 export interface FrameProps {
   /** Search, filters or tabs, under the title. */
@@ -82,7 +86,7 @@ export function ScreenFrame({
     >
       <View
         ref={useScreenFocus()}
-        role={strips ? 'main' : 'region'}
+        role={strips?.below ? 'main' : 'region'}
         style={styles.fill}
       >
         <TightText>

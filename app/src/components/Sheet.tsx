@@ -19,7 +19,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { Layer } from '../device/Layer';
-import { radius, size, space, themedStyles } from '../theme/index.ts';
+import {
+  radius,
+  size,
+  space,
+  themedStyles,
+  useIsWide,
+} from '../theme/index.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
 import { FullText, TightText } from './TextScale.tsx';
@@ -137,10 +143,10 @@ const Panel = memo(function Panel({
 }: Pick<SheetProps, 'holdsTyping' | 'onClose'>): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const sideMargin = Math.max(
-    0,
-    (useWindowDimensions().width - size.sheet) / 2,
-  );
+  // Centred on the screen beside the rail.
+  const rail = useIsWide() ? size.rail : 0;
+  const spare = useWindowDimensions().width - rail - size.sheet;
+  const marginRight = Math.max(0, spare / 2);
   return (
     <BottomSheet
       footerComponent={PinnedFooter}
@@ -154,7 +160,7 @@ const Panel = memo(function Panel({
       onClose={onClose}
       handleComponent={GrabBar}
       backgroundComponent={null}
-      style={[styles.sheet, { marginHorizontal: sideMargin }]}
+      style={[styles.sheet, { marginLeft: rail + marginRight, marginRight }]}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Body />

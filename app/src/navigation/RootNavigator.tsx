@@ -13,7 +13,7 @@ import { MemberContext, useStoreValue, type Member } from '../redux/hooks.ts';
 import { membershipOf } from '../redux/session.ts';
 import { UrgentStrip } from '../screens/alerts/UrgentStrip.tsx';
 import { SyncStrip } from '../screens/sync/SyncStrip.tsx';
-import { NameStrip } from '../screens/ward-phone/NameStrip.tsx';
+import { BlankStrip, NameStrip } from '../screens/ward-phone/NameStrip.tsx';
 import { useIsWide, useTheme } from '../theme/index.ts';
 import { AREAS, routesFor, shortcutsFor } from './areas.ts';
 import { linkingFor } from './linking.ts';
@@ -25,6 +25,7 @@ const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => 'Santun' };
 const STRIPS = {
   above: <NameStrip />,
+  ofDetail: { above: <BlankStrip /> },
   below: (
     <>
       <UrgentStrip />

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import mark from '../assets/mark.png';
 import { Icon, Sheet, Tappable, Typography } from '../components/index.ts';
 import { useMember } from '../redux/hooks.ts';
 import { QuickActions } from '../screens/home/QuickActions.tsx';
-import { radius, space, themedStyles } from '../theme/index.ts';
+import { radius, size, space, themedStyles } from '../theme/index.ts';
 import { rootNavigation } from './routes.ts';
 import { tabsFor, type Tab } from './tabs.ts';
 
@@ -59,6 +59,11 @@ export function TabBar({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [isOffering, setIsOffering] = useState(false);
+  // The rail outlives every screen, so a browser's Back would leave its sheet open.
+  useEffect(
+    () => rootNavigation.addListener('state', () => setIsOffering(false)),
+    [],
+  );
   const buttons = tabsFor(useMember().centre.role).map(tab => (
     <TabButton
       key={tab.name}
@@ -108,7 +113,7 @@ const useStyles = themedStyles(({ colours, shadows }) => ({
     backgroundColor: colours.surface,
   },
   rail: {
-    width: 96,
+    width: size.rail,
     alignItems: 'center',
     gap: space.card,
     borderRightWidth: 1,

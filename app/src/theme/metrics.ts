@@ -22,6 +22,7 @@ export const size = {
   /** The widest that a column of cards or a sheet grows. */
   column: 760,
   sheet: 560,
+  rail: 96,
   /** From this window width the tabs become a side rail. */
   wide: 900,
 } as const;

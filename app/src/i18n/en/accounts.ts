@@ -64,7 +64,7 @@ export const accounts = {
     title: 'Reset your password',
     hint: 'We will e-mail you a six-digit code.',
     noMail:
-      'This server sends no e-mail. Ask your administrator to have whoever runs the server set a new password for you. If you have never signed in, your administrator can give you a new temporary one.',
+      'This server sends no e-mail. Tell your administrator, and the operator of the server will set a new password. If you have never signed in, your administrator can give you a new temporary one.',
     send: 'Send code',
     check: 'Check your e-mail',
     checkHint:

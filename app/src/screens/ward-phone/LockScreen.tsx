@@ -15,7 +15,7 @@ import {
 import { InSheetContext } from '../../components/Sheet.tsx';
 import { useIsOnline, useStoreValue } from '../../redux/hooks.ts';
 import { makeWayForNewcomer } from '../../redux/wardPhone.ts';
-import { space, themedStyles } from '../../theme/index.ts';
+import { space, themedStyles, useIsWide } from '../../theme/index.ts';
 import { HolderRow } from './HolderRow.tsx';
 import { UnlockCard } from './UnlockCard.tsx';
 import { UrgentNotice } from './UrgentNotice.tsx';
@@ -24,6 +24,7 @@ export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   const isOnline = useIsOnline();
   const last = useStoreValue(({ session }) => session.me);
   const holders = useStoreValue(({ lock }) => lock.holders);
@@ -46,6 +47,7 @@ export function LockScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
+          isWide && styles.centred,
           { paddingBottom: bottom + space.gutter },
         ]}
       >
@@ -91,6 +93,7 @@ export function LockScreen(): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   cover: { flex: 1, backgroundColor: colours.canvas },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   content: {
     width: '100%',
     maxWidth: 460,

@@ -2,6 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon, Row, Tappable, Typography } from '../../components/index.ts';
 import { rootNavigation } from '../../navigation/routes.ts';
 import { useMember } from '../../redux/hooks.ts';
@@ -49,6 +50,12 @@ export function NameStrip(): ReactElement {
       </Row>
     </Tappable>
   );
+}
+
+/** Carries the strip across a second pane, so that both headers line up. */
+export function BlankStrip(): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.strip, useIsShared() && styles.shared]} />;
 }
 
 const useStyles = themedStyles(({ colours }) => ({
