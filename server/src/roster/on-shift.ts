@@ -1,6 +1,6 @@
 import { LONGEST_SHIFT_HOURS } from '@santun/domain/roster';
 import { addHours } from '@santun/domain/time';
-import { and, eq, gte, inArray, isNull, sql } from 'drizzle-orm';
+import { and, gte, inArray, isNull, sql } from 'drizzle-orm';
 import { attendance } from '../attendance/attendance.tables.ts';
 import { memberships } from '../centres/centres.tables.ts';
 import { prepared } from '../platform/database/queries.ts';
