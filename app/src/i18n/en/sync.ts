@@ -7,7 +7,7 @@ export const sync = {
   rejected_other: '{{count}} records need your attention',
   unsent: 'Unsent records',
   offlineHint:
-    'Carry on recording. Everything stays on this device and is sent, in order, when the connection returns.',
+    'Carry on recording. Care records and clocking stay on this device and are sent, in order, when the connection returns. Other changes need a connection.',
   waitingHint: 'These are tried again by themselves.',
   needsSignIn:
     'This is sent when {{name}} signs in on this device. If they cannot, a nurse can discard it and record it afresh.',

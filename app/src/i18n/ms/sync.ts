@@ -9,7 +9,7 @@ export const sync: typeof english = {
   rejected_other: '{{count}} rekod perlukan perhatian anda',
   unsent: 'Rekod belum dihantar',
   offlineHint:
-    'Teruskan merekod. Semuanya kekal dalam peranti ini dan dihantar mengikut turutan apabila sambungan pulih.',
+    'Teruskan merekod. Rekod penjagaan dan kehadiran kekal dalam peranti ini dan dihantar mengikut turutan apabila sambungan pulih. Perubahan lain memerlukan sambungan.',
   waitingHint: 'Rekod ini dicuba semula secara automatik.',
   needsSignIn:
     'Rekod ini dihantar apabila {{name}} log masuk pada peranti ini. Jika tidak dapat, jururawat boleh membuangnya dan merekodkannya semula.',

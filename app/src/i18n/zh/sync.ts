@@ -8,7 +8,8 @@ export const sync: typeof english = {
   rejected_one: '{{count}} 条记录需要您处理',
   rejected_other: '{{count}} 条记录需要您处理',
   unsent: '未发送的记录',
-  offlineHint: '请照常记录。所有内容都保存在此设备上，恢复联网后会按顺序发送。',
+  offlineHint:
+    '请照常记录。护理记录和打卡会保存在此设备上，恢复联网后会按顺序发送。其他更改需要联网。',
   waitingHint: '这些记录会自动重试。',
   needsSignIn:
     '{{name}} 在此设备登录后才会发送。如果对方无法登录，护士可以放弃这条记录再重新记录。',
