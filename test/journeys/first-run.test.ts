@@ -29,7 +29,7 @@ test('with no mail server, a manager sets up two centres and a nurse who works a
   await nurse.signIn('kavitha@example.com', lapsed);
   await nurse.sees('The e-mail or password is wrong.');
   await nurse.tap('Forgot password?');
-  await nurse.sees('Ask your administrator');
+  await nurse.sees('Tell your administrator');
   await nurse.tap('Back to sign-in');
   await manager.reload();
   await manager.tap(/Kavitha Raman.*Password lapsed/);
