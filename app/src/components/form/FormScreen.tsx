@@ -13,6 +13,7 @@ import { ConfirmSheet } from '../ConfirmSheet.tsx';
 import { Notice } from '../Notice.tsx';
 import { Screen, ScrollBody, type ScreenProps } from '../Screen.tsx';
 import { Sheet, type SheetProps } from '../Sheet.tsx';
+import { ConnectionNotice } from './ConnectionNotice.tsx';
 import { PinnedFormContext } from './Field.tsx';
 import { useUnsavedTyping } from './unsavedTyping.ts';
 import type { Form } from './useForm.ts';
@@ -24,7 +25,7 @@ interface SubmitProps<Draft extends FieldValues> {
   submitVariant?: ButtonProps['variant'];
 }
 
-/** The form's main button, under whatever stopped the last try. */
+/** The form's main button, under whatever stopped the last try or may stop the next. */
 export function SubmitButton<Draft extends FieldValues>({
   form,
   submitLabel,
@@ -37,7 +38,11 @@ export function SubmitButton<Draft extends FieldValues>({
     (hasMarkedFields ? say(message('core.invalid')) : undefined);
   return (
     <>
-      {problem ? <Notice tone="danger" text={problem} /> : null}
+      {problem ? (
+        <Notice tone="danger" text={problem} />
+      ) : (
+        !form.worksOffline && <ConnectionNotice />
+      )}
       <Button
         label={submitLabel ?? t('common.save')}
         variant={submitVariant}

@@ -26,6 +26,7 @@ export interface Form<Draft extends FieldValues> extends UseFormReturn<
 > {
   submit: () => void;
   isSaving: boolean;
+  worksOffline: boolean;
   /** True while leaving would lose something that was typed. */
   holdsTyping: boolean;
   failure?: Failure;
@@ -60,12 +61,15 @@ interface FormOptions<Draft, Value> {
   draft: Draft;
   /** `id` stays the same through retries, so that one form makes one record. */
   onSubmit: (value: Value, id: string) => Promise<unknown>;
+  /** For a form that saves to the device's queue. Any other says when it lacks a connection. */
+  worksOffline?: boolean;
 }
 
 export function useForm<Draft extends FieldValues, Value>({
   schema,
   draft,
   onSubmit,
+  worksOffline = false,
 }: FormOptions<Draft, Value>): Form<Draft> {
   const fields = useHookForm<Draft, unknown, unknown>({
     defaultValues: draft as DefaultValues<Draft>,
@@ -104,6 +108,7 @@ export function useForm<Draft extends FieldValues, Value>({
     ...fields,
     submit: () => savedId.current === id || run(),
     isSaving: isBusy,
+    worksOffline,
     holdsTyping: isDirty && !isBusy && savedId.current !== id,
     failure,
     problem:

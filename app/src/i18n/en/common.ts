@@ -27,6 +27,7 @@ export const common = {
   showPassword: 'Show what is typed',
   hidePassword: 'Hide what is typed',
   unreachable: "Can't reach server. Check the connection and try again.",
+  needsConnection: 'Offline. This form needs a connection.',
   alreadySaved:
     'This was already saved before your last change. Open it from the list to edit it.',
   appFault:

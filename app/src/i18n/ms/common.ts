@@ -29,6 +29,7 @@ export const common: typeof english = {
   showPassword: 'Tunjukkan yang ditaip',
   hidePassword: 'Sembunyikan yang ditaip',
   unreachable: 'Pelayan tidak dapat dihubungi. Semak sambungan dan cuba lagi.',
+  needsConnection: 'Luar talian. Borang ini memerlukan sambungan.',
   alreadySaved:
     'Ini sudah disimpan sebelum perubahan terakhir anda. Buka daripada senarai untuk menyuntingnya.',
   appFault:

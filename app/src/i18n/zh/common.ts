@@ -29,6 +29,7 @@ export const common: typeof english = {
   showPassword: '显示输入的内容',
   hidePassword: '隐藏输入的内容',
   unreachable: '无法连接服务器。请检查网络后重试。',
+  needsConnection: '目前离线。此表格需要联网。',
   alreadySaved: '您最后一次修改之前，这条内容已经保存。请从列表打开再编辑。',
   appFault: '操作在此设备上未能完成。请确认存储空间足够后重试。',
   loadFailed: '无法加载',

@@ -25,6 +25,8 @@ export function ServerScreen(): ReactElement {
   const count = useUnsentCount();
   const leave = current ? () => navigation.goBack() : undefined;
   const form = useForm({
+    // The server that cannot be reached may be the one that is being left.
+    worksOffline: true,
     schema: serverAddressSchema({ allowsHttp: __DEV__ }),
     draft: { address: current ?? '' },
     async onSubmit({ address }) {

@@ -23,6 +23,7 @@ export function StrikeSheet<Content, Stored extends KeptRecord<Content>>({
   const { t } = useTranslation();
   const amend = useAmend(amending);
   const form = useForm({
+    worksOffline: true,
     schema: reasonSchema,
     draft: { reason: '' },
     onSubmit: ({ reason }, id) => amend({ id, reason }).then(onClose),

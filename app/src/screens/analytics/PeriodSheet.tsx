@@ -21,6 +21,7 @@ export function PeriodSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
+    worksOffline: true,
     schema: periodSchema,
     draft: period,
     onSubmit: chosen => Promise.resolve(onChoose(chosen)).then(onClose),

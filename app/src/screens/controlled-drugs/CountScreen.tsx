@@ -65,6 +65,7 @@ function CountForm({
   // A dose taken between counting a drug and saving the whole form comes after that count.
   const countedAt = useRef<Record<string, Instant>>({});
   const form = useForm({
+    worksOffline: true,
     schema: cupboardCountSchema(registers),
     draft: Object.fromEntries(registers.map(({ id }) => [id, ''])),
     async onSubmit(counts, formId) {

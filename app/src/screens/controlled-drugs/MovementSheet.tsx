@@ -44,6 +44,7 @@ export function MovementSheet({
     at: '',
   };
   const form = useForm({
+    worksOffline: true,
     schema: pastOnly('at', () => clock.now(), newDrugEntrySchema),
     draft,
     async onSubmit(stated, id) {

@@ -27,6 +27,7 @@ export function DisputeForm({ register, line, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { remark } = useDrugWriter();
   const form = useForm({
+    worksOffline: true,
     schema: disputeSchema,
     draft: { note: '' },
     async onSubmit({ note }, id) {
@@ -59,6 +60,7 @@ export function StrikeForm({ register, line, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { remark } = useDrugWriter();
   const form = useForm({
+    worksOffline: true,
     schema: strikeSchema,
     draft: { note: '', quantity: '' },
     async onSubmit({ note, quantity }, id) {

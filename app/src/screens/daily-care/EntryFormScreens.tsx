@@ -46,6 +46,7 @@ function RecordCare({
     kind: CARE_KINDS.find(name => name === kind) ?? 'meal',
   };
   const form = useForm({
+    worksOffline: true,
     schema: pastOnly('occurred_at', () => clock.now(), careEntrySchema),
     draft: draftOf({
       ...start,
@@ -73,6 +74,7 @@ function AmendEntry({
   const describe = (content: CareFields): string => careInFull(content, format);
   const amend = useAmend({ kind: DAILY_CARE, resident, record, describe });
   const form = useForm({
+    worksOffline: true,
     schema: differingFrom(
       DAILY_CARE.contentOf(record),
       pastOnly('occurred_at', () => clock.now(), correctedCareSchema),

@@ -29,6 +29,7 @@ function TypedWeight(props: QuickEntryProps): ReactElement {
   const format = useFormat();
   const record = useRecordCare(care.resident);
   const form = useForm({
+    worksOffline: true,
     schema: careEntrySchema,
     draft: { kind, weight_kg: '' },
     onSubmit: async (fields, id) => {

@@ -40,6 +40,7 @@ function RemarksSheet({
   const [seen] = useState(handover);
   const sign = useSign(seen);
   const form = useForm({
+    worksOffline: true,
     schema: remarksSchema,
     draft: { body: '' },
     onSubmit: async ({ body }, id) => {

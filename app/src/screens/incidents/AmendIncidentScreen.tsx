@@ -27,6 +27,7 @@ function AmendIncident({
   const amend = useAmend(amending);
   const standing = INCIDENTS.contentOf(incident);
   const form = useForm({
+    worksOffline: true,
     schema: untilNow(differingFrom(standing, correctedIncidentSchema)),
     draft: draftOf(rejectedWrite<Draft>(fix)?.body ?? standing),
     onSubmit: async ({ reason, ...content }, id) => {

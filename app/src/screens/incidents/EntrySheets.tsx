@@ -31,6 +31,7 @@ export function FollowUpSheet({ incident, onClose }: Props): ReactElement {
   const format = useFormat();
   const subject = useSubject(incident.resident_id);
   const form = useForm({
+    worksOffline: true,
     schema: untilNow(followUpSchema),
     draft: { body: '', told: [] as Telling[] },
     onSubmit: async (entry, id) => {
@@ -70,6 +71,7 @@ export function SignOffSheet({ incident, onClose }: Props): ReactElement {
     ({ party }) => party === 'family',
   );
   const form = useForm({
+    worksOffline: true,
     schema: findingsSchema,
     draft: { body: '' },
     onSubmit: async ({ body }, id) => {

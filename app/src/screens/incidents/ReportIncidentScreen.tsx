@@ -40,6 +40,7 @@ function ReportForm({
   const [photos, setPhotos] = useState<TakenPhoto[]>([]);
   const moveAdditions = useMoveAdditions(fix);
   const form = useForm({
+    worksOffline: true,
     schema: untilNow(incidentSchema),
     draft: draftOf(
       rejectedWrite<Report>(fix)?.body ?? { kind: residentId ? '' : 'other' },

@@ -126,6 +126,7 @@ function AddNote({
     reason: '',
   };
   const form = useForm({
+    worksOffline: true,
     schema: noteSchema,
     draft,
     onSubmit: async (note, id) => {
@@ -165,6 +166,7 @@ function AmendNote({
   });
   const start = rejectedWrite<Draft>(fix)?.body ?? { ...record, reason: '' };
   const form = useForm({
+    worksOffline: true,
     schema: differingFrom(NOTES.contentOf(record), correctedNoteSchema),
     draft: {
       ...NOTES.contentOf(start),

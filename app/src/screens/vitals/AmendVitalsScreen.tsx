@@ -49,6 +49,7 @@ function AmendVitals({
   });
   const [isAbnormal, setIsAbnormal] = useState(false);
   const form = useForm({
+    worksOffline: true,
     schema: differingFrom(
       VITALS.contentOf(record),
       pastOnly('taken_at', () => clock.now(), correctedReadingSchema),

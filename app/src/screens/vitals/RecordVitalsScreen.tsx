@@ -33,6 +33,7 @@ function RecordVitals({
   const { spo2_scale } = resident;
   const rejected = rejectedWrite<ReadingFields>(fix);
   const form = useForm({
+    worksOffline: true,
     schema: pastOnly('taken_at', () => clock.now(), readingSchema),
     draft: draftOf({
       ...rejected?.body,

@@ -101,6 +101,7 @@ export function DoseForm({
     was_drawn: Boolean(amended?.quantity),
   };
   const form = useForm({
+    worksOffline: true,
     schema: doseFormSchema,
     draft,
     async onSubmit(report, id) {

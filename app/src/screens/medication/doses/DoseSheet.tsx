@@ -49,6 +49,7 @@ function FollowUpForm({
   const { t } = useTranslation();
   const recordDose = useRecordDose(resident);
   const form = useForm({
+    worksOffline: true,
     schema: effectReportSchema,
     draft: { status: '', reason: '' },
     async onSubmit({ status, reason }, id) {

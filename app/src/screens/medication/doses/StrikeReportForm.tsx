@@ -29,6 +29,7 @@ export function StrikeReportForm({
   const format = useFormat();
   const recordDose = useRecordDose(resident);
   const form = useForm({
+    worksOffline: true,
     schema: doseReportSchema,
     draft: { status: 'entered_in_error', reason: '' },
     async onSubmit({ status, reason }, id) {
