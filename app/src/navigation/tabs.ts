@@ -8,7 +8,7 @@ import type { ComponentType } from 'react';
 import type { Glyph } from '../components/index.ts';
 import { HomeScreen } from '../screens/home/HomeScreen.tsx';
 import { MoreScreen } from '../screens/home/MoreScreen.tsx';
-import { RoundScreen } from '../screens/medication/RoundScreen.tsx';
+import { RoundScreen } from '../screens/medication/round/RoundScreen.tsx';
 import { ApprovalsScreen } from '../screens/requests/ApprovalsScreen.tsx';
 import { ResidentsScreen } from '../screens/residents/ResidentsScreen.tsx';
 import type { TabParams } from './routes.ts';

@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, RowGroup, Section } from '../../components/index.ts';
 import { ProductRow } from '../inventory/ProductRow.tsx';
-import { RoundRows } from '../medication/RoundRows.tsx';
+import { RoundRows } from '../medication/round/RoundRows.tsx';
 import { usePressingRounds } from '../medication/useDoses.ts';
 import { RequestCard } from '../requests/RequestCard.tsx';
 import { AbnormalVitalsRow } from '../vitals/AbnormalVitalsRow.tsx';

@@ -10,7 +10,7 @@ import { AsNeededScreen } from './AsNeededScreen.tsx';
 import { MarDayScreen } from './MarTab.tsx';
 import { AddOrderScreen, EditOrderScreen } from './orders/OrderFormScreen.tsx';
 import { ScheduleScreen } from './orders/ScheduleScreen.tsx';
-import { LinkedRoundScreen } from './RoundScreen.tsx';
+import { LinkedRoundScreen } from './round/RoundScreen.tsx';
 
 declare module '../../navigation/routes.ts' {
   interface StackParams {

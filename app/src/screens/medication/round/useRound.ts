@@ -12,14 +12,14 @@ import {
 import { inWalkingOrder, type Resident } from '@santun/domain/residents';
 import { addMinutes, type Instant } from '@santun/domain/time';
 import { groupBy, partition, sumBy } from 'es-toolkit';
-import { useCallback, useMemo, useState } from 'react';
+import { createContext, use, useCallback, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { clock } from '../../api/client.ts';
-import type { Reading } from '../../api/reading.ts';
-import { useResidentsQuery } from '../../api/residents.ts';
-import { useNow } from '../../offline/useNow.ts';
-import { useTimezone } from '../../redux/hooks.ts';
-import { useHeldDoses, type OrderDoses } from './useDoses.ts';
+import { clock } from '../../../api/client.ts';
+import type { Reading } from '../../../api/reading.ts';
+import { useResidentsQuery } from '../../../api/residents.ts';
+import { useNow } from '../../../offline/useNow.ts';
+import { useTimezone } from '../../../redux/hooks.ts';
+import { useHeldDoses, type OrderDoses } from '../useDoses.ts';
 
 /** Chosen in place of a ward. No ward has this name, since names are trimmed. */
 export const HOMECARE = ' homecare';
@@ -45,6 +45,10 @@ interface WardRound {
   /** In walking order, with those already finished last. */
   stops: Stop[];
 }
+
+export const RoundContext = createContext<WardRound | undefined>(undefined);
+
+export const useShownRound = (): WardRound => use(RoundContext) as WardRound;
 
 const placeOf = ({ status, ward }: Resident): string =>
   status === 'homecare' ? HOMECARE : ward;

@@ -9,10 +9,10 @@ import {
   ListRow,
   RowGroup,
   StatusPill,
-} from '../../components/index.ts';
-import { useFormat } from '../../i18n/useFormat.ts';
-import { rootNavigation } from '../../navigation/routes.ts';
-import { roundEnd, roundName } from './wording.ts';
+} from '../../../components/index.ts';
+import { useFormat } from '../../../i18n/useFormat.ts';
+import { rootNavigation } from '../../../navigation/routes.ts';
+import { roundEnd, roundName } from '../wording.ts';
 
 interface Props {
   rounds: readonly RoundSummary[];
