@@ -1,4 +1,4 @@
-import { startTransition, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AccessibilityInfo, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -17,6 +17,9 @@ const LONG_MS = 7000;
 // The usual spring keeps a slow phone drawing for three times as long.
 const SLIDE = { type: 'timing', duration: 180 } as const;
 
+const afterNextFrame = (work: () => void): unknown =>
+  requestAnimationFrame(() => setTimeout(work, 0));
+
 export function toast(
   text: string,
   tone: Tone = 'success',
@@ -25,7 +28,7 @@ export function toast(
   if (isLocked(store.getState())) return;
   AccessibilityInfo.announceForAccessibility(text);
   // What the toast tells of is drawn first.
-  startTransition(() =>
+  afterNextFrame(() =>
     Toast.show({
       type: 'notice',
       text1: text,

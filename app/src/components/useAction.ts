@@ -4,8 +4,12 @@ import { reportCrash } from '../device/crashReports.ts';
 import { describeFailure } from '../i18n/i18n.ts';
 import { toast } from './Toasts.tsx';
 
+const UNNOTICED_MS = 150;
+
 export interface Action<Inputs extends unknown[]> {
   run: (...inputs: Inputs) => void;
+  /** For work that a spinner would only delay. It counts as busy once it drags on. */
+  runQuietly: (...inputs: Inputs) => void;
   isBusy: boolean;
   failure?: Failure;
 }
@@ -15,15 +19,19 @@ export function useAction<Inputs extends unknown[]>(
   work: (...inputs: Inputs) => Promise<unknown>,
   { showsOwnFailure }: { showsOwnFailure?: boolean } = {},
 ): Action<Inputs> {
-  const [state, setState] = useState<Omit<Action<Inputs>, 'run'>>({
+  const [state, setState] = useState<
+    Pick<Action<Inputs>, 'isBusy' | 'failure'>
+  >({
     isBusy: false,
   });
   // State would let through a second tap that lands before the next render.
   const isRunning = useRef(false);
 
-  async function attempt(inputs: Inputs): Promise<void> {
+  async function attempt(inputs: Inputs, isQuiet: boolean): Promise<void> {
+    if (isRunning.current) return;
     isRunning.current = true;
-    setState({ isBusy: true });
+    const showBusy = (): undefined => void setState({ isBusy: true });
+    const patience = isQuiet ? setTimeout(showBusy, UNNOTICED_MS) : showBusy();
     try {
       await work(...inputs);
       setState({ isBusy: false });
@@ -33,12 +41,14 @@ export function useAction<Inputs extends unknown[]>(
       if (!showsOwnFailure) toast(describeFailure(failure), 'danger');
       setState({ isBusy: false, failure });
     } finally {
+      clearTimeout(patience);
       isRunning.current = false;
     }
   }
 
   return {
     ...state,
-    run: (...inputs) => void (isRunning.current || attempt(inputs)),
+    run: (...inputs) => void attempt(inputs, false),
+    runQuietly: (...inputs) => void attempt(inputs, true),
   };
 }

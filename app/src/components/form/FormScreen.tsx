@@ -4,7 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { message } from '@santun/domain/text';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { say } from '../../i18n/i18n.ts';
@@ -114,12 +114,6 @@ export function FormScreen<Draft extends FieldValues>({
   );
 }
 
-// Drawing the fields again as a save begins would only delay its result.
-const StillWhileSaving = memo(
-  ({ children }: { isSaving: boolean; children: ReactNode }) => children,
-  (_before, { isSaving }) => isSaving,
-);
-
 /** A short form in a sheet. It asks before losing what was typed. */
 export function FormSheet<Draft extends FieldValues>({
   form,
@@ -138,15 +132,15 @@ export function FormSheet<Draft extends FieldValues>({
       onClose={form.holdsTyping ? () => setIsAsking(true) : onClose}
       footer={
         <SubmitButton
-          form={form}
+          form={
+            form.worksOffline ? { ...form, submit: form.submitQuietly } : form
+          }
           submitLabel={submitLabel}
           submitVariant={submitVariant}
         />
       }
     >
-      <StillWhileSaving isSaving={form.isSaving}>
-        <PinnedFormContext value={form}>{children}</PinnedFormContext>
-      </StillWhileSaving>
+      <PinnedFormContext value={form}>{children}</PinnedFormContext>
       {isAsking && (
         <DiscardQuestion
           onDiscard={onClose}

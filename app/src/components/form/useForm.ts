@@ -1,5 +1,5 @@
 import { validate } from '@santun/domain/core';
-import { isEqual } from 'es-toolkit';
+import { cloneDeep, isEqual, noop } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import {
   get,
@@ -24,7 +24,11 @@ export interface Form<Draft extends FieldValues> extends UseFormReturn<
   unknown,
   unknown
 > {
+  /** Of the record that it makes. */
+  id: string;
   submit: () => void;
+  /** `isSaving` and `holdsTyping` follow only if the save drags on. */
+  submitQuietly: () => void;
   isSaving: boolean;
   worksOffline: boolean;
   /** True while leaving would lose something that was typed. */
@@ -79,34 +83,44 @@ export function useForm<Draft extends FieldValues, Value>({
   // Stays set while the screen slides away, when one more tap could still land.
   const savedId = useRef<string>(undefined);
 
-  async function save(value: unknown): Promise<void> {
+  const { errors, isDirty } = fields.formState;
+
+  function markFields(error: unknown): void {
+    for (const [path, message] of Object.entries(
+      failureOf(error).fields ?? {},
+    )) {
+      const hasField = get(fields.getValues(), path) !== undefined;
+      fields.setError(
+        (hasField ? path : WHOLE_FORM) as Path<Draft>,
+        { message },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  // `handleSubmit` draws the whole form again, so it is kept for when there is something to mark.
+  async function save(): Promise<void> {
+    const result = validate(schema, cloneDeep(fields.getValues()));
+    if (!result.ok) return fields.handleSubmit(noop)();
+    if (Object.keys(errors).length > 0) fields.clearErrors();
     try {
-      await onSubmit(value as Value, id);
+      await onSubmit(result.value, id);
       savedId.current = id;
     } catch (error) {
-      for (const [path, message] of Object.entries(
-        failureOf(error).fields ?? {},
-      )) {
-        const hasField = get(fields.getValues(), path) !== undefined;
-        fields.setError(
-          (hasField ? path : WHOLE_FORM) as Path<Draft>,
-          { message },
-          { shouldFocus: true },
-        );
-      }
+      await fields.handleSubmit(() => markFields(error))();
       throw error;
     }
   }
 
-  const { run, isBusy, failure } = useAction(
-    () => fields.handleSubmit(save)(),
-    { showsOwnFailure: true },
-  );
-  const { errors, isDirty } = fields.formState;
+  const { run, runQuietly, isBusy, failure } = useAction(save, {
+    showsOwnFailure: true,
+  });
   const isShownByFields = Object.keys(failure?.fields ?? {}).length > 0;
   return {
     ...fields,
+    id,
     submit: () => savedId.current === id || run(),
+    submitQuietly: () => savedId.current === id || runQuietly(),
     isSaving: isBusy,
     worksOffline,
     holdsTyping: isDirty && !isBusy && savedId.current !== id,

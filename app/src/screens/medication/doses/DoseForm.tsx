@@ -154,8 +154,9 @@ export function DoseForm({
     ...bedsideProblems(dose, { status, given_at: givenAt }, now),
   };
   const standing = standingRecord(live.records);
-  const newer =
-    standing?.id === amended?.id || form.isSaving ? undefined : standing;
+  const newer = [amended?.id, form.id].includes(standing?.id)
+    ? undefined
+    : standing;
   const statuses: DoseReport['status'][] = amended
     ? [...DOSE_OUTCOMES, 'entered_in_error']
     : [...DOSE_OUTCOMES];
