@@ -8,7 +8,12 @@ import type { Shift } from '@santun/domain/roster';
 import { isDay, monthStart, type Day } from '@santun/domain/time';
 import { orderBy } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useAttendanceHistoryQuery,
@@ -147,6 +152,25 @@ export function History({
     ['day'],
     ['desc'],
   );
+  const renderItem = useCallback(
+    (entry: ShownRecord | Shift) =>
+      'clock_in' in entry ? (
+        <RecordCard
+          record={entry}
+          onPress={
+            onOpen && !entry.isPending
+              ? () => onOpen({ record: entry })
+              : undefined
+          }
+        />
+      ) : (
+        <MissedCard
+          shift={entry}
+          onPress={onOpen && (() => onOpen({ missed: entry }))}
+        />
+      ),
+    [onOpen],
+  );
   return (
     <CardList
       reading={reading}
@@ -158,23 +182,9 @@ export function History({
           {records.length > 0 && <Totals records={records} />}
         </>
       }
-      renderItem={entry =>
-        'clock_in' in entry ? (
-          <RecordCard
-            record={entry}
-            onPress={
-              onOpen && !entry.isPending
-                ? () => onOpen({ record: entry })
-                : undefined
-            }
-          />
-        ) : (
-          <MissedCard
-            shift={entry}
-            onPress={onOpen && (() => onOpen({ missed: entry }))}
-          />
-        )
-      }
+      renderItem={renderItem}
+      // The header takes much of the first window.
+      rowHeight={header ? 180 : 110}
       empty={
         <EmptyState
           glyph={Clock}

@@ -6,7 +6,7 @@ import {
   type Product,
 } from '@santun/domain/inventory';
 import Package from 'lucide-react-native/icons/package';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../api/inventory.ts';
 import {
@@ -32,7 +32,11 @@ import { AddProductButton, NoProducts } from './NoProducts.tsx';
 import { ProductRow } from './ProductRow.tsx';
 import { ProductDetail } from './ProductScreen.tsx';
 
-function Totals({ products }: { products: Product[] }): ReactElement {
+const Totals = memo(function Totals({
+  products,
+}: {
+  products: Product[];
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -49,7 +53,7 @@ function Totals({ products }: { products: Product[] }): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 function CostLine({ product }: { product: Product }): ReactElement | null {
   const { t } = useTranslation();
@@ -83,14 +87,29 @@ export function InventoryScreen({
   const onlyLow = route.params?.show === 'low';
   const openId = isWide ? route.params?.id : undefined;
 
-  const products = reading.currentData ?? [];
-  const matching = filterProducts(products, { search, category, onlyLow });
-  const low = filterProducts(products, { search, category, onlyLow: true });
+  const products = reading.currentData;
+  const [found, low] = useMemo(() => {
+    const all = filterProducts(products ?? [], { search, category });
+    return [all, filterProducts(all, { onlyLow: true })];
+  }, [products, search, category]);
+  const matching = onlyLow ? low : found;
   const whyHidden = search || category ? 'noMatch' : 'noneLow';
-  const open = ({ id }: Product): void =>
-    isWide
-      ? navigation.setParams({ id })
-      : navigation.navigate('Product', { id });
+  const renderItem = useCallback(
+    (product: Product) => {
+      const { id } = product;
+      const open = (): void =>
+        isWide
+          ? navigation.setParams({ id })
+          : navigation.navigate('Product', { id });
+      return (
+        <Card selected={id === openId} onPress={open}>
+          <ProductRow product={product} />
+          <CostLine product={product} />
+        </Card>
+      );
+    },
+    [isWide, navigation, openId],
+  );
 
   const list = (
     <Screen
@@ -108,7 +127,7 @@ export function InventoryScreen({
               {
                 value: true,
                 label: t('inventory.lowFilter', {
-                  total: reading.currentData ? low.length : '…',
+                  total: products ? low.length : '…',
                 }),
               },
             ]}
@@ -137,13 +156,9 @@ export function InventoryScreen({
         reading={reading}
         items={matching}
         header={matching.length > 0 && <Totals products={matching} />}
-        renderItem={product => (
-          <Card selected={product.id === openId} onPress={() => open(product)}>
-            <ProductRow product={product} />
-            <CostLine product={product} />
-          </Card>
-        )}
-        empty={<NoProducts why={products.length > 0 ? whyHidden : 'none'} />}
+        renderItem={renderItem}
+        rowHeight={canAdd ? 150 : 100}
+        empty={<NoProducts why={products?.length ? whyHidden : 'none'} />}
       />
     </Screen>
   );

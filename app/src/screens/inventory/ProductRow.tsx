@@ -1,4 +1,5 @@
 import type { Product, ProductCategory } from '@santun/domain/inventory';
+import { withWholeAmounts } from '@santun/domain/text';
 import Bandage from 'lucide-react-native/icons/bandage';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -33,7 +34,7 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
   return (
     <ListRow
       leading={<IconDisc glyph={GLYPHS[category]} size={44} />}
-      title={name}
+      title={withWholeAmounts(name)}
       detail={sku}
       trailing={
         <Column gap={0} align="flex-end" style={styles.quantity}>

@@ -1,5 +1,5 @@
-import type { RequestQuery } from '@santun/domain/requests';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { RequestQuery, StaffRequest } from '@santun/domain/requests';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useRequestsInfiniteQuery } from '../../api/requests.ts';
 import { CardList } from '../../components/index.ts';
 import { RequestCard } from './RequestCard.tsx';
@@ -20,20 +20,25 @@ export function RequestList({
 }: Props): ReactElement {
   const reading = useRequestsInfiniteQuery(query);
   const pages = reading.currentData?.pages;
+  const hidesPerson = query.requester !== undefined;
+  const renderItem = useCallback(
+    (request: StaffRequest) => (
+      <RequestCard
+        request={request}
+        hidesPerson={hidesPerson}
+        selected={request.id === openId}
+        onOpen={onOpen}
+      />
+    ),
+    [hidesPerson, openId, onOpen],
+  );
   return (
     <CardList
       {...list}
       reading={reading}
       items={useMemo(() => pages?.flatMap(({ items }) => items) ?? [], [pages])}
       rowHeight={190}
-      renderItem={request => (
-        <RequestCard
-          request={request}
-          hidesPerson={query.requester !== undefined}
-          selected={request.id === openId}
-          onOpen={onOpen}
-        />
-      )}
+      renderItem={renderItem}
     />
   );
 }
