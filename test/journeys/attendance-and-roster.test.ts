@@ -8,6 +8,7 @@ import {
   ok,
   startServer,
 } from '../../server/test/index.ts';
+import { askLeave } from '../../server/test/roster.ts';
 import { DESKTOP, startBrowser } from '../support/browser.ts';
 
 const server = await startServer();
@@ -134,6 +135,22 @@ test('an admin places, copies and publishes a week, which the nurse then sees', 
   await admin.sees('Remove this shift?');
   await admin.tap('Remove');
   await nurse.sees('4 shifts · 37 h');
+});
+
+test('on a phone, the week says in words which shifts lack a nurse and whose leave is pending', async () => {
+  await rosterMorning(centre.nurse);
+  await askLeave(centre.nurse, 'annual', '2027-03-03');
+  const admin = await browser.signedInAs(centre.admin, 'roster');
+  await admin.sees('20 shifts have no nurse');
+  await admin.sees('Night: every day');
+  await admin.sees('Leave pending');
+  await admin
+    .control('button', /^Kavitha Raman · Wednesday 3 March.*not yet approved/)
+    .waitFor();
+
+  await admin.tap(/^Staff on each shift/);
+  await admin.tap(/^Mon 1 Morning: 1 .*1 nurse.* Afternoon: 0 · No nurse/);
+  await admin.sees('Nurse · 07:00–14:00');
 });
 
 test('an admin voids a wrong record and adds the one for the missed shift', async () => {

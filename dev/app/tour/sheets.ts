@@ -87,6 +87,7 @@ function inTheOffice(records: Records): Stop[] {
     beyond(at('Settings'), 'sign-out', [t('accounts.signOut.action')]),
     beyond(at('AddResident'), 'refused', [t('common.save')]),
     beyond(at('ApplyForLeave'), 'calendar', [t('common.openCalendar')]),
+    beyond(team, 'cover', [t('roster.cover')]),
     beyond(team, 'day', [today]),
     beyond(team, 'shift', [`· ${t('roster.kinds.morning')} ·`], 'roster.write'),
     beyond(team, 'place', [t('roster.noShift')], 'roster.write'),

@@ -29,11 +29,13 @@ export function GridRow({ monday, label, children }: Props): ReactElement {
         <View style={isWide ? styles.wideLabel : styles.label}>{label}</View>
       ) : null}
       <View style={[styles.days, isWide && styles.wideDays]}>
-        {daysOfWeek(monday).map(day => (
-          <View key={day} style={styles.day}>
-            <TightText>{children(day)}</TightText>
-          </View>
-        ))}
+        <TightText>
+          {daysOfWeek(monday).map(day => (
+            <View key={day} style={styles.day}>
+              {children(day)}
+            </View>
+          ))}
+        </TightText>
       </View>
     </View>
   );

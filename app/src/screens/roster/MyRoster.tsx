@@ -26,11 +26,16 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { size, space, themedStyles } from '../../theme/index.ts';
-import { DayCell } from './DayCell.tsx';
 import { DayHeading } from './DayHeading.tsx';
 import { DaySheet } from './DaySheet.tsx';
 import { GridRow, type WeekProps } from './GridRow.tsx';
-import { holidaysOn, SHIFT_GLYPHS, useShiftWords } from './shiftWords.ts';
+import {
+  holidaysOn,
+  PENDING_LEAVE_GLYPH,
+  SHIFT_GLYPHS,
+  useShiftWords,
+} from './shiftWords.ts';
+import { useDayCells } from './useDayCells.tsx';
 
 function MyDay({
   week,
@@ -60,7 +65,13 @@ function MyDay({
       detail={isAway ? undefined : lines.join('\n') || t('roster.restDay')}
       onPress={onPress}
     >
-      {leave && <StatusPill tone="warning" label={words.leave(leave)} />}
+      {leave && (
+        <StatusPill
+          tone="warning"
+          glyph={isAway ? undefined : PENDING_LEAVE_GLYPH}
+          label={words.leave(leave)}
+        />
+      )}
       {holiday ? <StatusPill label={holiday} /> : null}
     </ListRow>
   );
@@ -83,6 +94,7 @@ export function MyRoster({
   };
   const isMine = ({ user_id }: { user_id: string }): boolean =>
     user_id === user.id;
+  const cellsOf = useDayCells(week, false);
   const me = staff.find(isMine);
   const mine = week.shifts.filter(isMine);
   const worked = mine.filter(shift => !isOnLeave(week.leave, shift));
@@ -99,14 +111,7 @@ export function MyRoster({
                   day={day}
                   onPress={() => setOpenDay(day)}
                 />
-                {me && (
-                  <DayCell
-                    week={week}
-                    person={me}
-                    day={day}
-                    onPress={() => setOpenDay(day)}
-                  />
-                )}
+                {me && cellsOf(me, day, () => setOpenDay(day))}
               </>
             )}
           </GridRow>

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row, StatusPill, Typography } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { space, useIsWide } from '../../theme/index.ts';
+import { PENDING_LEAVE_GLYPH } from './shiftWords.ts';
 
 /** A name and role and, for planners, the week's hours and what is wrong with them. */
 export function PersonLabel({
@@ -29,6 +30,9 @@ export function PersonLabel({
     user_id === person.user_id;
   const workload = week.workloads?.find(isTheirs);
   const warnings = workload ? warningsFor(workload) : [];
+  const hasPendingLeave = week.leave.some(
+    leave => isTheirs(leave) && leave.status === 'pending',
+  );
   const hours = workload && duration(workload.minutes);
   const isAllHere =
     workload?.minutes === totalMinutes(week.shifts.filter(isTheirs));
@@ -43,8 +47,15 @@ export function PersonLabel({
           )}
         </Typography>
       </View>
-      {warnings.length > 0 && (
+      {(warnings.length > 0 || hasPendingLeave) && (
         <Row wrap gap={space.xs}>
+          {hasPendingLeave && (
+            <StatusPill
+              tone="warning"
+              glyph={PENDING_LEAVE_GLYPH}
+              label={t('roster.leavePending')}
+            />
+          )}
           {warnings.map(warning => (
             <StatusPill
               key={warning}

@@ -114,7 +114,12 @@ export function ShiftSheet({
         <TimeField grow form={form} name="end_time" label={t('roster.ends')} />
       </Row>
       <Column gap={space.xs}>
-        <TextField form={form} name="ward" label={t('roster.ward')} />
+        <TextField
+          form={form}
+          name="ward"
+          label={t('roster.ward')}
+          placeholder={t('residents.allWards')}
+        />
         <WardPills
           week={week}
           value={ward}

@@ -2,9 +2,15 @@ import { peopleOf, type RosterWeek, type Shift } from '@santun/domain/roster';
 import type { StaffMember } from '@santun/domain/staff';
 import type { Day } from '@santun/domain/time';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import {
   Column,
   EmptyState,
@@ -13,20 +19,24 @@ import {
   SearchField,
 } from '../../components/index.ts';
 import { useCan } from '../../redux/hooks.ts';
-import { space, themedStyles, useIsWide } from '../../theme/index.ts';
-import { CoverCell, CoverLabel, NoNurseNotice } from './Cover.tsx';
-import { DayCell } from './DayCell.tsx';
+import { space, themedStyles, useIsWide, useTheme } from '../../theme/index.ts';
+import { CoverRow, CoverSummary } from './Cover.tsx';
+import { CoverSheet } from './CoverSheet.tsx';
 import { DayHeading } from './DayHeading.tsx';
 import { DaySheet } from './DaySheet.tsx';
 import { GridRow, type WeekProps } from './GridRow.tsx';
 import { PersonLabel } from './PersonLabel.tsx';
 import { PlaceSheet } from './PlaceSheet.tsx';
 import { ShiftSheet } from './ShiftSheet.tsx';
+import { useDayCells } from './useDayCells.tsx';
 import { DraftsNote } from './WeekActions.tsx';
 
-/** What was tapped: a day, a person's day, or one of their shifts. */
+// Below this window width a day's column is too narrow for its counts.
+const COVER_FROM_WIDTH = 1200;
+
+/** What was tapped: the week's cover, a day, a person's day, or one of their shifts. */
 interface Opened {
-  day: Day;
+  day?: Day;
   person?: StaffMember;
   shift?: Shift;
 }
@@ -45,20 +55,18 @@ const PersonRow = memo(function PersonRow({
 }: PersonRowProps): ReactElement {
   const styles = useStyles();
   const isPlanning = useCan('roster.write');
+  const cellsOf = useDayCells(week, isPlanning);
   return (
     <View style={[styles.ruled, useIsWide() ? styles.tight : styles.roomy]}>
       <GridRow
         monday={week.monday}
         label={<PersonLabel week={week} person={person} />}
       >
-        {day => (
-          <DayCell
-            {...{ week, person, day, isPlanning }}
-            onPress={shift =>
-              onOpen(isPlanning ? { day, person, shift } : { day })
-            }
-          />
-        )}
+        {day =>
+          cellsOf(person, day, shift =>
+            onOpen(isPlanning ? { day, person, shift } : { day }),
+          )
+        }
       </GridRow>
     </View>
   );
@@ -73,6 +81,14 @@ function OpenedSheet({
   onOpen: (opened?: Opened) => void;
 }): ReactElement {
   const close = (): void => onOpen(undefined);
+  if (!day)
+    return (
+      <CoverSheet
+        {...props}
+        onOpenDay={chosen => onOpen({ day: chosen })}
+        onClose={close}
+      />
+    );
   if (!person) return <DaySheet {...props} day={day} onClose={close} />;
   if (!shift)
     return (
@@ -99,6 +115,12 @@ export function TeamWeek({
   const canPlan = useCan('roster.write');
   const [search, setSearch] = useState('');
   const [opened, setOpened] = useState<Opened>();
+  const hasCoverRow =
+    useWindowDimensions().width >= COVER_FROM_WIDTH * useTheme().textScale;
+  const people = useMemo(
+    () => peopleOf(week, staff, search),
+    [week, staff, search],
+  );
 
   const searchField = (
     <SearchField
@@ -106,16 +128,6 @@ export function TeamWeek({
       value={search}
       onChange={setSearch}
     />
-  );
-  const cover = (
-    <GridRow monday={week.monday} label={<CoverLabel />}>
-      {day => (
-        <CoverCell
-          {...{ week, staff, day }}
-          onPress={() => setOpened({ day })}
-        />
-      )}
-    </GridRow>
   );
   return (
     <View style={styles.grid}>
@@ -129,34 +141,40 @@ export function TeamWeek({
             />
           )}
         </GridRow>
-        {isWide && cover}
+        {hasCoverRow && (
+          <CoverRow week={week} staff={staff} onOpen={setOpened} />
+        )}
       </Column>
       <FlatList
-        data={peopleOf(week, staff, search)}
+        data={people}
         keyExtractor={({ user_id }) => user_id}
         renderItem={({ item }) => (
           <PersonRow week={week} person={item} onOpen={setOpened} />
         )}
         ListHeaderComponent={
-          <Column style={isWide ? styles.tight : styles.roomy}>
-            {!isWide && cover}
-            <Column
-              gap={space.sm}
-              style={isWide ? styles.wideNotes : styles.notes}
-            >
-              {age}
-              {week.shifts.length === 0 && (
-                <Notice
-                  tone="neutral"
-                  text={t(
-                    canPlan ? 'roster.emptyPlan' : 'roster.unpublishedHint',
-                  )}
+          <Column
+            gap={space.sm}
+            style={isWide ? styles.wideNotes : styles.notes}
+          >
+            {age}
+            {week.shifts.length === 0 ? (
+              <Notice
+                tone="neutral"
+                text={t(
+                  canPlan ? 'roster.emptyPlan' : 'roster.unpublishedHint',
+                )}
+              />
+            ) : (
+              !hasCoverRow && (
+                <CoverSummary
+                  week={week}
+                  staff={staff}
+                  onPress={() => setOpened({})}
                 />
-              )}
-              <NoNurseNotice week={week} staff={staff} />
-              <DraftsNote monday={week.monday} shifts={week.shifts} />
-              {!isWide && searchField}
-            </Column>
+              )
+            )}
+            <DraftsNote monday={week.monday} shifts={week.shifts} />
+            {!isWide && searchField}
           </Column>
         }
         ListEmptyComponent={
@@ -166,7 +184,7 @@ export function TeamWeek({
             hint={t('roster.noMatchHint')}
           />
         }
-        {...listWindow(isWide ? 60 : 140)}
+        {...listWindow(isWide ? 70 : 150)}
         keyboardShouldPersistTaps="handled"
       />
       {opened && (
@@ -180,7 +198,7 @@ const useStyles = themedStyles(({ colours }) => ({
   grid: { flex: 1, backgroundColor: colours.surface },
   ruled: { borderBottomWidth: 1, borderBottomColor: colours.hairline },
   tight: { paddingVertical: space.xs },
-  roomy: { paddingVertical: 10 },
-  notes: { paddingHorizontal: space.gap },
-  wideNotes: { paddingHorizontal: space.gutter },
+  roomy: { paddingVertical: space.gap },
+  notes: { padding: space.gap, paddingBottom: space.xs },
+  wideNotes: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
 }));

@@ -10,6 +10,7 @@ import {
 import { dotted, message } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -24,6 +25,8 @@ export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
   night: Moon,
   office: Briefcase,
 };
+
+export const PENDING_LEAVE_GLYPH = Hourglass;
 
 export function hoursOf({ start_time, end_time }: ShiftTimes): string {
   return `${start_time}–${end_time}`;
