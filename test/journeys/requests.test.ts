@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { PNG } from '../../server/test/files.ts';
-import { addCentre, startServer } from '../../server/test/index.ts';
+import { addCentre, ok, startServer } from '../../server/test/index.ts';
 import { DESKTOP, startBrowser } from '../support/browser.ts';
 
 const server = await startServer();
@@ -67,6 +67,21 @@ test('a claim of RM 650 with a receipt offers an admin no Approve, and waits for
   await manager.tap('Approve');
   await manager.sees('Approved by Farid Hassan');
   await nurse.sees(/^Approved$/);
+});
+
+test('a published holiday is edited in English, and keeps its stored name', async () => {
+  const centre = await addCentre(server);
+  const admin = await browser.signedInAs(centre.admin, 'leave/staff');
+  await admin.tap('Holidays');
+  await admin.tap(/^Labour Day/);
+  expect(await admin.field('Name').inputValue()).toBe('Labour Day');
+  await admin.type('Date', '04052027');
+  await admin.tap('Save');
+  await admin.sees('Tuesday 4 May');
+  const { holidays } = await ok(centre.admin.get('/leave/holidays?year=2027'));
+  expect(holidays).toContainEqual(
+    expect.objectContaining({ name: 'Hari Pekerja', date: '2027-05-04' }),
+  );
 });
 
 test('an admin adds a holiday, records an absence across it, and withdraws that', async () => {

@@ -25,7 +25,7 @@ export type StateCode = keyof typeof STATE_NAMES;
 export const STATES = Object.keys(STATE_NAMES) as StateCode[];
 
 /** Malaysia's time zones and its neighbours'. None has daylight saving. */
-export const TIMEZONE_NAMES: Record<string, string> = {
+export const TIMEZONE_NAMES = {
   'Asia/Kuala_Lumpur': 'Kuala Lumpur (UTC+8)',
   'Asia/Kuching': 'Kuching (UTC+8)',
   'Asia/Brunei': 'Brunei (UTC+8)',
@@ -33,11 +33,14 @@ export const TIMEZONE_NAMES: Record<string, string> = {
   'Asia/Bangkok': 'Bangkok (UTC+7)',
   'Asia/Jakarta': 'Jakarta (UTC+7)',
 };
+export const TIMEZONES = Object.keys(
+  TIMEZONE_NAMES,
+) as (keyof typeof TIMEZONE_NAMES)[];
 
 export const centreSchema = record({
   name: text(120).required(),
   state: choice(STATES).required(),
-  timezone: choice(Object.keys(TIMEZONE_NAMES)),
+  timezone: choice<string>(TIMEZONES),
 });
 
 export const newCentreSchema = centreSchema.shape({ id: uuid() });

@@ -6,6 +6,7 @@ import {
   countLeaveDays,
   EMPLOYMENT_ACT,
   entitlementOf,
+  holidayName,
   observeHolidays,
   publishedHolidays,
   serviceBand,
@@ -115,3 +116,23 @@ test.each([
     ).toEqual([annual, sick, 60, 98, 7]);
   },
 );
+
+test.each([
+  ['Hari Pekerja', 'en', 'Labour Day'],
+  ['Hari Pekerja', 'ms', 'Hari Pekerja'],
+  ['Hari Pekerja', 'zh', '劳动节'],
+  ['Deepavali', 'en', 'Deepavali'],
+  ['Cuti Peristiwa', 'zh', 'Cuti Peristiwa'],
+  ['constructor', 'en', 'constructor'],
+])('the holiday stored as %s reads in %s as %s', (stored, language, shown) => {
+  expect(holidayName(stored, language)).toBe(shown);
+});
+
+test('every published holiday has an English and a Chinese name', () => {
+  for (const { name } of STATES.flatMap(state =>
+    publishedHolidays(state, 2027),
+  )) {
+    expect(holidayName(name, 'en')).not.toMatch(/Hari (?!Raya)|Tahun/);
+    expect(holidayName(name, 'zh')).not.toMatch(/[a-z]/);
+  }
+});

@@ -1,4 +1,4 @@
-import { STATE_NAMES } from '@santun/domain/centres';
+import { STATE_NAMES, TIMEZONE_NAMES } from '@santun/domain/centres';
 
 export const accounts = {
   welcome: 'Welcome to Santun',
@@ -100,6 +100,7 @@ export const accounts = {
       'Ask your administrator to add or reactivate {{email}}. The centre will then appear here.',
   },
   states: STATE_NAMES,
+  timezones: TIMEZONE_NAMES,
   centres: {
     title: 'Centres',
     hint: 'The ones that you manage',

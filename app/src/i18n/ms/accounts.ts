@@ -1,4 +1,4 @@
-import { STATE_NAMES } from '@santun/domain/centres';
+import { STATE_NAMES, TIMEZONE_NAMES } from '@santun/domain/centres';
 import type { accounts as english } from '../en/accounts.ts';
 
 export const accounts: typeof english = {
@@ -102,6 +102,7 @@ export const accounts: typeof english = {
       'Minta pentadbir anda menambah atau mengaktifkan semula {{email}}. Pusat itu akan muncul di sini.',
   },
   states: STATE_NAMES,
+  timezones: TIMEZONE_NAMES,
   centres: {
     title: 'Pusat jagaan',
     hint: 'Yang anda uruskan',

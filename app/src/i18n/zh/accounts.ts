@@ -92,6 +92,14 @@ export const accounts: typeof english = {
     none: '您不属于任何中心',
     noneHint: '请行政人员添加或重新启用 {{email}}，中心就会显示在这里。',
   },
+  timezones: {
+    'Asia/Kuala_Lumpur': '吉隆坡（UTC+8）',
+    'Asia/Kuching': '古晋（UTC+8）',
+    'Asia/Brunei': '汶莱（UTC+8）',
+    'Asia/Singapore': '新加坡（UTC+8）',
+    'Asia/Bangkok': '曼谷（UTC+7）',
+    'Asia/Jakarta': '雅加达（UTC+7）',
+  },
   states: {
     JHR: '柔佛',
     KDH: '吉打',

@@ -1,9 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  centreSchema,
-  TIMEZONE_NAMES,
-  type Centre,
-} from '@santun/domain/centres';
+import { centreSchema, TIMEZONES, type Centre } from '@santun/domain/centres';
 import { DEFAULT_TIMEZONE } from '@santun/domain/time';
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -17,6 +13,7 @@ import {
   Card,
   FormScreen,
   Loaded,
+  optionsOf,
   SelectField,
   TextField,
   toast,
@@ -26,10 +23,6 @@ import type { RouteProps } from '../../navigation/routes.ts';
 import { refreshProfile } from '../../redux/account.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { StateField } from './StateField.tsx';
-
-const TIMEZONE_OPTIONS = Object.entries(TIMEZONE_NAMES).map(
-  ([value, label]) => ({ value, label }),
-);
 
 function CentreForm({ centre }: { centre?: Centre }): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +66,9 @@ function CentreForm({ centre }: { centre?: Centre }): ReactElement {
           name="timezone"
           label={t('accounts.centres.timezone')}
           hint={t('accounts.centres.timezoneHint')}
-          options={TIMEZONE_OPTIONS}
+          options={optionsOf(TIMEZONES, zone =>
+            t(`accounts.timezones.${zone}`),
+          )}
         />
       </Card>
     </FormScreen>

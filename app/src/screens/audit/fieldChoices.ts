@@ -21,6 +21,7 @@ const CHOICES: Partial<
   resuscitation: 'residents.medical.wishes',
   left_reason: 'residents.reasons',
   role: 'common.roles',
+  timezone: 'accounts.timezones',
   route: 'medication.routes',
   administered_by: 'medication.order.givers',
   pattern: 'medication.patterns',

@@ -5,7 +5,6 @@ import {
   type AuditField,
   type FactValue,
 } from '@santun/domain/audit';
-import { TIMEZONE_NAMES } from '@santun/domain/centres';
 import { addDays, isDay, mondayOf } from '@santun/domain/time';
 import { useTranslation } from 'react-i18next';
 import { say } from '../../i18n/i18n.ts';
@@ -35,7 +34,6 @@ export function useEntryWords(entry: AuditEntry): EntryWords {
   function textOf(field: AuditField, text: string): string {
     const choices = choicesOf(noun, field);
     if (choices) return t(`${choices}.${text}`, text);
-    if (field === 'timezone') return TIMEZONE_NAMES[text] ?? text;
     if (isDay(text))
       return format.day(text, field === 'month' ? 'monthYear' : undefined);
     return isDay(text.slice(0, 10)) && INSTANT.test(text.slice(10))

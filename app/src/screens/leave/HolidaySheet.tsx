@@ -1,5 +1,6 @@
 import {
   holidayIn,
+  holidayName,
   isSameHoliday,
   type Holiday,
   type HolidayList,
@@ -17,6 +18,7 @@ import {
   toast,
   useForm,
 } from '../../components/index.ts';
+import { appLanguage } from '../../i18n/phrases.ts';
 
 interface Props {
   list: HolidayList;
@@ -47,10 +49,16 @@ export function HolidaySheet({
     onClose();
   }
 
+  const stored = holiday ?? { name: '', date: '', may_move: false };
+  const name = holidayName(stored.name, appLanguage());
   const form = useForm({
     schema: holidayIn(year),
-    draft: holiday ?? { name: '', date: '', may_move: false },
-    onSubmit: edited => replaceWith([edited]),
+    draft: { ...stored, name },
+    // A name that is left alone goes on following each reader's language.
+    onSubmit: edited =>
+      replaceWith([
+        edited.name === name ? { ...edited, name: stored.name } : edited,
+      ]),
   });
   return (
     <FormSheet
@@ -83,7 +91,7 @@ export function HolidaySheet({
       {holiday && isRemoving && (
         <ConfirmSheet
           destructive
-          title={t('leave.removeQuestion', { name: holiday.name })}
+          title={t('leave.removeQuestion', { name })}
           text={t('leave.countsStay')}
           confirmLabel={t('leave.removeHoliday')}
           onConfirm={() => replaceWith([])}
