@@ -7,7 +7,7 @@ import { store } from '../../../app/src/redux/store.ts';
 import type { Guide } from '../../screenshots/guide.ts';
 import { startForgetting, type Forget } from './forgetting.ts';
 import { itineraryFor } from './itinerary.ts';
-import { settle, stall, tap } from './page.ts';
+import { settle, stall, tap, type } from './page.ts';
 import { enter } from './scenes.ts';
 import type { Stop, Undo } from './stop.ts';
 
@@ -55,7 +55,10 @@ globalThis.guide = {
     if (stop.scene) await settle();
     if (stop.route) open(stop.route, stop.params);
     await settle();
-    for (const words of stop.taps ?? []) await tap(words);
+    for (const touch of stop.taps ?? [])
+      await (typeof touch === 'string'
+        ? tap(touch)
+        : type(touch.label, touch.text));
   },
   async forgetReads() {
     forget = await startForgetting();

@@ -80,3 +80,13 @@ export async function tap(words: string): Promise<void> {
   control.click();
   await settle();
 }
+
+export async function type(label: string, text: string): Promise<void> {
+  const field = Array.from(document.querySelectorAll('input')).findLast(
+    ({ ariaLabel }) => ariaLabel === label,
+  );
+  if (!field) throw new Error(`No field is labelled "${label}"`);
+  field.focus();
+  document.execCommand('insertText', false, text);
+  await settle();
+}

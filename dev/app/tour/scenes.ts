@@ -1,3 +1,4 @@
+import { client } from '../../../app/src/api/client.ts';
 import { installationApi } from '../../../app/src/api/installation.ts';
 import { i18n } from '../../../app/src/i18n/i18n.ts';
 import {
@@ -40,7 +41,7 @@ export const STAGE_SCENES: Record<Stage, Stop['scene']> = {
 };
 
 /** The tour's server is set up, and sends no mail. This has the app believe otherwise. */
-export function serverThat(fact: 'needs_setup' | 'sends_mail'): Stop['scene'] {
+export function serverThat(fact: 'needs_setup' | 'sends_mail'): () => Undo {
   const believe = (isSo: boolean): unknown =>
     store.dispatch(
       installationApi.util.updateQueryData('serverInfo', undefined, info => {
@@ -50,6 +51,20 @@ export function serverThat(fact: 'needs_setup' | 'sends_mail'): Stop['scene'] {
   return () => {
     believe(true);
     return () => believe(false);
+  };
+}
+
+/** No code is mailed, so the app is told that any is right. */
+export function acceptAnyResetCode(): Undo {
+  const undoMail = serverThat('sends_mail')();
+  const request = client.request.bind(client);
+  client.request = call =>
+    call.url?.startsWith('/auth/reset')
+      ? Promise.resolve({} as never)
+      : request(call);
+  return () => {
+    client.request = request;
+    undoMail();
   };
 }
 

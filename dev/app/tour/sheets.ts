@@ -4,7 +4,9 @@ import { clock } from '../../../app/src/api/client.ts';
 import { i18n } from '../../../app/src/i18n/i18n.ts';
 import { appLanguage } from '../../../app/src/i18n/phrases.ts';
 import type { ResidentTab } from '../../../app/src/screens/residents/ResidentScreen.tsx';
+import { emailOf } from '../../sample/staff.ts';
 import type { Records } from '../../screenshots/guide.ts';
+import { acceptAnyResetCode } from './scenes.ts';
 import { at, beyond, type Stop } from './stop.ts';
 
 const { t } = i18n;
@@ -129,13 +131,30 @@ function inTheOffice(records: Records): Stop[] {
     beyond(at('StaffMember', { id: records.colleague }), 'deactivate', [
       t('staff.deactivate.action'),
     ]),
-    beyond(at('StaffPayslips'), 'file', ['.pdf']),
+    beyond(at('StaffPayslips'), 'file', [t('payslips.standings.published')]),
     beyond(at('Audit'), 'entry', [ANY_TIME]),
     beyond(at('Analytics'), 'period', [t('analytics.chooseDates')]),
   ];
 }
 
+function resettingAPassword(): Stop[] {
+  const reset = { ...at('ResetPassword'), scene: acceptAnyResetCode };
+  const asking = [
+    { label: t('accounts.email'), text: emailOf('nurse') },
+    t('accounts.reset.send'),
+  ];
+  const code = { label: t('accounts.reset.code'), text: '482913' };
+  return [
+    beyond(reset, 'code', asking),
+    beyond(reset, 'new', [...asking, code]),
+  ];
+}
+
 /** Sheets, and whatever else only a tap brings into view. */
 export function sheetsOf(records: Records): Stop[] {
-  return [...atTheBedside(records), ...inTheOffice(records)];
+  return [
+    ...atTheBedside(records),
+    ...inTheOffice(records),
+    ...resettingAPassword(),
+  ];
 }
