@@ -84,12 +84,7 @@ export const SelectPill = keptControl(function SelectPill(
 });
 
 /** One scrolling row of filters, which runs out to the screen's edges. */
-export function FilterPills<Value>({
-  options,
-  value,
-  onChange,
-  children,
-}: ChoiceProps<Value> & { children?: ReactNode }): ReactElement {
+export function PillStrip({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -99,6 +94,19 @@ export function FilterPills<Value>({
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function FilterPills<Value>({
+  options,
+  value,
+  onChange,
+  children,
+}: ChoiceProps<Value> & { children?: ReactNode }): ReactElement {
+  return (
+    <PillStrip>
       {options.map(option => (
         <Pill
           key={String(option.value)}
@@ -108,7 +116,7 @@ export function FilterPills<Value>({
         />
       ))}
       {children}
-    </ScrollView>
+    </PillStrip>
   );
 }
 

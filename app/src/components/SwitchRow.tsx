@@ -39,7 +39,7 @@ export function SwitchRow({
         ) : null}
       </Column>
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Tappable>
   );
@@ -54,15 +54,24 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   track: {
     width: 48,
-    padding: 3,
+    height: 28,
+    justifyContent: 'center',
+    paddingHorizontal: 3,
     borderRadius: radius.round,
-    backgroundColor: colours.outline,
+    borderWidth: 1,
+    borderColor: colours.muted,
+    backgroundColor: colours.fill,
   },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colours.primary },
+  trackOn: {
+    alignItems: 'flex-end',
+    borderColor: colours.primary,
+    backgroundColor: colours.primary,
+  },
   thumb: {
-    width: 22,
-    height: 22,
+    width: 20,
+    height: 20,
     borderRadius: radius.round,
-    backgroundColor: colours.surface,
+    backgroundColor: colours.muted,
   },
+  thumbOn: { backgroundColor: colours.onPrimary },
 }));

@@ -68,7 +68,8 @@ export const attendance = {
     undecided_other:
       '{{count}} days of leave are still pending, so they are left out.',
     export: 'Download CSV',
-    none: 'Nobody worked here this month',
-    noneHint: 'Choose a later month.',
+    none: 'No hours this month',
+    noneHint:
+      'Published shifts, clock-ins, leave and claims are added up here for payroll.',
   },
 };

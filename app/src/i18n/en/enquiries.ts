@@ -38,6 +38,7 @@ export const enquiries = {
   relationshipHint: 'To the person who needs care, such as daughter.',
   prospect: 'Prospective resident',
   forProspect: 'For {{name}}',
+  forProspectAged: 'For {{name}}, {{age}}',
   age: 'Age',
   lookingFor: 'Looking for',
   notKnown: 'Not known yet',

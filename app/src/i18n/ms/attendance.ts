@@ -71,7 +71,8 @@ export const attendance: typeof english = {
     undecided_other:
       'Cuti {{count}} hari masih menunggu keputusan, jadi tidak dikira.',
     export: 'Muat turun CSV',
-    none: 'Tiada sesiapa bekerja di sini pada bulan ini',
-    noneHint: 'Pilih bulan yang lebih terkini.',
+    none: 'Tiada jam kerja bulan ini',
+    noneHint:
+      'Syif yang diterbitkan, kehadiran, cuti dan tuntutan dijumlahkan di sini untuk pengiraan gaji.',
   },
 };

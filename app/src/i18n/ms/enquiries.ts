@@ -40,6 +40,7 @@ export const enquiries: typeof english = {
   relationshipHint: 'Dengan orang yang memerlukan jagaan, contohnya anak.',
   prospect: 'Bakal penghuni',
   forProspect: 'Untuk {{name}}',
+  forProspectAged: 'Untuk {{name}}, {{age}} tahun',
   age: 'Umur',
   lookingFor: 'Jagaan yang dicari',
   notKnown: 'Belum diketahui',

@@ -66,7 +66,7 @@ export const attendance: typeof english = {
     undecided_one: '{{count}} 天假期仍待审批，未计入。',
     undecided_other: '{{count}} 天假期仍待审批，未计入。',
     export: '下载 CSV',
-    none: '本月没有人在这里上班',
-    noneHint: '请选择之后的月份。',
+    none: '本月没有工时',
+    noneHint: '已发布的班次、打卡、请假和报销会汇总在这里，用于计算薪资。',
   },
 };

@@ -38,6 +38,7 @@ export const enquiries: typeof english = {
   relationshipHint: '与需要照顾者的关系，例如女儿。',
   prospect: '准住户',
   forProspect: '为 {{name}} 咨询',
+  forProspectAged: '为 {{name}}（{{age}} 岁）咨询',
   age: '年龄',
   lookingFor: '所需服务',
   notKnown: '还不清楚',

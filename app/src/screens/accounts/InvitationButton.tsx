@@ -12,7 +12,7 @@ export function InvitationButton({
 }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (useServerInfoQuery().currentData?.sends_mail === false) return null;
+  if (!useServerInfoQuery().currentData?.sends_mail) return null;
   return (
     <Button
       compact

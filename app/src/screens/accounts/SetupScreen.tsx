@@ -7,6 +7,7 @@ import {
   Card,
   Column,
   EmailField,
+  Loaded,
   Section,
   SubmitButton,
   TextField,
@@ -26,7 +27,7 @@ export function SetupScreen({
 }: RouteProps<'Setup'>): ReactElement {
   const { t } = useTranslation();
   const token = route.params?.token ?? '';
-  const { currentData: server } = useServerInfoQuery();
+  const server = useServerInfoQuery();
   const [setUp] = useSetUpMutation();
   const form = useForm({
     schema: setupFormSchema,
@@ -46,7 +47,13 @@ export function SetupScreen({
     },
   });
 
-  if (server?.needs_setup === false)
+  if (!server.currentData)
+    return (
+      <Loaded reading={server} screenTitle={t('accounts.setup.title')}>
+        {() => null}
+      </Loaded>
+    );
+  if (!server.currentData.needs_setup)
     return (
       <DeadEnd
         title={t('accounts.setup.already')}

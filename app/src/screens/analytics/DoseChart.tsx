@@ -25,7 +25,11 @@ function Outcomes({
       value: on_time,
       colour: tones.success.text,
     },
-    { label: t('analytics.offTime'), value: off_time, colour: colours.outline },
+    {
+      label: t('analytics.offTime'),
+      value: off_time,
+      colour: colours.chartGrey,
+    },
     { label: t('analytics.missed'), value: missed, colour: tones.danger.text },
   ];
   return (

@@ -60,7 +60,11 @@ export function ConversionChart({ report }: Props): ReactElement {
       value: enquiries - admitted - lost,
       colour: colours.primary,
     },
-    { label: t('enquiries.stages.lost'), value: lost, colour: colours.outline },
+    {
+      label: t('enquiries.stages.lost'),
+      value: lost,
+      colour: colours.chartGrey,
+    },
   ];
   return (
     <ChartCard

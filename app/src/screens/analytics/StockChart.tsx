@@ -15,7 +15,7 @@ export function StockChart({ stock }: { stock: StockFigures }): ReactElement {
     consumable: colours.primary,
     drug: tones.info.text,
     equipment: tones.success.text,
-    food_beverage: colours.outline,
+    food_beverage: colours.chartGrey,
   };
   const slices = stock.by_category.map(({ category, value }) => ({
     label: t(`inventory.categories.${category}`),

@@ -4,13 +4,11 @@ import { dotted } from '@santun/domain/text';
 import { addDays } from '@santun/domain/time';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useResidentsQuery } from '../../api/residents.ts';
 import { useStaffQuery } from '../../api/staff.ts';
-import { optionsOf, Row, SelectPill } from '../../components/index.ts';
+import { optionsOf, PillStrip, SelectPill } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useToday } from '../../offline/useNow.ts';
-import { space } from '../../theme/index.ts';
 import { PeriodSheet } from '../analytics/PeriodSheet.tsx';
 
 interface Props {
@@ -87,7 +85,7 @@ export function AuditFilters({ search, onChange }: Props): ReactElement {
     [staff, residents, t],
   );
   return (
-    <Row wrap gap={0} style={styles.pills}>
+    <PillStrip>
       <PeriodPill search={search} onChange={onChange} />
       {(['user_id', 'kind', 'resident_id'] as const).map(name => (
         <SelectPill
@@ -98,10 +96,6 @@ export function AuditFilters({ search, onChange }: Props): ReactElement {
           onChange={value => onChange({ ...search, [name]: value })}
         />
       ))}
-    </Row>
+    </PillStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { columnGap: space.sm },
-});

@@ -11,7 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useEnquiriesInfiniteQuery } from '../../api/enquiries.ts';
 import { loadedItems } from '../../api/reading.ts';
-import { EmptyState, Row, Typography } from '../../components/index.ts';
+import {
+  EmptyState,
+  Row,
+  TightText,
+  Typography,
+} from '../../components/index.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 import { EnquiryList } from './EnquiryList.tsx';
 import { StageTabs } from './StageTabs.tsx';
@@ -89,16 +94,18 @@ export function PagedBoard({ source, counts }: Props): ReactElement {
   const [shown, setShown] = useState<EnquiryStage>('new');
   return (
     <>
-      <StageTabs
-        counts={counts}
-        shown={shown}
-        onShow={stage =>
-          pager.current?.scrollTo({
-            x: ENQUIRY_STAGES.indexOf(stage) * page.width,
-            animated: false,
-          })
-        }
-      />
+      <TightText>
+        <StageTabs
+          counts={counts}
+          shown={shown}
+          onShow={stage =>
+            pager.current?.scrollTo({
+              x: ENQUIRY_STAGES.indexOf(stage) * page.width,
+              animated: false,
+            })
+          }
+        />
+      </TightText>
       <ScrollView
         ref={pager}
         horizontal

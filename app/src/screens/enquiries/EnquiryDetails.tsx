@@ -11,6 +11,7 @@ import {
   Row,
   Section,
 } from '../../components/index.ts';
+import { appWords } from '../../i18n/phrases.ts';
 import { contactLinks } from './contact.ts';
 import { FollowUpPill, StagePill } from './EnquiryPills.tsx';
 import { PhoneNotice } from './PhoneNotice.tsx';
@@ -82,7 +83,11 @@ function ProspectCard({ enquiry }: Props): ReactElement {
         <Fact
           grow
           label={t('enquiries.age')}
-          value={enquiry.prospect_age?.toString()}
+          value={
+            enquiry.prospect_age === null
+              ? null
+              : appWords().say('residents.age', { count: enquiry.prospect_age })
+          }
         />
         <Fact
           grow

@@ -1,5 +1,4 @@
 import { isOpenStage, type Enquiry } from '@santun/domain/enquiries';
-import { compact } from 'es-toolkit';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -45,9 +44,12 @@ function EnquiryCard({
         <Typography variant="heading">{enquiry.contact_name}</Typography>
         <Typography variant="caption" ink="muted">
           {prospect_name
-            ? t('enquiries.forProspect', {
-                name: compact([prospect_name, prospect_age]).join(', '),
-              })
+            ? t(
+                prospect_age
+                  ? 'enquiries.forProspectAged'
+                  : 'enquiries.forProspect',
+                { name: prospect_name, age: prospect_age },
+              )
             : enquiry.phone}
         </Typography>
         <Row wrap gap={6} style={styles.spaced}>

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Typography } from '../../components/index.ts';
-import { space, textStyles, themedStyles } from '../../theme/index.ts';
+import { size, space, textStyles, themedStyles } from '../../theme/index.ts';
 
 const CLOSED_GLYPHS = { admitted: CircleCheck, lost: CircleX };
 
@@ -55,7 +55,7 @@ export function StageTabs({ counts, shown, onShow }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours, textScale }) => ({
+const useStyles = themedStyles(({ colours }) => ({
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -65,8 +65,9 @@ const useStyles = themedStyles(({ colours, textScale }) => ({
     backgroundColor: colours.surface,
   },
   tab: {
-    flex: 1,
-    minWidth: 64 * textScale,
+    flexGrow: 1,
+    minWidth: size.touch,
+    paddingHorizontal: 2,
     paddingVertical: 6,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',

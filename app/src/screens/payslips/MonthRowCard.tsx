@@ -38,6 +38,8 @@ export function MonthRowCard({
   onUpload,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  // Until it is published, the file's name is what shows that the match is right.
+  const fileToCheck = standing !== 'published' && payslip?.file_name;
   return (
     <Card onPress={payslip && onOpen}>
       <ListRow
@@ -51,7 +53,7 @@ export function MonthRowCard({
         title={
           person?.full_name ?? (payslip?.file_name || t('payslips.payslip'))
         }
-        detail={person && dotted(person.staff_no, payslip?.file_name)}
+        detail={person && dotted(person.staff_no, fileToCheck)}
         trailing={
           !payslip && (
             <IconButton

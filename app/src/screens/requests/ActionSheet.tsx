@@ -5,7 +5,7 @@ import {
   type StaffRequest,
   type Withdrawal,
 } from '@santun/domain/requests';
-import { dotted } from '@santun/domain/text';
+import { dotted, withWholeFacts } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RequestAction } from '../../api/requests.ts';
@@ -15,6 +15,7 @@ import {
   useForm,
   type ButtonProps,
 } from '../../components/index.ts';
+import { useTheme } from '../../theme/index.ts';
 import { useRequestWording } from './useRequestWording.ts';
 
 export const variantOf = (action: RequestAction): ButtonProps['variant'] =>
@@ -35,6 +36,8 @@ export function ActionSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { facts } = useRequestWording(request);
+  const { textScale } = useTheme();
+  const asked = dotted(...facts.map(({ value }) => value));
   const needsReason = action === 'withdraw';
   const form = useForm<Decision & Withdrawal, Decision | Withdrawal>({
     schema: needsReason ? withdrawalSchema : decisionSchema,
@@ -45,10 +48,7 @@ export function ActionSheet({
     <FormSheet
       form={form}
       title={t(`requests.actions.${action}.question`)}
-      subtitle={dotted(
-        request.requester_name,
-        ...facts.map(({ value }) => value),
-      )}
+      subtitle={`${request.requester_name}\n${withWholeFacts(asked, textScale)}`}
       submitLabel={t(`requests.actions.${action}.label`)}
       submitVariant={variantOf(action)}
       onClose={onClose}

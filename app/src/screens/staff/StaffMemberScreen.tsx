@@ -14,7 +14,6 @@ import {
   ListRow,
   Loaded,
   Notice,
-  Row,
   RowGroup,
   Screen,
   ScrollBody,
@@ -98,14 +97,10 @@ export function StaffDetail({
               <PersonRow person={member} />
               <Divider />
               <Fact label={t('accounts.email')} value={member.email} />
-              <Row align="flex-start">
-                <Fact grow label={t('staff.number')} value={member.staff_no} />
-                <Fact
-                  grow
-                  label={t('staff.joinedOn')}
-                  value={format.day(member.joined_on)}
-                />
-              </Row>
+              <Fact
+                label={t('staff.joinedOn')}
+                value={format.day(member.joined_on)}
+              />
             </Card>
             {member.active && member.temporary_until ? (
               <FirstSignInCard member={member} until={member.temporary_until} />

@@ -1,3 +1,4 @@
+import { dotted } from '@santun/domain/text';
 import type { TimesheetRow } from '@santun/domain/timesheets';
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -37,17 +38,21 @@ export function TimesheetCard({
   row: TimesheetRow;
   onPress: () => void;
 }): ReactElement {
-  const figures = useFigures();
+  const { t } = useTranslation();
+  const figures = useFigures().filter(({ isIn }) => isIn(row));
   return (
     <Card onPress={onPress}>
       <ListRow
         leading={<Avatar name={row.full_name} size={40} />}
         title={row.full_name}
-        detail={row.staff_no}
+        detail={dotted(
+          row.staff_no,
+          figures.length === 0 && t('attendance.timesheet.none'),
+        )}
       >
         {row.to_fix > 0 && <ToFix count={row.to_fix} />}
       </ListRow>
-      <Divider />
+      {figures.length > 0 && <Divider />}
       {chunk(figures, 2).map((pair, index) => (
         <Row key={index} align="flex-start">
           {pair.map(({ label, of }) => (

@@ -24,6 +24,7 @@ import { useToday } from '../../offline/useNow.ts';
 import { useIsWide } from '../../theme/index.ts';
 import { useCsvDownload } from '../imports/useCsvDownload.ts';
 import { BeforePayroll } from './BeforePayroll.tsx';
+import { useFigures } from './figures.ts';
 import { TimesheetCard, TimesheetTable } from './TimesheetRows.tsx';
 
 function ExportButton({ month }: { month: Day }): ReactElement {
@@ -50,13 +51,15 @@ export function TimesheetScreen({
   const isWide = useIsWide();
   const [month, setMonth] = useState(monthStart(useToday()));
   const reading = useTimesheetQuery(month);
-  const rows = reading.currentData?.rows ?? [];
+  const everyone = reading.currentData?.rows ?? [];
+  const hasFigures = useFigures().some(({ isIn }) => everyone.some(isIn));
+  const rows = hasFigures ? everyone : [];
   const open = ({ user_id }: TimesheetRow): void =>
     navigation.navigate('StaffAttendance', { userId: user_id, month });
 
   const stepper = <MonthStepper month={month} onChange={setMonth} />;
   const exportButton = <ExportButton month={month} />;
-  const warning = <BeforePayroll rows={rows} />;
+  const warning = <BeforePayroll rows={everyone} />;
   return (
     <Screen
       fullWidth={isWide}
@@ -82,6 +85,7 @@ export function TimesheetScreen({
         <CardList
           reading={reading}
           items={rows.map(row => ({ ...row, id: row.user_id }))}
+          rowHeight={150}
           header={warning}
           renderItem={row => (
             <TimesheetCard row={row} onPress={() => open(row)} />

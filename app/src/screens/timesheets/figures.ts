@@ -5,6 +5,7 @@ import type { Ink } from '../../theme/index.ts';
 
 interface Figure {
   label: string;
+  isIn: (row: TimesheetRow) => boolean;
   of: (row: TimesheetRow) => { value: string; ink: Ink };
 }
 
@@ -19,6 +20,7 @@ export function useFigures(): Figure[] {
     ink: Ink = 'ink',
   ): Figure => ({
     label,
+    isIn: row => amountOf(row) > 0,
     of: row =>
       amountOf(row) > 0
         ? { value: show(amountOf(row), row), ink }
