@@ -52,7 +52,10 @@ export function heldAfter<Data extends Held>(
   merge: (held: Data, reply: Data) => Data,
 ): Data | undefined {
   if (!sequel || !leadsInto(held, sequel)) return undefined;
-  return held.mark > sequel.reply.mark ? held : merge(held, sequel.reply);
+  const { after, reply } = sequel;
+  // A long write holds the mark still. Only the news's own order then tells which is newer.
+  if (held.mark === reply.mark && held.as_of !== after.as_of) return undefined;
+  return held.mark > reply.mark ? held : merge(held, reply);
 }
 
 export function abnormalVitalsAfter(

@@ -104,6 +104,9 @@ test('a frame that arrives behind a later reply does not undo a dose', async () 
   const held = await read('/mar/chart');
   const { orders } = heldAfter(held, late, mergeChart);
   expect(orders[0].records).toMatchObject([{ status: 'given' }]);
+
+  const duringLongWrite = { ...held, mark: late.reply.mark };
+  expect(heldAfter(duringLongWrite, late, mergeChart)).toBeUndefined();
 });
 
 test('a dose that is sent again during a read stays in that read', async () => {
