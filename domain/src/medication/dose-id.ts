@@ -21,8 +21,11 @@ export interface DoseKey {
 const hex = (value: number, digits: number): string =>
   value.toString(16).padStart(digits, '0');
 
-const digitsOfDay = memoize((day: Day) =>
-  hex(daysBetween(FIRST_DAY, day), DAY_DIGITS),
+const endingsOn = memoize((day: Day) =>
+  memoize(
+    (slot: number) =>
+      hex(daysBetween(FIRST_DAY, day), DAY_DIGITS) + hex(slot, SLOT_DIGITS),
+  ),
 );
 
 export function dosePrefixOf(orderId: string): string {
@@ -30,7 +33,7 @@ export function dosePrefixOf(orderId: string): string {
 }
 
 export function doseId({ prefix, day, slot }: DoseKey): string {
-  return prefix + digitsOfDay(day) + hex(slot, SLOT_DIGITS);
+  return prefix + endingsOn(day)(slot);
 }
 
 export function readDoseId(id: string): DoseKey | undefined {

@@ -1,4 +1,4 @@
-import { compact, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { ResidentAbsence } from '../residents/index.ts';
 import {
   addDays,
@@ -75,6 +75,7 @@ function absenceFor(
   plan: PlannedDose,
   absences: DoseSource['absences'],
 ): MarEntry['absence'] {
+  if (absences.length === 0) return null;
   const kinds = absences
     .filter(absence =>
       [plan.scheduled_at, missedAt(plan)].some(at => covers(absence, at)),
@@ -123,7 +124,7 @@ function entryFor(
   if (!plan) return undefined;
   const { version } = plan;
   const absence = absenceFor(plan, absences);
-  const credited = firstOfOutcome(records);
+  const credited = standing && firstOfOutcome(records);
   return {
     id,
     medication_id: order.id,
@@ -154,30 +155,35 @@ export function entriesOf(
   { now, timezone }: Moment,
 ): MarEntry[] {
   const { dose_prefix: prefix, versions, records, stopped_at } = source.order;
-  const plans = new Map<string, PlannedDose | undefined>(
-    records.map(({ dose_id }) => [dose_id, undefined]),
-  );
-  for (const slot of slotsOf(versions)) {
+  const entries: MarEntry[] = [];
+  const seen: string[] = [];
+  function consider(id: string, plan?: PlannedDose): void {
+    const entry = entryFor(source, id, plan, now);
+    if (!entry) return;
+    const { scheduled_at, status } = entry;
+    const isRecorded = entry.records.length > 0;
+    if (isRecorded) seen.push(id);
+    // It may have gone in just before the stop, and must then still be recorded.
+    const wasDueAtStop =
+      stopped_at !== null &&
+      !plan?.isWithdrawn &&
+      Math.abs(minutesBetween(scheduled_at, stopped_at)) < ON_TIME_MINUTES;
+    if (
+      scheduled_at >= from &&
+      scheduled_at < until &&
+      (status !== 'cancelled' || isRecorded || wasDueAtStop)
+    )
+      entries.push(entry);
+  }
+
+  for (const slot of slotsOf(versions))
     for (const day of days) {
       const key: DoseKey = { prefix, day, slot };
-      plans.set(doseId(key), planDose(versions, key, timezone));
+      consider(doseId(key), planDose(versions, key, timezone));
     }
-  }
-  // It may have gone in just before the stop, and must then still be recorded.
-  const wasDueAtStop = ({ id, scheduled_at }: MarEntry): boolean =>
-    stopped_at !== null &&
-    !plans.get(id)?.isWithdrawn &&
-    Math.abs(minutesBetween(scheduled_at, stopped_at)) < ON_TIME_MINUTES;
-  return compact(
-    [...plans].map(([id, plan]) => entryFor(source, id, plan, now)),
-  ).filter(
-    entry =>
-      entry.scheduled_at >= from &&
-      entry.scheduled_at < until &&
-      (entry.status !== 'cancelled' ||
-        entry.records.length > 0 ||
-        wasDueAtStop(entry)),
-  );
+  for (const { dose_id } of records)
+    if (!seen.includes(dose_id)) consider(dose_id);
+  return entries;
 }
 
 export function inMarOrder<Entry extends MarEntry>(

@@ -1,4 +1,4 @@
-import { groupBy, takeRightWhile, uniq } from 'es-toolkit';
+import { takeRightWhile, uniq } from 'es-toolkit';
 import {
   EFFECTS,
   type Concern,
@@ -65,15 +65,15 @@ export function rivalReports(records: readonly DoseRecord[]): DoseRecord[] {
 
 /** Every time that an order's drug may have gone in, whether or not the report stood. */
 export function givings(records: readonly DoseRecord[]): DoseRecord[] {
-  return Object.values(groupBy(records, ({ dose_id }) => dose_id)).flatMap(
-    ofDose => {
-      const standing = standingRecord(ofDose);
-      return [
-        ...(standing?.status === 'given' ? [standing] : []),
-        ...rivalReports(ofDose),
-      ];
-    },
-  );
+  // Ids as an object's keys, which `groupBy` would make, cost several times as much.
+  const byDose = new Map<string, DoseRecord[]>();
+  for (const record of records)
+    byDose.set(record.dose_id, [...(byDose.get(record.dose_id) ?? []), record]);
+  return [...byDose.values()].flatMap(ofDose => {
+    const { inTurn, rivals } = sortOut(ofDose);
+    const last = inTurn.at(-1);
+    return last?.status === 'given' ? [last, ...rivals] : rivals;
+  });
 }
 
 /** Those of a record that was struck through go with it. */

@@ -40,8 +40,10 @@ export interface PlannedDose {
 const PREVIEW_DAYS = 800;
 
 // Zone arithmetic is slow on a phone, and a whole centre shares a few dose times.
-const instantOf = memoize((key: string) =>
-  instantAt(...(key.split(' ') as [Day, TimeOfDay, string])),
+const instantsIn = memoize((timezone: string) =>
+  memoize((day: Day) =>
+    memoize((time: TimeOfDay) => instantAt(day, time, timezone)),
+  ),
 );
 
 /** The days on which an order, or a care task, comes round. */
@@ -117,7 +119,7 @@ function followVersions(
       plan &&= { ...plan, isWithdrawn: true };
       continue;
     }
-    const scheduled_at = instantOf(`${day} ${time} ${timezone}`);
+    const scheduled_at = instantsIn(timezone)(day)(time);
     if (scheduled_at >= startOfMinute(version.entered_at))
       plan = { scheduled_at, version, isWithdrawn: false };
     // Moved to a time that has passed: today's dose keeps its time rather than vanish.
