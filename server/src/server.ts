@@ -29,6 +29,8 @@ import {
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
   threshold: 8 * 1024,
+  // Up to this size, a stream costs more than compressing in one call does.
+  syncThreshold: 128 * 1024,
   zlibOptions: { level: 1 },
   globalDecompression: false,
 };

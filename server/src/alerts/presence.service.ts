@@ -65,7 +65,7 @@ export class PresenceService implements OnModuleDestroy {
     const nurses = this.sockets
       .connected()
       .filter(
-        peer => peer.isInView && centresNursedBy(peer).includes(centreId),
+        ({ isInView, roles }) => isInView && roles.get(centreId) === 'nurse',
       );
     return uniq(nurses.map(({ bearer }) => bearer.userId));
   }

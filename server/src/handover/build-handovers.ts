@@ -8,6 +8,7 @@ import {
   type CareSummary,
   type Handover,
   type HandoverItem,
+  type Signature,
 } from '@santun/domain/handover';
 import { naturalKey } from '@santun/domain/residents';
 import type { Instant } from '@santun/domain/time';
@@ -43,21 +44,38 @@ const SOURCES = [
   markedNotes,
 ];
 
+/** Whoever read that a dose was missed must also read that it was given after all. */
+function worthTelling(
+  signatures: readonly Signature[],
+): (item: HandoverItem) => boolean {
+  const read = new Set(signatures.flatMap(({ seen }) => seen.map(idInMark)));
+  return item => gravityOf(item) > 0 || read.has(item.id);
+}
+
 /** What happened during a shift, and what became known only then. */
 async function happenings(
   scope: CentreScope,
   shift: CareShift,
   residentIds: string[],
+  isWorthTelling: (item: HandoverItem) => boolean,
 ): Promise<HandoverItem[]> {
   const found = await Promise.all(
-    SOURCES.map(source => source(scope, shift, residentIds)),
+    SOURCES.map(async source => {
+      const items: HandoverItem[] = [];
+      for (const { item, heard = [] } of await source(
+        scope,
+        shift,
+        residentIds,
+      ))
+        if (
+          isWorthTelling(item) &&
+          [item.at, ...heard].some(at => isDuring(shift, at))
+        )
+          items.push(item);
+      return items;
+    }),
   );
-  return found
-    .flat()
-    .filter(({ item, heard = [] }) =>
-      [item.at, ...heard].some(at => isDuring(shift, at)),
-    )
-    .map(({ item }) => item);
+  return found.flat();
 }
 
 async function careDuring(
@@ -97,7 +115,10 @@ export async function buildHandovers(
         gte(residents.left_at, carriedFrom(shift)),
       ),
     );
-  const moves = await movesSince(scope, shift.start, everyone);
+  const [moves, allSigned] = await Promise.all([
+    movesSince(scope, shift.start, everyone),
+    signaturesOn(scope, shift),
+  ]);
   const movesOf = groupBy(moves, ({ resident_id }) => resident_id);
   // Whoever takes a resident over during the next shift must hear of this one too.
   const placed = everyone.map(({ id, ...place }) => {
@@ -116,10 +137,9 @@ export async function buildHandovers(
     ['room'],
   );
   const ids = people.map(({ id }) => id);
-  const [recorded, care, allSigned] = await Promise.all([
-    happenings(scope, shift, ids),
+  const [recorded, care] = await Promise.all([
+    happenings(scope, shift, ids, worthTelling(allSigned)),
     careDuring(scope, shift, ids),
-    signaturesOn(scope, shift),
   ]);
   const arrivals = people
     .flatMap(({ moved }) => moved)
@@ -132,8 +152,7 @@ export async function buildHandovers(
       people.flatMap(one => (one.wards.includes(ward) ? one.id : [])),
     );
     const signed = allSigned.filter(signature => signature.ward === ward);
-    // Whoever read that a dose was missed must also read that it was given after all.
-    const read = new Set(signed.flatMap(({ seen }) => seen.map(idInMark)));
+    const isWorthTelling = worthTelling(signed);
     return {
       ...shift,
       ward,
@@ -141,7 +160,7 @@ export async function buildHandovers(
       items: items.filter(
         item =>
           (!item.resident_id || here.has(item.resident_id)) &&
-          (gravityOf(item) > 0 || read.has(item.id)),
+          isWorthTelling(item),
       ),
       care: pick(care, [...here]),
       signatures: signed,

@@ -1,14 +1,17 @@
 import {
-  chartEntries,
   concernsOf,
+  entriesOf,
   isFollowUp,
   isMissedByClock,
   missedAt,
   ON_TIME_MINUTES,
   periodOf,
+  sourcesOf,
+  type Chart,
   type ChartedOrder,
   type Effect,
   type MarEntry,
+  type Moment,
   type Period,
 } from '@santun/domain/medication';
 import type { Span } from '@santun/domain/roster';
@@ -96,13 +99,22 @@ function changesOf({ id, resident_id, versions }: ChartedOrder): Candidate[] {
   }));
 }
 
+/** One at a time, since nearly all are routine and are dropped at once. */
+function* candidatesIn(
+  chart: Chart,
+  period: Period,
+  moment: Moment,
+): Iterable<Candidate> {
+  for (const order of chart.orders) yield* changesOf(order);
+  for (const source of sourcesOf(chart))
+    for (const entry of entriesOf(source, period, moment))
+      if (entry.by || entry.scheduled_at <= moment.now) yield doseOf(entry);
+}
+
 export const dosesAndOrders: Source = async (scope, shift, residentIds) => {
   const period = await periodAround(scope, shift);
   const chart = await readChart(scope, period, { residentIds });
-  const settled = chartEntries(chart, period, scope).filter(
-    ({ by, scheduled_at }) => by || scheduled_at <= scope.now,
-  );
-  return [...chart.orders.flatMap(changesOf), ...settled.map(doseOf)];
+  return candidatesIn(chart, period, scope);
 };
 
 export const stoppedOrders: Source = async (scope, shift, residentIds) => {

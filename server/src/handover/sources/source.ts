@@ -20,7 +20,7 @@ export type Source = (
   scope: CentreScope,
   shift: Span,
   residentIds: string[],
-) => Promise<Candidate[]>;
+) => Promise<Iterable<Candidate>>;
 
 export function within(
   { start, end }: Span,
