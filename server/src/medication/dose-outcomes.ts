@@ -57,7 +57,8 @@ export async function doseOutcomes(
         and not exists (select from rivals_of_struck where dose_id = m.id)
         and not exists (
           select from ${residentAbsences} a
-          where a.resident_id = m.resident_id and tstzrange(a.starts_at, a.ends_at) @> m.missed_at
+          where a.resident_id = m.resident_id and tstzrange(a.starts_at, a.ends_at)
+            @> any(array[m.missed_at - make_interval(mins => ${ON_TIME_MINUTES}), m.missed_at])
         )
     )
     select

@@ -7,8 +7,8 @@ import {
   missedAt,
   ON_TIME_MINUTES,
   periodOf,
+  periodOfDay,
   roundOf,
-  type Chart,
   type MarEntry,
   type Period,
   type Round,
@@ -23,7 +23,7 @@ import {
   toInstant,
   type Instant,
 } from '@santun/domain/time';
-import { and, arrayOverlaps, inArray, min, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, inArray, min, type SQL } from 'drizzle-orm';
 import { chunk, range, uniq } from 'es-toolkit';
 import { AlertsService, type NewAlert } from '../alerts/alerts.service.ts';
 import { takeTurn } from '../platform/database/queries.ts';
@@ -31,13 +31,14 @@ import type { CentreScope } from '../platform/database/scope.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { AbsencesService } from '../residents/absences.service.ts';
 import { residents } from '../residents/residents.tables.ts';
+import { DosesService } from './doses.service.ts';
 import {
   medications,
   medicationVersions,
   missedDoses,
   missedDoseSweeps,
 } from './medication.tables.ts';
-import { lastsUntil, readChart } from './read-chart.ts';
+import { lastsUntil, readChart, type Selection } from './read-chart.ts';
 
 const HOURS_PER_STEP = 48;
 /** After a longer outage, older rounds would only bury the ones that can still be put right. */
@@ -85,18 +86,25 @@ export class MissedDosesJob {
   constructor(
     jobs: Jobs,
     absences: AbsencesService,
+    doses: DosesService,
     private readonly alerts: AlertsService,
   ) {
     jobs.inEachCentre('missed doses', 1, scope => this.sweep(scope));
+    // Each of these can make a dose missed after the sweep has passed it.
     absences.onShortened(async (scope, { residentId, from }) => {
       const end = missedUntil(scope.now);
       if (from >= end) return;
       const period = periodOf(from, end, scope.timezone);
-      await this.report(
-        scope,
-        await readChart(scope, period, { residentId }),
-        period,
-      );
+      await this.report(scope, period, { residentId });
+    });
+    doses.onRecorded(async (scope, { order }) => {
+      const record = order.records.at(-1);
+      if (record?.status !== 'entered_in_error') return;
+      const day = dayOf(record.scheduled_at, scope.timezone);
+      await this.report(scope, periodOfDay(day, scope.timezone), {
+        residentId: order.resident_id,
+        only: eq(medications.id, order.id),
+      });
     });
   }
 
@@ -111,12 +119,7 @@ export class MissedDosesJob {
         stepEnd < end ? stepEnd : end,
         scope.timezone,
       );
-      const only = ordersTimedIn(scope, period);
-      await this.report(
-        scope,
-        await readChart(scope, period, { only }),
-        period,
-      );
+      await this.report(scope, period, { only: ordersTimedIn(scope, period) });
       from = period.until;
     }
     await scope.db
@@ -130,9 +133,10 @@ export class MissedDosesJob {
 
   private async report(
     scope: CentreScope,
-    chart: Chart,
     period: Period,
+    selection: Selection,
   ): Promise<void> {
+    const chart = await readChart(scope, period, selection);
     const missed = chartEntries(chart, period, scope).filter(isMissedByClock);
     const oldest = addHours(missedUntil(scope.now), -ALERTED_HOURS);
     await this.count(scope, missed);

@@ -37,7 +37,7 @@ import {
 } from './medication.tables.ts';
 import { absencesWhere, chartedOrder, recordsWhere } from './order-rows.ts';
 
-interface Selection {
+export interface Selection {
   /** With neither, every current resident. */
   residentId?: string;
   residentIds?: string[];
