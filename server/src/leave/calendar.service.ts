@@ -15,8 +15,10 @@ import {
   type LeaveSpan,
   type PolicyEdit,
 } from '@santun/domain/leave';
+import type { RosterHoliday } from '@santun/domain/roster';
+import type { Day } from '@santun/domain/time';
 import { eq, inArray } from 'drizzle-orm';
-import { range, uniqWith } from 'es-toolkit';
+import { compact, range, uniqWith } from 'es-toolkit';
 import { centres } from '../centres/centres.tables.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
@@ -67,6 +69,26 @@ export class CalendarService {
     const policy = await this.policy(scope);
     const lists = await this.holidaysAround(scope, policy, year, year);
     return found(lists.filter(list => list.year === year));
+  }
+
+  /** The holidays on these days, replacement days included. */
+  async holidaysBetween(
+    scope: CentreScope,
+    [from, to]: [Day, Day],
+  ): Promise<RosterHoliday[]> {
+    const policy = await this.policy(scope);
+    const lists = await this.holidaysAround(
+      scope,
+      policy,
+      yearOf(from),
+      yearOf(to),
+    );
+    return lists
+      .flatMap(({ holidays }) => holidays)
+      .flatMap(({ date, replaced_on, name }) =>
+        compact([date, replaced_on]).map(day => ({ day, name })),
+      )
+      .filter(({ day }) => from <= day && day <= to);
   }
 
   /** Replaces a year's list, which also confirms it. */

@@ -24,7 +24,6 @@ import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import { announce } from '../platform/live-events.ts';
 import { StaffService } from '../staff/staff.service.ts';
-import { holidaysBetween } from './holidays-between.ts';
 import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
 import { shifts } from './roster.tables.ts';
@@ -86,7 +85,7 @@ export class RosterService {
       this.presets.get(scope),
       shiftsBetween(scope, days, isPlanner ? undefined : isPublished),
       leaveSeenBy(scope, days),
-      holidaysBetween(this.calendar, scope, days),
+      this.calendar.holidaysBetween(scope, days),
       isPlanner ? workloadsBetween(scope, days) : undefined,
     ]);
     return {

@@ -13,7 +13,6 @@ import { awayBetween, leaveBetween } from '../leave/leave-between.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import type { CsvRows } from '../platform/http/csv.ts';
 import { approvedClaimTotals } from '../requests/claim-totals.ts';
-import { holidaysBetween } from '../roster/holidays-between.ts';
 import { shifts as roster } from '../roster/roster.tables.ts';
 import { isPublished } from '../roster/shift-queries.ts';
 import { StaffService } from '../staff/staff.service.ts';
@@ -43,7 +42,7 @@ export class TimesheetsService {
         leaveBetween(scope, ...days),
         awayBetween(scope, ...days),
         approvedClaimTotals(scope, month),
-        holidaysBetween(this.calendar, scope, days),
+        this.calendar.holidaysBetween(scope, days),
       ]);
     return timesheetOf(
       { month, staff, shifts, records, leave, away, claims, holidays },

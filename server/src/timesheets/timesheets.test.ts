@@ -92,6 +92,23 @@ describe('the timesheet', () => {
     });
   });
 
+  test("counts work on the replacement day of last year's holiday", async () => {
+    const holidays = [{ date: '2028-12-31', name: 'Cuti Peristiwa' }];
+    await ok(
+      admin.put('/leave/holidays', { year: 2028, version: 0, holidays }),
+    );
+    server.clock.set('2029-01-02 09:00');
+    await work(caregiver, '2029-01-01 07:00', '2029-01-01 14:00');
+
+    const { rows } = await ok(admin.get('/timesheet?month=2029-01-01'));
+    expect(rows.find(({ user_id }) => user_id === caregiver.id)).toMatchObject({
+      holiday_minutes: 420,
+    });
+    expect(await ok(admin.get('/roster?week=2029-01-01'))).toMatchObject({
+      holidays: [{ day: '2029-01-01', name: 'Cuti Peristiwa' }],
+    });
+  });
+
   test("keeps names as text in any script, speaks the reader's language, and is audited", async () => {
     for (const name of [
       '陈美玲',
