@@ -7,7 +7,7 @@ import {
   ok,
   startServer,
 } from '../../../test/index.ts';
-import { addOrder, AS_NEEDED } from '../../../test/medication.ts';
+import { addOrder, AS_NEEDED, orderFields } from '../../../test/medication.ts';
 import { printed, recordDose } from '../../../test/printouts.ts';
 
 const server = await startServer();
@@ -238,4 +238,25 @@ test('the rounds follow the rooms, keep whoever is away, and leave no box for a 
     (await nurse.post('/printouts', { kind: 'rounds', date: '2027-02-28' }))
       .status,
   ).toBe(400);
+});
+
+test("today's rounds say when the order of an unrecorded dose has since been stopped or changed", async () => {
+  const changed = await addOrder(nurse, resident);
+  const stopped = await addOrder(nurse, resident, { drug: 'Warfarin' });
+  server.clock.set('2027-03-01 09:30');
+  await ok(
+    nurse.put(
+      `/medications/${changed.id}`,
+      orderFields({ dose: '2.5 mg', version: 1 }),
+    ),
+  );
+  await stop(stopped, 'Bleeding');
+
+  const { text } = await print('rounds', { date: '2027-03-01' });
+  expect(text).toMatch(
+    /Amlodipine 5 mg .*Order changed: Amlodipine · 2.5 mg .*Warfarin .*Order stopped/,
+  );
+  expect((await print('rounds', {})).text).not.toMatch(
+    /Warfarin|Order changed/,
+  );
 });

@@ -7,6 +7,8 @@ import {
   givingsOf,
   inMarOrder,
   isActive,
+  orderConcern,
+  orderInFull,
   periodOf,
   periodOfDay,
   recentUse,
@@ -92,6 +94,20 @@ function boxesToSign(
   ];
 }
 
+/** A dose that fell due before its order was stopped or changed must not be given as printed. */
+function orderWarning(
+  p: Printing,
+  order: ChartedOrder,
+  { order_version }: MarEntry,
+): string | undefined {
+  const concern = orderConcern(order, order_version);
+  if (!concern) return undefined;
+  const name = p.say(`medication.concerns.${concern}`);
+  return order.stopped_at
+    ? name
+    : p.labelled(name, orderInFull(currentVersion(order), p));
+}
+
 function doseBand(
   p: Printing,
   { resident, orders }: ResidentDay,
@@ -112,9 +128,11 @@ function doseBand(
     span: TO_FILL_IN.length,
     fill: 'light',
   };
+  const warning = !record && orderWarning(p, order, dose);
+  const { content } = medicineCell(p, resident, order, version);
   const row = [
     cell(strong(p.time(dose.scheduled_at))),
-    medicineCell(p, resident, order, version),
+    cell(...content, warning && strong(warning)),
     ...(recorded ? [recorded] : boxesToSign(p, version)),
   ];
   return { rows: [row] };
