@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { addCentre, addMember, at, ok, startServer } from '../../test/index.ts';
+import {
+  addCentre,
+  addMember,
+  addResident,
+  at,
+  ok,
+  startServer,
+} from '../../test/index.ts';
 import { addProduct } from '../../test/office.ts';
 import { ask, askLeave, officeOf, WEEK } from '../../test/roster.ts';
 import { onShiftUserIds } from './on-shift.ts';
@@ -37,6 +44,20 @@ describe('placing a shift', () => {
       ward: 'Ward A',
     });
     expect((await weekOf(admin, NEXT_WEEK)).shifts).toEqual([]);
+  });
+
+  test("spells its ward as the residents have it, so that the ward's handover reaches its carer", async () => {
+    await addResident(centre, { ward: 'Ward A' });
+    await addResident(centre, { ward: 'Ward B' });
+    const shift = await ok(place(nurse, WEEK, 'afternoon', { ward: 'ward b' }));
+    expect(shift.ward).toBe('Ward B');
+    await ok(edit(shift, { ward: 'warda' }));
+    await publish();
+
+    const handover = await ok(
+      nurse.get(`/handover?day=${WEEK}&shift=morning&ward=Ward A`),
+    );
+    expect(handover.incoming).toMatchObject([{ id: nurse.id }]);
   });
 
   test('follows an edited preset, which leaves earlier shifts alone', async () => {

@@ -25,6 +25,7 @@ import {
   parse,
 } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
+import { placeFitter } from '../residents/register.ts';
 import { StaffService } from '../staff/staff.service.ts';
 import { PresetsService } from './presets.service.ts';
 import { RosterAlertsService } from './roster-alerts.service.ts';
@@ -87,7 +88,7 @@ export class ShiftsService {
     const event = { action: 'shift.place', subjectId: id, detail } as const;
     if (!(await claimWrite(scope, id, event))) return this.get(scope, id);
 
-    const { user_id, kind, day, ward } = detail;
+    const { user_id, kind, day, ward } = (await placeFitter(scope))(detail);
     const presets = await this.presets.get(scope);
     const span = spanFrom(scope, day, detail, presets[kind]);
     const shift = { id, user_id, kind, day, ward, ...span };
@@ -104,8 +105,9 @@ export class ShiftsService {
   async edit(
     scope: MemberScope,
     id: string,
-    { version, user_id, kind, ward, ...times }: ShiftEdit,
+    { version, ...edit }: ShiftEdit,
   ): Promise<Shift> {
+    const { user_id, kind, ward, ...times } = (await placeFitter(scope))(edit);
     await lockRoster(scope);
     const current = await this.get(scope, id);
     checkVersion(current, version);
