@@ -55,7 +55,7 @@ export function StageTabs({ counts, shown, onShow }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, textScale }) => ({
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -74,7 +74,7 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   shown: { borderBottomColor: colours.primary },
   mark: {
-    minHeight: textStyles.heading.lineHeight,
+    minHeight: textStyles.heading.lineHeight * textScale,
     alignItems: 'center',
     justifyContent: 'center',
   },

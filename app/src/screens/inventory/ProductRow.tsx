@@ -1,14 +1,12 @@
 import type { Product, ProductCategory } from '@santun/domain/inventory';
-import { withWholeAmounts } from '@santun/domain/text';
 import Bandage from 'lucide-react-native/icons/bandage';
 import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
-  Column,
   IconDisc,
   ListRow,
   StatusPill,
@@ -16,6 +14,7 @@ import {
   type Glyph,
 } from '../../components/index.ts';
 import { formatNumber } from '../../i18n/numbers.ts';
+import { space, themedStyles } from '../../theme/index.ts';
 
 const GLYPHS: Record<ProductCategory, Glyph> = {
   consumable: Bandage,
@@ -30,21 +29,22 @@ export function withUnit(qty: number, { unit }: Product): string {
 
 export function ProductRow({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { name, sku, category, qty, unit, low_stock, discontinued } = product;
   return (
     <ListRow
       leading={<IconDisc glyph={GLYPHS[category]} size={44} />}
-      title={withWholeAmounts(name)}
+      title={name}
       detail={sku}
       trailing={
-        <Column gap={0} align="flex-end" style={styles.quantity}>
+        <View style={styles.quantity}>
           <Typography variant="title" ink={low_stock ? 'warning' : 'ink'}>
             {formatNumber(qty)}
           </Typography>
           <Typography variant="small" ink="muted">
             {unit}
           </Typography>
-        </Column>
+        </View>
       }
     >
       {low_stock && <StatusPill tone="warning" label={t('inventory.low')} />}
@@ -56,6 +56,13 @@ export function ProductRow({ product }: { product: Product }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  quantity: { maxWidth: '40%' },
-});
+const useStyles = themedStyles(({ hasLargeText }) => ({
+  quantity: hasLargeText
+    ? {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'baseline',
+        gap: space.sm,
+      }
+    : { maxWidth: '40%', alignItems: 'flex-end' },
+}));

@@ -8,7 +8,13 @@ import {
   Typography,
   type TappableProps,
 } from '../../components/index.ts';
-import { size, themedStyles, useInk, type Ink } from '../../theme/index.ts';
+import {
+  size,
+  space,
+  themedStyles,
+  useInk,
+  type Ink,
+} from '../../theme/index.ts';
 import { CELL_RADIUS } from './GridRow.tsx';
 import { PENDING_LEAVE_GLYPH } from './shiftWords.ts';
 
@@ -76,6 +82,7 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     flexGrow: 1,
     minHeight: size.touch,
     justifyContent: 'center',
+    paddingVertical: space.xs,
     borderRadius: CELL_RADIUS,
   },
   draft: { borderWidth: 1, borderStyle: 'dashed' },

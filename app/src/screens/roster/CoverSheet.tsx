@@ -80,7 +80,7 @@ const useStyles = themedStyles(({ colours }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: space.xs,
+    padding: space.xs,
     borderRadius: CELL_RADIUS,
   },
 }));

@@ -25,7 +25,7 @@ import {
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useMember } from '../../redux/hooks.ts';
-import { size, space, themedStyles } from '../../theme/index.ts';
+import { size, space, themedStyles, useTheme } from '../../theme/index.ts';
 import { DayHeading } from './DayHeading.tsx';
 import { DaySheet } from './DaySheet.tsx';
 import { GridRow, type WeekProps } from './GridRow.tsx';
@@ -49,12 +49,15 @@ function MyDay({
   const { t } = useTranslation();
   const format = useFormat();
   const words = useShiftWords();
+  const { hasLargeText } = useTheme();
   const myDay = { user_id: useMember().user.id, day };
   const leave = leaveOn(week.leave, myDay);
   const isAway = isOnLeave(week.leave, myDay);
   const shifts = shiftsOn(week.shifts, myDay);
   const lines = shifts.map(shift =>
-    dotted(t(`roster.kinds.${shift.kind}`), words.hoursAndWard(shift)),
+    [t(`roster.kinds.${shift.kind}`), words.hoursAndWard(shift)].join(
+      hasLargeText ? '\n' : ' · ',
+    ),
   );
   const glyph = shifts[0] ? SHIFT_GLYPHS[shifts[0].kind] : Coffee;
   const holiday = holidaysOn(week, day);
