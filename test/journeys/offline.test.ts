@@ -51,6 +51,8 @@ async function carerInDeadSpot() {
 
 async function give(carer, drug: string) {
   await carer.tap(new RegExp(drug));
+  await carer.sees('Record as given');
+  await carer.seesNo('needs a connection');
   await carer.tap('Record as given');
 }
 
