@@ -12,23 +12,21 @@ import { Notice } from './Notice.tsx';
 import { TightText } from './TextScale.tsx';
 import { useToastLine } from './toastLine.ts';
 
+// What a toast tells of is drawn first.
+const LAG_MS = 100;
 const BRIEF_MS = 2500;
 const LONG_MS = 7000;
 // The usual spring keeps a slow phone drawing for three times as long.
 const SLIDE = { type: 'timing', duration: 180 } as const;
-
-const afterNextFrame = (work: () => void): unknown =>
-  requestAnimationFrame(() => setTimeout(work, 0));
 
 export function toast(
   text: string,
   tone: Tone = 'success',
   onPress?: () => void,
 ): void {
-  if (isLocked(store.getState())) return;
-  AccessibilityInfo.announceForAccessibility(text);
-  // What the toast tells of is drawn first.
-  afterNextFrame(() =>
+  setTimeout(() => {
+    if (isLocked(store.getState())) return;
+    AccessibilityInfo.announceForAccessibility(text);
     Toast.show({
       type: 'notice',
       text1: text,
@@ -38,8 +36,8 @@ export function toast(
         Toast.hide();
         onPress?.();
       },
-    }),
-  );
+    });
+  }, LAG_MS);
 }
 
 function ToastNotice({

@@ -6,8 +6,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Column,
-  FilterPills,
   Pill,
+  PillStrip,
   ProgressBar,
   Row,
   SelectPill,
@@ -55,7 +55,7 @@ const RoundFilters = memo(function RoundFilters({
     label: t('medication.round.followUps', { doses: followUps }),
   };
   return (
-    <FilterPills options={[]} value={ward} onChange={onWard}>
+    <PillStrip>
       {shownId ? (
         <SelectPill
           label={t('medication.round.choose')}
@@ -79,7 +79,7 @@ const RoundFilters = memo(function RoundFilters({
           onPress={() => onChoose(FOLLOW_UPS)}
         />
       )}
-    </FilterPills>
+    </PillStrip>
   );
 }, isEqual);
 
