@@ -9,4 +9,6 @@ export function useScreenFocus(): Ref<View> {
 /** For a form's input. On a phone, Return only puts the keyboard away. */
 export const submitsOnEnter: (
   submit: () => void,
-) => TextInputProps = () => ({});
+  wraps: boolean,
+) => TextInputProps = (_submit, wraps) =>
+  wraps ? { submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' } : {};

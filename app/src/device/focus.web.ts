@@ -37,6 +37,22 @@ export function useScreenFocus(): Ref<View> {
 
 const hasKeys = (): boolean => !matchMedia('(pointer: coarse)').matches;
 
-export function submitsOnEnter(submit: () => void): TextInputProps {
-  return hasKeys() ? { onSubmitEditing: submit, blurOnSubmit: false } : {};
+export function submitsOnEnter(
+  submit: () => void,
+  wraps: boolean,
+): TextInputProps {
+  if (!wraps)
+    return hasKeys() ? { onSubmitEditing: submit, blurOnSubmit: false } : {};
+  // A box that wraps is a text area, where Enter would start a line.
+  return {
+    enterKeyHint: 'done',
+    onKeyPress(event) {
+      const { key, isComposing, target } =
+        event.nativeEvent as unknown as KeyboardEvent;
+      if (key !== 'Enter' || isComposing) return;
+      event.preventDefault();
+      if (hasKeys()) submit();
+      else (target as HTMLElement).blur();
+    },
+  };
 }

@@ -50,7 +50,8 @@ export function useField<Draft extends FieldValues, Value = string>({
   hint,
   required,
   grow,
-}: FieldProps<Draft>): BoundField<Value> {
+  wraps = false,
+}: FieldProps<Draft> & { wraps?: boolean }): BoundField<Value> {
   const { field, fieldState } = useController({ control: form.control, name });
   const pinned = use(PinnedFormContext);
   const { submit } = pinned?.control === form.control ? pinned : form;
@@ -58,7 +59,7 @@ export function useField<Draft extends FieldValues, Value = string>({
     value: field.value,
     onChange: field.onChange,
     focusRef: field.ref,
-    enterKey: submitsOnEnter(submit),
+    enterKey: submitsOnEnter(submit, wraps),
     frame: { label, hint, required, grow, error: fieldState.error?.message },
   };
 }

@@ -5,7 +5,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { SheetTextInput } from '../../device/SheetTextInput';
 import { noteUse } from '../../redux/idleLock.ts';
 import {
@@ -19,6 +19,11 @@ import {
 } from '../../theme/index.ts';
 import { InSheetContext } from '../Sheet.tsx';
 import { Typography } from '../Typography.tsx';
+
+/** For a multiline input. A phone's grows with its text unasked. */
+export const growsWithText = Platform.select<object>({
+  web: { fieldSizing: 'content' },
+});
 
 /** The outline that every kind of input shares. */
 export function InputFrame({
@@ -51,12 +56,15 @@ export interface TextBoxProps extends TextInputProps {
   unit?: string;
   /** A button at the end of the box. */
   accessory?: ReactNode;
+  /** One line of text that may be long: the box grows to show it all. */
+  wraps?: boolean;
 }
 
 export function TextBox({
   isFaulty,
   unit,
   accessory,
+  wraps,
   onFocus,
   onBlur,
   style,
@@ -74,6 +82,7 @@ export function TextBox({
         autoComplete="off"
         placeholderTextColor={useInk('muted')}
         onChange={noteUse}
+        multiline={wraps}
         {...textSize}
         {...input}
         onFocus={event => {
@@ -87,6 +96,7 @@ export function TextBox({
         style={[
           styles.input,
           textSize.style,
+          wraps && styles.wrapping,
           input.multiline && styles.multiline,
           Boolean(unit ?? accessory) && styles.beforeAccessory,
           style,
@@ -126,7 +136,8 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     paddingVertical: space.gap,
     color: colours.ink,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  wrapping: { ...growsWithText, alignSelf: 'center' },
+  multiline: { ...growsWithText, minHeight: 96, textAlignVertical: 'top' },
   beforeAccessory: { paddingRight: 0 },
   unit: { flexShrink: 0, paddingHorizontal: space.gap },
 }));

@@ -25,7 +25,8 @@ export function TextField<Draft extends FieldValues>({
         ref={focusRef}
         isFaulty={Boolean(frame.error)}
         value={value}
-        onChangeText={text => {
+        onChangeText={typed => {
+          const text = props.wraps ? typed.replace(/\n/g, ' ') : typed;
           onChange(text);
           onChangeText?.(text);
         }}

@@ -15,6 +15,7 @@ export function ReasonCard<Draft extends { reason: string }>({
       <TextField
         form={form}
         name={'reason' as Path<Draft>}
+        wraps
         label={t('amendments.reason')}
         hint={t('amendments.reasonHint')}
         required

@@ -43,6 +43,7 @@ export function StrikeSheet<Content, Stored extends KeptRecord<Content>>({
       <TextField
         form={form}
         name="reason"
+        wraps
         label={t('amendments.strikeReason')}
         hint={t('amendments.strikeHint')}
         required

@@ -118,6 +118,7 @@ export function TaskFields({ form }: { form: Form<GoalDraft> }): ReactElement {
           <TextField
             form={form}
             name={`tasks.${index}.title`}
+            wraps
             label={t('carePlans.task', { number: index + 1 })}
             accessory={
               <IconButton

@@ -85,6 +85,7 @@ export function MovementSheet({
       <TextField
         form={form}
         name="note"
+        wraps
         label={t(`controlledDrugs.movement.notes.${kind}`)}
         required={needsNote(kind)}
       />

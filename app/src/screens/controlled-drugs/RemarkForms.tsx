@@ -48,6 +48,7 @@ export function DisputeForm({ register, line, onClose }: Props): ReactElement {
       <TextField
         form={form}
         name="note"
+        wraps
         label={t('controlledDrugs.dispute.note')}
         hint={t('controlledDrugs.dispute.hint')}
         required
@@ -80,6 +81,7 @@ export function StrikeForm({ register, line, onClose }: Props): ReactElement {
       <TextField
         form={form}
         name="note"
+        wraps
         label={t('medication.reason')}
         required
       />

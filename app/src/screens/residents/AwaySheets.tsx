@@ -48,6 +48,7 @@ export function DepartureSheet({
       <TextField
         form={form}
         name="note"
+        wraps
         label={t('residents.away.note')}
         hint={t('residents.away.noteHint')}
       />

@@ -96,6 +96,7 @@ export function MedicalDetailsSheet(props: ResidentSheetProps): ReactElement {
       <TextField
         form={form}
         name="resuscitation_note"
+        wraps
         label={t('residents.medical.note')}
         hint={t('residents.medical.noteHint')}
       />

@@ -97,6 +97,7 @@ export function IdentityFields({ form, residentId }: Props): ReactElement {
       <TextField
         form={form}
         name="name"
+        wraps
         label={t('residents.name')}
         required
         autoCapitalize="words"

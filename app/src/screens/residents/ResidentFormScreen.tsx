@@ -99,6 +99,7 @@ export function ResidentForm({ resident, fromEnquiry }: Props): ReactElement {
           <TextField
             form={form}
             name="emergency_contact"
+            wraps
             label={t('residents.emergencyContact')}
             hint={t('residents.emergencyContactHint')}
             autoCapitalize="words"

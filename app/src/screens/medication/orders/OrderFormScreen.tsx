@@ -102,6 +102,7 @@ function OrderForm({
               <TextField
                 form={form}
                 name="override_reason"
+                wraps
                 label={t('medication.allergy.overrideReason')}
                 required
               />
@@ -131,6 +132,7 @@ function OrderForm({
           <TextField
             form={form}
             name="instructions"
+            wraps
             label={t('medication.order.instructions')}
           />
           <ChoiceField

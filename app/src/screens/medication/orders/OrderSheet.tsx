@@ -92,6 +92,7 @@ function DecisionSheet({
       <TextField
         form={form}
         name="reason"
+        wraps
         label={t('medication.reason')}
         required
       />

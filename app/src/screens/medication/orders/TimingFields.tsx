@@ -137,6 +137,7 @@ export function TimingFields({ form }: OrderFieldProps): ReactElement {
           <TextField
             form={form}
             name="indication"
+            wraps
             label={t('medication.order.indication')}
             required
           />
