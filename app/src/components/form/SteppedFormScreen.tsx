@@ -72,7 +72,7 @@ export function SteppedFormScreen<Draft extends FieldValues>({
       toolbar={
         <ProgressBar done={index + 0.5} total={steps.length} label={place} />
       }
-      submitLabel={isLast ? submitLabel : t('common.next')}
+      submitLabel={isLast ? submitLabel : t('common.nextStep')}
     >
       {children}
       {content}

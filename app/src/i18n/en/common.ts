@@ -23,6 +23,7 @@ export const common = {
   openCalendar: 'Open the calendar',
   previous: 'Previous',
   next: 'Next',
+  nextStep: 'Next',
   step: 'Step {{number}} of {{total}}: {{name}}',
   showPassword: 'Show what is typed',
   hidePassword: 'Hide what is typed',

@@ -25,6 +25,7 @@ export const common: typeof english = {
   openCalendar: 'Buka kalendar',
   previous: 'Sebelumnya',
   next: 'Seterusnya',
+  nextStep: 'Seterusnya',
   step: 'Langkah {{number}} daripada {{total}}: {{name}}',
   showPassword: 'Tunjukkan yang ditaip',
   hidePassword: 'Sembunyikan yang ditaip',

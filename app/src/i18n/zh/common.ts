@@ -25,6 +25,7 @@ export const common: typeof english = {
   openCalendar: '打开日历',
   previous: '上一个',
   next: '下一个',
+  nextStep: '下一步',
   step: '第 {{number}} 步，共 {{total}} 步：{{name}}',
   showPassword: '显示输入的内容',
   hidePassword: '隐藏输入的内容',
