@@ -14,7 +14,7 @@ export function keepWatch() {
 
   new MutationObserver(() => {
     for (const toast of document.querySelectorAll('[role=status]'))
-      watched.toasts.add(toast.textContent);
+      watched.toasts.add(toast.textContent.replaceAll('\u00a0', ' '));
   }).observe(document, { subtree: true, childList: true, characterData: true });
   for (const action of ['pointerdown', 'keydown'])
     addEventListener(action, () => watched.toasts.clear(), { capture: true });

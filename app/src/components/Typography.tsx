@@ -1,3 +1,4 @@
+import { withWholeFigures } from '@santun/domain/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
@@ -24,6 +25,7 @@ export function Typography({
   maxFontSizeMultiplier,
   numberOfLines,
   style,
+  children,
   ...props
 }: Props): ReactElement {
   const color = useInk(ink);
@@ -43,7 +45,11 @@ export function Typography({
         centred && styles.centred,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string'
+        ? withWholeFigures(children, size.maxFontSizeMultiplier)
+        : children}
+    </Text>
   );
 }
 

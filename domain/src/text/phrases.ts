@@ -40,19 +40,33 @@ export function dotted(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "5 mg" is misread when a line ends inside it. */
-export function withWholeAmounts(text: string): string {
-  return text.replace(/(\d) (?=[a-z])/gi, '$1\u00a0');
+const SHORT_PHRASE_LENGTH = 20;
+
+/** One that is too long for a line is left to wrap, or it would break inside a word. */
+function keptWhole(phrase: string, textScale: number): string {
+  return phrase.length * textScale <= SHORT_PHRASE_LENGTH
+    ? phrase.replace(/ /g, '\u00a0')
+    : phrase;
 }
 
-const SHORT_FACT_LENGTH = 20;
+const TIME = /\d+:\d+/;
+const DATE = /(\b[A-Z][a-z]{2} )?\b\d\d? [A-Z][a-z]{2,}( \d{4})?/;
+const AMOUNT = /\d[\d.,]* [a-zA-Z°\u4e00-\u9fff][a-zA-Z]*/;
+// A time is matched only so that its minutes are not taken for an amount.
+const FIGURE = new RegExp(
+  `${TIME.source}|${DATE.source}|${AMOUNT.source}`,
+  'g',
+);
+
+/** "5 mg" or "Mon 8 Mar" is misread when a line ends inside it. */
+export function withWholeFigures(text: string, textScale = 1): string {
+  return text.replace(FIGURE, figure => keptWhole(figure, textScale));
+}
 
 /** Lets a line end between dotted facts, but not inside a short one. */
 export function withWholeFacts(line: string, textScale = 1): string {
   if (!line.includes('·')) return line;
   return line.replace(/[^·\n ][^·\n]*[^·\n ]/g, fact =>
-    fact.length * textScale <= SHORT_FACT_LENGTH
-      ? fact.replace(/ /g, '\u00a0')
-      : withWholeAmounts(fact),
+    keptWhole(fact, textScale),
   );
 }

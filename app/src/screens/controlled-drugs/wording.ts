@@ -3,7 +3,7 @@ import {
   type DrugEntry,
   type Register,
 } from '@santun/domain/controlled-drugs';
-import { dotted, withWholeAmounts } from '@santun/domain/text';
+import { dotted } from '@santun/domain/text';
 import { i18n, say } from '../../i18n/i18n.ts';
 
 export function amountIn({ unit }: Register, quantity: number): string {
@@ -12,10 +12,7 @@ export function amountIn({ unit }: Register, quantity: number): string {
 
 /** Whose stock it is, and the dose, which tells two orders of one drug apart. */
 export function orderOf({ resident_name, dose }: Register): string {
-  return dotted(
-    resident_name,
-    i18n.t('controlledDrugs.doseOf', { dose: withWholeAmounts(dose) }),
-  );
+  return dotted(resident_name, i18n.t('controlledDrugs.doseOf', { dose }));
 }
 
 /** Received · 28 tablets */
