@@ -39,11 +39,7 @@ export function IconButton({
       </View>
       {count > 0 && (
         <View style={styles.count}>
-          <Typography
-            variant="small"
-            ink="onPrimary"
-            maxFontSizeMultiplier={1.3}
-          >
+          <Typography variant="small" ink="onAlarm" maxFontSizeMultiplier={1.3}>
             {count > 99 ? '99+' : count}
           </Typography>
         </View>
@@ -52,7 +48,7 @@ export function IconButton({
   );
 }
 
-const useStyles = themedStyles(({ colours, tones }) => ({
+const useStyles = themedStyles(({ colours }) => ({
   target: { width: size.touch, height: size.touch, padding: 3 },
   circle: {
     flex: 1,
@@ -70,6 +66,6 @@ const useStyles = themedStyles(({ colours, tones }) => ({
     paddingHorizontal: space.xs,
     alignItems: 'center',
     borderRadius: radius.round,
-    backgroundColor: tones.danger.text,
+    backgroundColor: colours.alarm,
   },
 }));

@@ -13,6 +13,8 @@ const lightColours = {
   ink: '#1A1D1F',
   muted: '#646B73',
   scrim: '#0B1014',
+  alarm: '#B91C1C',
+  onAlarm: '#FFFFFF',
 };
 
 export type Colour = keyof typeof lightColours;
@@ -45,19 +47,22 @@ export const darkPalette: Palette = {
   colours: {
     primary: '#A9BDCB',
     onPrimary: '#11161A',
-    tint: '#2A353E',
+    tint: '#303D48',
     canvas: '#11161A',
     surface: '#1B2228',
     fill: '#252E35',
-    hairline: '#28313A',
-    outline: '#44515C',
+    hairline: '#35414B',
+    outline: '#566572',
     chartGrey: '#6F7E8A',
     ink: '#EEF1F3',
     muted: '#A3ADB6',
     scrim: '#000000',
+    // Not the pale red of dark mode's text, which as a band would light up a bedroom.
+    alarm: '#B91C1C',
+    onAlarm: '#FFFFFF',
   },
   tones: {
-    neutral: { text: '#B9CBD8', fill: '#2A353E' },
+    neutral: { text: '#B9CBD8', fill: '#303D48' },
     info: { text: '#93C5FD', fill: '#172A45' },
     success: { text: '#6EE7B7', fill: '#12332A' },
     warning: { text: '#FCD34D', fill: '#3A2C12' },

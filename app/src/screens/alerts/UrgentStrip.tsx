@@ -44,21 +44,21 @@ export function UrgentStrip(): ReactElement | null {
           style={styles.summary}
         >
           <Column grow gap={0}>
-            <Typography variant="strong" ink="onPrimary">
+            <Typography variant="strong" ink="onAlarm">
               {isAlone
                 ? headingOf(newest.kind)
                 : t('alerts.urgentCount', { count: urgent.length })}
             </Typography>
-            <Typography variant="caption" ink="onPrimary" numberOfLines={2}>
+            <Typography variant="caption" ink="onAlarm" numberOfLines={2}>
               {text}
             </Typography>
             {isAlone && facts ? (
-              <Typography variant="label" ink="onPrimary" numberOfLines={3}>
+              <Typography variant="label" ink="onAlarm" numberOfLines={3}>
                 {facts}
               </Typography>
             ) : null}
           </Column>
-          {!isAlone && <Icon glyph={ChevronRight} ink="onPrimary" />}
+          {!isAlone && <Icon glyph={ChevronRight} ink="onAlarm" />}
         </Tappable>
         {isAlone && <AcknowledgeButton variant="danger" alertId={newest.id} />}
       </Row>
@@ -66,8 +66,8 @@ export function UrgentStrip(): ReactElement | null {
   );
 }
 
-const useStyles = themedStyles(({ tones }) => ({
-  strip: { backgroundColor: tones.danger.text, paddingVertical: space.sm },
+const useStyles = themedStyles(({ colours }) => ({
+  strip: { backgroundColor: colours.alarm, paddingVertical: space.sm },
   summary: {
     flex: 1,
     minHeight: size.touch,
