@@ -71,7 +71,7 @@ async function openResident() {
 const PIN = '482916';
 
 async function setPin() {
-  await tapLabelled(/^Signed in as/);
+  act(() => rootNavigation.navigate('WardPhone'));
   await tap('Set a PIN');
   await type('New PIN', PIN);
   await type('New PIN again', PIN);

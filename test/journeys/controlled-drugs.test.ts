@@ -14,7 +14,7 @@ import {
 } from '../../server/test/index.ts';
 import { addOrder, marOf } from '../../server/test/medication.ts';
 import { startBrowser } from '../support/browser.ts';
-import { setPin } from '../support/ward-phone.ts';
+import { setPin, startSharing } from '../support/ward-phone.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
@@ -76,7 +76,7 @@ test("the next user of a phone witnesses a colleague's unsent dose offline, and 
   const phone = await browser.signedInAs(centre.nurse, '', {
     serviceWorkers: 'block',
   });
-  await setPin(phone, '482916');
+  await startSharing(phone, '482916');
   await phone.tap(/Lock, or change user/);
   await phone.tap('Sign in as someone else');
   await phone.signIn(centre.caregiver.email);

@@ -10,7 +10,7 @@ import {
 import { addOrder, marOf } from '../../server/test/medication.ts';
 import { seesCentre } from '../support/accounts.ts';
 import { personAt, startBrowser } from '../support/browser.ts';
-import { setPin } from '../support/ward-phone.ts';
+import { setPin, startSharing } from '../support/ward-phone.ts';
 
 const server = await startServer();
 const browser = await startBrowser(server.url);
@@ -36,7 +36,7 @@ async function nursesPhone() {
   await phone.page.clock.install();
   await phone.page.reload();
   await phone.signIn(centre.nurse.email);
-  await setPin(phone, PINS.nurse);
+  await startSharing(phone, PINS.nurse);
   return phone;
 }
 
@@ -99,7 +99,7 @@ test('a member of two centres sets a PIN, and it opens the centre that they were
   const phone = await browser.open();
   await phone.signIn(centre.nurse.email);
   await phone.tap(new RegExp(other.name));
-  await setPin(phone, PINS.nurse);
+  await startSharing(phone, PINS.nurse);
 
   await phone.tap(/Lock, or change user/);
   await phone.type('Your PIN', PINS.nurse);

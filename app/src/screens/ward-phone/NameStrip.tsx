@@ -19,35 +19,39 @@ export function NameStrip(): ReactElement {
   const hasPin = useHolder(id) !== undefined;
   const isShared = useIsShared();
   const ink = hasPin ? 'primary' : 'danger';
+  const strip = (
+    <Row gap={6} style={[styles.strip, isShared && styles.shared]}>
+      <Icon glyph={UserRound} size={14} />
+      <Typography
+        variant="small"
+        ink="primary"
+        numberOfLines={1}
+        style={styles.name}
+      >
+        {name}
+      </Typography>
+      {isShared && (
+        <>
+          <Icon glyph={LockKeyhole} ink={ink} size={14} />
+          <Typography variant="label" ink={ink}>
+            {t(hasPin ? 'wardPhone.lock' : 'wardPhone.setPin')}
+          </Typography>
+        </>
+      )}
+    </Row>
+  );
+  // On a phone of one's own it is too thin to tap, and would only catch a thumb aimed at Back.
+  if (!isShared) return strip;
   return (
     <Tappable
       aria-label={t(hasPin ? 'wardPhone.lockAs' : 'wardPhone.signedInAs', {
         name,
       })}
-      hitSlop={space.sm}
       onPress={() =>
         hasPin ? store.dispatch(locked()) : rootNavigation.navigate('WardPhone')
       }
     >
-      <Row gap={6} style={[styles.strip, isShared && styles.shared]}>
-        <Icon glyph={UserRound} size={14} />
-        <Typography
-          variant="small"
-          ink="primary"
-          numberOfLines={1}
-          style={styles.name}
-        >
-          {name}
-        </Typography>
-        {isShared && (
-          <>
-            <Icon glyph={LockKeyhole} ink={ink} size={14} />
-            <Typography variant="label" ink={ink}>
-              {t(hasPin ? 'wardPhone.lock' : 'wardPhone.setPin')}
-            </Typography>
-          </>
-        )}
-      </Row>
+      {strip}
     </Tappable>
   );
 }
