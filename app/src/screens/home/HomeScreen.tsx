@@ -46,6 +46,9 @@ const HomeBody = memo(function HomeBody(): ReactElement {
   const Columns = isWide ? Row : Column;
   const figures = home && <Figures home={home} />;
   const needsAction = home && <NeedsAction home={home} />;
+  const lowStock = home && <LowStock home={home} />;
+  // It comes last, under whichever column is the shorter.
+  const isStockLeft = isWide && isCarer;
   return (
     <ScrollBody fullWidth>
       <PushRefusedBanner />
@@ -60,6 +63,7 @@ const HomeBody = memo(function HomeBody(): ReactElement {
           {!isCarer && needsAction}
           <Rounds />
           {home && <AbnormalVitals home={home} />}
+          {isStockLeft && lowStock}
         </Column>
         <Column grow={isWide} gap={space.gutter}>
           {isCarer && needsAction}
@@ -69,7 +73,7 @@ const HomeBody = memo(function HomeBody(): ReactElement {
             <QuickActions most={4} />
           </Section>
           {home && <Approvals home={home} />}
-          {home && <LowStock home={home} />}
+          {!isStockLeft && lowStock}
         </Column>
       </Columns>
     </ScrollBody>
