@@ -6,6 +6,7 @@ import type { Failure } from '../../api/failure.ts';
 import {
   Button,
   CardList,
+  Column,
   ConfirmSheet,
   EmptyState,
   Notice,
@@ -128,7 +129,6 @@ export function UnsentScreen(): ReactElement {
             {!isOnline && (
               <Notice title={t('sync.offline')} text={t('sync.offlineHint')} />
             )}
-            {isOnline && canSend && <Notice text={t('sync.waitingHint')} />}
             {elsewhere > 0 && (
               <Notice
                 tone="warning"
@@ -138,26 +138,32 @@ export function UnsentScreen(): ReactElement {
           </>
         }
         renderItem={write => (
-          <WriteCard
-            {...write.summary}
-            author={write.author.full_name}
-            actedAt={write.acted_at}
-            mark={<SyncMark write={write} />}
-            refusal={write.failure && reasonOf(write.failure)}
-          >
-            {write.needs_sign_in && (
-              <Notice
-                tone="warning"
-                text={t('sync.needsSignIn', { name: write.author.full_name })}
-              />
+          <Column>
+            {/* Below the rejected ones, which are never tried again unasked. */}
+            {isOnline && canSend && write === waiting[0] && (
+              <Notice text={t('sync.waitingHint')} />
             )}
-            {(write.state === 'rejected' || write.needs_sign_in) && (
-              <Remedies
-                write={write}
-                onDiscard={() => setDiscarding(write.id)}
-              />
-            )}
-          </WriteCard>
+            <WriteCard
+              {...write.summary}
+              author={write.author.full_name}
+              actedAt={write.acted_at}
+              mark={<SyncMark write={write} />}
+              refusal={write.failure && reasonOf(write.failure)}
+            >
+              {write.needs_sign_in && (
+                <Notice
+                  tone="warning"
+                  text={t('sync.needsSignIn', { name: write.author.full_name })}
+                />
+              )}
+              {(write.state === 'rejected' || write.needs_sign_in) && (
+                <Remedies
+                  write={write}
+                  onDiscard={() => setDiscarding(write.id)}
+                />
+              )}
+            </WriteCard>
+          </Column>
         )}
         empty={
           <EmptyState
