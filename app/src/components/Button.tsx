@@ -8,7 +8,7 @@ import {
   useInk,
   type Ink,
 } from '../theme/index.ts';
-import { Icon, type Glyph } from './Icon.tsx';
+import { TextIcon, type Glyph } from './Icon.tsx';
 import { shareOfRow } from './Layout.tsx';
 import { Tappable, type TappableProps } from './Tappable.tsx';
 import { Typography } from './Typography.tsx';
@@ -60,7 +60,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={spinnerColour} />
       ) : (
-        glyph && <Icon glyph={glyph} ink={ink} size={18} />
+        glyph && <TextIcon glyph={glyph} ink={ink} size={18} />
       )}
       <Typography variant={compact ? 'strong' : 'button'} ink={ink} centred>
         {label}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   radius,
@@ -7,6 +7,7 @@ import {
   squareOf,
   useFill,
   useInk,
+  useTheme,
   type Ink,
   type Tone,
 } from '../theme/index.ts';
@@ -24,6 +25,15 @@ export const Icon = memo(function Icon({
 }): ReactElement {
   return <Drawing aria-hidden color={useInk(ink)} size={size} />;
 });
+
+/** An icon among words. It grows half as fast as they do, to leave them room. */
+export function TextIcon({
+  size = sizes.icon,
+  ...icon
+}: ComponentProps<typeof Icon>): ReactElement {
+  const { textScale } = useTheme();
+  return <Icon {...icon} size={Math.round((size * (1 + textScale)) / 2)} />;
+}
 
 /** An icon in a tinted circle. */
 export function IconDisc({

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useFill, type Tone } from '../theme/index.ts';
-import { Icon, type Glyph } from './Icon.tsx';
+import { TextIcon, type Glyph } from './Icon.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Typography } from './Typography.tsx';
 
@@ -40,7 +40,7 @@ export function Notice({
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, useFill(tone)]}
     >
-      <Icon glyph={glyph} ink={tone} />
+      <TextIcon glyph={glyph} ink={tone} />
       <Column grow gap={space.xs}>
         {title ? (
           <Typography variant="strong" ink={tone}>

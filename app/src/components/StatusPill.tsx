@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, useFill, type Tone } from '../theme/index.ts';
-import { Icon, type Glyph } from './Icon.tsx';
+import { TextIcon, type Glyph } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import { Typography } from './Typography.tsx';
 
@@ -17,7 +17,7 @@ export function StatusPill({
 }): ReactElement {
   return (
     <Row wrap={false} gap={space.xs} style={[styles.pill, useFill(tone)]}>
-      {glyph && <Icon glyph={glyph} ink={tone} size={13} />}
+      {glyph && <TextIcon glyph={glyph} ink={tone} size={13} />}
       <Typography variant="small" ink={tone}>
         {label}
       </Typography>

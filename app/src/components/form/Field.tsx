@@ -9,7 +9,7 @@ import {
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 import { submitsOnEnter } from '../../device/focus';
-import { Icon } from '../Icon.tsx';
+import { TextIcon } from '../Icon.tsx';
 import { Column, Row } from '../Layout.tsx';
 import { Typography } from '../Typography.tsx';
 import type { Form } from './useForm.ts';
@@ -92,7 +92,7 @@ export function FieldFrame({
           gap={6}
           align="flex-start"
         >
-          <Icon glyph={CircleAlert} ink="danger" size={16} />
+          <TextIcon glyph={CircleAlert} ink="danger" size={16} />
           <Typography variant="small" ink="danger">
             {error}
           </Typography>

@@ -80,11 +80,12 @@ export function RecordHistory({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, textScale }) => ({
   dot: {
     width: 10,
     height: 10,
-    marginTop: 5,
+    // Level with the middle of the title's first line.
+    marginTop: 10 * textScale - 5,
     borderRadius: radius.round,
     backgroundColor: colours.primary,
   },

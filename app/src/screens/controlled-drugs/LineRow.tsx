@@ -26,7 +26,7 @@ import { say } from '../../i18n/i18n.ts';
 import { formatNumber } from '../../i18n/numbers.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
 import { useQueuedWrites } from '../../offline/queue.ts';
-import type { Tone } from '../../theme/index.ts';
+import { useTheme, type Tone } from '../../theme/index.ts';
 import { struckStyle } from '../amendments/RecordMarks.tsx';
 import type { PlacedLine } from './useRegisters.ts';
 import { entryTitle } from './wording.ts';
@@ -125,6 +125,7 @@ function signOf(line: DrugLine): string {
 export function LineRow({ register, line }: PlacedLine): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { hasLargeText } = useTheme();
   const isStruck = Boolean(strikeOf(line));
   return (
     <>
@@ -132,7 +133,7 @@ export function LineRow({ register, line }: PlacedLine): ReactElement {
         title={t(`controlledDrugs.kinds.${line.kind}`)}
         detail={dotted(format.moment(line.at), line.by_name)}
         trailing={
-          <Column align="flex-end" gap={2}>
+          <Column align={hasLargeText ? undefined : 'flex-end'} gap={2}>
             <Typography
               variant="heading"
               ink={isStruck ? 'muted' : 'ink'}

@@ -115,8 +115,18 @@ export function UsualValues({
 }
 
 const useStyles = themedStyles(({ textScale }) => ({
-  words: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: space.sm },
-  figure: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: space.sm },
+  words: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    minWidth: 110 * textScale,
+    paddingHorizontal: space.sm,
+  },
+  figure: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minWidth: 76 * textScale,
+    paddingHorizontal: space.sm,
+  },
   weight: {
     flexGrow: 1,
     flexBasis: '17%',
