@@ -125,6 +125,26 @@ test('a new screen takes the focus, Enter saves its form, and the focus comes ba
     .toMatchObject({ room: '207' });
 });
 
+test('a box grows to show a long line, and Enter there still saves', async () => {
+  const phone = await browser.signedInAs(
+    centre.admin,
+    `residents/${resident.id}/edit`,
+  );
+  const contact = 'Muhammad Hafizuddin bin Abdul Rahman (son), 012-555 0141';
+  const box = phone.field('Emergency contact');
+  await box.fill(contact);
+  expect(
+    await box.evaluate(input => [
+      input.scrollWidth - input.clientWidth,
+      input.scrollHeight - input.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+  await box.press('Enter');
+  await expect
+    .poll(() => ok(centre.admin.get(`/residents/${resident.id}`)))
+    .toMatchObject({ emergency_contact: contact });
+});
+
 test('a dose is given in a desktop browser zoomed to 200%', async () => {
   const desk = await browser.signedInAs(centre.caregiver, 'round', {
     viewport: { width: DESKTOP.width / 2, height: 330 },

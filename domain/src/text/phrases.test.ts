@@ -19,7 +19,7 @@ test.each([
   ['Annual leave, 22_Mar to 24_Mar_2027', 1],
   ['Dose 0.25_mg, from 13 September 2027', 2],
   ['已 4_天未排便', 1],
-  ['Call 012-345 6789', 1],
+  ['NEWS2 is high: call 012-345 6789', 1],
 ])('a date or an amount stays whole in %j', (marked, textScale) => {
   expect(withWholeFigures(marked.replaceAll('_', ' '), textScale)).toBe(
     marked.replaceAll('_', '\u00a0'),

@@ -51,7 +51,7 @@ function keptWhole(phrase: string, textScale: number): string {
 
 const TIME = /\d+:\d+/;
 const DATE = /(\b[A-Z][a-z]{2} )?\b\d\d? [A-Z][a-z]{2,}( \d{4})?/;
-const AMOUNT = /\d[\d.,]* [a-zA-Z°\u4e00-\u9fff][a-zA-Z]*/;
+const AMOUNT = /\b\d[\d.,]* [a-zA-Z°\u4e00-\u9fff][a-zA-Z]*/;
 // A time is matched only so that its minutes are not taken for an amount.
 const FIGURE = new RegExp(
   `${TIME.source}|${DATE.source}|${AMOUNT.source}`,

@@ -5,6 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import {
+  growsWithText,
   Icon,
   Notice,
   Row,
@@ -97,8 +98,7 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
 const useStyles = themedStyles(({ colours }) => ({
   input: {
     ...textStyles.input,
-    // A phone's input grows with its text unasked.
-    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+    ...growsWithText,
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
