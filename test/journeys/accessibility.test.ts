@@ -5,7 +5,11 @@ import {
   launchBrowser,
   walk,
 } from '../../dev/screenshots/walk.ts';
-import { axeFindings, clippings } from '../support/accessibility.ts';
+import {
+  axeFindings,
+  clippings,
+  smallTargets,
+} from '../support/accessibility.ts';
 
 const site = await openSite();
 const browser = await launchBrowser();
@@ -17,14 +21,16 @@ afterAll(async () => {
 const EVERY_SCREEN = /./;
 const WIDE_LAYOUTS =
   /^(tabs-residents|controlled-drugs|incidents|inventory|messages|staff|roster-team|enquiries|timesheet|analytics)$/;
+const CROWDED =
+  /^(tabs-|ward-care|resident-(care|vitals|mar)|record-vitals-form|report-incident-|handover|unsent-)/;
 
 test.concurrent.for([
   [
-    'axe finds nothing serious on any screen or sheet',
+    'no screen or sheet has a serious axe finding or a small control',
     'normal',
     360,
     EVERY_SCREEN,
-    axeFindings,
+    async page => [...(await axeFindings(page)), ...(await smallTargets(page))],
   ],
   [
     'axe finds nothing serious in the wide layouts',
@@ -47,14 +53,22 @@ test.concurrent.for([
     EVERY_SCREEN,
     clippings,
   ],
+  [
+    'Malay, whose words are longest, fits the crowded screens at 200%',
+    'large-text',
+    360,
+    CROWDED,
+    clippings,
+    'ms',
+  ],
 ])(
   '%s',
   { timeout: 900_000 },
-  async ([, state, width, screens, faultsOn], { expect }) => {
+  async ([, state, width, screens, faultsOn, language = 'en'], { expect }) => {
     const isNew = firstSightOnly();
     const plan = {
       viewers: ['nurse', 'management', 'visitor'],
-      language: 'en',
+      language,
       state,
       width,
       wants: screen => screens.test(screen) && isNew(screen),

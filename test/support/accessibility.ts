@@ -79,3 +79,22 @@ export function clippings(page: Page) {
     return [...found];
   });
 }
+
+/** Controls that are too small for a thumb. */
+export function smallTargets(page: Page) {
+  return page.evaluate(() =>
+    [
+      ...document.querySelectorAll(
+        'button, a, input, textarea, select, [tabindex="0"][role]',
+      ),
+    ]
+      .filter(control => !control.closest('[aria-hidden=true]'))
+      .flatMap(control => {
+        const { offsetWidth: width, offsetHeight: height } = control;
+        const least = Math.min(width, height);
+        return least > 0 && least < 44
+          ? `${width} by ${height}: ${control.ariaLabel ?? control.textContent}`
+          : [];
+      }),
+  );
+}

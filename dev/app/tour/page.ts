@@ -5,7 +5,7 @@ import { store } from '../../../app/src/redux/store.ts';
 const QUIET_FRAMES = 4;
 const PATIENCE_MS = 60_000;
 const TAP_PATIENCE_MS = 10_000;
-const CONTROLS = 'button, [role=tab], [role=radio]';
+const CONTROLS = 'button, [role=tab], [role=radio], [role=checkbox]';
 
 let quietFrames = 0;
 let openRequests = 0;

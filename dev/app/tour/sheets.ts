@@ -7,6 +7,7 @@ import type { ResidentTab } from '../../../app/src/screens/residents/ResidentScr
 import { emailOf } from '../../sample/staff.ts';
 import type { Records } from '../../screenshots/guide.ts';
 import { acceptAnyResetCode } from './scenes.ts';
+import { flowsOf } from './flows.ts';
 import { at, beyond, type Stop } from './stop.ts';
 
 const { t } = i18n;
@@ -156,5 +157,6 @@ export function sheetsOf(records: Records): Stop[] {
     ...atTheBedside(records),
     ...inTheOffice(records),
     ...resettingAPassword(),
+    ...flowsOf(records),
   ];
 }
