@@ -21,7 +21,7 @@ import { addDays, addHours, startOfDay } from '@santun/domain/time';
 import { partition, sortBy } from 'es-toolkit';
 import { readChart } from '../../medication/read-chart.ts';
 import type { Cell, Content, Table } from '../pdf/document.ts';
-import { allergyCell } from './identity.ts';
+import { allergyLine } from './identity.ts';
 import { because } from './history.ts';
 import { allergyWarning, directionsOf, readStops } from './orders.ts';
 import type { Printing } from './printing.ts';
@@ -149,7 +149,7 @@ export async function currentMedicines(
     ...listTable({
       title: p.say('printouts.transfer.medicines', { total: active.length }),
       columns,
-      reminder: allergyCell(p, resident),
+      reminder: allergyLine(p, resident),
       rows: active.map(rowOf),
       empty: p.say('printouts.nothingRecorded'),
     }),

@@ -1,5 +1,6 @@
 import {
   ageOf,
+  allergyState,
   byRoom,
   whereabouts,
   type Resident,
@@ -62,11 +63,25 @@ export function nameCell(p: Printing, resident: Resident, size: number): Cell {
   );
 }
 
-export function allergyCell(p: Printing, { allergies }: Resident): Cell {
-  return fact(
+/** An allergy is white on black, so that no glance takes it for "none known". */
+function allergyFact(p: Printing, allergies: string, size?: number): Cell {
+  const box = fact(
     p.say('residents.allergies'),
-    strong(orNotRecorded(p, oneLine(allergies))),
+    strong(orNotRecorded(p, allergies), size),
   );
+  return allergyState(allergies) === 'allergic'
+    ? { ...box, fill: 'dark' }
+    : box;
+}
+
+export function allergyCell(p: Printing, { allergies }: Resident): Cell {
+  return allergyFact(p, oneLine(allergies));
+}
+
+/** For the top of a list of medicines, where a drug's name on a line of its own would read as one of them. */
+export function allergyLine(p: Printing, { allergies }: Resident): Cell {
+  const named = orNotRecorded(p, oneLine(allergies));
+  return cell(strong(p.labelled(p.say('residents.allergies'), named)));
 }
 
 export function identityStrip(p: Printing, resident: Resident): Table {
@@ -88,10 +103,7 @@ function warnings(p: Printing, resident: Resident): Table {
     [0, 0],
     [
       [
-        fact(
-          p.say('residents.allergies'),
-          strong(orNotRecorded(p, allergies), 12),
-        ),
+        allergyFact(p, allergies, 12),
         resuscitation === 'do_not_attempt'
           ? { ...wishes, fill: 'dark' }
           : wishes,

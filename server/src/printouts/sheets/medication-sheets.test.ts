@@ -204,7 +204,7 @@ test('every page of medicines on a transfer sheet names the allergies', async ()
     await addOrder(nurse, allergic, { dose: `${count} mg` });
 
   const { pages } = await print('transfer_sheet', { resident_id: allergic.id });
-  expect(pages[1].text).toMatch(/Allergies Prawns .*Amlodipine/);
+  expect(pages[1].text).toMatch(/Allergies: Prawns .*Amlodipine/);
 });
 
 test('the rounds follow the rooms, keep whoever is away, and leave no box for a recorded dose', async () => {

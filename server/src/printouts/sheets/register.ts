@@ -1,4 +1,5 @@
 import {
+  allergyState,
   RESIDENT_STATUSES,
   whereabouts,
   type Resident,
@@ -27,7 +28,10 @@ function rowOf(p: Printing, resident: Resident, index: number): Cell[] {
       { text: statusOf(p, resident), bold: isElsewhere },
       small(p.say(`residents.careStatuses.${care_status}`)),
     ),
-    cell(orNotRecorded(p, resident.allergies)),
+    cell({
+      text: orNotRecorded(p, resident.allergies),
+      bold: allergyState(resident.allergies) === 'allergic',
+    }),
     cell(orNotRecorded(p, resident.emergency_contact)),
   ];
 }

@@ -181,7 +181,7 @@ function residentTable(p: Printing, resident: Resident, bands: Band[]): Table {
     head: [
       [
         { ...name, span: 2, fill: 'light' },
-        { ...allergyCell(p, resident), span: 3, fill: 'light' },
+        { fill: 'light', ...allergyCell(p, resident), span: 3 },
       ],
       columns,
     ],
