@@ -5,6 +5,7 @@ import {
   addResident,
   at,
   ok,
+  PASSWORD,
   startServer,
 } from '../../server/test/index.ts';
 import { addOrder, marOf } from '../../server/test/medication.ts';
@@ -54,6 +55,14 @@ async function give(carer, drug: string) {
   await carer.sees('Record as given');
   await carer.seesNo('needs a connection');
   await carer.tap('Record as given');
+}
+
+async function signOut(phone) {
+  await phone.openTab('More');
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.sees('Sign out?');
+  await phone.tap('Sign out');
 }
 
 async function addNote(carer, words: string) {
@@ -137,11 +146,7 @@ test("the next person on a phone sees the last one's unsent dose, which is then 
   });
   await phone.page.route('**/records', route => route.abort());
   await give(phone, 'Amlodipine');
-  await phone.openTab('More');
-  await phone.tap('Settings');
-  await phone.tap('Sign out');
-  await phone.sees('Sign out?');
-  await phone.tap('Sign out');
+  await signOut(phone);
 
   await phone.signIn(centre.nurse.email);
   await phone.sees('1 of 3 recorded');
@@ -150,6 +155,45 @@ test("the next person on a phone sees the last one's unsent dose, which is then 
   await expect
     .poll(() => marOf(centre.nurse, residents[0]))
     .toMatchObject([{ status: 'given', by: centre.caregiver.id }]);
+});
+
+test("a nurse's amendment of a colleague's unsent dose waits until that dose has gone", async () => {
+  const { caregiver, nurse } = centre;
+  const new_password = 'chosen on another phone';
+  const phone = await browser.signedInAs(caregiver, 'round', {
+    serviceWorkers: 'block',
+  });
+  await phone.page.route('**/records', route => route.abort());
+  await give(phone, 'Amlodipine');
+  await signOut(phone);
+  await ok(
+    caregiver.post('/auth/password', {
+      current_password: PASSWORD,
+      new_password,
+    }),
+  );
+  await phone.page.unroute('**/records');
+  await phone.reload();
+
+  await phone.signIn(nurse.email);
+  await phone.openTab('Round');
+  await phone.tap(/Amlodipine/);
+  await phone.tap('Amend record');
+  await phone.tap('Entered in error', 'radio');
+  await phone.type('Reason', 'Wrong resident');
+  await phone.tap('Save amendment');
+  await give(phone, 'Metformin');
+  await expect
+    .poll(() => marOf(nurse, residents[1]))
+    .toMatchObject([{ status: 'given' }]);
+  await signOut(phone);
+
+  await phone.signIn(caregiver.email, new_password);
+  await expect
+    .poll(() => marOf(nurse, residents[0]))
+    .toMatchObject([
+      { status: 'due', records: [{ by: caregiver.id }, { by: nurse.id }] },
+    ]);
 });
 
 test('a dose given offline by someone deactivated meanwhile goes to a nurse, who accepts it', async () => {

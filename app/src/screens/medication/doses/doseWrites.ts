@@ -85,6 +85,8 @@ export function useRecordDose(
         ),
       },
       fixLink: `residents/${resident.id}/mar?date=${dayOf(scheduled_at, timezone)}`,
+      // An as-needed dose has the id of the write that gave it.
+      after: isFollowUp(said) ? entry.id : said.amends,
       url: urlFor(id, entry, said),
       body,
     });
