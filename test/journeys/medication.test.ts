@@ -5,7 +5,12 @@ import {
   ok,
   startServer,
 } from '../../server/test/index.ts';
-import { addOrder, AS_NEEDED, marOf } from '../../server/test/medication.ts';
+import {
+  addOrder,
+  AS_NEEDED,
+  marOf,
+  recordDose,
+} from '../../server/test/medication.ts';
 import { startBrowser } from '../support/browser.ts';
 
 const server = await startServer();
@@ -135,6 +140,20 @@ test('when two carers give one dose, the first record stands and the second repo
   await nurse.tap('Save');
   await carer.seesNo('Siti Aminah reports giving it');
   await carer.sees('Given 08:05');
+});
+
+test("a dose that a nurse has held days ahead reads so on a colleague's phone", async () => {
+  await addOrder(centre.nurse, resident);
+  const [friday] = await marOf(centre.nurse, resident, '2027-03-05');
+  await ok(
+    recordDose(centre.nurse, friday, { status: 'held', reason: 'Surgery' }),
+  );
+
+  const carer = await browser.signedInAs(
+    centre.caregiver,
+    `residents/${resident.id}/mar?date=2027-03-05`,
+  );
+  await carer.sees(/^Held$/);
 });
 
 test('the round opens on work still to do, and a resident who leaves drops out of Home’s count', async () => {

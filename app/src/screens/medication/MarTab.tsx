@@ -27,7 +27,7 @@ import {
 import { useFormat } from '../../i18n/useFormat.ts';
 import type { RouteProps } from '../../navigation/routes.ts';
 import { useToday } from '../../offline/useNow.ts';
-import { useCan, useTimezone } from '../../redux/hooks.ts';
+import { useCan, useIsOnline, useTimezone } from '../../redux/hooks.ts';
 import { ForResident } from '../residents/ForResident.tsx';
 import { PresenceNotice } from '../residents/PresenceNotice.tsx';
 import { AllergyNotice } from '../residents/ResidentIdentity.tsx';
@@ -50,16 +50,21 @@ export function MarTab({
   const format = useFormat();
   const today = useToday();
   const timezone = useTimezone();
+  const isOnline = useIsOnline();
   const [otherDay, setOtherDay] = useState(firstDay);
   const [tapped, setTapped] = useState<MarEntry>();
   const day = otherDay ?? today;
 
-  const isHeld = day >= today && resident.status !== 'inactive';
+  // The held chart gives any coming day's doses, but has their records only up to tomorrow.
+  const isHeld =
+    day >= today &&
+    (day <= addDays(today, 1) || !isOnline) &&
+    resident.status !== 'inactive';
   const held = useHeldChartQuery();
-  const past = useDayChartQuery(
+  const fetched = useDayChartQuery(
     isHeld ? skipToken : { residentId: resident.id, date: day },
   );
-  const reading = isHeld ? held : past;
+  const reading = isHeld ? held : fetched;
   const period = useMemo(() => periodOfDay(day, timezone), [day, timezone]);
   const orders = useDoses(reading.currentData, period, resident.id);
   const available = useAsNeeded(orders);
