@@ -1,5 +1,5 @@
 import { compact, isEqual, pick } from 'es-toolkit';
-import type { Instant } from '../time/index.ts';
+import type { Day, Instant } from '../time/index.ts';
 import { allergyStanding } from './cautions.ts';
 import type { ChartedOrder, Concern, DoseRecord, MarEntry } from './dose.ts';
 import { covers, type DoseSource } from './entries.ts';
@@ -35,12 +35,19 @@ export function orderConcern(
 export interface DoseAtHand extends DoseSource {
   entry: MarEntry;
   allergies: string;
-  /** The resident's other orders, of which those stopped lately matter. */
+  /** The resident's other orders, of which those that stopped or ended lately matter. */
   others: readonly ChartedOrder[];
+  today: Day;
 }
 
-function otherGivings({ entry, order, others }: DoseAtHand): DoseRecord[] {
-  return givingsOf(versionOf(order, entry.order_version), order, others).filter(
+function otherGivings({
+  entry,
+  order,
+  others,
+  today,
+}: DoseAtHand): DoseRecord[] {
+  const medicine = versionOf(order, entry.order_version);
+  return givingsOf(medicine, order, others, today).filter(
     ({ dose_id }) => dose_id !== entry.id,
   );
 }

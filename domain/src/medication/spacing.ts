@@ -4,10 +4,11 @@ import {
   addHours,
   minutesBetween,
   startOfMinute,
+  type Day,
   type Instant,
 } from '../time/index.ts';
 import type { ChartedOrder, Concern, DoseRecord } from './dose.ts';
-import { versionOf, type Prescription } from './order.ts';
+import { isActive, versionOf, type Prescription } from './order.ts';
 import { givings } from './records.ts';
 import { DAY_MINUTES, minuteOfDay } from './slots.ts';
 
@@ -30,16 +31,17 @@ const isSameMedicine = (one: DrugEntry, other: DrugEntry): boolean =>
   sharedIngredients(one, other).length > 0;
 
 /**
- * When a medicine was given, oldest first, under its own order or one of the
- * resident's stopped ones: ordering it afresh does not restart the count.
+ * When a medicine was given, oldest first, under its own order or one that has
+ * stopped or ended: ordering it afresh does not restart the count.
  */
 export function givingsOf(
   medicine: DrugEntry,
   own: ChartedOrder | undefined,
   others: readonly ChartedOrder[],
+  today: Day,
 ): DoseRecord[] {
   const former = others
-    .filter(({ id, stopped_at }) => stopped_at && id !== own?.id)
+    .filter(order => order.id !== own?.id && !isActive(order, today))
     .flatMap(order =>
       givings(order.records).filter(({ order_version }) =>
         isSameMedicine(medicine, versionOf(order, order_version)),

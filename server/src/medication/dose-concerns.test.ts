@@ -217,6 +217,18 @@ describe('as needed', () => {
     expect(await concernsOfGiving('23:00')).toEqual(['too_soon']);
   });
 
+  test('nor does renewing an order that has run to its last day', async () => {
+    await change({ end: '2027-03-01' });
+    await ok(give('22:00'));
+    server.clock.set('2027-03-02 00:10');
+    const { id } = await addOrder(nurse, resident, {
+      ...AS_NEEDED,
+      start: '2027-03-02',
+    });
+    const entry = await ok(caregiver.post(`/medications/${id}/doses`, {}));
+    expect(await concernsAlerted(entry)).toEqual(['too_soon']);
+  });
+
   test('of two simultaneous doses the second sees the first', async () => {
     const concerns = await Promise.all(
       ['22:00', '22:05'].map(concernsOfGiving),

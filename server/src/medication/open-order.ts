@@ -13,6 +13,7 @@ import {
   gte,
   inArray,
   isNotNull,
+  lte,
   ne,
   not,
   or,
@@ -60,14 +61,17 @@ const selectSurroundings = prepared(db =>
         residentName: residents.name,
         allergies: residents.allergies,
         absences: absencesWhere(eq(residentAbsences.resident_id, residents.id)),
-        stopped: sql<string[]>`array${db
+        former: sql<string[]>`array${db
           .select({ id: other.id })
           .from(other)
           .where(
             and(
               eq(other.resident_id, residents.id),
               ne(other.id, medications.id),
-              isNotNull(other.stopped_at),
+              or(
+                isNotNull(other.stopped_at),
+                lte(other.last_day, sql.placeholder('day')),
+              ),
               gte(other.last_day, from),
             ),
           )}`,
@@ -127,14 +131,15 @@ export async function openOrder(
     ? await lockOrder(scope, orderId)
     : await lockByDose(scope, { doseId, prefix: prefixOf(doseId) });
   const day = dayOf(around, scope.timezone);
-  const { stopped, ...open } = found(
+  const { former, ...open } = found(
     await selectSurroundings(scope).execute({
       id: row.id,
       doseId,
+      day,
       from: addDays(day, -NEARBY_DAYS),
       to: addDays(day, NEARBY_DAYS),
     }),
   ).all;
-  const others = await readNearby(scope, row.resident_id, stopped, around);
-  return { ...open, row, others };
+  const others = await readNearby(scope, row.resident_id, former, around);
+  return { ...open, row, others, today: day };
 }

@@ -43,7 +43,8 @@ function lastGiven(
   { orders }: Chart,
 ): Optional<Content>[] {
   const current = currentVersion(order);
-  const given = givingsOf(current, order, order.stopped_at ? [] : orders);
+  const others = isActive(order, p.today) ? orders : [];
+  const given = givingsOf(current, order, others, p.today);
   const last = given.at(-1);
   if (!last) return [p.say('printouts.transfer.notLately', RECENT)];
   const taken = versionOf(

@@ -148,7 +148,8 @@ function asNeededBands(
     const { pattern, administered_by, start, max_per_day } = version;
     if (pattern !== 'as_needed' || administered_by !== 'staff') return [];
     if (start > day || !isActive(order, day)) return [];
-    const use = asNeededUse(version, givingsOf(version, order, orders), p.now);
+    const given = givingsOf(version, order, orders, day);
+    const use = asNeededUse(version, given, p.now);
     const { content } = medicineCell(p, resident, order, version);
     const lines = Math.min(max_per_day ?? Infinity, MOST_AS_NEEDED_LINES);
     return {

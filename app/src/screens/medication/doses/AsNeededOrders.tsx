@@ -41,6 +41,7 @@ export function AsNeededOrders({
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const today = useToday();
   const others = useResidentOrders(resident.id);
   const [openId, setOpenId] = useState<string>();
   const open = sources.find(({ order }) => order.id === openId);
@@ -51,7 +52,7 @@ export function AsNeededOrders({
           const version = currentVersion(order);
           const use = asNeededUse(
             version,
-            givingsOf(version, order, others),
+            givingsOf(version, order, others, today),
             now,
           );
           return (

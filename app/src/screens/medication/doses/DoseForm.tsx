@@ -38,7 +38,7 @@ import {
 } from '../../../components/index.ts';
 import { say } from '../../../i18n/i18n.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
-import { useNow } from '../../../offline/useNow.ts';
+import { useNow, useToday } from '../../../offline/useNow.ts';
 import { useResidentOrders } from '../useDoses.ts';
 import { DoseHeader } from './DoseHeader.tsx';
 import { useRecordDose, type Said } from './doseWrites.ts';
@@ -83,6 +83,7 @@ export function DoseForm({
     entry,
     allergies: resident.allergies,
     others: useResidentOrders(resident.id),
+    today: useToday(),
   };
   const isNewAsNeeded = entry.as_needed && entry.records.length === 0;
 

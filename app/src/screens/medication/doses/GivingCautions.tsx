@@ -20,7 +20,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Typography } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
-import { useNow, useToday } from '../../../offline/useNow.ts';
+import { useNow } from '../../../offline/useNow.ts';
 import { useIsOnline, useTimezone } from '../../../redux/hooks.ts';
 import { DuplicateNotice } from '../AllergyResult.tsx';
 import { concernName, givenBefore } from '../wording.ts';
@@ -66,11 +66,10 @@ function OrderChange({
 /** All that a carer should know before giving a dose, apart from allergies, which head the sheet. */
 export function GivingCautions(props: Props): ReactElement {
   const { dose, givenAt } = props;
-  const { order, entry, others } = dose;
+  const { order, entry, others, today } = dose;
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const today = useToday();
   const isOnline = useIsOnline();
   const current = currentVersion(order);
   const tooClose = doseTooClose(dose, givenAt);
@@ -81,7 +80,7 @@ export function GivingCautions(props: Props): ReactElement {
         <Notice
           tone="neutral"
           text={recentUse(
-            asNeededUse(current, givingsOf(current, order, others), now),
+            asNeededUse(current, givingsOf(current, order, others, today), now),
             format,
           )}
         />

@@ -12,7 +12,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/index.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
-import { useNow } from '../../../offline/useNow.ts';
+import { useNow, useToday } from '../../../offline/useNow.ts';
 import { useTimezone } from '../../../redux/hooks.ts';
 import { givenBefore } from '../wording.ts';
 import type { OrderDraft } from './orderDraft.ts';
@@ -39,6 +39,7 @@ export function NextDoses({
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const today = useToday();
   const timezone = useTimezone();
   const fields = validate(orderSchema, { ...draft, ...ANY_MEDICINE });
   if (!fields.ok || draft.pattern === 'as_needed') return null;
@@ -50,7 +51,7 @@ export function NextDoses({
     '',
   );
   const doses = nextDoses([...versions, next], DOSES_SHOWN, timezone);
-  const last = givingsOf(draft, edited, orders).at(-1);
+  const last = givingsOf(draft, edited, orders, today).at(-1);
   return (
     <>
       {last && <Notice tone="warning" text={givenBefore(last, format)} />}
