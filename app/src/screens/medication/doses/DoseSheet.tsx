@@ -77,6 +77,7 @@ function FollowUpForm({
       <TextField
         form={form}
         name="reason"
+        wraps
         label={t('medication.asNeeded.note')}
       />
     </FormSheet>

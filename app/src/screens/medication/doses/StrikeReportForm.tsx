@@ -54,6 +54,7 @@ export function StrikeReportForm({
       <TextField
         form={form}
         name="reason"
+        wraps
         label={t('medication.reason')}
         required
       />
