@@ -9,12 +9,13 @@ import { holdUnsent } from './unsent.ts';
 const { t } = i18n;
 
 /** A form that holds answers lets no other screen take its place. */
-async function backOut(steps: number): Promise<void> {
-  for (let step = steps; step > 0; step--) {
-    rootNavigation.goBack();
+async function discardReport(): Promise<void> {
+  // Steps are not counted: Back goes unheeded until the last one has been drawn.
+  while (rootNavigation.getCurrentRoute()?.name === 'ReportIncident') {
+    if (document.querySelector('[role=dialog]')) await tap(t('common.discard'));
+    else rootNavigation.goBack();
     await settle();
   }
-  await tap(t('common.discard'));
 }
 
 function incidentSteps({ resident }: Records): Stop[] {
@@ -31,7 +32,7 @@ function incidentSteps({ resident }: Records): Stop[] {
         .slice(0, step - 1)
         .flatMap(taps => [...taps, t('common.nextStep')]),
     ),
-    scene: () => () => backOut(step),
+    scene: () => discardReport,
   }));
 }
 
