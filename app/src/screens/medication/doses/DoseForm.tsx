@@ -240,6 +240,7 @@ export function DoseForm({
         <TextField
           form={form}
           name="override_reason"
+          wraps
           label={t('medication.allergy.overrideReason')}
           required
         />
@@ -251,6 +252,7 @@ export function DoseForm({
         <TextField
           form={form}
           name="reason"
+          wraps
           label={t('medication.reason')}
           required={Boolean(asked.reason) || alwaysNeedsReason(status)}
         />
