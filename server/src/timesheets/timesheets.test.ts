@@ -109,6 +109,26 @@ describe('the timesheet', () => {
     });
   });
 
+  test("a leaver's approved leave still excuses their shift, and their later leave elsewhere is not shown", async () => {
+    const other = await addCentre(server, 'Pusat Jagaan Damai');
+    const there = await addMember(server, other.id, 'caregiver', caregiver);
+    await ok(place(caregiver, '2027-03-02', 'morning'));
+    await publish();
+    await approve(await askLeave(caregiver, 'annual', '2027-03-02'));
+    server.clock.set('2027-03-03 09:00');
+    await deactivate(caregiver);
+    await askLeave(there, 'annual', '2027-03-05');
+
+    const { rows } = await ok(admin.get(`/timesheet?month=${WEEK}`));
+    expect(rows.find(({ user_id }) => user_id === caregiver.id)).toMatchObject({
+      missed_shifts: 0,
+      leave_days: { annual: 1 },
+    });
+    expect(await ok(admin.get(`/roster?week=${WEEK}`))).toMatchObject({
+      leave: [{ from: '2027-03-02' }],
+    });
+  });
+
   test("keeps names as text in any script, speaks the reader's language, and is audited", async () => {
     for (const name of [
       '陈美玲',
