@@ -68,7 +68,7 @@ export class AlertsController {
     return this.preferences.change(scope, body);
   }
 
-  // Version 0.2 of the app calls the second.
+  // Version 0.1 of the app calls the second.
   @Get(['records/:id', 'readings/:id'])
   @Allow('residents.read')
   responseTo(

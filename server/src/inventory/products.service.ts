@@ -12,7 +12,11 @@ import { auditEdit, changesTo, claimWrite } from '../audit/audit.ts';
 import { found } from '../platform/database/queries.ts';
 import { readPage } from '../platform/database/read-page.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
-import { checkVersion, conflict, invalid } from '../platform/http/problem.ts';
+import {
+  checkVersion,
+  fieldConflict,
+  invalid,
+} from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { products } from './inventory.tables.ts';
 import { LowStockService } from './low-stock.service.ts';
@@ -101,6 +105,6 @@ export class ProductsService {
       );
     if (!holder) return;
     const reason = message('inventory.duplicateSku', holder);
-    throw conflict('duplicate_sku', reason, { fields: { sku: reason } });
+    throw fieldConflict('duplicate_sku', 'sku', reason);
   }
 }

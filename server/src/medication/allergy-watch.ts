@@ -9,7 +9,7 @@ import { uniq } from 'es-toolkit';
 import { AlertsService } from '../alerts/alerts.service.ts';
 import { found } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
-import { conflict } from '../platform/http/problem.ts';
+import { fieldConflict } from '../platform/http/problem.ts';
 import { announce } from '../platform/live-events.ts';
 import { ResidentsService } from '../residents/residents.service.ts';
 import { residents } from '../residents/residents.tables.ts';
@@ -61,9 +61,8 @@ export async function overrideFor(
     drug,
     allergens: allergensIn(check),
   });
-  throw conflict('allergy_warning', warning, {
-    fields: { override_reason: warning },
-    detail: { matches: check.matches },
+  throw fieldConflict('allergy_warning', 'override_reason', warning, {
+    matches: check.matches,
   });
 }
 

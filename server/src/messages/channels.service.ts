@@ -13,7 +13,11 @@ import {
   violates,
 } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
-import { checkVersion, conflict } from '../platform/http/problem.ts';
+import {
+  checkVersion,
+  conflict,
+  fieldConflict,
+} from '../platform/http/problem.ts';
 import { announce, announceTo } from '../platform/live-events.ts';
 import { MessagesService } from './messages.service.ts';
 import { channelReads, channels, messages } from './messages.tables.ts';
@@ -23,8 +27,7 @@ const MOST_COUNTED = 100;
 
 function refuseTakenName(error: unknown): never {
   if (!violates(error, 'channels_name')) throw error;
-  const name = message('messages.nameTaken');
-  throw conflict('name_taken', name, { fields: { name } });
+  throw fieldConflict('name_taken', 'name', message('messages.nameTaken'));
 }
 
 const selectChannels = prepared(db => {

@@ -8,7 +8,7 @@ import { dayOf } from '@santun/domain/time';
 import { eq, ne } from 'drizzle-orm';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
-import { conflict, invalid } from '../platform/http/problem.ts';
+import { conflict, fieldConflict, invalid } from '../platform/http/problem.ts';
 import { residents } from './residents.tables.ts';
 
 type Place = Partial<Pick<Resident, 'ward' | 'floor'>>;
@@ -42,9 +42,8 @@ async function refuseTakenNumber(
     .where(eq(residents.ic_no, icNo));
   if (!holder) return;
   const reason = message('residents.duplicateIc', { name: holder.name });
-  throw conflict('duplicate_ic', reason, {
-    fields: { ic_no: reason },
-    detail: { resident_id: holder.id },
+  throw fieldConflict('duplicate_ic', 'ic_no', reason, {
+    resident_id: holder.id,
   });
 }
 

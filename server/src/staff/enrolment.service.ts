@@ -20,7 +20,7 @@ import { memberships } from '../centres/centres.tables.ts';
 import { found, rowsOf } from '../platform/database/queries.ts';
 import type { MemberScope } from '../platform/database/scope.ts';
 import {
-  conflict,
+  fieldConflict,
   demand,
   forbidden,
   invalid,
@@ -156,10 +156,12 @@ export class EnrolmentService {
     if (
       offersPassword &&
       !(managesBoth && colleague.created_by === scope.userId)
-    ) {
-      const reason = message('staff.addressRefused');
-      throw conflict('address_refused', reason, { fields: { email: reason } });
-    }
+    )
+      throw fieldConflict(
+        'address_refused',
+        'email',
+        message('staff.addressRefused'),
+      );
     if (!managesBoth)
       throw invalid({ temporary_password: message('staff.passwordNeeded') });
     await checkNobodyElseHolds(scope, userId);

@@ -1,12 +1,16 @@
 import type { NewStaff } from '@santun/domain/staff';
-import { message, type Message } from '@santun/domain/text';
+import { message } from '@santun/domain/text';
 import { dayOf } from '@santun/domain/time';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/accounts.tables.ts';
 import { memberships } from '../centres/centres.tables.ts';
 import { takeTurn } from '../platform/database/queries.ts';
 import type { CentreScope, MemberScope } from '../platform/database/scope.ts';
-import { conflict, forbidden, type Problem } from '../platform/http/problem.ts';
+import {
+  conflict,
+  fieldConflict,
+  forbidden,
+} from '../platform/http/problem.ts';
 import { accessChanged, announce } from '../platform/live-events.ts';
 import { invitations } from './staff.tables.ts';
 
@@ -50,15 +54,12 @@ async function readRoll({ db }: CentreScope): Promise<RollEntry[]> {
   return [...members, ...invited];
 }
 
-const clash = (code: string, field: string, reason: Message): Problem =>
-  conflict(code, reason, { fields: { [field]: reason } });
-
 function checkNumberAmong(roll: RollEntry[], staffNo: string): void {
   const holder = roll.find(
     ({ staff_no }) => staff_no.toUpperCase() === staffNo.toUpperCase(),
   );
   if (holder)
-    throw clash(
+    throw fieldConflict(
       'duplicate_staff_no',
       'staff_no',
       message('staff.numberTaken', { name: holder.full_name }),
@@ -83,13 +84,13 @@ export async function checkIsNewcomer(
   if (known) {
     const values = { name: known.full_name };
     if (known.active === undefined)
-      throw clash(
+      throw fieldConflict(
         'already_invited',
         'email',
         message('staff.alreadyInvited', values),
       );
     const key = known.active ? 'staff.alreadyMember' : 'staff.formerMember';
-    throw clash('already_member', 'email', message(key, values));
+    throw fieldConflict('already_member', 'email', message(key, values));
   }
   if (staff_no) checkNumberAmong(roll, staff_no);
   if (roll.length >= MAX_PEOPLE)

@@ -72,6 +72,16 @@ export function conflict(
   return new Problem(409, code, reason, extras);
 }
 
+/** A conflict that a form shows beside one field. */
+export function fieldConflict(
+  code: string,
+  field: string,
+  reason: Message,
+  detail?: ProblemExtras['detail'],
+): Problem {
+  return conflict(code, reason, { fields: { [field]: reason }, detail });
+}
+
 /** For a permission that depends on the body, beyond the one on the route. */
 export function demand({ role }: MemberScope, permission: Permission): void {
   if (!can(role, permission)) throw forbidden();
