@@ -32,6 +32,8 @@ export interface Format extends Voice {
   nearDay: (day: Day) => string;
   /** Today, 08:10 */
   moment: (instant: Instant) => string;
+  /** 08:10 if it was today, and otherwise only its day. */
+  timeOrDay: (instant: Instant) => string;
   /** RM 1,250.00 */
   money: (amount: number) => string;
 }
@@ -55,6 +57,10 @@ const formatFor = memoize((key: string): Format => {
     nearDay,
     moment: instant =>
       dayWithTime(nearDay(dayOf(instant, timezone)), time(instant), language),
+    timeOrDay: instant => {
+      const itsDay = dayOf(instant, timezone);
+      return itsDay === today ? time(instant) : nearDay(itsDay);
+    },
     money: amount => `RM\u00a0${ringgit.format(amount)}`,
   };
 });

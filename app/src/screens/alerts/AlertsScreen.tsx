@@ -9,6 +9,7 @@ import {
   useAlertSummaryQuery,
   useReadAllAlertsMutation,
 } from '../../api/alerts.ts';
+import { loadedItems } from '../../api/reading.ts';
 import {
   Button,
   CardList,
@@ -49,7 +50,7 @@ export function AlertsScreen(): ReactElement {
   const [readAll] = useReadAllAlertsMutation();
   const markAllRead = useAction(() => readAll().unwrap());
 
-  const listed = reading.currentData?.pages.flatMap(({ items }) => items) ?? [];
+  const listed = loadedItems(reading);
   const byId = keyBy([...listed, ...urgent], ({ id }) => id);
   const pinnedIds = usePinnedIds(urgent);
   const days = groupBy(

@@ -1,4 +1,5 @@
 import { daysLeft, isInUse, type Balance } from '@santun/domain/leave';
+import { holdsEveryWord } from '@santun/domain/text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,9 +43,7 @@ export function StaffLeaveScreen({
   const [search, setSearch] = useState('');
   const reading = useLeaveAccountsQuery(year);
   const matching = (reading.currentData ?? [])
-    .filter(({ full_name }) =>
-      full_name.toLowerCase().includes(search.trim().toLowerCase()),
-    )
+    .filter(({ full_name }) => holdsEveryWord([full_name], search))
     .map(account => ({ ...account, id: account.user_id }));
   return (
     <Screen

@@ -1,5 +1,4 @@
 import type { Channel } from '@santun/domain/messages';
-import { dayOf, type Instant } from '@santun/domain/time';
 import Hash from 'lucide-react-native/icons/hash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -16,7 +15,6 @@ import {
 import { i18n } from '../../i18n/i18n.ts';
 import { labelled } from '../../i18n/phrases.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
-import { useToday } from '../../offline/useNow.ts';
 import { useMember } from '../../redux/hooks.ts';
 import { radius, space, themedStyles } from '../../theme/index.ts';
 import { useUnsent } from './useChat.ts';
@@ -35,17 +33,11 @@ export function ChannelCard({ channel, ...card }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
-  const today = useToday();
-  const { user, centre } = useMember();
+  const { user } = useMember();
   const hasUnsent = useUnsent(channel.id).some(({ isSending }) => !isSending);
   const { last_message: last, unread } = channel;
   const author =
     last?.sender === user.id ? t('messages.you') : last?.sender_name;
-
-  function when(sentAt: Instant): string {
-    const day = dayOf(sentAt, centre.timezone);
-    return day === today ? format.time(sentAt) : format.nearDay(day);
-  }
 
   return (
     <Card {...card}>
@@ -56,7 +48,7 @@ export function ChannelCard({ channel, ...card }: Props): ReactElement {
             <Typography variant="heading">{channelName(channel)}</Typography>
             {last && (
               <Typography variant="small" ink="muted" style={styles.time}>
-                {when(last.sent_at)}
+                {format.timeOrDay(last.sent_at)}
               </Typography>
             )}
           </Row>

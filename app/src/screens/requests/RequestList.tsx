@@ -1,5 +1,6 @@
 import type { RequestQuery, StaffRequest } from '@santun/domain/requests';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { loadedItems } from '../../api/reading.ts';
 import { useRequestsInfiniteQuery } from '../../api/requests.ts';
 import { CardList } from '../../components/index.ts';
 import { RequestCard } from './RequestCard.tsx';
@@ -19,7 +20,7 @@ export function RequestList({
   ...list
 }: Props): ReactElement {
   const reading = useRequestsInfiniteQuery(query);
-  const pages = reading.currentData?.pages;
+  const { currentData } = reading;
   const hidesPerson = query.requester !== undefined;
   const renderItem = useCallback(
     (request: StaffRequest) => (
@@ -36,7 +37,7 @@ export function RequestList({
     <CardList
       {...list}
       reading={reading}
-      items={useMemo(() => pages?.flatMap(({ items }) => items) ?? [], [pages])}
+      items={useMemo(() => loadedItems({ currentData }), [currentData])}
       rowHeight={190}
       renderItem={renderItem}
     />

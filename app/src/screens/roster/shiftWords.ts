@@ -7,7 +7,7 @@ import {
   type ShiftKind,
   type ShiftTimes,
 } from '@santun/domain/roster';
-import { dotted, message } from '@santun/domain/text';
+import { dotted } from '@santun/domain/text';
 import type { Day } from '@santun/domain/time';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -15,9 +15,10 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { Glyph } from '../../components/index.ts';
-import { i18n, say } from '../../i18n/i18n.ts';
+import { i18n } from '../../i18n/i18n.ts';
 import { appLanguage } from '../../i18n/phrases.ts';
 import { useTimezone } from '../../redux/hooks.ts';
+import { leaveTypeName } from '../leave/wording.ts';
 
 export const SHIFT_GLYPHS: Record<ShiftKind, Glyph> = {
   morning: Sunrise,
@@ -54,9 +55,7 @@ export function useShiftWords(): ShiftWords {
     hoursAndWard: shift =>
       dotted(hoursOf(timesOf(shift, timezone)), shift.ward),
     leave: ({ type, status }) => {
-      const leave = type
-        ? say(message(`leave.types.${type}`))
-        : i18n.t('roster.onLeave');
+      const leave = type ? leaveTypeName(type) : i18n.t('roster.onLeave');
       return status === 'approved'
         ? leave
         : i18n.t('roster.leaveAsked', { leave });

@@ -1,4 +1,3 @@
-import { dayOf, type Instant } from '@santun/domain/time';
 import {
   figureOf,
   hasSign,
@@ -16,8 +15,6 @@ import {
   Typography,
 } from '../../components/index.ts';
 import { useFormat } from '../../i18n/useFormat.ts';
-import { useToday } from '../../offline/useNow.ts';
-import { useTimezone } from '../../redux/hooks.ts';
 import { radius, space, themedStyles, useTheme } from '../../theme/index.ts';
 import { ConcernPill } from './AssessmentPills.tsx';
 import { isUnsent, type LocalReading } from './useVitals.ts';
@@ -42,12 +39,6 @@ function Tile({
   const format = useFormat();
   const styles = useStyles();
   const { textScale } = useTheme();
-  const timezone = useTimezone();
-  const today = useToday();
-  const briefly = (at: Instant): string =>
-    dayOf(at, timezone) === today
-      ? format.time(at)
-      : format.nearDay(dayOf(at, timezone));
   const reading = readings.find(candidate => hasSign(candidate, sign));
   return (
     <Tappable
@@ -70,7 +61,9 @@ function Tile({
         {UNITS[sign]}
       </Typography>
       {reading && reading.taken_at !== readings[0]?.taken_at && (
-        <Typography variant="small">{briefly(reading.taken_at)}</Typography>
+        <Typography variant="small">
+          {format.timeOrDay(reading.taken_at)}
+        </Typography>
       )}
       {reading && <ConcernPill reading={reading} sign={sign} />}
     </Tappable>
