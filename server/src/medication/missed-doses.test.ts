@@ -7,24 +7,21 @@ import {
   startServer,
 } from '../../test/index.ts';
 import { addOrder, marOf, recordDose } from '../../test/medication.ts';
-import { Jobs } from '../platform/jobs.ts';
 
 const server = await startServer();
 
 let centre, nurse, resident;
 beforeEach(async () => {
   server.clock.set('2027-03-01 07:00');
+  await server.runJobs();
   centre = await addCentre(server);
   nurse = centre.nurse;
   resident = await addResident(centre);
 });
 
-// Run by name, since a job is not due again on a clock that each test sets back.
-const sweep = server.get(Jobs).centreJobs.get('missed doses');
-
 async function alertsAt(time) {
   server.clock.set(time);
-  await server.asSystem(centre.id, sweep);
+  await server.runJobs();
   const { items } = await ok(nurse.get('/alerts'));
   return items
     .filter(({ kind }) => kind === 'dose_missed')
@@ -136,3 +133,14 @@ test.each([
     expect(await mondayFigures()).toMatchObject({ missed: 0 });
   },
 );
+
+test('a clock that ran ahead and was put back does not stop the sweep', async () => {
+  await addOrder(nurse, resident, { times: ['20:00'] });
+  expect(await alertsAt('2027-03-01 15:00')).toEqual([]);
+  server.clock.set('2027-03-01 07:05');
+  await addOrder(nurse, resident, { drug: 'Senna', times: ['08:00'] });
+  expect(await alertsAt('2027-03-01 07:06')).toEqual([]);
+  expect(await alertsAt('2027-03-01 09:00')).toEqual([
+    'rounds/2027-03-01-05 Ward A 1',
+  ]);
+});

@@ -13,8 +13,13 @@ interface Job {
   name: string;
   minutes: number;
   work: () => Promise<unknown>;
-  dueAt?: Instant;
+  ranAt?: Instant;
   running?: Promise<unknown>;
+}
+
+/** Also once the clock has been put back, or alerts would wait until it had caught up. */
+function isDue({ ranAt, minutes }: Job, now: Instant): boolean {
+  return !ranAt || now < ranAt || now >= addMinutes(ranAt, minutes);
 }
 
 /**
@@ -61,8 +66,8 @@ export class Jobs implements OnModuleDestroy {
   async runDue(): Promise<void> {
     const now = this.clock.now();
     for (const job of this.all) {
-      if (job.running || (job.dueAt && job.dueAt > now)) continue;
-      job.dueAt = addMinutes(now, job.minutes);
+      if (job.running || !isDue(job, now)) continue;
+      job.ranAt = now;
       job.running = job
         .work()
         .catch(this.noteFailure(job.name))
