@@ -47,7 +47,7 @@ export function repeatFrom(
   });
   const repeat = fromToday({
     pattern: asked.pattern,
-    start: asked.start ?? former?.start ?? today,
+    start: asked.start ?? today,
     weekdays: asked.weekdays ? uniq(asked.weekdays).sort() : null,
     every_days: asked.every_days ?? null,
   });

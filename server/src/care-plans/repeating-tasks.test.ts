@@ -96,6 +96,19 @@ test('an edit keeps an unchanged rule, and starts a changed one from today', asy
 });
 
 test.each([
+  [{ pattern: 'daily' }, '2027-03-01'],
+  [{ pattern: 'weekdays', weekdays: [2, 6] }, '2027-03-02'],
+  [{ pattern: 'interval', every_days: 2 }, '2027-03-01'],
+])(
+  'a task that becomes %j does not wait for the first day of its former rule',
+  async (repeat, due_on) => {
+    await addTask({ pattern: 'weekdays', weekdays: [6] });
+    await ok(edit(repeat));
+    expect(await task()).toMatchObject({ due_on });
+  },
+);
+
+test.each([
   { pattern: 'weekdays', weekdays: [] },
   { pattern: 'interval' },
   { pattern: 'as_needed' },
