@@ -1,9 +1,13 @@
-import { orderBy } from 'es-toolkit';
+import { difference, intersection, orderBy, pick } from 'es-toolkit';
 import type { Resident } from '../residents/index.ts';
 import { addHours, type Instant } from '../time/index.ts';
-import { needsNurse } from './assessment.ts';
+import { concernsOf } from './assessment.ts';
 import type { Scorable } from './news2.ts';
-import { OBSERVATIONS, type VitalReading } from './reading.ts';
+import {
+  OBSERVATIONS,
+  type Observations,
+  type VitalReading,
+} from './reading.ts';
 
 export type StandingReading = Scorable & Pick<VitalReading, 'id' | 'taken_at'>;
 
@@ -24,19 +28,20 @@ export function recentSince(now: Instant): Instant {
 }
 
 /**
- * The readings that still need a nurse once every value that was measured again
- * is taken out. So a normal glucose does not clear the low SpO2 before it.
+ * The readings with a concern that nobody has measured again, each with its other
+ * values brought up to date. So a normal glucose does not clear the low SpO2 before
+ * it, nor does a pulse that is still fast clear the score that it was part of.
  */
 export function stillAbnormal<Reading extends Scorable>(
   newestFirst: readonly Reading[],
 ): Reading[] {
-  const replaced: Partial<Record<keyof Scorable, null>> = {};
-  return newestFirst
-    .map(reading => {
-      const standing = { ...reading, ...replaced };
-      for (const name of OBSERVATIONS)
-        if (reading[name] !== null) replaced[name] = null;
-      return standing;
-    })
-    .filter(needsNurse);
+  let latest: Partial<Observations> = {};
+  return newestFirst.flatMap(reading => {
+    const taken = OBSERVATIONS.filter(name => reading[name] !== null);
+    const retaken = taken.filter(name => name in latest);
+    const standing = { ...reading, ...pick(latest, retaken) };
+    latest = { ...pick(reading, taken), ...latest };
+    const concerns = intersection(concernsOf(reading), concernsOf(standing));
+    return difference(concerns, retaken).length > 0 ? [standing] : [];
+  });
 }

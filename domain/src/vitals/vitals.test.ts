@@ -197,6 +197,16 @@ test('an abnormal value stands until that measure is taken again', () => {
       temp_c,
     ]);
   expect(standingAfter({ glucose_mmol: 6 })).toEqual([[89, 38.5]]);
-  expect(standingAfter({ spo2: 97 })).toEqual([[null, 38.5]]);
+  expect(standingAfter({ spo2: 97 })).toEqual([[97, 38.5]]);
   expect(standingAfter({ spo2: 97, temp_c: 37 })).toEqual([]);
+});
+
+test('an urgent score stands while the values that were taken again still add up to it', () => {
+  const ill = reading({ resp_rate: 22, pulse: 95, on_oxygen: true });
+  const scoresAfter = values =>
+    stillAbnormal([reading(values), ill]).map(one => scoreNews2(one).total);
+  expect(scoresAfter({ glucose_mmol: 6, on_oxygen: true })).toEqual([5]);
+  expect(scoresAfter({ pulse: 115 })).toEqual([6]);
+  expect(scoresAfter({ pulse: 80 })).toEqual([]);
+  expect(scoresAfter({ ...ill, pulse: 115 })).toEqual([6]);
 });
