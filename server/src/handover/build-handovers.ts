@@ -27,6 +27,7 @@ import { dosesAndOrders, stoppedOrders } from './sources/medication.ts';
 import { admissions, comingsAndGoings } from './sources/presence.ts';
 import {
   flaggedVitals,
+  isWrittenAbout,
   markedNotes,
   reportedIncidents,
   worryingCare,
@@ -113,6 +114,7 @@ export async function buildHandovers(
       or(
         ne(residents.status, 'inactive'),
         gte(residents.left_at, carriedFrom(shift)),
+        isWrittenAbout(scope, shift),
       ),
     );
   const [moves, allSigned] = await Promise.all([

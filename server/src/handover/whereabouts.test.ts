@@ -108,3 +108,25 @@ test('a departure with no stated reason can be acknowledged', async () => {
   expect(seen).toHaveLength(1);
   expect(progressOf(await read(NIGHT), nurse.id).unseen).toEqual([]);
 });
+
+test.each([
+  [
+    'note',
+    () =>
+      post('notes', {
+        type: 'clinical',
+        body: 'Her son collects her things tonight.',
+        for_handover: true,
+      }),
+  ],
+  ['incident', () => addFall(nurse, tan, at('2027-03-02 02:55'))],
+])(
+  'a new %s about someone who left a week ago is handed over',
+  async (type, write) => {
+    during('05:00');
+    await edit({ status: 'inactive', left_reason: 'transferred' });
+    server.clock.set('2027-03-09 10:00');
+    await write();
+    expect(await typesIn({ ...MORNING, day: '2027-03-09' })).toEqual([type]);
+  },
+);

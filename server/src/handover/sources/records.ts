@@ -34,6 +34,7 @@ import { notes } from '../../notes/notes.tables.ts';
 import { readNotes } from '../../notes/read-notes.ts';
 import { isAmong } from '../../platform/database/queries.ts';
 import type { CentreScope } from '../../platform/database/scope.ts';
+import { residents } from '../../residents/residents.tables.ts';
 import { wholeReading } from '../../vitals/readings.service.ts';
 import { vitalReadings } from '../../vitals/vitals.tables.ts';
 import { carriedFrom, within, type Candidate, type Source } from './source.ts';
@@ -41,22 +42,56 @@ import { carriedFrom, within, type Candidate, type Source } from './source.ts';
 // As an array, these few ids become an index key.
 const anyOf = (ids: SQLWrapper): SQL => sql`any(array(${ids}))`;
 
-/** The rows that happened, arrived or were amended during a shift. */
-function touching(
+// An amendment may have taken the mark off.
+const mayBeMarked = or(notes.for_handover, gt(notes.version, 1));
+
+type Kept = Record<'id' | 'synced_at', PgColumn>;
+
+/** The rows that arrived or were amended during a shift. */
+function heardOf(
   { db }: CentreScope,
   shift: Span,
-  table: Record<'id' | 'synced_at', PgColumn>,
-  time: PgColumn,
+  table: Kept,
 ): SQL | undefined {
   const amended = db
     .select({ id: amendments.record_id })
     .from(amendments)
     .where(within(shift, amendments.synced_at));
+  return or(within(shift, table.synced_at), eq(table.id, anyOf(amended)));
+}
+
+/** Those, and the rows that happened during it. */
+function touching(
+  scope: CentreScope,
+  shift: Span,
+  table: Kept,
+  time: PgColumn,
+): SQL | undefined {
+  return or(within(shift, time), heardOf(scope, shift, table));
+}
+
+function incidentsOf(scope: CentreScope, shift: Span): SQL | undefined {
+  const followedUp = scope.db
+    .select({ id: incidentEntries.incident_id })
+    .from(incidentEntries)
+    .where(within(shift, incidentEntries.synced_at));
   return or(
-    within(shift, time),
-    within(shift, table.synced_at),
-    eq(table.id, anyOf(amended)),
+    touching(scope, shift, incidents, incidents.occurred_at),
+    eq(incidents.id, anyOf(followedUp)),
   );
+}
+
+/** The residents of a shift's notes and incidents, which go on after someone has left. */
+export function isWrittenAbout(scope: CentreScope, shift: Span): SQL {
+  const noted = scope.db
+    .select({ id: notes.resident_id })
+    .from(notes)
+    .where(and(mayBeMarked, heardOf(scope, shift, notes)));
+  const reported = scope.db
+    .select({ id: incidents.resident_id })
+    .from(incidents)
+    .where(incidentsOf(scope, shift));
+  return eq(residents.id, anyOf(reported.unionAll(noted)));
 }
 
 function candidateOf<Content, Stored extends KeptRecord<Content>>(
@@ -82,10 +117,6 @@ function candidateOf<Content, Stored extends KeptRecord<Content>>(
 }
 
 export const reportedIncidents: Source = async (scope, shift, residentIds) => {
-  const followedUp = scope.db
-    .select({ id: incidentEntries.incident_id })
-    .from(incidentEntries)
-    .where(within(shift, incidentEntries.synced_at));
   const reports = await readIncidents(
     scope,
     and(
@@ -93,10 +124,7 @@ export const reportedIncidents: Source = async (scope, shift, residentIds) => {
         isAmong(incidents.resident_id, residentIds),
         isNull(incidents.resident_id),
       ),
-      or(
-        touching(scope, shift, incidents, incidents.occurred_at),
-        eq(incidents.id, anyOf(followedUp)),
-      ),
+      incidentsOf(scope, shift),
     ),
   );
   return reports.map(report => {
@@ -115,7 +143,7 @@ export const markedNotes: Source = async (scope, shift, residentIds) => {
     scope,
     and(
       isAmong(notes.resident_id, residentIds),
-      or(notes.for_handover, gt(notes.version, 1)),
+      mayBeMarked,
       touching(scope, shift, notes, notes.acted_at),
     ),
   );
