@@ -1,6 +1,6 @@
 import { rolesWith, type Role } from '@santun/domain/access';
 import { addHours, type Instant } from '@santun/domain/time';
-import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import { nameOf } from '../accounts/names.ts';
 import { auditEvents } from '../audit/audit.tables.ts';
 import { memberships } from '../centres/centres.tables.ts';
@@ -9,7 +9,7 @@ import type { CentreScope } from '../platform/database/scope.ts';
 // An offline phone goes on recording for a while after its user's role has changed.
 const UNAWARE_HOURS = 72;
 
-/** The role under which someone made a write, if they have since lost it or been deactivated. */
+/** The widest role under which someone may have made a write, if they have since lost it or been deactivated. */
 export async function formerPost(
   { db }: CentreScope,
   userId: string,
@@ -21,7 +21,7 @@ export async function formerPost(
     .from(memberships)
     .where(eq(memberships.user_id, userId));
   const roleBefore = sql<Role>`${auditEvents.detail} -> 'before' ->> 'role'`;
-  const [change] = await db
+  const changes = await db
     .select({ role: roleBefore })
     .from(auditEvents)
     .where(
@@ -31,9 +31,9 @@ export async function formerPost(
         gte(auditEvents.at, addHours(actedAt, -UNAWARE_HOURS)),
         inArray(roleBefore, rolesWith('care.record')),
       ),
-    )
-    .orderBy(desc(auditEvents.at))
-    .limit(1);
-  if (!member || (member.active && !change)) return undefined;
-  return { ...member, ...change };
+    );
+  if (!member || (member.active && changes.length === 0)) return undefined;
+  const posts = [...changes, member];
+  const widest = posts.find(post => post.role === 'nurse') ?? posts[0];
+  return { ...member, ...widest };
 }

@@ -15,6 +15,7 @@ import { pick } from 'es-toolkit';
 import { Replays } from '../access/replays.ts';
 import { nameOf } from '../accounts/names.ts';
 import { AlertsService } from '../alerts/alerts.service.ts';
+import { auditEvents } from '../audit/audit.tables.ts';
 import { audit } from '../audit/audit.ts';
 import { enterAsSystem } from '../platform/database/database.ts';
 import { found } from '../platform/database/queries.ts';
@@ -62,6 +63,12 @@ export class HeldWritesService {
     const actedAt = acted_at < now ? acted_at : now;
     const member = await formerPost(scope, author, actedAt);
     if (!member) throw forbidden(message('core.notMember'));
+    // A retry after a lost reply is on the chart already, and declining it would not take it off.
+    const isCharted = and(
+      eq(auditEvents.id, write.id),
+      eq(auditEvents.actor, author),
+    );
+    if (await db.$count(auditEvents, isCharted)) return;
     const stored = found(
       await db
         .select({

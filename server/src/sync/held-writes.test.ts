@@ -129,6 +129,39 @@ test('a write by a caregiver who has since been made an admin is reviewed too', 
   expect(await charted()).toMatchObject([{ id, author: promoted.id }]);
 });
 
+test.each([
+  ['caregiver', [{ role: 'nurse' }, { active: false }]],
+  ['nurse', [{ role: 'caregiver' }, { role: 'admin' }]],
+])(
+  "a nurse's note is charted when its author began as a %s, and then came %j",
+  async (role, changes) => {
+    const author = await addMember(server, centre.id, role, 'Siti Aminah');
+    for (const [index, change] of changes.entries())
+      await ok(
+        centre.management.patch(`/staff/${author.id}`, {
+          ...change,
+          version: index + 1,
+        }),
+      );
+    const { id, write, charted } = await heldNote({ type: 'doctor' });
+    await ok(author.post('/held-writes', write));
+    await ok(centre.nurse.post(`/held-writes/${id}/accept`));
+    expect(await charted()).toMatchObject([{ id, author: author.id }]);
+  },
+);
+
+test('a write whose reply was lost before its author left is already charted, and is not put up for review', async () => {
+  const author = await addMember(server, centre.id, 'caregiver', 'Lee Mei');
+  const { id, write } = await heldNote();
+  await ok(author.post(write.url, write.body));
+  await ok(
+    centre.admin.patch(`/staff/${author.id}`, { version: 1, active: false }),
+  );
+  await ok(author.post('/held-writes', write));
+  const { items } = await ok(centre.nurse.get('/held-writes'));
+  expect(items.map(held => held.id)).not.toContain(id);
+});
+
 test('someone who never worked at the centre cannot leave a write there', async () => {
   const { nurse: stranger } = await addCentre(server, 'Elsewhere');
   expect(
