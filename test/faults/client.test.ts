@@ -171,3 +171,36 @@ describe('a queued write', () => {
     expect(await phone.charted()).toEqual([['Ate well.', caregiver.id]]);
   });
 });
+
+test("an untick waits for the colleague's tick that it takes back", async () => {
+  const { id: subject } = await addResident(centre);
+  const goals = `/residents/${subject}/care-plans`;
+  const { tasks } = await ok(
+    nurse.post(goals, {
+      goal: 'Keep walking',
+      review_date: '2027-04-01',
+      tasks: [{ title: 'Walk the corridor' }],
+    }),
+  );
+  const phone = simulatedPhone(server.url);
+  const tick = (author, body, id = randomUUID()) =>
+    phone.queue.add({
+      id,
+      subject,
+      url: `/care-tasks/${tasks[0].id}/ticks`,
+      body,
+      author,
+      centre_id: centre.id,
+    });
+  const previous_id = randomUUID();
+  // The phone holds no token of the caregiver's.
+  await tick(caregiver, { done: true }, previous_id);
+  await phone.signIn(nurse);
+  await tick(nurse, { done: false, previous_id });
+  await phone.queue.flush();
+  await phone.signIn(caregiver);
+  await phone.queue.flush();
+  expect((await ok(nurse.get(goals))).items).toMatchObject([
+    { tasks: [{ done: false, ticked_by: nurse.id }] },
+  ]);
+});

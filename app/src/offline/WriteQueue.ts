@@ -29,7 +29,7 @@ export interface NewWrite<Body extends object = object> {
   fixLink?: string;
   /** The id of a rejected write that this one corrects. */
   replaces?: string;
-  /** The id of a write, perhaps a colleague's, that has to reach the server first. */
+  /** The id of a write, perhaps a colleague's, that has to reach the server first. So has the body's `previous_id`. */
   after?: string;
   url: string;
   body: Body;
@@ -193,7 +193,7 @@ export class WriteQueue {
       if (this.blocked.has(write.id)) heldUp.add(lane);
       if (heldUp.has(lane) || signedOut.has(write.author.id)) continue;
       // Since this pass began, another tab may have sent it or a nurse discarded it.
-      if (!this.waitsFor(write.id) || this.waitsFor(write.after)) continue;
+      if (!this.waitsFor(write.id) || this.isAheadOfItsTurn(write)) continue;
       const outcome = await this.send(write);
       const { failure } = outcome;
       if (!failure || isRefusal(failure)) {
@@ -216,6 +216,13 @@ export class WriteQueue {
 
   private waitsFor(id: string | undefined): boolean {
     return this.writes.some(write => write.id === id && isWaiting(write));
+  }
+
+  private isAheadOfItsTurn({
+    after,
+    body,
+  }: QueuedWrite<{ previous_id?: string }>): boolean {
+    return this.waitsFor(after) || this.waitsFor(body.previous_id);
   }
 
   private async send(write: QueuedWrite): Promise<QueuedWrite> {

@@ -59,7 +59,7 @@ export function useAmend<Content, Stored extends KeptRecord<Content>>({
       kind: `${topic}.${verb}`,
       topic,
       subject: resident.id,
-      after: body.previous_id ?? record.id,
+      after: record.id,
       url: `/${path}/${verb}`,
       body,
       summary: {
