@@ -105,6 +105,34 @@ test('a nurse signs off from Home, and an amendment opens the report again', asy
   await nurse.sees('Nothing awaits sign-off');
 });
 
+test('a graver amendment does not pass for the report that a nurse answered', async () => {
+  const { id } = await addFall(
+    centre.caregiver,
+    await addResident(centre),
+    at('2027-03-01 09:40'),
+  );
+  const { alert } = await ok(centre.nurse.get(`/alerts/records/${id}`));
+  await ok(centre.nurse.post(`/alerts/${alert.id}/acknowledge`));
+  const carer = await browser.signedInAs(centre.caregiver, `incidents/${id}`);
+  await carer.sees('This alert has been answered');
+
+  await carer.setOffline(true);
+  await carer.tap('Amend');
+  for (const step of [2, 3]) {
+    await carer.tap('Next');
+    await carer.sees(`Step ${step} of 4`);
+  }
+  await carer.tap(/^Serious/, 'radio');
+  await carer.tap('Next');
+  await carer.type('Reason for the change', 'Cannot stand');
+  await carer.tap('Save');
+  await carer.sees('Call a nurse now');
+
+  server.clock.advance(1);
+  await carer.setOffline(false);
+  await carer.sees('No nurse on duty has the app open.');
+});
+
 test('a rejected report is fixed, and keeps its photo and its follow-up', async () => {
   const admin = await browser.signedInAs(centre.admin, 'incidents/new');
   await admin.tap('No resident was involved');

@@ -43,7 +43,11 @@ export const {
     }),
     alertResponse: build.query<AlertResponse, string>({
       query: recordId => ({ url: `/alerts/records/${recordId}` }),
-      providesTags: [...follows('alerts', PRESENCE), ...follows('vitals')],
+      providesTags: [
+        ...follows('alerts', PRESENCE),
+        ...follows('incidents'),
+        ...follows('vitals'),
+      ],
     }),
     alertPreferences: build.query<AlertPreference[], void>({
       query: () => ({ url: '/alerts/preferences', allPages: true }),

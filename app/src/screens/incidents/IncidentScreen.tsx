@@ -36,6 +36,7 @@ import { useAmending } from './useAmending.ts';
 import {
   useIncident,
   useIsUnsent,
+  useIsUntold,
   type LocalIncident,
 } from './useIncidents.ts';
 import { useSubject } from './useSubject.ts';
@@ -78,7 +79,7 @@ function Report({ incident }: { incident: LocalIncident }): ReactElement {
   const navigation = useNavigation();
   const subject = useSubject(incident.resident_id);
   const amending = useAmending(incident);
-  const isUnsent = useIsUnsent(incident.id);
+  const isUntold = useIsUntold(incident);
   const isAuthor = useMember().user.id === incident.author;
   const isOpen = stateOf(incident) === 'open';
   const followsAlert = (useCan('alerts.acknowledge') || isAuthor) && isOpen;
@@ -88,7 +89,7 @@ function Report({ incident }: { incident: LocalIncident }): ReactElement {
   return (
     <>
       <RecordFailure record={incident} />
-      {followsAlert && <NurseResponse recordId={id} queued={isUnsent} />}
+      {followsAlert && <NurseResponse recordId={id} queued={isUntold} />}
       <Card
         onPress={
           resident_id

@@ -2,6 +2,7 @@ import { isMadeOn } from '@santun/domain/amendments';
 import type { Page } from '@santun/domain/core';
 import {
   INCIDENTS,
+  isGraver,
   stateOf,
   type Incident,
   type IncidentEntry,
@@ -117,6 +118,18 @@ export function useIsUnsent(id: string): boolean {
   return useQueuedWrites('incidents.record').some(
     write => write.id === id && write.state !== 'sent',
   );
+}
+
+/** True while the report, or an amendment that alerts the nurses again, has not reached them. */
+export function useIsUntold(incident: Incident): boolean {
+  const waiting = useQueuedWrites(
+    'incidents.amend',
+    ({ state }) => state === 'waiting',
+  );
+  const told = incident.amendments.find(({ id }) =>
+    waiting.some(write => write.id === id),
+  )?.before;
+  return useIsUnsent(incident.id) || isGraver(told ?? incident, incident);
 }
 
 export function useIncident(id: string): Reading<LocalIncident> {
