@@ -109,6 +109,28 @@ test('a note written offline is pending, and then syncs once', async () => {
   ]);
 });
 
+test('a note that a nurse has moved to another type leaves its old list on the phone that sent it', async () => {
+  const carer = await openTab('caregiver', 'notes');
+  await carer.tap('Add note');
+  await carer.type('Note', 'Doctor says to stop aspirin');
+  await carer.tap('Save');
+  await expect.poll(() => stored('notes')).toHaveLength(1);
+  const [{ id }] = await stored('notes');
+  await ok(
+    centre.nurse.post(`/notes/${id}/amend`, {
+      version: 1,
+      type: 'doctor',
+      body: 'Continue aspirin',
+      reason: 'Misheard',
+    }),
+  );
+  await carer.sees('Continue aspirin');
+  await carer.tap('Clinical', 'radio');
+  await carer.seesNo('Continue aspirin');
+  await carer.settle();
+  expect(await carer.text('stop aspirin').count()).toBe(0);
+});
+
 test('an amended note shows its history, and after two hours needs a nurse', async () => {
   await writeNote();
   const carer = await openTab('caregiver', 'notes');

@@ -5,6 +5,7 @@ import {
   type NoteType,
 } from '@santun/domain/notes';
 import { useNotesInfiniteQuery } from '../../api/notes.ts';
+import { loadedItems } from '../../api/reading.ts';
 import { useQueuedWrites } from '../../offline/queue.ts';
 import type { QueuedWrite } from '../../offline/WriteQueue.ts';
 import type { Listing } from '../amendments/recordIn.ts';
@@ -36,9 +37,11 @@ export function useNotes(
   );
   // Until a filter's own list comes, which offline is never, the whole list stands in.
   const pages = (reading.currentData ?? everyType.currentData)?.pages ?? [];
+  // A note sent from here must not come back as it was once it has another type.
+  const older = loadedItems(everyType);
   return {
     reading,
-    records: withQueued(NOTES, { pages, writes, recordOf }).filter(
+    records: withQueued(NOTES, { pages, older, writes, recordOf }).filter(
       note => !type || note.type === type,
     ),
   };
