@@ -30,6 +30,8 @@ const MATCHES = {
     ['amoxicillin', 'CapAmoxicillin'],
     ['ceftria', 'Rocephin'],
     ['vit B-12', 'Neurobion'],
+    ['sulphur', 'sulfur ointment'],
+    ['procaine', 'procaine penicillin'],
   ],
   same_class: [
     ['penicillin', 'C. Amoxycillin 250mg'],
@@ -61,6 +63,7 @@ const MATCHES = {
     ['iodine', 'Betadine'],
     ['Stemetil', 'Phenergan'],
     ['antibiotik', 'cefuroxime'],
+    ['antibiotics', 'isoniazid'],
     ['ubat tahan sakit', 'Celebrex'],
   ],
   cross_reaction: [
@@ -73,7 +76,14 @@ const MATCHES = {
     ['perindopril', 'losartan'],
     ['sulfa', 'Lasix'],
     ['sulphur', 'Bactrim'],
+    ['sulphur', 'frusemide'],
+    ['Sulfur (rash)', 'Celebrex'],
+    ['sulphur', 'Diamicron'],
     ['udang', 'glucosamine'],
+    ['kerang', 'Viartril-S'],
+    ['soya', 'arachis oil'],
+    ['zinc', 'calamine lotion'],
+    ['quinine', 'Plaquenil'],
   ],
   same_name: [
     ['Zorbex', 'T. Zorbex 10mg'],

@@ -6,7 +6,7 @@ import {
   possibleMeanings,
   type Term,
 } from './reading/terms.ts';
-import { classOf, crossReacts } from './table/catalogue.ts';
+import { classOf, crossReacts, membersOf } from './table/catalogue.ts';
 import { BROAD_GROUPS } from './table/groups.ts';
 import type { Ingredient } from './table/sections.ts';
 
@@ -145,7 +145,11 @@ function crossReaction(
   allergens: readonly Ingredient[],
   ingredient: Ingredient,
 ): Link | undefined {
-  return allergens.some(allergen => crossReacts(allergen, ingredient))
+  // A "sulphur allergy" nearly always means sulfonamides, so it reaches as far as they do.
+  const feared = allergens.includes('sulfur')
+    ? membersOf(['sulfonamides'])
+    : allergens;
+  return feared.some(allergen => crossReacts(allergen, ingredient))
     ? { reason: 'cross_reaction' }
     : undefined;
 }

@@ -21,3 +21,11 @@ export function allergyState(
     .trim();
   return STATES_NONE.test(words) ? 'none_known' : 'allergic';
 }
+
+/** A "none" in such a text, or under such a heading, says nothing of medicines. */
+export function isOnlyAboutFood(text: string): boolean {
+  return (
+    /food|makanan|食物|\bnkfa\b/i.test(text) &&
+    !/drug|\bmed|ubat|药|\bnk(d|df|m)?a\b/i.test(text)
+  );
+}

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
+import { isOnlyAboutFood } from '../../residents/index.ts';
 import { splitClauses, type Clause } from './clauses.ts';
 import { undeniedSubstances } from './denials.ts';
+import { namesDrug } from './lexicon.ts';
 import {
   asWritten,
   mayNameSubstance,
@@ -21,15 +23,20 @@ interface ReadClause extends Clause {
 }
 
 const LIST_SIGNS = /[/\\&+|*=>→•\t]+/g;
+const LIST_NUMBERS = /\(\d\)/g;
 const UNFINISHED_NEGATION = /\b(?:not|cannot|cant|never|tak|tidak)$/i;
 const CONJUNCTION = /^(?:and|or|dan|atau|serta)$/i;
 const HEADING_MARK = /[:(–—-]/;
 const STATES_NONE =
   /\b(?:nk[dfm]*a|nil|none|(?:no|denies|tiada|takde|(?:tidak|tak) ada) (?:\w+ ){0,4}(?:allerg|alah|alerg)\w*)\b|\b(?:no|tiada|takde|xde|(?:tidak|tak) ada)\W*$/i;
+const AILMENT =
+  /^(?:pain|sakit|headache|pening|fever|demam|cough|batuk|cold|flu|asthma|asma|lelah|infection|gastri[ck]|diarrhoea|cirit|constipation|sleep|anxiety|pressure|bp|hypertension|diabetes|gout)$/i;
 
 export function readAllergies(text: string): AllergyReading {
   // Spelt out, or "tiada alahan / aspirin" would read as a denial of aspirin.
-  const spelledOut = text.replace(LIST_SIGNS, ' and ');
+  const spelledOut = text
+    .replace(LIST_SIGNS, ' and ')
+    .replace(LIST_NUMBERS, ',');
   const clauses = splitClauses(spelledOut).map(clause => ({
     ...clause,
     terms: readAllergyTerms(clause.words),
@@ -37,8 +44,9 @@ export function readAllergies(text: string): AllergyReading {
   if (clauses.length === 0)
     return { recorded: false, allergens: [], unrecognised: [] };
 
-  // "Severe rash" reports an allergy without saying to what.
-  if (!clauses.some(namesSubstance) && !clauses.some(statesNone)) {
+  // "Severe rash" does not say to what, and "no food allergy" leaves medicines open.
+  const rulesOutMedicines = clauses.some(statesNone) && !isOnlyAboutFood(text);
+  if (!clauses.some(namesSubstance) && !rulesOutMedicines) {
     return { recorded: true, allergens: [], unrecognised: [text.trim()] };
   }
 
@@ -48,7 +56,7 @@ export function readAllergies(text: string): AllergyReading {
     unrecognised: uniq(
       clauses.flatMap((clause, at) => [
         ...unrecognisedPhrases(clause.terms),
-        ...unnamedMedicines(clause, clauses[at + 1]),
+        ...unnamedMedicines(clause, clauses[at + 1]).map(asWritten),
       ]),
     ),
   };
@@ -103,20 +111,34 @@ function takesBack(clause: ReadClause): boolean {
 function unnamedMedicines(
   clause: ReadClause,
   next: ReadClause | undefined,
-): string[] {
-  const isAnsweredHeading =
-    HEADING_MARK.test(clause.closingMark) &&
-    next !== undefined &&
-    (namesSubstance(next) || statesNone(next));
-  if (isAnsweredHeading || statesNone(clause)) return [];
+): Term[][] {
+  const answer = HEADING_MARK.test(clause.closingMark) ? next : undefined;
+  const described = describedByAilment([
+    ...clause.terms,
+    ...(answer?.terms.slice(0, 1) ?? []),
+  ]);
+  const isAnswered = answer && (namesSubstance(answer) || statesNone(answer));
+  if (described.length > 0 || isAnswered || statesNone(clause))
+    return described;
 
-  return runsOf(clause.terms, term => !CONJUNCTION.test(term.written))
-    .filter(item => has(item, 'form', 'salt') && !item.some(mayNameSubstance))
-    .map(asWritten);
+  return runsOf(clause.terms, term => !CONJUNCTION.test(term.written)).filter(
+    item => has(item, 'form', 'salt') && !item.some(mayNameSubstance),
+  );
 }
 
-function statesNone({ words }: ReadClause): boolean {
-  return STATES_NONE.test(words.join(' '));
+/** Only a drug's name right beside it says which "gout medicine" is meant. */
+function describedByAilment(terms: readonly Term[]): Term[][] {
+  const isAilment = ({ written }: Term): boolean => AILMENT.test(written);
+  return runsOf(
+    terms,
+    term => term.kind === 'form' || isAilment(term) || namesDrug(term),
+  ).filter(
+    run => has(run, 'form') && run.some(isAilment) && !run.some(namesDrug),
+  );
+}
+
+function statesNone({ words, closingMark }: ReadClause): boolean {
+  return closingMark !== '?' && STATES_NONE.test(words.join(' '));
 }
 
 function namesSubstance({ terms }: ReadClause): boolean {

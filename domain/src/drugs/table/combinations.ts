@@ -8,6 +8,7 @@ export const COMBINATIONS: Record<string, NameList> = {
   'amoxicillin + clarithromycin + pantoprazole': 'Klacid HP7',
   'ampicillin + cloxacillin': 'Ampiclox',
   'ampicillin + sulbactam': 'sultamicillin, Unasyn',
+  'benzylpenicillin + procaine': 'procaine penicillin',
   'cefoperazone + sulbactam': 'Sulperazon',
   'imipenem + cilastatin': 'Tienam',
   'nirmatrelvir + ritonavir': 'Paxlovid',

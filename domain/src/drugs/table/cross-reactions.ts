@@ -23,10 +23,11 @@ export const CROSS_REACTIONS: readonly (readonly ClassOrIngredient[])[] = [
   ['sulfonamides', 'loop diuretics', 'thiazides'],
   ['sulfonamides', 'sulfonylureas'],
   ['sulfonamides', 'zonisamide'],
-  // A "sulphur allergy" nearly always means sulfonamides.
+  // People say "sulfa" and "sulphur" for one another.
   ['sulfonamides', 'sulfur'],
 
   // One is a metabolite, salt or close relative of the other.
+  ['aminoquinolines', 'quinine'],
   ['amiodarone', 'iodine compounds'],
   ['amisulpride', 'sulpiride'],
   ['cinnarizine', 'flunarizine'],
@@ -34,4 +35,5 @@ export const CROSS_REACTIONS: readonly (readonly ClassOrIngredient[])[] = [
   ['loratadine', 'desloratadine'],
   ['opioids', 'diphenoxylate'],
   ['risperidone', 'paliperidone'],
+  ['zinc', 'zinc oxide', 'calamine'],
 ];

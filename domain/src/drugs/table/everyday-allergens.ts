@@ -7,15 +7,15 @@ interface EverydayAllergens {
 }
 
 /**
- * Foods and surroundings, with any medicines that are made from them. Lactose,
- * gelatin and dyes are left out on purpose: the table lists no excipients, so
+ * Foods and surroundings, with any medicines that are made from them or their kin.
+ * Lactose, gelatin and dyes are left out on purpose: the table lists no excipients, so
  * those allergies have to read "could not check".
  */
 export const EVERYDAY_ALLERGENS: readonly EverydayAllergens[] = [
   { names: 'seafood, makanan laut', sourceOf: ['glucosamine', 'omega-3'] },
   {
-    names:
-      'shellfish, prawn, shrimp, crab, lobster, udang, ketam, belacan, cencaluk',
+    names: `shellfish, prawn, shrimp, crab, lobster, udang, ketam, belacan, cencaluk,
+      squid, sotong, cockle, clam, oyster, kerang, siput`,
     sourceOf: ['glucosamine'],
   },
   {
@@ -24,7 +24,7 @@ export const EVERYDAY_ALLERGENS: readonly EverydayAllergens[] = [
     sourceOf: ['omega-3'],
   },
   {
-    names: 'peanut, groundnut, nut, kacang, kacang tanah, kekacang',
+    names: 'peanut, groundnut, nut, kacang, kacang tanah, kekacang, soy, soya',
     sourceOf: ['arachis oil'],
   },
   {
@@ -34,9 +34,8 @@ export const EVERYDAY_ALLERGENS: readonly EverydayAllergens[] = [
   { names: 'wool', sourceOf: ['lanolin'] },
   { names: 'coffee, kopi', sourceOf: ['caffeine'] },
   {
-    names: `squid, sotong, cockle, clam, oyster, kerang, siput, egg, telur, milk,
-      cows milk, dairy, susu, tenusu, cheese, keju, soy, soya, bean, wheat,
-      gandum, gluten, oat, corn, jagung, sesame, bijan, almond, cashew, chicken,
+    names: `egg, telur, milk, cows milk, dairy, susu, tenusu, cheese, keju, bean,
+      wheat, gandum, gluten, oat, corn, jagung, sesame, bijan, almond, cashew, chicken,
       ayam, duck, itik, beef, mutton, meat, daging, lembu, kambing, mushroom,
       cendawan, brinjal, terung, tomato, chilli, cili, garlic, onion, bawang,
       fruit, buah, durian, mango, mangga, pineapple, nanas, nenas, banana, pisang,

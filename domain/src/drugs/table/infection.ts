@@ -7,7 +7,7 @@ export const INFECTION = {
     ampicillin: 'ampisilin, Penbritin, Pamecil',
     bacampicillin: 'Penglobe',
     benzylpenicillin:
-      'penicillin g, pen g, c penicillin, c pen, benzathine penicillin, procaine penicillin, Retarpen',
+      'penicillin g, pen g, c penicillin, c pen, benzathine penicillin, Retarpen',
     cloxacillin: 'kloksasilin, clox, cloxa, Orbenin, Monoclox, Oxacil',
     dicloxacillin: '',
     flucloxacillin: 'fluclox, Floxapen',
