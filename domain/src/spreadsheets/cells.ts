@@ -74,6 +74,10 @@ export function damageTo(cell: Cell): Message | undefined {
   return undefined;
 }
 
+/** Excel's plain CSV writes ? for each Chinese or Tamil letter, but people type these too. */
+export const doubtAbout = (cell: Cell): Message | undefined =>
+  textOf(cell).includes('??') ? message('imports.notUtf8') : undefined;
+
 export function readLine(cell: Cell): CellReading {
   const value = textOf(cell)
     .split(/[\t\r\n]+/)

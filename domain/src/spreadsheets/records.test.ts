@@ -45,6 +45,29 @@ test('"none" in one allergy column neither hides the other nor reads as an aller
   expect(column(file, 'allergies')).toEqual(['Udang', 'NKDA']);
 });
 
+test('"none" under food allergies does not answer for a blank under drug allergies', () => {
+  const file = residents(
+    { 'Food allergy': 'Nil', 'Drug allergy': '' },
+    { food: 'NKFA', drug: 'NKDA' },
+  );
+  expect(column(file, 'allergies')).toEqual(['', 'NKDA']);
+  expect(
+    column(residents({ 'Alahan ubat/makanan': 'Tiada' }), 'allergies'),
+  ).toEqual(['Tiada']);
+});
+
+test('Chinese that a plain CSV file has turned into question marks is pointed out in any cell', () => {
+  const file = residents(
+    { name: 'Tan Ah Kow ???', allergies: '???', diagnoses: 'Gout, ??' },
+    { name: 'Lim Siew Lan', allergies: '?Penicillin', diagnoses: 'TIA?' },
+  );
+  expect(file.warnings).toEqual([
+    '2 name imports.notUtf8',
+    '2 allergies imports.notUtf8',
+    '2 diagnoses imports.notUtf8',
+  ]);
+});
+
 test('a phone number stored as a number gets its 0 back, unless it is ruined', () => {
   const file = residents(
     { Waris: 'Aminah', 'Tel waris': 123456789 },

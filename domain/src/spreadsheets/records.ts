@@ -4,7 +4,7 @@ import {
   type ListField,
   type ListName,
 } from '../imports/index.ts';
-import { allergyState } from '../residents/index.ts';
+import { allergyState, isOnlyAboutFood } from '../residents/index.ts';
 import { message, type Message } from '../text/index.ts';
 import { isFailedFormula, isFilled, textOf, type SheetRow } from './cells.ts';
 import { AMOUNT_FIELDS, type RowCells } from './fields.ts';
@@ -38,14 +38,19 @@ function joined(field: ListField, earlier: string, later: string): string {
   return parts.join('; ') || earlier;
 }
 
+/** Alone it would read as no allergy at all, where the one to drugs was left blank. */
+const rulesOutOnlyFood = (heading: string, text: string): boolean =>
+  isOnlyAboutFood(heading) && allergyState(text) === 'none_known';
+
 export function gather(row: SheetRow, columns: FileColumn[]): GatheredRow {
   const byField: RowCells = {};
   const clashes: ListField[] = [];
-  columns.forEach(({ field }, index) => {
+  columns.forEach(({ field, heading }, index) => {
     const cell = row.cells[index] ?? '';
     const text = textOf(cell);
     if (!field || !text || (DASH.test(text) && !DASH_FIELDS.includes(field)))
       return;
+    if (field === 'allergies' && rulesOutOnlyFood(heading, text)) return;
     const earlier = textOf(byField[field]);
     if (!earlier || earlier === text) byField[field] = cell;
     else if (JOINED_FIELDS.includes(field))

@@ -11,7 +11,13 @@ import {
   type ListName,
 } from '../imports/index.ts';
 import { message } from '../text/index.ts';
-import { damageTo, isFilled, unreadable, type CellReading } from './cells.ts';
+import {
+  damageTo,
+  doubtAbout,
+  isFilled,
+  unreadable,
+  type CellReading,
+} from './cells.ts';
 import { fieldReader, wordsFor, type Setting } from './fields.ts';
 import { withoutDittos, withWardsCarriedDown } from './from-above.ts';
 import { judge, type Remark } from './judging.ts';
@@ -79,7 +85,9 @@ function readingsOf(
     const fault = clashes.includes(field)
       ? message('imports.twoValues')
       : damageTo(cell);
-    return fault ? unreadable(fault) : readField(field, cell, byField);
+    return fault
+      ? unreadable(fault)
+      : { warning: doubtAbout(cell), ...readField(field, cell, byField) };
   });
 }
 

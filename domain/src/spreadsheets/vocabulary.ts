@@ -23,7 +23,7 @@ const HEADINGS: Record<ListField, string> = {
   care_status:
     'care level, level of care, dependency, status jagaan, status penjagaan, tahap penjagaan',
   allergies:
-    'allergy, known allergies, drug allergy, drug allergies, food allergy, food allergies, alergi, alahan ubat, alahan makanan, 过敏',
+    'allergy, known allergies, drug allergy, drug allergies, food allergy, food allergies, allergic to, allergy history, alergi, alahan ubat, alahan makanan, sejarah alahan, 过敏, 过敏史, 药物过敏, 食物过敏',
   diagnoses: 'medical conditions, medical history, penyakit, sejarah penyakit',
   emergency_contact:
     'emergency contact name, emergency contact no, emergency phone, next of kin, next of kin phone, nok, waris, nama waris, tel waris, no tel waris, telefon waris, no telefon waris, hubungan, relationship, hp waris, no hp waris, nok name, nok contact, nok phone, guardian, nama penjaga, hubungan kecemasan, kenalan kecemasan, no kecemasan',
