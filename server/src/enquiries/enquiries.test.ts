@@ -225,3 +225,12 @@ test('search finds part of either name or of the number', async () => {
   for (const text of ['%', "tan' or 1=1", '999'])
     expect(await finds(text), text).toBe(0);
 });
+
+test('search finds the second of two numbers', async () => {
+  const { id } = await addEnquiry(centre, {
+    phone: '012-345 6789 / (03) 7955 1234',
+  });
+  expect(
+    await ok(centre.admin.post('/enquiries/search', { text: '0379551234' })),
+  ).toMatchObject({ items: [{ id }] });
+});

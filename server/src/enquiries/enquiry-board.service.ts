@@ -43,7 +43,7 @@ const countWhere = (condition: SQL): SQL<number> =>
 function mentions(word: string): SQL {
   const { contact_name, prospect_name, phone, phone_e164 } = enquiries;
   return /^[+(]*\d[\d()-]*$/.test(word)
-    ? sql`strpos(coalesce(${phone_e164}, translate(${phone}, ' -', '')), ${word.replace(/\D/g, '')}) > 0`
+    ? sql`strpos(concat(${phone_e164}, ' ', translate(${phone}, ' -()', '')), ${word.replace(/\D/g, '')}) > 0`
     : sql`strpos(lower(${contact_name} || ' ' || ${prospect_name}), lower(${word})) > 0`;
 }
 
