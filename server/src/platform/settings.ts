@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { choice, integer, record, text, validate } from '@santun/domain/core';
 import { message, translate } from '@santun/domain/text';
@@ -20,6 +21,17 @@ const address = (name: keyof typeof URL_SCHEMES): ReturnType<typeof text> =>
       !value || URL_SCHEMES[name].includes(URL.parse(value)?.protocol ?? ''),
   );
 
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+const isProxyList = (list: string): boolean =>
+  list
+    .split(',')
+    .map(entry => entry.trim())
+    .every(
+      entry =>
+        NAMED_RANGES.includes(entry) || isIP(entry.replace(/\/[\d.]+$/, '')),
+    );
+
 const environmentSchema = record({
   PORT: integer(0, 65_535).required().default(3000),
   HOST: text(255).default('127.0.0.1'),
@@ -30,7 +42,9 @@ const environmentSchema = record({
   MAIL_FROM: text(320).default('Santun <santun@localhost>'),
   SENTRY_DSN: address('SENTRY_DSN'),
   PUSH_SENDER: text(4000),
-  TRUSTED_PROXIES: text(2000).default('loopback'),
+  TRUSTED_PROXIES: text(2000)
+    .default('loopback')
+    .test('proxies', message('core.notIpAddresses'), isProxyList),
   DRAIN_SECONDS: integer(0, 300),
   LOG_LEVEL: choice(LOG_LEVELS).default('info'),
 });
@@ -68,7 +82,8 @@ export class Settings {
     this.host = value.HOST;
     this.dataDir = resolve(value.DATA_DIR);
     this.databaseUrl = value.DATABASE_URL;
-    this.publicUrl = value.PUBLIC_URL?.replace(/\/+$/, '');
+    // An address copied from a browser ends in the app's own path.
+    this.publicUrl = value.PUBLIC_URL?.replace(/(?<!\/)(\/app)?\/*$/, '');
     this.smtpUrl = value.SMTP_URL;
     this.mailFrom = value.MAIL_FROM;
     this.sentryDsn = value.SENTRY_DSN;

@@ -18,6 +18,7 @@ export const core = {
   notId: 'This is not a valid id.',
   notEmail: 'Enter an e-mail address, such as name@example.com.',
   notAddress: 'Enter an address that starts with {{scheme}}',
+  notIpAddresses: 'Enter IP addresses or ranges, with commas between.',
   endsBeforeStart: 'The last day cannot be before the first.',
   inFuture: 'This cannot be in the future.',
   invalid: 'Check the marked fields.',

@@ -20,6 +20,7 @@ export const core: typeof english = {
   notId: 'Id ini tidak sah.',
   notEmail: 'Masukkan alamat e-mel, contohnya nama@example.com.',
   notAddress: 'Masukkan alamat yang bermula dengan {{scheme}}',
+  notIpAddresses: 'Masukkan alamat atau julat IP, dipisahkan dengan koma.',
   endsBeforeStart: 'Hari terakhir tidak boleh sebelum hari pertama.',
   inFuture: 'Tidak boleh pada masa hadapan.',
   invalid: 'Semak ruangan yang bertanda.',

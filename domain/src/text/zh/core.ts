@@ -20,6 +20,7 @@ export const core: typeof english = {
   notId: '这不是有效的编号。',
   notEmail: '请输入电邮地址，例如 name@example.com。',
   notAddress: '请输入以 {{scheme}} 开头的地址。',
+  notIpAddresses: '请输入 IP 地址或网段，以逗号分隔。',
   endsBeforeStart: '最后一天不能早于第一天。',
   inFuture: '不能是未来的时间。',
   invalid: '请检查标出的栏目。',
