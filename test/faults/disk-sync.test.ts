@@ -29,3 +29,13 @@ test('it keeps the last seven daily backups', async () => {
     fs.readdirSync(join(server.variables.DATA_DIR, 'backups')).sort(),
   ).toEqual([3, 4, 5, 6, 7, 8, 9].map(day => `2027-03-0${day}.santun`));
 });
+
+test('backups from a clock that ran ahead do not rotate newer ones away', async () => {
+  for (const day of ['2027-02-01', '2027-02-02']) {
+    server.clock.set(`${day} 08:00`);
+    await server.runJobs();
+  }
+  expect(fs.readdirSync(join(server.variables.DATA_DIR, 'backups'))).toContain(
+    '2027-02-01.santun',
+  );
+});

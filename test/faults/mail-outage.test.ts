@@ -72,3 +72,12 @@ test('nor does one that accepts them and says nothing', async () => {
   held[0].destroy();
   expect(await mailedOnReturn()).toEqual(addresses);
 });
+
+test('mail that is waiting still goes after the clock is set back', async () => {
+  server.expectFaults();
+  server.clock.advance(8 * 60);
+  const addresses = await workThroughOutage();
+  await server.get(Outbox).flush();
+  server.clock.advance(-8 * 60);
+  expect(await mailedOnReturn()).toEqual(expect.arrayContaining(addresses));
+});

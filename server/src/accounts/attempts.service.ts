@@ -3,7 +3,7 @@ import { message } from '@santun/domain/text';
 import { addMinutes, minutesBetween } from '@santun/domain/time';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { Database } from '../platform/database/database.ts';
-import { found } from '../platform/database/queries.ts';
+import { found, waitIsOver } from '../platform/database/queries.ts';
 import { tooOften } from '../platform/http/problem.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { attempts } from './accounts.tables.ts';
@@ -53,7 +53,12 @@ export class AttemptsService {
         const key = fingerprint(name);
         await db
           .delete(attempts)
-          .where(and(eq(attempts.key, key), lte(attempts.resets_at, now)));
+          .where(
+            and(
+              eq(attempts.key, key),
+              waitIsOver(attempts.resets_at, now, windowMinutes),
+            ),
+          );
         const { count, resets_at } = found(
           await db
             .insert(attempts)

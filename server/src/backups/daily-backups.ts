@@ -33,11 +33,13 @@ export function keepDailyBackups(app: Pick<INestApplication, 'get'>): void {
     await backups.tidy();
     const today = dayOf(app.get(Clock).now(), DEFAULT_TIMEZONE);
     const file = join(folder, `${today}.santun`);
-    const earlier = await endingIn('.santun');
-    if (earlier.includes(file)) return;
+    const saved = await endingIn('.santun');
+    if (saved.includes(file)) return;
     for (const cutOff of await endingIn(PARTIAL)) await rm(cutOff);
     await saveWhole(file, destination => backups.write(destination));
     app.get(Log).info('daily backup saved', { file });
+    // One with a later date is from a clock that ran ahead, and takes no real day's place.
+    const earlier = saved.filter(other => other < file);
     for (const old of earlier.slice(0, 1 - KEPT_BACKUPS)) await rm(old);
   });
 }

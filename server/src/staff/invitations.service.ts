@@ -87,8 +87,9 @@ export class InvitationsService {
     const invitation = await this.startChange(scope, id, 'resend');
     if (!this.outbox.sendsMail)
       throw conflict('no_mail', message('staff.noMail'));
-    if (minutesBetween(invitation.sent_at, scope.now) < RESEND_GAP_MINUTES)
-      throw tooOften(message('staff.justSent'));
+    // Either way, since the clock may have been put back.
+    const gap = Math.abs(minutesBetween(invitation.sent_at, scope.now));
+    if (gap < RESEND_GAP_MINUTES) throw tooOften(message('staff.justSent'));
     const [code, sending] = freshCode(scope);
     await scope.db
       .update(invitations)

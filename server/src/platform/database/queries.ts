@@ -1,5 +1,6 @@
 import type { Page } from '@santun/domain/core';
-import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { addMinutes, type Instant } from '@santun/domain/time';
+import { gt, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { notFound } from '../http/problem.ts';
 import type { Db } from './driver.ts';
@@ -46,6 +47,16 @@ export function prepared<Query>(
 /** As `inArray`, with one parameter however many ids there are. */
 export function isAmong(column: PgColumn, ids: string[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+}
+
+/** A time far beyond the longest wait was set before the clock was put back, so it is over too. */
+export function waitIsOver(
+  until: PgColumn,
+  now: Instant,
+  longestMinutes: number,
+): SQL {
+  // Twice, since another replica's clock may be a little ahead.
+  return sql`(${lte(until, now)} or ${gt(until, addMinutes(now, 2 * longestMinutes))})`;
 }
 
 /**

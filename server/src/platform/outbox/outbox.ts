@@ -1,9 +1,10 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { addMinutes } from '@santun/domain/time';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { withTimeout } from 'es-toolkit';
 import type { Transporter } from 'nodemailer';
 import { Database } from '../database/database.ts';
+import { waitIsOver } from '../database/queries.ts';
 import type { Transaction } from '../database/scope.ts';
 import { Jobs } from '../jobs.ts';
 import { Log } from '../log.ts';
@@ -147,7 +148,7 @@ export class Outbox implements OnModuleDestroy {
       .from(outbox)
       .where(
         and(
-          lte(outbox.due_at, now),
+          waitIsOver(outbox.due_at, now, LONGEST_RETRY_MINUTES),
           sql`${outbox.delivery} ->> 'kind' = ${kind}`,
         ),
       )
