@@ -13,6 +13,7 @@ import {
   type NewRemarks,
   type Signature,
 } from '@santun/domain/handover';
+import { CARE_SHIFT_KINDS } from '@santun/domain/roster';
 import { message } from '@santun/domain/text';
 import { difference } from 'es-toolkit';
 import { claimWrite } from '../audit/audit.ts';
@@ -27,8 +28,19 @@ import { handoverSignatures } from './handover.tables.ts';
 import { carersOn, signaturesOn } from './people.ts';
 import { SharedBuilds } from './shared-builds.ts';
 
-async function reliefBy(scope: CentreScope, next: CareShift): Promise<Relief> {
-  return { incoming: await carersOn(scope, next), until: next.end };
+/** Presets with one start make one shift, which the carers of each of them work. */
+async function reliefBy(
+  scope: CentreScope,
+  next: CareShift,
+  { presets }: ShiftClock,
+): Promise<Relief> {
+  const kinds = CARE_SHIFT_KINDS.filter(
+    kind => presets[kind].start_time === presets[next.shift].start_time,
+  );
+  const carers = await Promise.all(
+    kinds.map(shift => carersOn(scope, { day: next.day, shift })),
+  );
+  return { incoming: carers.flat(), until: next.end };
 }
 
 @Injectable()
@@ -41,7 +53,7 @@ export class HandoverService {
   async read(scope: CentreScope, key: HandoverKey): Promise<Handover> {
     const clock = await this.clockOf(scope);
     const shift = clock.named(key);
-    const relief = await reliefBy(scope, clock.after(shift));
+    const relief = await reliefBy(scope, clock.after(shift), clock);
     return found(await buildHandovers(scope, shift, relief, key.ward));
   }
 
@@ -54,8 +66,8 @@ export class HandoverService {
       return { presets, handovers: [], stand_ins: [] };
     const current = clock.at(now);
     const [working, next, onShift, signed] = await Promise.all([
-      reliefBy(scope, current),
-      reliefBy(scope, clock.after(current)),
+      reliefBy(scope, current, clock),
+      reliefBy(scope, clock.after(current), clock),
       onShiftUserIds(scope),
       signaturesOn(scope, current),
     ]);

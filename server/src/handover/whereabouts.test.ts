@@ -1,4 +1,5 @@
 import { marksOf, progressOf } from '@santun/domain/handover';
+import { DEFAULT_PRESETS } from '@santun/domain/roster';
 import { beforeEach, expect, test } from 'vitest';
 import { addFall } from '../../test/incidents.ts';
 import {
@@ -130,3 +131,22 @@ test.each([
     expect(await typesIn({ ...MORNING, day: '2027-03-09' })).toEqual([type]);
   },
 );
+
+test('with two long shifts, the day is handed to the night roster', async () => {
+  const { admin, caregiver } = centre;
+  const { day } = MORNING;
+  const night = { start_time: '19:00', end_time: '07:00' };
+  await ok(
+    admin.put('/roster/presets', {
+      ...DEFAULT_PRESETS,
+      afternoon: night,
+      night,
+    }),
+  );
+  await ok(
+    admin.post('/shifts', { user_id: caregiver.id, kind: 'night', day }),
+  );
+  await ok(admin.post('/roster/publish', { week: day }));
+  during('18:50');
+  expect((await read(MORNING)).incoming).toMatchObject([{ id: caregiver.id }]);
+});
