@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import {
   addCentre,
   addResident,
+  at,
   ok,
   PNG,
   startServer,
@@ -161,4 +162,32 @@ test("an edit that meets a nurse's new allergy keeps the allergy and what was ty
   expect((await ok(centre.nurse.get(`/residents/${id}`))).allergies).toBe(
     'Penicillin',
   );
+});
+
+test("a second correction of time away keeps what a colleague's first one changed", async () => {
+  server.clock.set('2027-03-01 12:00');
+  const centre = await addCentre(server);
+  const path = `/residents/${(await addResident(centre)).id}`;
+  const { version } = await ok(
+    centre.nurse.post(`${path}/away`, { reason: 'hospital' }),
+  );
+  const stored = async () =>
+    (await ok(centre.nurse.get(`${path}/absences`))).items[0];
+  const nurse = await browser.signedInAs(centre.nurse, path.slice(1));
+  await nurse.tap('Correct this entry');
+  await nurse.tap('Home leave', 'radio');
+
+  const starts_at = at('2027-03-01 09:00');
+  await ok(
+    centre.admin.patch(`${path}/absences/${(await stored()).id}`, {
+      version,
+      reason: 'hospital',
+      starts_at,
+    }),
+  );
+  await nurse.tap('Save');
+  await nurse.sees('Someone else changed this first.');
+  await nurse.tap('Save');
+  await expect.poll(stored).toMatchObject({ reason: 'home_leave' });
+  expect(await stored()).toMatchObject({ starts_at });
 });

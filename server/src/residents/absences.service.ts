@@ -147,7 +147,8 @@ export class AbsencesService {
         .where(and(eq(absences.resident_id, residentId), eq(absences.id, id))),
     );
     demand(scope, permissionToCorrect(before));
-    checkVersion(resident, correction.version);
+    const current = { ...resident, absence: before };
+    checkVersion(current, correction.version);
     const after = corrected(scope, resident, before, correction);
     await storeCorrection(scope, before, after);
     await audit(scope, {

@@ -19,19 +19,19 @@ const schema = absenceCorrectionSchema.omit(['version']);
 
 export function CorrectionSheet({
   resident,
-  absence: { id, kind, reason, starts_at, ends_at },
+  absence,
   onClose,
 }: ResidentSheetProps & { absence: ResidentAbsence }): ReactElement {
   const { t } = useTranslation();
   const [correct] = useCorrectAbsenceMutation();
+  const { id, kind } = absence;
   const form = useEditForm({
     schema,
-    record: resident,
-    draftOf: () => ({
-      reason: reason ?? '',
-      starts_at,
-      ends_at: ends_at ?? '',
-    }),
+    record: { version: resident.version, absence },
+    draftOf(stored) {
+      const { reason, starts_at, ends_at } = stored?.absence ?? absence;
+      return { reason: reason ?? '', starts_at, ends_at: ends_at ?? '' };
+    },
     async onSubmit(correction, _id, base) {
       const { version } = base ?? resident;
       await correct({
@@ -60,7 +60,7 @@ export function CorrectionSheet({
         )}
         required
       />
-      {ends_at && (
+      {absence.ends_at && (
         <InstantField
           form={form}
           name="ends_at"
