@@ -151,3 +151,14 @@ test('a daily task is due again the next day, and its history is readable', asyn
   await nurse.tap('Yesterday', 'checkbox');
   await nurse.sees('Days done: 2 of 3');
 });
+
+test("yesterday's lunch does not pass for today's", async () => {
+  await record({ kind: 'meal', meal: 'lunch', detail: 'all' });
+  server.clock.set('2027-03-11 00:10');
+  const carer = await browser.signedInAs(
+    centre.caregiver,
+    `residents/${resident.id}?tab=care`,
+  );
+  const tile = carer.control('button', /^Meal.*Lunch/);
+  expect(await tile.textContent()).toContain('Yesterday');
+});

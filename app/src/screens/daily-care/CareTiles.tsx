@@ -50,13 +50,17 @@ function useRemarks(care: Care): (kind: CareKind) => Remark {
   const now = useNow();
   const { counted, fluids, last, weighings, nextTurn, concerns } = care;
   const dayName = (at: Instant): string => format.nearDay(dayOf(at, timezone));
+  const unlessToday = (at: Instant): string | false =>
+    dayOf(at, timezone) < dayOf(now, timezone) && dayName(at);
   const meal = counted.find(({ kind }) => kind === 'meal');
   const weighing = weighings.at(-1);
   const nothingToday = t('dailyCare.nothingToday');
   const today = (volume: number): string =>
     volume > 0 ? t('dailyCare.volumeToday', { volume: ml(volume) }) : '';
   const latest: Record<CareKind, string | undefined> = {
-    meal: meal ? careInBrief(meal) : nothingToday,
+    meal: meal
+      ? dotted(careInBrief(meal), unlessToday(meal.occurred_at))
+      : nothingToday,
     drink: today(fluids.in_ml) || nothingToday,
     output:
       dotted(
