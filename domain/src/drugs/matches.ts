@@ -147,7 +147,7 @@ function crossReaction(
 ): Link | undefined {
   // A "sulphur allergy" nearly always means sulfonamides, so it reaches as far as they do.
   const feared = allergens.includes('sulfur')
-    ? membersOf(['sulfonamides'])
+    ? [...allergens, ...membersOf(['sulfonamides'])]
     : allergens;
   return feared.some(allergen => crossReacts(allergen, ingredient))
     ? { reason: 'cross_reaction' }
