@@ -8,6 +8,7 @@ describe('ingredientsOf', () => {
     ['methotrexte', ['methotrexate']],
     ['Alendronic acid 70mg', ['alendronate']],
     ['Fosamax Plus', ['alendronate', 'colecalciferol']],
+    ['Zyrtec tablet D', ['cetirizine', 'pseudoephedrine']],
     ['Panadol (paracetamol)', ['paracetamol']],
     ['Betacin', []],
   ])('reads %s as %j', (drug, ingredients) => {

@@ -1,9 +1,10 @@
-import { uniq } from 'es-toolkit';
+import { isSubset, uniq } from 'es-toolkit';
 import { classOf } from '../table/catalogue.ts';
 import type { Ingredient } from '../table/sections.ts';
 import { splitClauses } from './clauses.ts';
 import { namesDrug } from './lexicon.ts';
 import {
+  asWritten,
   likelyMeaning,
   readTerms,
   unrecognisedPhrases,
@@ -30,6 +31,8 @@ const STRENGTH_LIST =
   /\d(?:\s*(?:mg|mcg)?\s*[/+]\s*[\d.]+(?![\d.]|\s*(?:ml|g|h|dos)))+/i;
 /** Ward shorthand for five days, two weeks or half a tablet. */
 const DURATION_OR_FRACTION = /\b\d{1,2}\/(?:7|12|52)(?![\d.])|\b1\/[24]\b/g;
+/** As "b.d." and "s/c" are once split into words. */
+const INITIALS = /(?: [a-z]\b){2,}/gi;
 
 export function readDrug({ drug, ingredients = [] }: DrugEntry): DrugReading {
   const label = readName(drug);
@@ -58,8 +61,25 @@ export function ingredientsIn(terms: readonly Term[]): Ingredient[] {
   );
 }
 
+/** In "Panadol tablet Cold & Flu" the form parts a brand from the words that add an ingredient. */
+function withNamesRejoined(terms: Term[]): Term[] {
+  const rest = terms.filter(({ kind }) => kind !== 'form');
+  if (rest.length === terms.length || rest.length < 2) return terms;
+  const rejoined = readTerms(asWritten(rest).replace(INITIALS, '').split(' '));
+  const found = ingredientsIn(terms);
+  return [
+    ...terms,
+    ...rejoined.filter(
+      term =>
+        term.kind === 'variant' || !isSubset(found, ingredientsIn([term])),
+    ),
+  ];
+}
+
 function readName(text: string): DrugReading {
-  const terms = readTerms(splitClauses(text).flatMap(clause => clause.words));
+  const terms = withNamesRejoined(
+    readTerms(splitClauses(text).flatMap(clause => clause.words)),
+  );
   const ingredients = ingredientsIn(terms);
   const unrecognised = unrecognisedPhrases(terms);
   const namesOnlyAClass = terms.some(
