@@ -232,3 +232,23 @@ test('offline, insulin shows the latest glucose, and a second as-needed dose is 
     { drug: 'Mixtard', records: [{ units: 12, site: 'thigh_left' }] },
   ]);
 });
+
+test('an ingredient that is typed but not added is checked and saved', async () => {
+  const nurse = await marTab(centre.nurse);
+  await nurse.tap('Medication schedule');
+  await nurse.tap('Add medication');
+  await nurse.type('Drug', 'Zorbex');
+  await nurse.type('Dose', '1 tablet');
+  await nurse.type('Ingredients', 'senna');
+  await nurse.tap('Add this ingredient');
+  await nurse.type('Ingredients', 'amoxicillin');
+  await nurse.sees('Contains amoxicillin');
+  await nurse.type('Ingredients', 'bisacodyl');
+  await nurse.tap('Save');
+  await nurse.sees('Every day at 08:00');
+
+  const { items } = await ok(
+    centre.nurse.get(`/residents/${resident.id}/medications`),
+  );
+  expect(items).toMatchObject([{ ingredients: ['senna', 'bisacodyl'] }]);
+});

@@ -1,5 +1,5 @@
 import { suggestDrugs, suggestIngredients } from '@santun/domain/drugs';
-import { uniq, without } from 'es-toolkit';
+import { compact, initial, uniq, without } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,20 +74,19 @@ export function DrugField({
 export function IngredientsField({ form }: OrderFieldProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const {
-    value: named,
-    onChange,
-    frame,
-  } = useField<OrderDraft, string[]>({
+  const { value, onChange, frame } = useField<OrderDraft, string[]>({
     form,
     name: 'ingredients',
     label: t('medication.order.ingredients'),
     hint: t('medication.order.ingredientsHint'),
   });
-  function add(name: string): void {
-    if (name) onChange(uniq([...named, name]));
-    setTyped('');
+  // What is still in the box counts too, so that Save cannot pass it by.
+  const named = value.at(-1) === typed.trim() ? initial(value) : value;
+  function change(added: string[], text: string): void {
+    onChange(compact([...uniq(added), text.trim()]));
+    setTyped(text);
   }
+  const add = (name: string): void => change([...named, name], '');
   const addTyped = (): void => add(typed.trim());
   return (
     <FieldFrame {...frame}>
@@ -96,7 +95,7 @@ export function IngredientsField({ form }: OrderFieldProps): ReactElement {
         value={typed}
         maxLength={80}
         autoCorrect={false}
-        onChangeText={setTyped}
+        onChangeText={text => change(named, text)}
         onSubmitEditing={addTyped}
         accessory={
           <IconButton
@@ -117,7 +116,7 @@ export function IngredientsField({ form }: OrderFieldProps): ReactElement {
               selected={named.includes(name)}
               onPress={() =>
                 named.includes(name)
-                  ? onChange(without(named, name))
+                  ? change(without(named, name), typed)
                   : add(name)
               }
             />
