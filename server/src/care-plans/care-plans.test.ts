@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import {
   addCentre,
   addResident,
@@ -122,4 +122,16 @@ test('a closed goal takes only ticks from before it closed, until it is reopened
     closed_at: null,
     tasks: [{ done: true }, { done: true }],
   });
+});
+
+test('phones are told to fetch the goals of someone who is readmitted', async () => {
+  const profile = `/residents/${plan.resident_id}`;
+  const leaving = { status: 'inactive', left_reason: 'discharged' };
+  await ok(admin.patch(profile, { version: 1, ...leaving }));
+  const socket = await caregiver.socket();
+  onTestFinished(socket.close);
+  await ok(admin.patch(profile, { version: 2, status: 'active' }));
+  await expect
+    .poll(() => socket.received('changed'))
+    .toContainEqual({ centre_id: centre.id, topic: 'carePlans' });
 });

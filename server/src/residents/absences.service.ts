@@ -28,6 +28,7 @@ import {
   demand,
   type Problem,
 } from '../platform/http/problem.ts';
+import { announce } from '../platform/live-events.ts';
 import { beginAbsence, endAbsence, notBefore } from './absence-rows.ts';
 import { corrected, echoOf, storeCorrection } from './correct-absence.ts';
 import { lockResident, readResident, updateResident } from './resident-rows.ts';
@@ -213,6 +214,8 @@ export class AbsencesService {
   ): Promise<Partial<Resident>> {
     await endAbsence(scope, resident, 'inactive', scope.now);
     await this.askForReview(scope, resident, 'readmission');
+    // Phones hold the goals of current residents only.
+    announce(scope, 'carePlans');
     return { left_reason: null, left_at: null, review_due_since: scope.now };
   }
 
