@@ -6,7 +6,7 @@ import type { Emitter } from '../api/Emitter.ts';
 const COVERED_DELAY_MS = 400;
 
 /**
- * The screen in sight hears of a change at the next frame, together with whatever
+ * The screen in sight hears of a change a moment later, together with whatever
  * else the same tap brought about. One out of sight hears later, or when it is shown.
  */
 export function useScreenSubscription<Value>(
@@ -21,7 +21,7 @@ export function useScreenSubscription<Value>(
       const stops = [
         () => later.cancel(),
         changes.listen(() =>
-          screen?.isFocused() ? requestAnimationFrame(onChange) : later(),
+          screen?.isFocused() ? setTimeout(onChange, 0) : later(),
         ),
         screen?.addListener('focus', onChange),
       ];
