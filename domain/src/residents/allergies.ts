@@ -15,8 +15,9 @@ export function allergyState(
 ): 'not_recorded' | 'none_known' | 'allergic' {
   if (!allergies) return 'not_recorded';
   const words = allergies
+    .normalize('NFKC')
     .toLowerCase()
-    .replace(/\./g, '')
+    .replace(/[.。]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
   return STATES_NONE.test(words) ? 'none_known' : 'allergic';

@@ -94,6 +94,8 @@ describe('allergies', () => {
     'Tidak',
     '无',
     '无已知药物过敏',
+    '无。',
+    'ＮＫＤＡ',
   ])('"%s" states none', text => {
     expect(allergyState(text)).toBe('none_known');
   });
