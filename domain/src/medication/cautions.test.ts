@@ -6,11 +6,13 @@ import {
   orderOf,
   prescribe,
 } from '../../test/medication.ts';
+import { validate } from '../core/index.ts';
 import {
   allergyStanding,
   asNeededUse,
   bedsideProblems,
   concernsAbout,
+  doseFormSchema,
   duplicatesOf,
   weeklyDrugInDoubt,
 } from './index.ts';
@@ -134,4 +136,15 @@ describe('cautions', () => {
       nextAllowedAt: at('02 08:00'),
     });
   });
+});
+
+test.each([
+  [{ status: 'given' }, ['given_at', 'quantity', 'units']],
+  [{ status: 'held' }, []],
+  [{ status: 'refused', was_drawn: true }, ['quantity']],
+  [{ status: 'entered_in_error', was_drawn: true }, []],
+])('with %o the dose form faults only the boxes in view', (chosen, faulty) => {
+  const typed = { units: '0', quantity: '0', given_at: '08:', reason: 'Low' };
+  const { problems = {} } = validate(doseFormSchema, { ...typed, ...chosen });
+  expect(Object.keys(problems).sort()).toEqual(faulty);
 });

@@ -1,4 +1,4 @@
-import { boolean, type InferType } from 'yup';
+import { boolean, type InferType, type Schema } from 'yup';
 import {
   bedsideFields,
   choice,
@@ -20,16 +20,24 @@ export function alwaysNeedsReason(status: string): boolean {
   return ['refused', 'held', 'entered_in_error'].includes(status);
 }
 
-export const asNeededDoseSchema = record({
-  ...bedsideFields,
+export function leftCupboard(status: string, wasDrawn = false): boolean {
+  return status === 'given' || (wasDrawn && status !== 'entered_in_error');
+}
+
+const givingFields = {
   given_at: instant(),
-  reason: text(500),
   units: decimal(0.5, 300, 1),
   site: choice(INJECTION_SITES),
+  override_reason: text(300),
+};
+
+export const asNeededDoseSchema = record({
+  ...bedsideFields,
+  ...givingFields,
+  reason: text(500),
   quantity: stockQuantity(),
   /** The version of the order that the person went by. */
   order_version: version().notRequired(),
-  override_reason: text(300),
   /** The allergy text that `override_reason` answers. */
   allergies_seen: text(1000),
 });
@@ -47,7 +55,23 @@ export const doseReportSchema = asNeededDoseSchema.shape({
 });
 export type DoseReport = InferType<typeof doseReportSchema>;
 
-export const doseFormSchema = doseReportSchema.shape({ was_drawn: boolean() });
+function ifGiven<Field extends Schema>(field: Field): Field {
+  return field.when('status', ([status], own: Schema) =>
+    status === 'given' ? own : (own.strip() as Schema),
+  );
+}
+
+/** Whatever was typed in a box that the outcome now hides must not block the save. */
+export const doseFormSchema = doseReportSchema.shape({
+  was_drawn: boolean(),
+  given_at: ifGiven(givingFields.given_at),
+  units: ifGiven(givingFields.units),
+  override_reason: ifGiven(givingFields.override_reason),
+  quantity: stockQuantity().when(['status', 'was_drawn'], {
+    is: leftCupboard,
+    otherwise: quantity => quantity.strip(),
+  }),
+});
 
 export const effectReportSchema = record({
   ...bedsideFields,

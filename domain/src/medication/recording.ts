@@ -4,7 +4,7 @@ import type { BedsideTimes, FieldProblems } from '../core/index.ts';
 import { message } from '../text/index.ts';
 import { addHours, minutesBetween, type Instant } from '../time/index.ts';
 import { concernsAbout, type DoseAtHand } from './concerns.ts';
-import type { DoseReport } from './dose-schemas.ts';
+import { leftCupboard, type DoseReport } from './dose-schemas.ts';
 import type { Concern, DoseRecord, MarEntry } from './dose.ts';
 import { ON_TIME_MINUTES } from './entries.ts';
 import { versionOf } from './order.ts';
@@ -144,10 +144,9 @@ type Account = Pick<
 
 export function takesStock(
   { stock_unit }: MarEntry,
-  { status, was_drawn = false }: Pick<Account, 'status' | 'was_drawn'>,
+  { status, was_drawn }: Pick<Account, 'status' | 'was_drawn'>,
 ): boolean {
-  if (!stock_unit || status === 'entered_in_error') return false;
-  return status === 'given' || was_drawn;
+  return Boolean(stock_unit) && leftCupboard(status, was_drawn);
 }
 
 /** What any report lacks before it may stand. */
