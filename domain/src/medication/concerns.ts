@@ -10,6 +10,7 @@ const WHAT_AND_WHEN = [
   'drug',
   'dose',
   'route',
+  'instructions',
   'pattern',
   'times',
   'start',

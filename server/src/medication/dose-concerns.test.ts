@@ -148,6 +148,12 @@ describe('a dose given while the order moved on', () => {
     expect(await concernsAlerted()).toEqual([]);
   });
 
+  test('new instructions are a change to a dose that was already due', async () => {
+    await change({ instructions: 'Hold if systolic is under 100' });
+    await ok(record(caregiver, { order_version: 1 }));
+    expect(await concernsAlerted()).toEqual(['order_changed']);
+  });
+
   test('a dose recorded ahead of its day stays on the MAR when the order is stopped', async () => {
     await ok(
       record(

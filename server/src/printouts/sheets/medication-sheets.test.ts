@@ -247,14 +247,14 @@ test("today's rounds say when the order of an unrecorded dose has since been sto
   await ok(
     nurse.put(
       `/medications/${changed.id}`,
-      orderFields({ dose: '2.5 mg', version: 1 }),
+      orderFields({ dose: '2.5 mg', instructions: 'BP first', version: 1 }),
     ),
   );
   await stop(stopped, 'Bleeding');
 
   const { text } = await print('rounds', { date: '2027-03-01' });
   expect(text).toMatch(
-    /Amlodipine 5 mg .*Order changed: Amlodipine · 2.5 mg .*Warfarin .*Order stopped/,
+    /Amlodipine 5 mg .*Order changed: Amlodipine · 2.5 mg .*BP first.*Warfarin .*Order stopped/,
   );
   expect((await print('rounds', {})).text).not.toMatch(
     /Warfarin|Order changed/,

@@ -103,9 +103,9 @@ function orderWarning(
   const concern = orderConcern(order, order_version);
   if (!concern) return undefined;
   const name = p.say(`medication.concerns.${concern}`);
-  return order.stopped_at
-    ? name
-    : p.labelled(name, orderInFull(currentVersion(order), p));
+  if (order.stopped_at) return name;
+  const now = currentVersion(order);
+  return p.labelled(name, dotted(orderInFull(now, p), directionsOf(p, now)));
 }
 
 function doseBand(

@@ -14,6 +14,7 @@ import {
   type DoseAtHand,
   type MarEntry,
 } from '@santun/domain/medication';
+import { dotted } from '@santun/domain/text';
 import type { Instant } from '@santun/domain/time';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
@@ -49,7 +50,7 @@ function OrderChange({
     <>
       <Typography ink="danger">
         {t('medication.dose.nowOrdered', {
-          order: orderInFull(current, format),
+          order: dotted(orderInFull(current, format), current.instructions),
         })}
       </Typography>
       {asNowOrdered.order_version === current.version && (

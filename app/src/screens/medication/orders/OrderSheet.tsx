@@ -11,6 +11,7 @@ import {
   type Order,
 } from '@santun/domain/medication';
 import type { Resident } from '@santun/domain/residents';
+import { dotted } from '@santun/domain/text';
 import { dayOf } from '@santun/domain/time';
 import { sortBy } from 'es-toolkit';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -117,7 +118,8 @@ function OrderHistory({ order }: Pick<Props, 'order'>): ReactElement {
             : 'medication.order.changed',
         ),
         by: version.entered_by_name,
-        before: before && orderInFull(before, format),
+        before:
+          before && dotted(orderInFull(before, format), before.instructions),
       };
     },
   );
