@@ -58,7 +58,7 @@ export interface DoseRecord extends Partial<BedsideTimes> {
   quantity?: number;
   /** Another record of the dose reached the server first, and stands. */
   lost?: boolean;
-  /** The record that this one marks as entered in error. */
+  /** The record that this one marks as entered in error, or the lost report that it replaces. */
   strikes?: string;
   concerns?: Concern[];
 }

@@ -37,15 +37,16 @@ export function mayStrikeRival(
   return mayAmendDose([{ ...rival, lost: false }], actor, actedAt, syncedAt);
 }
 
-/** The record that a report would mark as entered in error: the standing one, or a rival. */
+/** What a report would take back: a rival that it amends, or the standing record as entered in error. */
 export function recordStruck(
   records: readonly DoseRecord[],
   report: Pick<DoseReport, 'amends' | 'version'> & Pick<DoseRecord, 'status'>,
 ): DoseRecord | undefined {
-  if (report.status !== 'entered_in_error') return undefined;
-  return isOvertaken(records, report)
-    ? rivalReports(records).find(({ id }) => id === report.amends)
-    : standingRecord(records);
+  if (isOvertaken(records, report))
+    return rivalReports(records).find(({ id }) => id === report.amends);
+  return report.status === 'entered_in_error'
+    ? standingRecord(records)
+    : undefined;
 }
 
 /** True when the report was made without knowing of a record that stands in its way. */
@@ -78,17 +79,27 @@ interface Verdict {
   /** A report that loses is kept beside the record that stands. A forbidden one is not. */
   outcome: 'stands' | 'loses' | 'forbidden';
   concerns: Concern[];
+  strikes?: string;
 }
 
-function judgeRivalStrike(
+/** `asNew` is the verdict on the same report if it amended nothing. */
+function judgeRivalAmendment(
   rival: DoseRecord,
-  { acted_at, synced_at }: TimedReport,
+  { status, acted_at, synced_at }: TimedReport,
   actor: Actor,
+  asNew: Verdict,
 ): Verdict {
   if (!mayStrikeRival(rival, actor, acted_at, synced_at))
-    return { outcome: 'forbidden', concerns: [] };
+    return status === 'given' && rival.by !== actor.userId
+      ? asNew
+      : { outcome: 'forbidden', concerns: [] };
+  const concerns = status === 'entered_in_error' ? [] : asNew.concerns;
   const isLate = !mayStrikeRival(rival, actor, synced_at);
-  return { outcome: 'loses', concerns: isLate ? ['late_amendment'] : [] };
+  return {
+    outcome: 'loses',
+    concerns: isLate ? [...concerns, 'late_amendment'] : concerns,
+    strikes: rival.id,
+  };
 }
 
 export function judgeReport(
@@ -114,10 +125,9 @@ export function judgeReport(
     concerns: [...clash, ...ofGiving],
   };
 
-  if (isOvertaken(records, report)) {
-    const rival = recordStruck(records, report);
-    return rival ? judgeRivalStrike(rival, report, actor) : loses;
-  }
+  const struck = recordStruck(records, report);
+  if (isOvertaken(records, report))
+    return struck ? judgeRivalAmendment(struck, report, actor, loses) : loses;
   if (!standing) return { outcome: 'stands', concerns: ofGiving };
   if (!mayAmendDose(records, actor, report.acted_at, report.synced_at)) {
     const isNewGiving = isGiven && !(wasGiven && standing.by === actor.userId);
@@ -130,6 +140,7 @@ export function judgeReport(
   return {
     outcome: 'stands',
     concerns: [...(wasGiven ? [] : ofGiving), ...lateness],
+    strikes: struck?.id,
   };
 }
 

@@ -3,6 +3,7 @@ import { lastFinding, needOf } from '@santun/domain/controlled-drugs';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   addCentre,
+  addMember,
   addResident,
   at,
   ok,
@@ -19,6 +20,7 @@ import { addOrder, AS_NEEDED, marOf } from '../../test/medication.ts';
 const server = await startServer();
 const centre = await addCentre(server);
 const { caregiver, nurse } = centre;
+const colleague = await addMember(server, centre.id, 'caregiver', 'Devi');
 
 let order, dose;
 async function prescribe(fields) {
@@ -132,6 +134,21 @@ test('two reports of one dose both take stock, until one is struck on the MAR', 
   await ok(record({ ...strike, amends: rival }, nurse));
   expect(await sinceOpening()).toEqual(['dose 1 = 9', '(dose 1)']);
 });
+
+test.each([
+  [caregiver, { quantity: 2 }, ['(dose 1)', 'dose 2 = 7']],
+  [caregiver, { status: 'refused' }, ['(dose 1)']],
+  [colleague, { quantity: 1 }, ['dose 1 = 8', 'dose 1 = 7']],
+])(
+  'a report that lost is replaced only by someone who may amend it (%#)',
+  async (person, amendment, lines) => {
+    const rival = randomUUID();
+    await ok(record({ quantity: 1 }, nurse));
+    await record({ id: rival, quantity: 1 });
+    await record({ ...amendment, amends: rival, reason: 'Slip' }, person);
+    expect(await sinceOpening()).toEqual(['dose 1 = 9', ...lines]);
+  },
+);
 
 test.each([
   [{ quantity: 1, given_at: monday('08:10') }, ['dose 1 = 9']],

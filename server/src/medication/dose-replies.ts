@@ -30,7 +30,8 @@ export function replyTo(
 ): MarEntry | Problem {
   const earlier = takeWhile(entry.records, ({ id }) => id !== recordId);
   const record = entry.records[earlier.length];
-  if (!record?.lost || record.strikes) return entry;
+  if (!record?.lost || (record.strikes && record.status === 'entered_in_error'))
+    return entry;
   const winner = recordsInTurn(earlier).at(-1) as DoseRecord & {
     status: DoseOutcome | 'entered_in_error';
   };

@@ -7,7 +7,6 @@ import {
   entryAsSeen,
   formerVersionAt,
   judgeReport,
-  recordStruck,
   reportProblems,
   type AsNeededDose,
   type ChartedOrder,
@@ -156,7 +155,7 @@ export class DosesService {
   ): Promise<void> {
     await this.rememberOverride(scope, open, entry, report);
     const dose = { ...open, entry };
-    const { outcome, concerns } = judgeReport(dose, report, scope);
+    const { outcome, concerns, strikes } = judgeReport(dose, report, scope);
     if (outcome === 'forbidden')
       throw forbidden(message('medication.onlyNurseAmends'));
     const problems = outcome === 'stands' ? reportProblems(dose, report) : {};
@@ -178,7 +177,7 @@ export class DosesService {
         quantity: report.quantity ?? undefined,
       }),
       lost: outcome === 'loses',
-      strikes: recordStruck(entry.records, report)?.id,
+      strikes,
       concerns: concerns.length > 0 ? concerns : undefined,
     });
     await this.recorded.run(scope, { order: open.order, doseId: entry.id });
