@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import type { Actor } from '../access/index.ts';
 import { believedTime, mayAmend } from '../amendments/index.ts';
 import type { BedsideTimes, FieldProblems } from '../core/index.ts';
@@ -9,6 +10,7 @@ import type { Concern, DoseRecord, MarEntry } from './dose.ts';
 import { ON_TIME_MINUTES } from './entries.ts';
 import { versionOf } from './order.ts';
 import { recordsInTurn, rivalReports, standingRecord } from './records.ts';
+import { timeGiven } from './spacing.ts';
 
 /** A person's window runs from their first record of the dose, and only while theirs stands. */
 export function mayAmendDose(
@@ -137,9 +139,11 @@ export function judgeReport(
   const lateness: Concern[] = mayAmendDose(records, actor, report.synced_at)
     ? []
     : ['late_amendment'];
+  // A corrected time can break a limit that the former one kept.
+  const known = wasGiven ? concernsAbout(dose, timeGiven(standing)) : [];
   return {
     outcome: 'stands',
-    concerns: [...(wasGiven ? [] : ofGiving), ...lateness],
+    concerns: [...difference(ofGiving, known), ...lateness],
     strikes: struck?.id,
   };
 }

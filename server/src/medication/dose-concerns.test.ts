@@ -216,6 +216,15 @@ describe('as needed', () => {
     expect((await mar()).filter(({ as_needed }) => as_needed)).toHaveLength(4);
   });
 
+  test('a dose whose time is corrected into the gap alerts, and only once', async () => {
+    await ok(give('22:00'));
+    const entry = await ok(give('09:00'));
+    const corrected = { given_at: monday('21:00'), reason: 'It was 9 pm' };
+    for (const version of [1, 2])
+      await ok(record(caregiver, { ...corrected, version }, entry));
+    expect(await concernsAlerted(entry)).toEqual(['too_soon']);
+  });
+
   test('stopping the order and writing it again does not restart the gap', async () => {
     await ok(give('22:00'));
     await stop();
