@@ -225,6 +225,13 @@ describe('as needed', () => {
     expect(await concernsAlerted(entry)).toEqual(['too_soon']);
   });
 
+  test('an amendment that names no time keeps the time given', async () => {
+    const entry = await ok(give('18:00'));
+    expect(
+      await ok(record(caregiver, { reason: 'Hip pain', version: 1 }, entry)),
+    ).toMatchObject({ given_at: monday('18:00') });
+  });
+
   test('stopping the order and writing it again does not restart the gap', async () => {
     await ok(give('22:00'));
     await stop();

@@ -6,6 +6,7 @@ import {
   asNeededEntry,
   entryAsSeen,
   formerVersionAt,
+  isOvertaken,
   judgeReport,
   reportProblems,
   type AsNeededDose,
@@ -91,6 +92,9 @@ export class DosesService {
         report.order_version ??
         (listed.by ? undefined : formerVersionAt(open.order, report.given_at));
       const entry = entryAsSeen(open.order, listed, seen, scope.timezone);
+      // An amendment that names no time leaves it as it was.
+      if (!body.given_at && entry.given_at && !isOvertaken(entry.records, body))
+        report.given_at = entry.given_at;
       await this.judgeAndKeep(scope, open, entry, report);
     }
     return replyTo(scope, entryOf(scope, open, doseId), id);

@@ -107,7 +107,7 @@ export function DoseForm({
     draft,
     async onSubmit(report, id) {
       const actedAt = clock.now();
-      const given_at = report.given_at ?? actedAt;
+      const given_at = report.given_at ?? amended?.given_at ?? actedAt;
       const problems = bedsideProblems(dose, { ...report, given_at }, actedAt);
       if (Object.keys(problems).length > 0)
         throw new ApiError({
