@@ -74,15 +74,18 @@ const isNotDaily = sql`(select ${ne(versions.pattern, 'daily')} from ${versions}
   eq(versions.medication_id, medications.id),
   eq(versions.version, medications.version),
 )})`;
-const lastGiven =
-  recordsWhere(sql`not ${isInPeriod} and ${records.dose_id} = any(array(
-  select dose_id from ${records} given
+const wantsLastGiven = sql`${sql.placeholder('withLastGiven')} and ${isNotDaily}`;
+const ofLastGiven = (column: SQL): SQL => sql`any(array(
+  select ${column} from ${records} given
   where given.medication_id = ${medications.id} and given.status = 'given'
-  order by given.day desc, given.given_at desc limit ${LATEST_RECORDS}))`);
+  order by given.day desc, given.given_at desc limit ${LATEST_RECORDS}))`;
+const lastGiven = recordsWhere(
+  sql`not ${isInPeriod} and ${records.dose_id} = ${ofLastGiven(sql`dose_id`)}`,
+);
 
 const orderInPeriod = chartedOrder(
   sql`${recordsWhere(isInPeriod)} ||
-    case when ${sql.placeholder('withLastGiven')} and ${isNotDaily} then ${lastGiven} end`,
+    case when ${wantsLastGiven} then ${lastGiven} end`,
   or(
     isNull(versions.replaced_at),
     // The eve's versions tell whether a dose was moved across midnight.
@@ -92,6 +95,7 @@ const orderInPeriod = chartedOrder(
       eq(records.order_version, versions.version),
       onTheseDays,
     )})`,
+    sql`case when ${wantsLastGiven} then ${versions.version} = ${ofLastGiven(sql`order_version`)} end`,
   ),
 );
 

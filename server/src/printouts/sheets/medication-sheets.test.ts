@@ -177,6 +177,9 @@ test('the transfer sheet says when each medicine last went in, and at what dose'
   const stopped = await addOrder(nurse, resident, { drug: 'Warfarin' });
   server.clock.set('2027-03-01 08:05');
   await ok(recordDose(nurse, monthly));
+  await ok(
+    nurse.put(`/medications/${monthly.id}`, { ...monthly, dose: '1 mg' }),
+  );
   server.clock.set('2027-03-19 08:10');
   await ok(recordDose(caregiver, daily));
   await ok(nurse.put(`/medications/${daily.id}`, { ...daily, dose: '10 mg' }));
@@ -192,7 +195,7 @@ test('the transfer sheet says when each medicine last went in, and at what dose'
   expect(text).toContain(
     'Amlodipine 10 mg · By mouth Every day at 08:00 19 Mar 2027, 08:10 5 mg Refused: 20 Mar 2027, 08:00 · Nausea',
   );
-  expect(text).toContain('Every 30 days at 08:00 1 Mar 2027, 08:05');
+  expect(text).toContain('Every 30 days at 08:00 1 Mar 2027, 08:05 5 mg');
   expect(text).toMatch(
     /Stopped or finished .* Warfarin .* Bleeding 19 Mar 2027, 08:10 Records disagree/,
   );
