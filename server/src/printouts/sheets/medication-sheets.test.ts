@@ -243,6 +243,21 @@ test('the rounds follow the rooms, keep whoever is away, and leave no box for a 
   ).toBe(400);
 });
 
+test('the rounds show a report of giving that lost to a strike', async () => {
+  const order = await addOrder(nurse, resident);
+  server.clock.set('2027-03-01 08:05');
+  await ok(recordDose(caregiver, order));
+  const amendment = { version: 1, reason: 'Slip' };
+  await ok(
+    recordDose(nurse, order, { ...amendment, status: 'entered_in_error' }),
+  );
+  await recordDose(caregiver, order, amendment);
+
+  expect((await print('rounds', { date: '2027-03-01' })).text).toContain(
+    'Siti Aminah reports giving it at 08:05',
+  );
+});
+
 test("today's rounds say when the order of an unrecorded dose has since been stopped or changed", async () => {
   const changed = await addOrder(nurse, resident);
   const stopped = await addOrder(nurse, resident, { drug: 'Warfarin' });

@@ -123,7 +123,6 @@ function doseBand(
     ...cell(
       strong(dotted(recordTitle(record, p), dose.by_name)),
       record.reason,
-      ...rivalReports(dose.records).map(rival => strong(rivalReport(rival, p))),
     ),
     span: TO_FILL_IN.length,
     fill: 'light',
@@ -132,7 +131,11 @@ function doseBand(
   const { content } = medicineCell(p, resident, order, version);
   const row = [
     cell(strong(p.time(dose.scheduled_at))),
-    cell(...content, warning && strong(warning)),
+    cell(
+      ...content,
+      warning && strong(warning),
+      ...rivalReports(dose.records).map(rival => strong(rivalReport(rival, p))),
+    ),
     ...(recorded ? [recorded] : boxesToSign(p, version)),
   ];
   return { rows: [row] };
