@@ -77,6 +77,24 @@ test('a nurse orders a drug, gives it from the round in two taps, and strikes th
   await nurse.sees('Wrong resident');
 });
 
+test('an order that is changed while its stop is being written can still be stopped', async () => {
+  const order = await addOrder(centre.nurse, resident);
+  const nurse = await marTab(centre.nurse);
+  await nurse.tap('Medication schedule');
+  await nurse.tap(/Amlodipine.*Every day/);
+  await nurse.tap('Stop');
+  await nurse.type('Reason', 'Low BP');
+  await ok(
+    centre.nurse.put(`/medications/${order.id}`, { ...order, dose: '10 mg' }),
+  );
+  await nurse.tap('Stop');
+  await nurse.sees('Someone else changed this first');
+  await nurse.tap('Stop');
+  await expect
+    .poll(() => marOf(centre.nurse, resident, '2027-03-02'))
+    .toEqual([]);
+});
+
 test('an allergy warning needs a reason once, which a caregiver then sees at the dose', async () => {
   const nurse = await browser.signedInAs(
     centre.nurse,

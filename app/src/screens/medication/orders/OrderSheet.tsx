@@ -31,7 +31,7 @@ import {
   TextField,
   toast,
   Typography,
-  useForm,
+  useEditForm,
 } from '../../../components/index.ts';
 import { list } from '../../../i18n/phrases.ts';
 import { useFormat } from '../../../i18n/useFormat.ts';
@@ -66,9 +66,10 @@ function DecisionSheet({
   const { t } = useTranslation();
   const [decide] = useDecideOrderMutation();
   const { version, drug } = currentVersion(order);
-  const form = useForm({
+  const form = useEditForm({
     schema: orderDecisionSchema,
-    draft: { version, reason: '' },
+    record: { version },
+    draftOf: record => ({ version: record?.version, reason: '' }),
     async onSubmit(fields) {
       await decide({ ...fields, id: order.id, decision }).unwrap();
       toast(t(`medication.order.${decision}.done`));
