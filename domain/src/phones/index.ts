@@ -2,13 +2,21 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 /**
- * The first number in the text, as `+60123456789`, or null when none can be
- * dialled. A number is Malaysian unless it starts with another country's code.
+ * Each number in the text that can be dialled, as `+60123456789`. A number is
+ * Malaysian unless it starts with another country's code.
  */
-export function diallableNumber(typed: string): string | null {
-  const readings = typed
+export function diallableNumbers(typed: string): string[] {
+  return typed
     .split(/[a-z/,;&\n]+/i)
-    .flatMap(part => [part, `+${part.replace(/\D/g, '')}`])
-    .map(reading => parsePhoneNumberFromString(reading, 'MY'));
-  return readings.find(reading => reading?.isValid())?.number ?? null;
+    .flatMap(
+      part =>
+        [part, `+${part.replace(/\D/g, '')}`]
+          .map(reading => parsePhoneNumberFromString(reading, 'MY'))
+          .find(reading => reading?.isValid())?.number ?? [],
+    );
+}
+
+/** The first of them, or null when there is none. */
+export function diallableNumber(typed: string): string | null {
+  return diallableNumbers(typed)[0] ?? null;
 }

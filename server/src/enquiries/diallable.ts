@@ -1,5 +1,9 @@
+import type * as Phones from '@santun/domain/phones';
+
 /** The numbering plans are slow to load, so they wait for the first enquiry. */
+export const loadPhones = (): Promise<typeof Phones> =>
+  import('@santun/domain/phones');
+
 export async function diallable(typed: string): Promise<string | null> {
-  const { diallableNumber } = await import('@santun/domain/phones');
-  return diallableNumber(typed);
+  return (await loadPhones()).diallableNumber(typed);
 }

@@ -209,6 +209,18 @@ test('a number is recognised however it is typed, at its own centre only', async
   expect(await lookUp('019-876')).toEqual({ phone_e164: null, enquiries: [] });
 });
 
+test('either of two numbers is recognised, but not one that only ends alike', async () => {
+  const { id } = await addEnquiry(centre, {
+    phone: '012-345 6789 / (03) 7955 1234',
+  });
+  const earlier = async phone =>
+    (await ok(centre.admin.post('/enquiries/phone-lookup', { phone })))
+      .enquiries;
+  for (const phone of ['+60379551234', '019-876 5432 or 0123456789'])
+    expect(await earlier(phone), phone).toMatchObject([{ id }]);
+  expect(await earlier('013-345 6789')).toEqual([]);
+});
+
 test('search finds part of either name or of the number', async () => {
   await addEnquiry(centre, { prospect_name: '陈亚九 Ah Kow' });
   const finds = async text =>

@@ -18,6 +18,7 @@ import {
   getTableColumns,
   inArray,
   lt,
+  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -26,11 +27,13 @@ import { afterCursor, found, toPage } from '../platform/database/queries.ts';
 import { readPage } from '../platform/database/read-page.ts';
 import type { CentreScope } from '../platform/database/scope.ts';
 import { residents } from '../residents/residents.tables.ts';
-import { diallable } from './diallable.ts';
+import { loadPhones } from './diallable.ts';
 import { enquiries, enquiryEvents } from './enquiries.tables.ts';
 
 const PAGE_SIZE = 50;
 const LOOKUP_SIZE = 4;
+// A number ends the same way with or without its country and trunk codes.
+const ENDING_DIGITS = 7;
 const NEWEST_FIRST = [desc(enquiries.created_at), desc(enquiries.id)];
 
 const isOverdue = ({ now, timezone }: CentreScope): SQL =>
@@ -115,12 +118,20 @@ export class EnquiryBoardService {
   }
 
   async lookUp(scope: CentreScope, phone: string): Promise<PhoneLookup> {
-    const phone_e164 = await diallable(phone);
+    const { diallableNumbers } = await loadPhones();
+    const numbers = diallableNumbers(phone);
+    const [phone_e164] = numbers;
+    if (!phone_e164) return { phone_e164: null, enquiries: [] };
+    const endingAlike = await select(
+      scope,
+      or(...numbers.map(number => mentions(number.slice(-ENDING_DIGITS)))),
+      PAGE_SIZE,
+    );
+    const sharesNumber = (other: Enquiry): boolean =>
+      diallableNumbers(other.phone).some(number => numbers.includes(number));
     return {
       phone_e164,
-      enquiries: phone_e164
-        ? await select(scope, eq(enquiries.phone_e164, phone_e164), LOOKUP_SIZE)
-        : [],
+      enquiries: endingAlike.filter(sharesNumber).slice(0, LOOKUP_SIZE),
     };
   }
 
