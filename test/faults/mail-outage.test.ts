@@ -73,6 +73,25 @@ test('nor does one that accepts them and says nothing', async () => {
   expect(await mailedOnReturn()).toEqual(addresses);
 });
 
+test('an invitation that is withdrawn or sent again meanwhile mails no dead code', async () => {
+  server.expectFaults();
+  const { admin } = await addCentre(server);
+  for (const full_name of ['Aina', 'Bala'])
+    await ok(
+      admin.post('/staff', {
+        full_name,
+        email: `${full_name}.${admin.email}`,
+        role: 'nurse',
+      }),
+    );
+  const [withdrawn, resent] = (await ok(admin.get('/invitations'))).items;
+  server.clock.advance(1);
+  await ok(admin.delete(`/invitations/${withdrawn.id}`));
+  await ok(admin.post(`/invitations/${resent.id}/resend`));
+  const mailed = await mailedOnReturn();
+  expect(mailed.filter(to => to.endsWith(admin.email))).toEqual([resent.email]);
+});
+
 test('mail that is waiting still goes after the clock is set back', async () => {
   server.expectFaults();
   server.clock.advance(8 * 60);

@@ -118,13 +118,15 @@ export class InvitationsService {
       subjectId: id,
       detail: { email: invitation.email },
     });
+    // Either change ends the old code, so its mail must not outlast an outage.
+    await this.outbox.cancelMail(scope, invitation.id);
     announce(scope, 'staff');
     return invitation;
   }
 
   private async mail(
     scope: MemberScope,
-    { email, language }: InvitationRow,
+    { id, email, language }: InvitationRow,
     code: string,
   ): Promise<void> {
     const address = this.settings.publicUrl ?? '';
@@ -141,6 +143,7 @@ export class InvitationsService {
         to: email,
         subject: word('subject'),
         text: word(address ? 'withLink' : 'codeOnly'),
+        about: id,
       },
     ]);
   }

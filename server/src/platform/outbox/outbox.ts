@@ -1,7 +1,7 @@
 import { Inject, Injectable, type OnModuleDestroy } from '@nestjs/common';
 import { addMinutes } from '@santun/domain/time';
 import { and, eq, sql } from 'drizzle-orm';
-import { withTimeout } from 'es-toolkit';
+import { omit, withTimeout } from 'es-toolkit';
 import type { Transporter } from 'nodemailer';
 import { Database } from '../database/database.ts';
 import { waitIsOver } from '../database/queries.ts';
@@ -76,6 +76,13 @@ export class Outbox implements OnModuleDestroy {
         mails.map(mail => ({ kind: 'mail', mail })),
         lifeMinutes,
       );
+  }
+
+  /** Drops the mail about a record that has not gone yet. */
+  async cancelMail({ db }: Transaction, about: string): Promise<void> {
+    await db
+      .delete(outbox)
+      .where(sql`${outbox.delivery} -> 'mail' ->> 'about' = ${about}`);
   }
 
   async push(transaction: Transaction, pushes: Push[]): Promise<void> {
@@ -178,7 +185,7 @@ export class Outbox implements OnModuleDestroy {
         await this.smtp
       )?.sendMail({
         from: this.settings.mailFrom,
-        ...delivery.mail,
+        ...omit(delivery.mail, ['about']),
       });
   }
 }

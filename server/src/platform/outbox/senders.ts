@@ -2,6 +2,8 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** The id of the record that it tells of, by which it can be cancelled. */
+  about?: string;
 }
 
 /** Shown on a locked phone, so it never holds resident data. */
