@@ -109,6 +109,13 @@ async function giveHandover(nurse) {
   await nurse.tap('Give handover');
   await nurse.sees('Given by Kavitha Raman');
   await nurse.sees('Not yet: Devi Nair');
+
+  // Two stray taps on the same spot must not give it again.
+  await nurse.tap('Add remarks');
+  await nurse.type('Remarks for the next shift', '');
+  await nurse.tap('Add remarks');
+  await nurse.sees('Fill this in.');
+  await nurse.tap('Close');
 }
 
 test('a night of offline care, a fall and a transfer is all in the morning handover, and so is a note that syncs after it was read', async () => {

@@ -10,7 +10,10 @@ export const handoverKeySchema = record({
   ward: text(200).default(''),
 });
 
-export const remarksSchema = record({ body: text(5000).default('') });
+const remarks = text(5000);
+export const remarksSchema = record({ body: remarks.default('') });
+/** A handover needs no words, but adding none to it would only give it twice. */
+export const addedRemarksSchema = record({ body: remarks.required() });
 
 export const acknowledgementSchema = handoverKeySchema.shape({
   ...bedsideFields,

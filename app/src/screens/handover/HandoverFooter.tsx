@@ -1,4 +1,5 @@
 import {
+  addedRemarksSchema,
   progressOf,
   remarksOf,
   remarksSchema,
@@ -39,9 +40,10 @@ function RemarksSheet({
   // What arrives behind this sheet has not been seen.
   const [seen] = useState(handover);
   const sign = useSign(seen);
+  const isAdding = remarksOf(seen).length > 0;
   const form = useForm({
     worksOffline: true,
-    schema: remarksSchema,
+    schema: isAdding ? addedRemarksSchema : remarksSchema,
     draft: { body: '' },
     onSubmit: async ({ body }, id) => {
       await sign({ id, kind: 'remarks', body });
@@ -61,6 +63,7 @@ function RemarksSheet({
         form={form}
         name="body"
         multiline
+        required={isAdding}
         label={t('handover.remarks')}
         placeholder={t('handover.remarksPrompt')}
         hint={t('handover.remarksHint')}
