@@ -270,3 +270,22 @@ test('an ingredient that is typed but not added is checked and saved', async () 
   );
   expect(items).toMatchObject([{ ingredients: ['senna', 'bisacodyl'] }]);
 });
+
+test('an as-needed dose can still be recorded when its order is stopped under the open sheet', async () => {
+  const { id } = await addOrder(centre.nurse, resident, AS_NEEDED);
+  const carer = await marTab(centre.caregiver);
+  await carer.tap(/Paracetamol.*Not given yet/);
+  await carer.sees('Record as given');
+  await ok(
+    centre.nurse.post(`/medications/${id}/stop`, {
+      version: 1,
+      reason: 'Rash',
+    }),
+  );
+  await carer.sees('Order stopped');
+  await carer.type('Reason', 'Already swallowed');
+  await carer.tap('Record as given');
+  await expect
+    .poll(mar)
+    .toMatchObject([{ records: [{ concerns: ['order_stopped'] }] }]);
+});

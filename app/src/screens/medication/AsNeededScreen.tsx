@@ -34,7 +34,11 @@ function AsNeededFor({ resident }: { resident: Resident }): ReactElement {
         <Loaded reading={reading}>
           {() =>
             available.length > 0 ? (
-              <AsNeededOrders resident={resident} sources={available} />
+              <AsNeededOrders
+                resident={resident}
+                sources={available}
+                onTap={setTapped}
+              />
             ) : (
               <EmptyState
                 glyph={Tablets}

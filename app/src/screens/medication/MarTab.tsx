@@ -119,7 +119,11 @@ export function MarTab({
         </Loaded>
         {mayGive && available.length > 0 && (
           <Section title={t('medication.asNeeded.available')}>
-            <AsNeededOrders resident={resident} sources={available} />
+            <AsNeededOrders
+              resident={resident}
+              sources={available}
+              onTap={setTapped}
+            />
           </Section>
         )}
       </ScrollBody>
