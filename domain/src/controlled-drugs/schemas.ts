@@ -20,7 +20,7 @@ export const needsNote = (kind: string): boolean =>
 
 export const newDrugEntrySchema = record({
   ...bedsideFields,
-  kind: choice([...MOVEMENTS, 'count']).required(message('core.choose')),
+  kind: choice([...MOVEMENTS, 'count']).required(),
   quantity: stockLevel()
     .required()
     .when('kind', ([kind], level) =>

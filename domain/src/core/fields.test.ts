@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { translate } from '../text/index.ts';
 import {
+  choice,
   day,
   decimal,
   email,
@@ -68,4 +69,14 @@ test('unknown keys are dropped, whatever their name', () => {
     value: { name: 'Ali' },
   });
   expect(read(text(9), { toString: 1 })).toBe('The request could not be read.');
+});
+
+test('an unanswered choice asks for a choice, and an empty box for text', () => {
+  const schema = record({
+    kind: choice(['fall']).required(),
+    note: text(10).required(),
+  });
+  expect(validate(schema, { kind: '', note: '' })).toMatchObject({
+    problems: { kind: { key: 'core.choose' }, note: { key: 'core.required' } },
+  });
 });

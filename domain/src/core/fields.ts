@@ -17,7 +17,8 @@ import { isDay, isTimeOfDay, toInstant } from '../time/index.ts';
 setLocale({
   mixed: {
     default: message('core.wrongType'),
-    required: message('core.required'),
+    required: ({ spec }) =>
+      message(spec.meta?.isChoice ? 'core.choose' : 'core.required'),
     defined: message('core.required'),
     notNull: message('core.required'),
     notType: message('core.wrongType'),
@@ -105,7 +106,8 @@ export function choice<Option extends string>(
 ): StringSchema<Option | undefined> {
   return string()
     .transform((value: unknown) => (value === '' ? undefined : value))
-    .oneOf(options);
+    .oneOf(options)
+    .meta({ isChoice: true });
 }
 
 function readNumber(_cast: unknown, typed: unknown): unknown {

@@ -66,7 +66,7 @@ export const enquiryUpdateSchema = progress.shape({
   next_follow_up: day(),
   lost_reason: choice(LOST_REASONS).when('stage', {
     is: 'lost',
-    then: reason => reason.required(message('core.choose')),
+    then: reason => reason.required(),
   }),
 });
 

@@ -96,10 +96,10 @@ export function toldInPast<Value extends { told: Telling[] }>(
 }
 
 export const incidentSchema = record({
-  kind: choice(INCIDENT_KINDS).required(message('core.choose')),
+  kind: choice(INCIDENT_KINDS).required(),
   occurred_at: instant().required(),
-  place: choice(INCIDENT_PLACES).required(message('core.choose')),
-  harm: choice(HARMS).required(message('core.choose')),
+  place: choice(INCIDENT_PLACES).required(),
+  harm: choice(HARMS).required(),
   circumstances: ticked(CIRCUMSTANCES),
   description: wordsOr('circumstances', 'incidents.sayWhatHappened'),
   actions: ticked(ACTIONS),

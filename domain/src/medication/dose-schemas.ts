@@ -75,7 +75,7 @@ export const doseFormSchema = doseReportSchema.shape({
 
 export const effectReportSchema = record({
   ...bedsideFields,
-  status: choice(EFFECTS).required(message('core.choose')),
+  status: choice(EFFECTS).required(),
   reason: text(500),
 });
 export type EffectReport = InferType<typeof effectReportSchema>;
