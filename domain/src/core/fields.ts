@@ -17,7 +17,7 @@ import { isDay, isTimeOfDay, toInstant } from '../time/index.ts';
 setLocale({
   mixed: {
     default: message('core.wrongType'),
-    required: ({ spec }) =>
+    required: ({ spec }: { spec: { meta?: { isChoice?: boolean } } }) =>
       message(spec.meta?.isChoice ? 'core.choose' : 'core.required'),
     defined: message('core.required'),
     notNull: message('core.required'),
