@@ -3,6 +3,7 @@ export * from './Button.tsx';
 export * from './Card.tsx';
 export * from './CardList.tsx';
 export * from './ConfirmSheet.tsx';
+export * from './DrawnLast.tsx';
 export * from './EmptyState.tsx';
 export * from './Fact.tsx';
 export * from './FigureTile.tsx';

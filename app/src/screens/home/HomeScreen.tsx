@@ -6,6 +6,7 @@ import { quietly } from '../../api/reading.ts';
 import {
   Avatar,
   Column,
+  DrawnLast,
   Loaded,
   ReadingAge,
   Row,
@@ -69,11 +70,13 @@ const HomeBody = memo(function HomeBody(): ReactElement {
           {isCarer && needsAction}
           {isCarer && <TurnsDue />}
           {isCarer && figures}
-          <Section title={t('common.quickActions')}>
-            <QuickActions most={4} />
-          </Section>
-          {home && <Approvals home={home} />}
-          {!isStockLeft && lowStock}
+          <DrawnLast>
+            <Section title={t('common.quickActions')}>
+              <QuickActions most={4} />
+            </Section>
+            {home && <Approvals home={home} />}
+            {!isStockLeft && lowStock}
+          </DrawnLast>
         </Column>
       </Columns>
     </ScrollBody>

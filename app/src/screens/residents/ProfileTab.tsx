@@ -5,6 +5,7 @@ import { useResidentsQuery } from '../../api/residents.ts';
 import {
   Button,
   Card,
+  DrawnLast,
   Fact,
   ReadingAge,
   Row,
@@ -122,37 +123,39 @@ export function ProfileTab({ resident }: Props): ReactElement {
       >
         <MedicalDetails resident={resident} />
       </Section>
-      <Section title={t('residents.personal')}>
-        <PersonalDetails resident={resident} />
-      </Section>
-      <Section
-        title={t('residents.away.title')}
-        action={
-          !hasLeft &&
-          !resident.away_reason && (
-            <ClinicalAction
-              label={t('residents.away.mark')}
-              onPress={() => open(DepartureSheet)}
+      <DrawnLast>
+        <Section title={t('residents.personal')}>
+          <PersonalDetails resident={resident} />
+        </Section>
+        <Section
+          title={t('residents.away.title')}
+          action={
+            !hasLeft &&
+            !resident.away_reason && (
+              <ClinicalAction
+                label={t('residents.away.mark')}
+                onPress={() => open(DepartureSheet)}
+              />
+            )
+          }
+        >
+          <AbsenceHistory resident={resident} />
+        </Section>
+        {canManage &&
+          (hasLeft ? (
+            <Button
+              variant="secondary"
+              label={t('residents.leaving.readmitResident')}
+              onPress={() => open(ReadmissionSheet)}
             />
-          )
-        }
-      >
-        <AbsenceHistory resident={resident} />
-      </Section>
-      {canManage &&
-        (hasLeft ? (
-          <Button
-            variant="secondary"
-            label={t('residents.leaving.readmitResident')}
-            onPress={() => open(ReadmissionSheet)}
-          />
-        ) : (
-          <Button
-            variant="danger"
-            label={t('residents.leaving.deactivateResident')}
-            onPress={() => open(DeactivationSheet)}
-          />
-        ))}
+          ) : (
+            <Button
+              variant="danger"
+              label={t('residents.leaving.deactivateResident')}
+              onPress={() => open(DeactivationSheet)}
+            />
+          ))}
+      </DrawnLast>
       {sheet}
     </ScrollBody>
   );
